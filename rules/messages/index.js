@@ -1,0 +1,1 @@
+export { normalizeReference, referenceLooksRight } from "./references.js";

@@ -1,0 +1,90 @@
+// A payment's reference, from whatever a person types or pastes. Links are only read, never opened.
+
+const INVISIBLE =
+  /[\u00ad\u034f\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe00-\ufe0f\ufeff]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
+
+// CBE and Abyssinia links append some of the account's digits to the FT number.
+const FT_WITH_ACCOUNT = /^(FT\d{5}[A-Z0-9]{5})[&-]?\d{4,}$/;
+const CBE_TOKEN = /^v2-[\w-]+$/i;
+const AWASH_TOKEN = /^-?([0-9A-Z]{10})-[0-9A-Z]{4,10}$/i;
+
+const RECEIPT_LINKS = [
+  ["telebirr", /ethiotelecom\.et\/receipt\/([a-z0-9]+)/i],
+  ["cbe_birr", /cbe\.com\.et[^\s?]{0,40}\?(?:[\w=+]{1,30}&){0,3}TID=([a-z0-9]+)/i],
+  ["cbe", /cbe\.com\.et[^\s]{0,40}?[/=](v2-[\w-]+)/i],
+  ["cbe", /cbe\.com\.et[^\s]{0,40}?[/=](FT\d{5}[a-z0-9]{5})/i],
+  ["mpesa", /safaricom\.et[^\s]{0,40}?(?:\/receipt\/|trxNo=)([a-z0-9]+)/i],
+  ["awash", /awashbank\.com(?::\d{1,5})?\/(-?[a-z0-9]{10}-[a-z0-9]{4,10})/i],
+  ["dashen", /dashen[a-z]{0,12}\.com[^\s]{0,30}?\/receipts?\/([a-z0-9]+)/i],
+  ["abyssinia", /bankofabyssinia\.com[^\s]{0,60}?(?:trx|id)=[CD]?(FT\d{5}[a-z0-9]{5})/i],
+];
+
+const FT_SHAPE = /^FT\d{5}[A-Z0-9]{5}$/;
+const SHAPES = new Map([
+  ["telebirr", /^[A-Z0-9]{10}$/],
+  ["cbe", /^(?:FT\d{5}[A-Z0-9]{5}|v2-[\w-]{20})$/],
+  ["cbe_birr", /^[A-Z0-9]{10,11}$/],
+  ["mpesa", /^[A-Z0-9]{10}$/],
+  ["awash", /^\d{15}$/],
+  ["dashen", /^[A-Z0-9]{16}$/],
+  ["abyssinia", FT_SHAPE],
+]);
+
+/** The first part of an Awash receipt token is the 15-digit transaction id in base 36. */
+function awashId(token) {
+  const id = String(parseInt(AWASH_TOKEN.exec(token)?.[1] ?? "", 36));
+  return SHAPES.get("awash").test(id) ? id : null;
+}
+
+function foldCase(reference) {
+  // A phone's keyboard capitalises the "v"; the rest of the token is case-sensitive.
+  if (CBE_TOKEN.test(reference)) return `v${reference.slice(1)}`;
+  return reference.toUpperCase().replace(FT_WITH_ACCOUNT, "$1");
+}
+
+/** The provider and reference of the receipt link in `text`, or null when it holds none. */
+export function readReceiptLink(text) {
+  for (const [method, pattern] of RECEIPT_LINKS) {
+    const token = pattern.exec(text)?.[1];
+    if (!token) continue;
+    const reference = method === "awash" ? awashId(token) : foldCase(token);
+    if (reference) return { method, reference };
+  }
+  return null;
+}
+
+export function isFtNumber(reference) {
+  return FT_SHAPE.test(reference);
+}
+
+function normalizeOnce(method, text) {
+  const visible = text.normalize("NFKC").replace(INVISIBLE, "").replace(DASHES, "-");
+  const joined = visible.replace(/\s/g, "");
+  // A space usually ends a link, unless the link was wrapped and what precedes it is too short.
+  const links = [readReceiptLink(visible), readReceiptLink(joined)].filter(Boolean);
+  const link = links.find((each) => referenceLooksRight(each.method, each.reference)) ?? links[0];
+  if (link) return link.reference;
+  // A selection made in a message often takes the sentence's full stop along.
+  const bare = joined.replace(/([a-z0-9])[.,።፡]{1,3}$/i, "$1");
+  return (method === "awash" && awashId(bare)) || foldCase(bare);
+}
+
+/**
+ * The one spelling of a reference, so that the same payment cannot be claimed twice in two forms.
+ * Normalising the result again changes nothing. Its length is for the caller to judge.
+ */
+export function normalizeReference(method, text) {
+  let reference = String(text ?? "");
+  // One step can uncover another: removing a space may join a letter to its accent.
+  for (let previous = null; reference !== previous;) {
+    previous = reference;
+    reference = normalizeOnce(method, reference);
+  }
+  return reference;
+}
+
+/** Whether a reference has the provider's usual shape. Formats change, so this only earns a hint. */
+export function referenceLooksRight(method, reference) {
+  return SHAPES.get(method)?.test(reference) ?? true;
+}
