@@ -1,0 +1,90 @@
+import { sum } from "./money.js";
+import { isCollecting } from "./stages.js";
+
+/** What a membership's or an order's payment records add up to. */
+export function totalsOf(contributions, refunds) {
+  const withStatus = (status) => contributions.filter((payment) => payment.status === status);
+  const pending = withStatus("pending");
+  return {
+    confirmedCents: sum(withStatus("confirmed"), (payment) => payment.receivedCents),
+    pendingCents: sum(pending, (payment) => payment.amountCents),
+    pendingCount: pending.length,
+    refundedCents: sum(refunds, (refund) => (refund.voidedAt ? 0 : refund.amountCents)),
+  };
+}
+
+/**
+ * The one balance. Charges and credits net against each other, paid is confirmed money less
+ * refunds, and always `owed - paid = remaining - refundDue` with at most one of those above zero.
+ */
+export function balanceOf(charges, { confirmedCents, pendingCents, refundedCents }) {
+  const owedCents = sum(charges, (charge) => charge.amountCents);
+  const paidCents = confirmedCents - refundedCents;
+  return {
+    owedCents,
+    paidCents,
+    pendingCents,
+    remainingCents: Math.max(0, owedCents - paidCents),
+    refundDueCents: Math.max(0, paidCents - owedCents),
+  };
+}
+
+/** What Pay is prefilled with: remaining, less what already waits for confirmation. */
+export const amountToPay = ({ remainingCents, pendingCents }) =>
+  Math.max(0, remainingCents - pendingCents);
+
+export const deliveryFeeFor = (group, collection) =>
+  collection === "pickup" ? 0 : group.deliveryFeeCents;
+
+/** Why a member owes what they owe. Leaving or cancellation voids every charge. */
+export function membershipCharges(group, membership) {
+  if (membership.leftAt || group.status === "cancelled") return [];
+  const { shares, collection, settlementCents } = membership;
+  return [
+    { kind: "shares", amountCents: shares * group.sharePriceCents },
+    { kind: "delivery", amountCents: deliveryFeeFor(group, collection) },
+    { kind: settlementCents > 0 ? "top_up" : "credit", amountCents: settlementCents },
+  ].filter((charge) => charge.amountCents !== 0);
+}
+
+export const orderCharges = (order) =>
+  order.status === "cancelled" ? [] : [{ kind: "order", amountCents: order.totalCents }];
+
+/**
+ * Whether the membership counts as Paid. `requiredFeeCents` is the part of the delivery fee that
+ * counts towards it: a fee taken on after Funded is only a charge. From the purchase on the answer
+ * is fixed, and money confirmed after a cancellation revives nothing.
+ */
+export function isCovered(group, membership) {
+  if (membership.leftAt) return false;
+  const needed = membership.shares * group.sharePriceCents + membership.requiredFeeCents;
+  if (isCollecting(group.status)) {
+    return membership.confirmedCents - membership.refundedCents >= needed;
+  }
+  if (!membership.covered) return false;
+  return group.actualPriceCents !== null || membership.confirmedCents >= needed;
+}
+
+/** `justRefunded` tells that a refund is what has changed. */
+export function membershipStatus(group, membership, justRefunded = false) {
+  const isOut = membership.leftAt || group.status === "cancelled";
+  const nothingDue = membership.confirmedCents <= membership.refundedCents;
+  if (isOut && nothingDue && (justRefunded || membership.status === "refunded")) return "refunded";
+  if (membership.leftAt) return "withdrawn";
+  return membership.covered ? "paid" : "joined";
+}
+
+/**
+ * What confirming `receivedCents` will do to a balance, for the confirmer to read first. Where the
+ * balance is a member's, `group` has `status`, `shareCount` and `sharesPaid`.
+ */
+export function confirmationEffect(balance, receivedCents, group) {
+  const gap = balance.owedCents - balance.paidCents - receivedCents;
+  const becomesPaid = gap <= 0 && balance.status === "joined" && group?.status === "open";
+  return {
+    remainingCents: Math.max(0, gap),
+    refundDueCents: Math.max(0, -gap),
+    paidInFull: gap <= 0 && balance.owedCents > 0,
+    fundsGroup: becomesPaid && group.sharesPaid + balance.shares === group.shareCount,
+  };
+}

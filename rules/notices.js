@@ -1,0 +1,34 @@
+/**
+ * Every kind of notice, with the fields of its `data`. A notice about a group has `groupId` and
+ * `data.title`, and `data.membershipId` when it concerns one member; one about an order has
+ * `orderId`. `name` is the member concerned.
+ */
+export const NOTICE_TYPES = {
+  group_funded: [],
+  group_reopened: [],
+  group_purchased: [],
+  group_butchered: [],
+  group_ready: [],
+  group_completed: [],
+  // No reason means that the closing date passed.
+  group_cancelled: ["reason?"],
+  group_extended: ["closesAt"],
+  group_corrected: [],
+  agreement_changed: [],
+  accounts_changed: [],
+  member_joined: ["name", "shares"],
+  member_withdrew: ["name"],
+  member_released: ["reason"],
+  payment_submitted: ["name", "amountCents"],
+  payment_confirmed: ["amountCents"],
+  payment_rejected: ["amountCents", "reason"],
+  payment_reversed: ["amountCents", "reason"],
+  refund_recorded: ["amountCents"],
+  refund_voided: ["amountCents", "reason"],
+  portions_reminder: [],
+  portions_marked: ["met"],
+  handed_over: [],
+  handover_missed: [],
+  order_placed: ["name"],
+  order_updated: ["status", "reason?"],
+};

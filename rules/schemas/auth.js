@@ -1,0 +1,23 @@
+import * as v from "valibot";
+import { parseContact } from "../contacts.js";
+import { cityField, codeField, lineField, pageFields, parsedField, phoneField } from "./fields.js";
+
+const contact = parsedField(parseContact, "bad_contact");
+
+export const requestCodeSchema = v.strictObject({
+  contact,
+  language: v.optional(v.picklist(["en", "am"])),
+});
+
+export const verifySchema = v.strictObject({ contact, code: codeField });
+
+export const refreshSchema = v.strictObject({ refreshToken: v.optional(lineField(1, 200)) });
+
+export const profileSchema = v.strictObject({
+  displayName: v.optional(lineField(2, 40)),
+  city: v.optional(cityField),
+  phone: v.nullish(phoneField),
+  pushToken: v.nullish(lineField(1, 200)),
+});
+
+export const noticesQuery = v.object({ ...pageFields, after: v.optional(lineField(1, 60)) });

@@ -1,0 +1,102 @@
+import * as v from "valibot";
+import { METHODS } from "../methods.js";
+import { ANIMALS, MAX_SHARES, MIN_SHARES } from "../shares.js";
+import { GROUP_STATUSES } from "../stages.js";
+import * as field from "./fields.js";
+
+const animal = v.picklist(ANIMALS);
+const hash = field.lineField(1, 128);
+const shares = field.countField(1, MAX_SHARES);
+
+/** Where money is sent: the same for a group and for the shop. */
+export const payeeFields = {
+  acceptedMethods: field.distinctListField(field.methodField, 1, METHODS.length),
+  receivingAccountName: field.lineField(2, 80),
+  receivingAccounts: v.strictObject(
+    Object.fromEntries(METHODS.map((method) => [method, v.optional(field.lineField(0, 60))])),
+  ),
+};
+
+const groupFields = {
+  title: field.lineField(3, 60),
+  animal,
+  targetPriceCents: field.centsField,
+  shareCount: field.countField(MIN_SHARES, MAX_SHARES),
+  city: field.cityField,
+  pickupPoint: field.lineField(2, 120),
+  closesAt: field.instantField,
+  deliveryFeeCents: field.centsOrZeroField,
+  agreementText: field.textField(1, 5000),
+  ...payeeFields,
+};
+
+const purchaseFields = {
+  actualPriceCents: field.centsField,
+  liveWeightKg: field.kgField,
+  costs: field.listField(
+    v.strictObject({ label: field.lineField(1, 40), amountCents: field.centsField }),
+    0,
+    20,
+  ),
+};
+
+const butcheringFields = {
+  meatKg: field.kgField,
+  cutWeights: v.record(field.lineField(1, 20), field.kgOrZeroField),
+};
+
+export const createGroupSchema = v.strictObject({
+  id: v.optional(field.idField),
+  ...groupFields,
+  deliveryFeeCents: v.optional(field.centsOrZeroField, 0),
+  receivingAccounts: v.optional(payeeFields.receivingAccounts, {}),
+});
+
+/** Terms, the closing date (the extension), and corrections of prices and weights. */
+export const editGroupSchema = v.partial(
+  v.strictObject({ ...groupFields, ...purchaseFields, ...butcheringFields }),
+);
+
+export const advanceSchema = v.variant("to", [
+  v.strictObject({
+    to: v.literal("purchased"),
+    ...purchaseFields,
+    costs: v.optional(purchaseFields.costs, []),
+  }),
+  v.strictObject({
+    to: v.literal("butchered"),
+    ...butcheringFields,
+    cutWeights: v.optional(butcheringFields.cutWeights, {}),
+  }),
+  v.strictObject({ to: v.literal("ready"), meatKg: v.optional(field.kgField) }),
+]);
+
+export const reasonSchema = v.strictObject({ reason: field.reasonField });
+
+export const groupsQuery = v.object({
+  ...field.pageFields,
+  city: v.optional(field.lineField(0, 60)),
+  animal: v.optional(v.picklist(["", ...ANIMALS])),
+  sort: v.optional(v.literal("closesAt")),
+  mine: v.optional(field.flagField),
+  past: v.optional(field.flagField),
+  all: v.optional(field.flagField),
+  status: v.optional(v.picklist(GROUP_STATUSES)),
+});
+
+export const pageQuery = v.object(field.pageFields);
+
+export const joinSchema = v.strictObject({
+  id: v.optional(field.idField),
+  shares,
+  agreementVersionHash: hash,
+  collection: v.optional(field.collectionField),
+});
+
+export const acceptSchema = v.strictObject({ agreementVersionHash: hash });
+
+/** `shares` is the new total, so that a retry adds nothing. */
+export const editMembershipSchema = v.strictObject({
+  shares: v.optional(shares),
+  collection: v.optional(field.collectionField),
+});

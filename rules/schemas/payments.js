@@ -1,0 +1,76 @@
+import * as v from "valibot";
+import { normalizeReference } from "../messages/index.js";
+import { countLetters } from "../text.js";
+import * as field from "./fields.js";
+
+/**
+ * A typed or pasted reference as `{ value }` in its stored form, or `{ error, params? }`. Cash
+ * needs none, and gives a null value without one.
+ */
+export function readReference(method, text = "") {
+  const value = normalizeReference(method, text);
+  if (value === "") return method === "cash" ? { value: null } : { error: "required" };
+  if (countLetters(value) < 4) return { error: "too_short", params: { min: 4 } };
+  if (countLetters(value) > 40) return { error: "too_long", params: { max: 40 } };
+  return { value };
+}
+
+// Long enough for a pasted receipt link; the real limit applies once it is normalised.
+const reference = v.optional(field.lineField(0, 500));
+const version = v.optional(field.countField(1, 1_000_000));
+
+export const payerFields = {
+  id: v.optional(field.idField),
+  membershipId: v.optional(field.idField),
+  orderId: v.optional(field.idField),
+};
+
+export const onePayerCheck = v.forward(
+  v.partialCheck(
+    [["membershipId"], ["orderId"]],
+    ({ membershipId, orderId }) => Boolean(membershipId) !== Boolean(orderId),
+    "one_payer",
+  ),
+  ["membershipId"],
+);
+
+const referenceCheck = v.rawCheck(({ dataset: { value, issues = [] }, addIssue }) => {
+  const blocks = ({ path }) => !path || ["method", "reference"].includes(path[0].key);
+  if (issues.some(blocks)) return;
+  const { error, params } = readReference(value.method, value.reference);
+  const path = [{ type: "object", origin: "value", input: value, key: "reference" }];
+  if (error) addIssue({ message: field.problem(error, params), path });
+});
+
+/** A contribution or a refund. */
+export const transferSchema = v.pipe(
+  v.strictObject({
+    ...payerFields,
+    amountCents: field.centsField,
+    method: field.methodField,
+    reference,
+  }),
+  onePayerCheck,
+  referenceCheck,
+);
+
+export const resubmitSchema = v.strictObject({
+  amountCents: v.optional(field.centsField),
+  method: v.optional(field.methodField),
+  reference,
+});
+
+export const confirmSchema = v.strictObject({
+  receivedCents: v.optional(field.centsField),
+  note: v.optional(field.lineField(0, 200)),
+  version,
+});
+
+export const confirmManySchema = v.strictObject({
+  items: field.listField(v.strictObject({ id: field.idField, version }), 1, 100),
+});
+
+/** Rejecting or reversing. */
+export const rejectSchema = v.strictObject({ reason: field.reasonField, version });
+
+export const referenceQuery = v.object({ reference: field.lineField(1, 500) });

@@ -1,0 +1,50 @@
+import { DAY, HOUR } from "./calendar.js";
+
+/** The stages in order. A cancelled group is in none of them. */
+export const STAGES = ["open", "funded", "purchased", "butchered", "ready", "completed"];
+export const GROUP_STATUSES = [...STAGES, "cancelled"];
+
+export const GRACE = 48 * HOUR;
+export const MAX_EXTENSION_DAYS = 14;
+
+const time = (instant) => new Date(instant).getTime();
+
+export const hasReached = (status, stage) => STAGES.indexOf(status) >= STAGES.indexOf(stage);
+
+/** Until the purchase, a reversed payment still undoes Paid and Funded. */
+export const isCollecting = (status) => status === "open" || status === "funded";
+
+export const isOver = (status) => status === "completed" || status === "cancelled";
+
+/** Why nobody can join or add shares now, as an error code; or null. */
+export function joiningProblem({ status, closesAt }, now) {
+  if (status !== "open") return "group_not_open";
+  return now > time(closesAt) ? "group_closed" : null;
+}
+
+/** An animal can die, so the organizer may cancel until it is butchered. */
+export const organizerCanCancel = (status) => !isOver(status) && !hasReached(status, "butchered");
+
+const graceEnd = ({ closesAt, lastFullAt }) =>
+  Math.max(time(closesAt), time(lastFullAt ?? 0)) + GRACE;
+
+/**
+ * When the group cancels itself, or null if it will not: 48 hours after closing, or after it
+ * stopped being full if that came later.
+ */
+export function expiryOf(group) {
+  return group.status === "open" && group.sharesTaken < group.shareCount ? graceEnd(group) : null;
+}
+
+/**
+ * The latest closing time that the one extension may set, or null once it cannot be used. A group
+ * that outlived its 48 hours by being full counts the 14 days from now.
+ */
+export function extensionLimit({ status, closesAt, extendedAt }, now) {
+  if (status !== "open" || extendedAt) return null;
+  return (now > time(closesAt) + GRACE ? now : time(closesAt)) + MAX_EXTENSION_DAYS * DAY;
+}
+
+/** Until someone joins or the date passes, the closing date moves without using the extension. */
+export const closingIsFree = ({ firstJoinAt, closesAt }, now) =>
+  !firstJoinAt && now <= time(closesAt);
