@@ -1,0 +1,16 @@
+import { findOrInstall, findProgram } from "./programs.js";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome", "Google Chrome"];
+const MACOS_PLACES = ["/Applications/Google Chrome.app/Contents/MacOS"];
+
+/** The path of the browser that the end-to-end tests drive. */
+export function ensureChromium() {
+  const chosen = process.env.CHROMIUM_PATH;
+  if (chosen && !findProgram([chosen])) throw new Error(`CHROMIUM_PATH is no program: ${chosen}`);
+  return findOrInstall({
+    name: "Chromium",
+    find: () => findProgram(chosen ? [chosen] : NAMES, MACOS_PLACES),
+    packages: ["chromium"],
+    otherwise: "install Chromium or Chrome and set CHROMIUM_PATH",
+  });
+}

@@ -1,0 +1,80 @@
+const TIMEOUT_MS = 10_000;
+const SMS_VALIDITY_MINUTES = 10;
+
+// Each text fits one SMS: 160 Latin characters, or 70 once any is Ethiopic.
+const WORDING = {
+  en: {
+    subject: "Your Kircha sign-in code",
+    text: (code) => `${code} is your Kircha sign-in code. Do not give it to anyone.`,
+  },
+  am: {
+    subject: "የቅርጫ መግቢያ ኮድዎ",
+    text: (code) => `የቅርጫ መግቢያ ኮድዎ ${code} ነው። ለማንም አይስጡ።`,
+  },
+};
+
+const wordingIn = (language) => (language === "am" ? WORDING.am : WORDING.en);
+
+// A gateway's own words can repeat the recipient or the URL's password, and errors are logged.
+// Only its error codes are passed on.
+function notSent(setting, ...codes) {
+  return new Error(`The server at ${setting} took no message: ${codes.filter(Boolean).join(" ")}`);
+}
+
+async function mailSender({ smtpUrl, mailFrom, timeoutMs }) {
+  const { createTransport } = await import("nodemailer");
+  // Given a URL, nodemailer ignores every other option, so the timeouts go in its query.
+  const url = new URL(smtpUrl);
+  for (const name of ["dnsTimeout", "connectionTimeout", "greetingTimeout", "socketTimeout"]) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, timeoutMs);
+  }
+  const transport = createTransport(url.href);
+
+  return async ({ contact, code, language }) => {
+    const { subject, text } = wordingIn(language);
+    // As an object the address is one recipient; a string would be parsed as a list.
+    const to = { name: "", address: contact };
+    await transport.sendMail({ from: mailFrom, to, subject, text: text(code) }).catch((error) => {
+      throw notSent("SMTP_URL", error.code, error.command, error.responseCode);
+    });
+  };
+}
+
+function smsSender({ kannelUrl, timeoutMs }) {
+  return async ({ contact, code, language }) => {
+    const text = wordingIn(language).text(code);
+    const url = new URL(kannelUrl);
+    url.searchParams.set("to", contact);
+    url.searchParams.set("text", text);
+    url.searchParams.set("charset", "UTF-8");
+    // Coding 2 is UCS-2. In the default 7-bit coding, Ethiopic letters arrive as question marks.
+    url.searchParams.set("coding", /^[ -~]*$/.test(text) ? "0" : "2");
+    url.searchParams.set("validity", SMS_VALIDITY_MINUTES);
+
+    const signal = AbortSignal.timeout(timeoutMs);
+    const response = await fetch(url, { signal, redirect: "manual" }).catch((error) => {
+      throw notSent("KANNEL_URL", error.cause?.code ?? error.name);
+    });
+    await response.body?.cancel();
+    if (!response.ok) throw notSent("KANNEL_URL", "HTTP", response.status);
+  };
+}
+
+/**
+ * A sender for each kind of contact that is offered. Codes are printed only on a server with no
+ * gateway at all, so that a real server's output never lets its reader sign in as someone else.
+ */
+export async function createSenders(
+  settings,
+  { print = console.log, timeoutMs = TIMEOUT_MS } = {},
+) {
+  const { smtpUrl, mailFrom, kannelUrl } = settings;
+  if (!smtpUrl && !kannelUrl) {
+    const printCode = async ({ contact, code }) => print(`Sign-in code for ${contact}: ${code}`);
+    return { phone: printCode, email: printCode };
+  }
+  return {
+    ...(kannelUrl && { phone: smsSender({ kannelUrl, timeoutMs }) }),
+    ...(smtpUrl && { email: await mailSender({ smtpUrl, mailFrom, timeoutMs }) }),
+  };
+}
