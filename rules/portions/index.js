@@ -1,1 +1,5 @@
 export * from "./cuts.js";
+export * from "./cutSheet.js";
+export * from "./explain.js";
+export * from "./preview.js";
+export * from "./schemas.js";

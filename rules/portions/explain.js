@@ -1,0 +1,48 @@
+/**
+ * "more", "same" or "less" than the equal heap, as the eye would judge it: a difference within
+ * the rounding, or within a twentieth, is the same.
+ */
+export function compareWithEqual(weight, equal) {
+  const difference = weight - equal;
+  if (Math.abs(difference) <= 1 || Math.abs(difference) * 20 <= equal) return "same";
+  return difference > 0 ? "more" : "less";
+}
+
+/** How many of the wish lists name each cut, at any rank. */
+export function countWishes(cutIds, wishLists) {
+  return Object.fromEntries(
+    cutIds.map((id) => [id, wishLists.filter((wishes) => wishes.includes(id)).length]),
+  );
+}
+
+/**
+ * Why a heap of the cut sheet holds what it does of each cut that it asked for. `counts` comes
+ * from countWishes over the whole group. The reasons are:
+ *
+ * - absent: the animal gave none of this cut
+ * - capped: the heap reached twice its equal amount
+ * - divided: a first choice that others wanted too, and that ran out
+ * - remainder: a lower choice that others wanted too; the heap shared what was left of it
+ * - spread: nobody else asked, but heaps with no wish left drew on it until it ran out
+ * - gone: it ran out while the heap was drawing on higher choices
+ * - filled: the heap drew on it until the heap was full
+ * - no_room: higher choices filled the heap
+ */
+export function explainWishes(heap, counts) {
+  return heap.wishes.map((cut, rank) => {
+    const askers = counts[cut];
+    const outcome = heap.outcomes[rank];
+    if (outcome !== "ran_out") return { cut, askers, reason: outcome };
+    if (askers === 1) return { cut, askers, reason: "spread" };
+    return { cut, askers, reason: rank === 0 ? "divided" : "remainder" };
+  });
+}
+
+/**
+ * A request counts as met when the heap holds visibly more than the equal heap of a cut that it
+ * asked for. The sheet cannot read a note, so a request with no cuts has no suggestion.
+ */
+export function suggestMet(heap) {
+  if (heap.wishes.length === 0) return null;
+  return heap.wishes.some((cut) => compareWithEqual(heap.cuts[cut], heap.equal[cut]) === "more");
+}

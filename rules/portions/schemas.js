@@ -1,0 +1,33 @@
+import * as v from "valibot";
+import * as field from "../schemas/fields.js";
+import { MAX_SHARES } from "../shares.js";
+import { CUT_IDS, MAX_PORTION_NOTE, MAX_REQUESTED_CUTS } from "./cuts.js";
+
+export const MAX_MARK_REASON = 200;
+
+/** Cuts in order of preference. Whether this animal has them is for the command to say. */
+export const portionRequestSchema = v.strictObject({
+  cuts: v.pipe(
+    field.distinctListField(v.string(), 0, MAX_REQUESTED_CUTS),
+    v.description(`Best first, from: ${CUT_IDS.join(", ")}`),
+    v.check((cuts) => cuts.every((cut) => CUT_IDS.includes(cut)), "unknown_cut"),
+  ),
+  note: v.nullish(field.textField(0, MAX_PORTION_NOTE), ""),
+});
+
+/** `met: null` takes a mark back. */
+export const portionMarkSchema = v.strictObject({
+  membershipId: field.idField,
+  met: v.nullable(v.boolean()),
+  reason: v.nullish(field.lineField(0, MAX_MARK_REASON), ""),
+});
+
+export const portionMarksSchema = v.strictObject({
+  marks: v.pipe(
+    field.listField(portionMarkSchema, 1, MAX_SHARES),
+    v.check(
+      (marks) => new Set(marks.map((mark) => mark.membershipId)).size === marks.length,
+      "repeated",
+    ),
+  ),
+});
