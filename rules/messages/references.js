@@ -1,11 +1,11 @@
 // A payment's reference, from whatever a person types or pastes. Links are only read, never opened.
 
-const INVISIBLE =
-  /[\u00ad\u034f\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe00-\ufe0f\ufeff]/g;
+import { plainLine } from "../text.js";
+
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
 // CBE and Abyssinia links append some of the account's digits to the FT number.
-const FT_WITH_ACCOUNT = /^(FT\d{5}[A-Z0-9]{5})[&-]?\d{4,}$/;
+const FT_WITH_ACCOUNT = /^([FT]T\d{5}[A-Z0-9]{5})[&-]?\d{4,}$/;
 const CBE_TOKEN = /^v2-[\w-]+$/i;
 const AWASH_TOKEN = /^-?([0-9A-Z]{10})-[0-9A-Z]{4,10}$/i;
 
@@ -13,17 +13,18 @@ const RECEIPT_LINKS = [
   ["telebirr", /ethiotelecom\.et\/receipt\/([a-z0-9]+)/i],
   ["cbe_birr", /cbe\.com\.et[^\s?]{0,40}\?(?:[\w=+]{1,30}&){0,3}TID=([a-z0-9]+)/i],
   ["cbe", /cbe\.com\.et[^\s]{0,40}?[/=](v2-[\w-]+)/i],
-  ["cbe", /cbe\.com\.et[^\s]{0,40}?[/=](FT\d{5}[a-z0-9]{5})/i],
+  ["cbe", /cbe\.com\.et[^\s]{0,40}?[/=]([FT]T\d{5}[a-z0-9]{5})/i],
   ["mpesa", /safaricom\.et[^\s]{0,40}?(?:\/receipt\/|trxNo=)([a-z0-9]+)/i],
   ["awash", /awashbank\.com(?::\d{1,5})?\/(-?[a-z0-9]{10}-[a-z0-9]{4,10})/i],
   ["dashen", /dashen[a-z]{0,12}\.com[^\s]{0,30}?\/receipts?\/([a-z0-9]+)/i],
-  ["abyssinia", /bankofabyssinia\.com[^\s]{0,60}?(?:trx|id)=[CD]?(FT\d{5}[a-z0-9]{5})/i],
+  ["abyssinia", /bankofabyssinia\.com[^\s]{0,60}?(?:trx|id)=[CD]?([FT]T\d{5}[a-z0-9]{5})/i],
 ];
 
-const FT_SHAPE = /^FT\d{5}[A-Z0-9]{5}$/;
+// A transfer made at a teller starts with TT instead.
+const FT_SHAPE = /^[FT]T\d{5}[A-Z0-9]{5}$/;
 const SHAPES = new Map([
   ["telebirr", /^[A-Z0-9]{10}$/],
-  ["cbe", /^(?:FT\d{5}[A-Z0-9]{5}|v2-[\w-]{20})$/],
+  ["cbe", /^(?:[FT]T\d{5}[A-Z0-9]{5}|v2-[\w-]{20})$/],
   ["cbe_birr", /^[A-Z0-9]{10,11}$/],
   ["mpesa", /^[A-Z0-9]{10}$/],
   ["awash", /^\d{15}$/],
@@ -59,7 +60,7 @@ export function isFtNumber(reference) {
 }
 
 function normalizeOnce(method, text) {
-  const visible = text.normalize("NFKC").replace(INVISIBLE, "").replace(DASHES, "-");
+  const visible = plainLine(text).replace(DASHES, "-");
   const joined = visible.replace(/\s/g, "");
   // A space usually ends a link, unless the link was wrapped and what precedes it is too short.
   const links = [readReceiptLink(visible), readReceiptLink(joined)].filter(Boolean);

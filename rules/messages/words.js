@@ -1,0 +1,154 @@
+// What the words of a bank's message mean, in English, Amharic, Afaan Oromo, Tigrinya and Somali.
+// The lists are model-written. Every repetition is bounded, so no pattern can backtrack far.
+
+/** Whole Latin words, or Ethiopic stems anywhere, since Ethiopic attaches its prepositions. */
+const words = (latin, ethiopic = []) =>
+  new RegExp([`\\b(?:${latin.join("|")})(?![a-z])`, ...ethiopic].join("|"), "i");
+
+export const CURRENCY = "(?:etb|birr|br|qarshii|qar|ብር|ቅርሺ)";
+
+export const GREETING = new RegExp(
+  [
+    "Dear[ ,\\n]",
+    "\\b(?:dear|DEAR|Kabajam[aot]{2,4}|Gacaliye|Mudane|Macmiil[a-z]{0,3})[ ,\\n]",
+    "(?<![ሀ-ፚ])(?:ውድ|ክቡር|ክብርት|[ዝየ]ተ?[ኸከ]በር[ሀ-ፚ]{1,3})[ \\n]",
+    "\\b[A-Z0-9]{10} Confirmed",
+  ].join("|"),
+);
+
+export const BALANCE = words(
+  ["balance", "bal", "haftee[a-z]{0,3}", "hafe", "ha(?:dh|r)aa[a-z]{0,6}", "baaqi[a-z]{0,6}"],
+  ["ቀሪ", "ተረፍ", "ዝተረፈ", "ባላንስ"],
+);
+
+export const FEE = words(
+  [
+    "fees?|charges?|charged(?= a)|commission|vat|tax|levy|duty|cost|disaster|drrf|edrrf",
+    "tajaajil[a-z]{0,4}|gibira|khidmad[a-z]{0,4}|adeeg[a-z]{0,4}|ca[n]?shuur[a-z]{0,3}",
+  ],
+  ["[አኣ]ገልግሎት", "ግልጋሎት", "ታክስ", "ቫት", "ተ\\.እ\\.ታ", "ኮሚሽን", "የአደጋ"],
+);
+
+export const TOTAL = words(
+  ["total(?:l?ing)?(?: (?:amount|debit|debited|paid|deducted)){0,2}", "walumaa", "wadar[a-z]{0,3}"],
+  ["ጠቅላላ", "ድምር", "አጠቃላይ"],
+);
+
+export const INCLUDING = words(["includ(?:ing|es)|inclusive|incl"], ["ጨምሮ"]);
+
+export const RECEIVED = words(
+  [
+    "(?:you|you've|have|has been|was|successfully|payment|money) rec(?:ei|ie)ved",
+    "rec(?:ei|ie)ved(?= (?:etb|birr|from|\\d))",
+    "(?:is|was|been|account|a/c \\S{1,20}) credited(?! to (?!your))",
+    "credited(?= (?:with|by|to your))",
+    "credit (?:transaction|of)|deposit of|sent you",
+    "deposited(?=.{0,30} (?:in)?to your)|deposited in your",
+    "(?:fudhat|argat)t?an[a-z]{0,7}|isinii?f? (?:ergam|gal)[a-z]{1,7}|galii ta'[a-z]{1,6}",
+    "heshay|heshey|hesheen|(?:laguu|kuu) soo [a-z]{3,12}",
+  ],
+  ["ተቀብለዋል", "ተቀብለው", "ገቢ (?:ተደር|ሆ|ኮይ|ተገይ)", "ደርሶዎ", "ተልኮል", "ተ[ቐቀ]ቢል", "[ኣአ]ትዩ"],
+);
+
+export const SENT = words(
+  [
+    "(?:you|you've|have|successfully) (?:sent|transferr?ed|made a transfer)",
+    "erg(?:i|at)tan[a-z]{0,7}|ergitan[a-z]{0,7}|da[bd]{1,2}a?[bd]?arsitan[a-z]{0,7}",
+    "dirtay|dirtey|dirteen|wareejis[a-z]{2,4}|xawishay",
+  ],
+  ["ልከዋል", "ልከው", "አስተላልፈ", "አዛውረዋል", "ል[ኢእ][ኹኩኽኻኺ]", "ሰዲድ", "መሓላሊፍ"],
+);
+
+/** Money left the account, but the figure may be the transfer or the transfer with its fees. */
+export const DEBITED = words(
+  ["debited|deducted|debit (?:transaction|of)|hir'ifam[a-z]{1,6}"],
+  ["ወጪ (?:ተደር|ሆ)", "ተቀንሷል", "ተቀናሽ", "ወ[ፃጻ]ኢ"],
+);
+
+/** Money moved, and only the prepositions tell which way. */
+export const MOVED = words(
+  ["transferr?ed|transfer|sent|ergam[a-z]{1,6}|darbe[a-z]{0,4}"],
+  ["ተላልፏል", "ተላልፎ", "ተልኳል", "ተመሓላሊፉ", "ተላኢኹ"],
+);
+
+export const PAID = words(["paid|payment of|kaffaltan[a-z]{0,7}|bixisay"], ["ከፍለዋል", "ከፊል[ኩካኪ]"]);
+
+export const TO_READER = words(
+  ["(?:in)?to your", "gara (?:[^ ]{1,20} ){1,3}keessan[a-z]{0,4}"],
+  ["(?:ወደ|ናብ) ?(?:[^ ከ]{1,20} ){0,3}(?:[ሂሒ]ሳብ|[አኣ]ካውንት|ቁጥር|ሕሳብ)(?:ዎ|ኩም|ካ)"],
+);
+export const FROM_READER = words(
+  ["from your"],
+  ["(?:ከ|ካብ) ?(?:[^ ወ]{1,20} ){0,2}(?:[ሂሒ]ሳብ|[አኣ]ካውንት|ቁጥር|ሕሳብ)(?:ዎ|ኩም|ካ)"],
+);
+export const TO = words(["to|gara|for(?= \\+?\\d{9})"], ["ወደ", "ናብ "]);
+export const FROM = words(["from|irraa"], ["(?<![ሀ-ፚ])ከ", "ካብ "]);
+
+/** The money has not moved, or has come back. */
+export const NOT_DONE = words(
+  [
+    "fail(?:ed|s|ure)?|unsuccessful(?:ly)?|declined|rejected|cancell?ed|insufficient|unable",
+    "not (?:been|be|yet|successful|completed?|sent|transferr?ed|credited|debited|rec[ei]{2}ved)",
+    "cannot|can't|couldn't|could not|timed out|expire[sd]?|on hold|sorry",
+    "pending|awaiting|in progress|being processed|processing|initiated|scheduled|about to",
+    "will be (?:sent|transferr?ed|credited|debited|deducted|processed)",
+    "revers(?:ed|al)|refund(?:ed)?|returned|credited back",
+    "otp|one[- ]time|(?:secret|verification|confirmation) code|voucher|to (?:confirm|approve)",
+    "hin (?:milkoof|milkaa|ergam|darb|raawwat|xumuram)[a-z']{1,8}|deebi'[a-z]{1,6}",
+    "guuldarr?[a-z]{2,8}|fashil[a-z]{0,5}|celiyay|ma guul[a-z]{2,10}",
+  ],
+  [
+    "[አኣ][ልይ]ተ(?:ሳ|ላ|ጠና|ፈ|ዓወ)",
+    "ተመላሽ|ተመልሷል|ተመሊሱ|ተሰርዟል|ተሰሪዙ",
+    "በቂ (?:ቀሪ|አይደለም|ስላ)|በመጠባበቅ|በሂደት ላይ",
+    "ማረጋገጫ ኮድ|[ሚም]ስጥር (?:ቁጥር|ኮድ)",
+  ],
+);
+
+export const REQUEST = words(["request(?:s|ed|ing)?"], ["ጥያቄ", "ጠይቀዋል"]);
+export const SUCCESS = words(["success(?:ful|fully)?|completed"], ["በተሳካ", "ተሳክቷል"]);
+
+/** The other side is a shop, a biller, a cash point or the provider itself. */
+export const NOT_A_PERSON = words(
+  [
+    "air ?time|packages?|bundles?|recharged?|top[- ]?up|bought|purchased?|goods|merchant",
+    "bill (?:payment|reference|number|for)|(?:water|electric|electricity|utility|your) bill",
+    "subscription|ticket|fuel|school fees?|payment (?:reference )?number",
+    "withdraw[a-z]{0,3}|cash[- ]?(?:out|in)|atm|pos|agent|you have (?:successfully )?deposited",
+    "loan|repaid|repayment|overdraft|credit (?:amount|limit|int)|outstanding|endekise|mela loan",
+    "interest|bonus|cash ?back|reward|prize|lottery|salary|payroll|rec[ei]{2}ved your",
+    "(?:for|as|being) (?:[a-z]{2,12} ){0,3}(?:fee|charges?)(?! (?:of|is))",
+    "(?:maintenance|monthly|annual|alert|card|ledger) (?:service )?(?:fee|charges?)",
+    "paakeejii|qilleensaa|bittan[a-z]{0,7}|liqii|liqaa|dhala|xirmo[a-z]{0,4}|iibsatay|deyn",
+  ],
+  [
+    "ጥቅል|ፓኬጅ|[አኣ]የር [ሰሠ][ዓአ]ት|ገዝተዋል|ገዚ[እአ]|ለገዙ|ግዢ|ሞልተዋል",
+    "ብድር|ልቓሕ|ወለድ|ጉርሻ|ቦነስ|ሽልማት|ደመወዝ|ወኪል|ኤቲኤም|አውጥተዋል|ጥሬ ገንዘብ|ቁጠባ",
+  ],
+);
+
+/** Thanks, warnings and offers, whose words say nothing about the payment. */
+export const FOOTER = words(
+  [
+    "thanks?|if you|if this|never|do not share|don't share|for any|for help|for feedback",
+    "to download|contact cent(?:er|re)|galatoom[a-z]{1,4}|mahadsan[a-z]{2,5}",
+  ],
+  ["እናመሰግናለን", "ስለተገለገሉ", "ስለተጠቀሙ", "ለማውረድ", "ነመስግን", "የቐንየልና", "https?://"],
+);
+
+/** The payer's own words, which can be anything. */
+export const NOTE =
+  /\b(?:reason|remarks?|narration|description|memo) ?[:-] ?(?:(?!\b(?:ref|txn|transaction|your)\b)[^.,;\n]){0,60}/gi;
+
+const NUMBER_WORD = "(?:number|no|id|code)";
+export const REFERENCE_LABEL = new RegExp(
+  `(?:${[
+    `\\b(?:transaction|txn|trx|trans|tx|receipt|transfer)\\.? ?${NUMBER_WORD}`,
+    `\\bref(?:erence)?\\.?(?: ?${NUMBER_WORD})?`,
+    "(?:እንቅስቃሴ|ዝውውር|ግብይት|ማጣቀሻ|ማመሳከሪያ|ደረሰኝ)[ሀ-ፚ]{0,2}(?: መለያ)?(?: ቁጥር[ሀ-ፚ]{0,2})?",
+    "ዝተንቀሳቀሰ",
+    "sochii maallaqaa(?: keessanii?| keessan)?",
+    "hawu?lgalka[a-z]{0,8}",
+  ].join("|")})(?: is| waa)?[ .:#'"፡፦-]{0,4}$`,
+  "i",
+);
