@@ -9,6 +9,7 @@ export function totalsOf(contributions, refunds) {
     confirmedCents: sum(withStatus("confirmed"), (payment) => payment.receivedCents),
     pendingCents: sum(pending, (payment) => payment.amountCents),
     pendingCount: pending.length,
+    rejectedCount: withStatus("rejected").filter((payment) => !payment.retractedAt).length,
     refundedCents: sum(refunds, (refund) => (refund.voidedAt ? 0 : refund.amountCents)),
   };
 }

@@ -1,0 +1,110 @@
+import compress from "@fastify/compress";
+import cookie from "@fastify/cookie";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import rateLimit from "@fastify/rate-limit";
+import Fastify from "fastify";
+import { authRoutes } from "./auth/routes.js";
+import { createTokens } from "./auth/tokens.js";
+import { fulfilmentRoutes } from "./fulfilment/routes.js";
+import { groupRoutes } from "./groups/routes.js";
+import { startHousekeeping } from "./housekeeping.js";
+import { handleError } from "./http/errors.js";
+import { registerOpenApi } from "./http/openapi.js";
+import { notFound } from "./http/refusal.js";
+import { addRoutes } from "./http/routes.js";
+import { serveWebBuild } from "./http/web.js";
+import { noticeRoutes } from "./notices/routes.js";
+import { createNoticeWatcher } from "./notices/watcher.js";
+import { paymentRoutes } from "./payments/routes.js";
+import { portionRoutes } from "./portions/routes.js";
+import { shopRoutes } from "./shop/routes.js";
+
+const MAX_JSON_BYTES = 1024 * 1024;
+
+export const ROUTES = {
+  "GET /health": { summary: "Answers while the server is up", open: true, status: 204, run() {} },
+  "GET /openapi.json": {
+    summary: "This document",
+    open: true,
+    run: (ctx, { request }) => request.server.swagger(),
+  },
+  ...authRoutes,
+  ...groupRoutes,
+  ...paymentRoutes,
+  ...portionRoutes,
+  ...fulfilmentRoutes,
+  ...shopRoutes,
+  ...noticeRoutes,
+};
+
+async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // Picked and downloaded receipts are blobs, and a server on a home network has no TLS.
+        "img-src": ["'self'", "blob:", "data:"],
+        "connect-src": ["'self'", "blob:", "data:"],
+        "upgrade-insecure-requests": null,
+      },
+    },
+  });
+  if (corsOrigins.length > 0) {
+    await app.register(cors, {
+      origin: corsOrigins,
+      credentials: true,
+      methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
+      exposedHeaders: ["etag"],
+    });
+  }
+  await app.register(rateLimit, { global: false });
+  app.addHook("onRequest", app.rateLimit({ max: rateLimitPerMinute, timeWindow: 60_000 }));
+  await app.register(compress, { globalDecompression: false });
+  await app.register(cookie);
+  await app.register(multipart);
+  await registerOpenApi(app);
+
+  // Clients often label a POST as JSON even when it has no body.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, text, done) =>
+    text === "" ? done(null, {}) : parseJson(request, text, done),
+  );
+}
+
+/** The whole server, not yet listening. `now` is its clock, in epoch milliseconds. */
+export async function buildApp({
+  db,
+  senders,
+  rateLimitPerMinute = 12_000,
+  codesPerHour = 500,
+  trustProxy = false,
+  corsOrigins = [],
+  webDir,
+  logger = false,
+  now: clock = Date.now,
+}) {
+  const app = Fastify({
+    logger,
+    trustProxy,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 300_000,
+    frameworkErrors: handleError,
+  });
+  app.decorateRequest("userId", null);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(notFound);
+  await registerPlugins(app, { rateLimitPerMinute, corsOrigins });
+
+  const tokens = await createTokens(db, clock);
+  const noticeWatcher = createNoticeWatcher(db);
+  addRoutes(app, { db, clock, tokens, senders, codesPerHour, noticeWatcher }, ROUTES);
+  if (webDir) await serveWebBuild(app, webDir);
+
+  const stopHousekeeping = await startHousekeeping({ db, clock, log: app.log });
+  app.addHook("preClose", async () => {
+    await noticeWatcher.close();
+    await stopHousekeeping();
+  });
+  return app;
+}

@@ -1,0 +1,17 @@
+import { randomUUID } from "node:crypto";
+import { contactKind } from "#rules";
+import { expose } from "../db/rows.js";
+
+export const userView = (user) =>
+  expose(user, ["id", "authId", "displayName", "phone", "city", "role", "pushToken", "createdAt"]);
+
+/** The user who signs in as `contact`, made if there is none, with `changes` applied. */
+export function ensureUser({ db, now }, contact, changes = {}) {
+  const phone = contactKind(contact) === "phone" ? contact : null;
+  return db
+    .insertInto("users")
+    .values({ id: randomUUID(), authId: contact, phone, createdAt: now, ...changes })
+    .onConflict((clash) => clash.column("authId").doUpdateSet({ authId: contact, ...changes }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

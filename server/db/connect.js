@@ -1,0 +1,28 @@
+import { Kysely, Migrator } from "kysely";
+import { firstRelease } from "./migrations/001-first-release.js";
+
+async function migrate(db, columnTypes) {
+  const migrations = { "001-first-release": { up: (trx) => firstRelease(trx, columnTypes) } };
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}
+
+/**
+ * Opens PostgreSQL at `databaseUrl`, else SQLite in `dataDir`, else SQLite in memory, and brings
+ * its tables up to date. `log` is Kysely's query hook.
+ */
+export async function openDatabase({ databaseUrl, dataDir, log } = {}) {
+  const engine = await import(databaseUrl ? "./postgres.js" : "./sqlite.js");
+  const db = new Kysely({ dialect: engine.createDialect({ databaseUrl, dataDir }), log });
+  try {
+    await migrate(db, engine.COLUMN_TYPES);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}
+
+export const isUniqueViolation = (error) =>
+  error.code === "23505" || error.code === "SQLITE_CONSTRAINT_UNIQUE";

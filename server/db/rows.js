@@ -1,0 +1,60 @@
+import { sql } from "kysely";
+import { notFound } from "../http/refusal.js";
+
+export const selectRow = (db, table, id) =>
+  db.selectFrom(table).selectAll().where("id", "=", id).executeTakeFirst();
+
+export const findRow = async (db, table, id) => (await selectRow(db, table, id)) ?? notFound();
+
+/** Writes the changes, lists and objects as JSON, and applies them to `row` as well. */
+export async function updateRow(db, table, row, changes) {
+  await db.updateTable(table).set(encode(changes)).where("id", "=", row.id).execute();
+  return Object.assign(row, changes);
+}
+
+export function encode(values) {
+  const encoded = {};
+  for (const [column, value] of Object.entries(values)) {
+    encoded[column] = value !== null && typeof value === "object" ? JSON.stringify(value) : value;
+  }
+  return encoded;
+}
+
+/** Those of `values` that are given and differ from `row`. */
+export function changedFrom(row, values) {
+  const differs = ([name, value]) =>
+    value !== undefined && JSON.stringify(value) !== JSON.stringify(row[name]);
+  return Object.fromEntries(Object.entries(values).filter(differs));
+}
+
+export const iso = (time) => (time === null ? null : new Date(time).toISOString());
+
+/** The named columns of a row for a response, with times as ISO 8601. */
+export function expose(row, columns) {
+  const shown = {};
+  for (const column of columns)
+    shown[column] = column.endsWith("At") ? iso(row[column]) : row[column];
+  return shown;
+}
+
+/**
+ * One page of `query`, ordered by the number `by` and then by `id`, with the cursor for the next.
+ * Without `id`, `by` must be unique by itself.
+ */
+export async function readPage(query, { by, id, direction = "desc" }, { cursor, limit = 30 }) {
+  const keys = [by, id]
+    .filter(Boolean)
+    .map((key) => (typeof key === "string" ? sql.ref(key) : key));
+  let page = query.select(sql`${keys[0]}`.as("sortKey")).limit(limit + 1);
+  for (const key of keys) page = page.orderBy(key, direction);
+  if (cursor) {
+    const [sortKey, lastId = ""] = cursor.split("_");
+    const after = [Number(sortKey), lastId].slice(0, keys.length);
+    const comparison = direction === "desc" ? "<" : ">";
+    page = page.where(sql`(${sql.join(keys)})`, comparison, sql`(${sql.join(after)})`);
+  }
+  const rows = await page.execute();
+  const last = rows.length > limit ? rows[limit - 1] : null;
+  const nextCursor = last && (id ? `${last.sortKey}_${last.id}` : String(last.sortKey));
+  return { rows: rows.slice(0, limit), nextCursor };
+}

@@ -1,0 +1,23 @@
+/** Every table, each after those that it refers to. */
+export const TABLES = [
+  "settings",
+  "counters",
+  "signInCodes",
+  "users",
+  "sessions",
+  "groups",
+  "agreements",
+  "memberships",
+  "joins",
+  "catalogItems",
+  "orders",
+  "contributions",
+  "receipts",
+  "refunds",
+  "portionRequests",
+  "allocations",
+  "slots",
+  "fulfilments",
+  "history",
+  "notices",
+];

@@ -1,0 +1,165 @@
+import { sql } from "kysely";
+import { cityKey } from "#rules";
+import { requireOperator } from "../auth/operators.js";
+import { expose, readPage } from "../db/rows.js";
+import { notFound } from "../http/refusal.js";
+import { currentGroup } from "./lock.js";
+import { isActive, isInsider, isOrganizer, selectMembers } from "./store.js";
+import {
+  figuresView,
+  groupSummary,
+  memberBalance,
+  memberSummary,
+  membershipView,
+  organizerTasks,
+  settlementView,
+} from "./views.js";
+
+const DETAIL = [
+  "organizerName",
+  "agreementText",
+  "agreementVersion",
+  "agreementVersionHash",
+  "acceptedMethods",
+  "cancelReason",
+  "cancelledBy",
+  "createdAt",
+  "extendedAt",
+  "firstJoinAt",
+  "fundedAt",
+  "purchasedAt",
+  "butcheredAt",
+  "readyAt",
+  "firstHandoverAt",
+  "completedAt",
+  "cancelledAt",
+];
+
+/** Memberships, the caller's own with what its next step depends on. */
+function selectMembersFor({ db, userId }) {
+  const own = (table, column) =>
+    sql`case when memberships."userId" = ${userId} then
+      (select ${sql.ref(column)} from ${sql.table(table)} where "membershipId" = memberships.id) end`;
+  return selectMembers(db).select([
+    own("portionRequests", "cuts").as("requestedCuts"),
+    own("fulfilments", "status").as("fulfilmentStatus"),
+  ]);
+}
+
+/** The caller's own part in a group: their membership and, for the organizer, what waits. */
+function ownPart(ctx, group, members) {
+  const own = members.find((member) => member.userId === ctx.userId);
+  return {
+    membership: own
+      ? {
+          ...membershipView(group, own),
+          requestedCuts: JSON.parse(own.requestedCuts),
+          fulfilmentStatus: own.fulfilmentStatus,
+        }
+      : null,
+    tasks: isOrganizer(ctx, group) ? organizerTasks(group, members) : null,
+  };
+}
+
+const selectGroups = (db) =>
+  db
+    .selectFrom("groups")
+    .innerJoin("users", "users.id", "groups.organizerId")
+    .selectAll("groups")
+    .select("users.displayName as organizerName");
+
+export async function groupDetail(ctx, id) {
+  const row = await selectGroups(ctx.db)
+    .innerJoin("agreements", (join) =>
+      join
+        .onRef("agreements.groupId", "=", "groups.id")
+        .onRef("agreements.version", "=", "groups.agreementVersion"),
+    )
+    .select("agreements.text as agreementText")
+    .where("groups.id", "=", id)
+    .executeTakeFirst();
+  const group = await currentGroup(ctx, row ?? notFound());
+  const members = await selectMembersFor(ctx)
+    .where("groupId", "=", id)
+    .orderBy("position")
+    .execute();
+
+  const own = ownPart(ctx, group, members);
+  const insider = isInsider(ctx, group, members);
+  if (!insider && !own.membership && group.status !== "open") await requireOperator(ctx);
+  const listed = (member) =>
+    insider
+      ? { ...memberSummary(group, member), paidCents: memberBalance(group, member).paidCents }
+      : memberSummary(group, member);
+  return {
+    ...groupSummary(group),
+    ...expose(group, DETAIL),
+    ...own,
+    members: members.filter(isActive).map(listed),
+    ...(insider && {
+      ...expose(group, ["receivingAccountName", "receivingAccounts"]),
+      ...figuresView(group),
+      settlement: settlementView(group),
+    }),
+  };
+}
+
+// Running groups come before finished ones, and newer before older.
+const RUNNING_FIRST = sql`groups."createdAt" +
+  case when groups.status in ('completed', 'cancelled') then 0 else 100000000000000 end`;
+
+async function chooseGroups(ctx, groups, { mine, past, all, status }) {
+  if (mine === "true") {
+    const joined = ctx.db
+      .selectFrom("memberships")
+      .select("groupId")
+      .where("userId", "=", ctx.userId);
+    const organized = ctx.db
+      .selectFrom("groups")
+      .select("id as groupId")
+      .where("organizerId", "=", ctx.userId);
+    const own = groups
+      .where("groups.id", "in", joined.union(organized))
+      .$if(past === "true", (query) => query.where("status", "in", ["completed", "cancelled"]));
+    return [own, { by: RUNNING_FIRST }];
+  }
+  if (all === "true") {
+    await requireOperator(ctx);
+    return status
+      ? [groups.where("status", "=", status), { by: "closesAt" }]
+      : [groups, { by: "groups.createdAt" }];
+  }
+  const joinable = groups.where("status", "=", "open").where("closesAt", ">=", ctx.now);
+  return [joinable, { by: "closesAt", direction: "asc" }];
+}
+
+export async function listGroups(ctx, query) {
+  const filtered = selectGroups(ctx.db)
+    .$if(Boolean(query.city), (groups) => groups.where("cityKey", "=", cityKey(query.city)))
+    .$if(Boolean(query.animal), (groups) => groups.where("animal", "=", query.animal));
+  const [chosen, order] = await chooseGroups(ctx, filtered, query);
+  const { rows, nextCursor } = await readPage(chosen, { ...order, id: "groups.id" }, query);
+  if (rows.length === 0) return { items: [], nextCursor };
+
+  const groups = await Promise.all(rows.map((row) => currentGroup(ctx, row)));
+  const ids = groups.map((group) => group.id);
+  const organized = groups.filter((group) => isOrganizer(ctx, group)).map((group) => group.id);
+  const members = await selectMembersFor(ctx)
+    .where((eb) =>
+      eb.or([
+        eb.and([eb("userId", "=", ctx.userId), eb("groupId", "in", ids)]),
+        ...(organized.length > 0 ? [eb("groupId", "in", organized)] : []),
+      ]),
+    )
+    .execute();
+  const items = groups.map((group) => ({
+    ...groupSummary(group),
+    organizerName: group.organizerName,
+    ...ownPart(
+      ctx,
+      group,
+      members.filter((member) => member.groupId === group.id),
+    ),
+  }));
+  return { items, nextCursor };
+}

@@ -1,0 +1,45 @@
+import { isCollecting, isCovered, membershipStatus } from "#rules";
+import { record } from "../db/command.js";
+import { changedFrom, updateRow } from "../db/rows.js";
+import { isActive, saveGroup, tellGroup } from "./store.js";
+
+const taken = (membership) => (isActive(membership) ? membership.shares : 0);
+const paid = (membership) => (membership.covered ? membership.shares : 0);
+
+async function saveShareTotals(tx, group, totals) {
+  const changes = { ...totals };
+  if (group.sharesTaken === group.shareCount && totals.sharesTaken < group.shareCount) {
+    changes.lastFullAt = tx.now;
+  }
+  const funded = totals.sharesPaid === group.shareCount;
+  const flips = isCollecting(group.status) && funded !== (group.status === "funded");
+  if (flips)
+    Object.assign(changes, {
+      status: funded ? "funded" : "open",
+      fundedAt: funded ? tx.now : null,
+    });
+  await saveGroup(tx, group, changes);
+  if (!flips) return;
+
+  const event = funded ? "group_funded" : "group_reopened";
+  record({ ...tx, userId: null }, { groupId: group.id }, event);
+  await tellGroup(tx, group, event);
+}
+
+/**
+ * Changes a membership of a locked group. Every change goes through here, so that Paid, the
+ * group's share totals and Funded always follow from it.
+ */
+export async function saveMembership(tx, { group, membership }, changes, { justRefunded } = {}) {
+  const next = { ...membership, ...changes };
+  next.covered = Number(isCovered(group, next));
+  next.status = membershipStatus(group, next, justRefunded);
+  const totals = {
+    sharesTaken: group.sharesTaken - taken(membership) + taken(next),
+    sharesPaid: group.sharesPaid - paid(membership) + paid(next),
+  };
+
+  const changed = changedFrom(membership, next);
+  if (Object.keys(changed).length > 0) await updateRow(tx.db, "memberships", membership, changed);
+  if (Object.keys(changedFrom(group, totals)).length > 0) await saveShareTotals(tx, group, totals);
+}

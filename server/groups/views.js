@@ -1,0 +1,85 @@
+import { balanceOf, hasReached, membershipCharges, settlementOf, sum, toKg } from "#rules";
+import { expose } from "../db/rows.js";
+import { isActive } from "./store.js";
+
+const SUMMARY = [
+  "id",
+  "organizerId",
+  "title",
+  "animal",
+  "status",
+  "targetPriceCents",
+  "shareCount",
+  "sharePriceCents",
+  "sharesTaken",
+  "sharesPaid",
+  "deliveryFeeCents",
+  "city",
+  "pickupPoint",
+  "closesAt",
+  "expiresAt",
+];
+
+/** What any signed-in user may see of an open group, in a list or beside another resource. */
+export const groupSummary = (group) => expose(group, SUMMARY);
+
+const kgOrNull = (weight) => (weight === null ? null : toKg(weight));
+
+export const figuresView = (group) => ({
+  actualPriceCents: group.actualPriceCents,
+  liveWeightKg: kgOrNull(group.liveWeight),
+  costs: group.costs,
+  meatKg: kgOrNull(group.meat),
+  cutWeights: Object.fromEntries(
+    Object.entries(group.cutWeights).map(([id, weight]) => [id, toKg(weight)]),
+  ),
+});
+
+/** Null before the purchase, and once a cancellation has voided it. */
+export const settlementView = (group) =>
+  hasReached(group.status, "purchased") ? settlementOf(group) : null;
+
+export const memberBalance = (group, membership) =>
+  balanceOf(membershipCharges(group, membership), membership);
+
+/** What any signed-in user may see of a member. */
+export const memberSummary = (group, membership) => ({
+  id: membership.id,
+  displayName: membership.displayName,
+  shares: membership.shares,
+  status: membership.status,
+  isOrganizer: membership.userId === group.organizerId,
+});
+
+const MEMBERSHIP = [
+  "groupId",
+  "userId",
+  "collection",
+  "agreementAcceptedAt",
+  "agreementVersionHash",
+  "pendingCount",
+  "rejectedCount",
+  "leftAt",
+  "releaseReason",
+];
+
+export const mustAcceptAgreement = (group, membership) =>
+  isActive(membership) &&
+  group.status !== "cancelled" &&
+  membership.agreementVersionHash !== group.agreementVersionHash;
+
+/** A membership as its owner and the organizer see it. */
+export const membershipView = (group, membership) => ({
+  ...memberSummary(group, membership),
+  ...expose(membership, MEMBERSHIP),
+  ...memberBalance(group, membership),
+  charges: membershipCharges(group, membership),
+  mustAcceptAgreement: mustAcceptAgreement(group, membership),
+});
+
+/** What waits for the organizer. */
+export const organizerTasks = (group, members) => ({
+  pendingCount: sum(members, (member) => member.pendingCount),
+  refundsDueCount: members.filter((member) => memberBalance(group, member).refundDueCents > 0)
+    .length,
+});

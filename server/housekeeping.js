@@ -1,0 +1,27 @@
+import { expireOverdueGroups } from "./groups/lock.js";
+
+const INTERVAL = 15_000;
+
+async function tidy(ctx) {
+  await expireOverdueGroups(ctx);
+  const lapsing = { sessions: "expiresAt", signInCodes: "expiresAt", counters: "resetsAt" };
+  for (const [table, column] of Object.entries(lapsing)) {
+    await ctx.db.deleteFrom(table).where(column, "<=", ctx.now).execute();
+  }
+}
+
+/** Keeps deadlines with nobody online: once now, then on a timer. Returns what stops it. */
+export async function startHousekeeping({ db, clock, log }) {
+  let running = null;
+  const run = () =>
+    (running ??= tidy({ db, now: clock(), userId: null })
+      .catch((error) => log.error({ stack: error.stack }, "housekeeping failed"))
+      .finally(() => (running = null)));
+
+  await run();
+  const timer = setInterval(run, INTERVAL).unref();
+  return async () => {
+    clearInterval(timer);
+    await running;
+  };
+}

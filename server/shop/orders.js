@@ -1,0 +1,102 @@
+import {
+  MAX_CENTS,
+  ORDER_STAGES,
+  lineTotal,
+  nextOrderStage,
+  quantityProblem,
+  sum,
+  toHundredths,
+} from "#rules";
+import { command, createOnce, record } from "../db/command.js";
+import { expose, updateRow } from "../db/rows.js";
+import { book } from "../fulfilment/booking.js";
+import { leavePlace } from "../fulfilment/slots.js";
+import { fulfilmentOf } from "../fulfilment/store.js";
+import { conflict, refuseField } from "../http/refusal.js";
+import { requireConfirmer, requireParty } from "../payments/accounts.js";
+import { orderAccount } from "./account.js";
+import { lockOrder, readOrder, saveOrder } from "./store.js";
+
+/** The order's lines at today's prices, which it then keeps. */
+async function priceLines(db, wanted) {
+  const items = await db
+    .selectFrom("catalogItems")
+    .selectAll()
+    .where(
+      "id",
+      "in",
+      wanted.map((line) => line.itemId),
+    )
+    .execute();
+  return wanted.map(({ itemId, qty }, index) => {
+    const item = items.find(({ id }) => id === itemId);
+    if (!item?.active)
+      refuseField(`items.${index}.itemId`, "item_unavailable", undefined, item ? 409 : 400);
+    const problem = quantityProblem(item.unit, toHundredths(qty));
+    if (problem) refuseField(`items.${index}.qty`, problem);
+    const lineCents = lineTotal(item.priceCents, toHundredths(qty));
+    return { itemId, qty, ...expose(item, ["name", "animal", "unit", "priceCents"]), lineCents };
+  });
+}
+
+export const placeOrder = (ctx, { expectedTotalCents, ...body }) =>
+  createOnce(ctx, "orders", body, async (tx, insert) => {
+    const items = await priceLines(tx.db, body.items);
+    const totalCents = sum(items, (line) => line.lineCents);
+    if (totalCents > MAX_CENTS) refuseField("items", "number_too_large");
+    if (expectedTotalCents !== undefined && expectedTotalCents !== totalCents)
+      conflict("price_changed");
+
+    const { id } = await insert({
+      userId: tx.userId,
+      items,
+      totalCents,
+      status: "placed",
+      createdAt: tx.now,
+    });
+    const account = orderAccount(tx, await readOrder(tx, id));
+    if (body.fulfilment) await book(tx, account.keys, body.fulfilment);
+    record(tx, account.keys, "order_placed", { totalCents });
+    await account.tellConfirmer("order_placed");
+    return { id };
+  });
+
+async function moveOrder(tx, order, status, reason) {
+  const account = orderAccount(tx, order);
+  await saveOrder(tx, order, { status, cancelReason: reason ?? null });
+  record(tx, account.keys, "order_updated", { status, reason });
+  account.tellPayer("order_updated", { status, reason });
+  return fulfilmentOf(tx.db, account.keys);
+}
+
+export const advanceOrder = (ctx, id, { to }) =>
+  command(ctx, async (tx) => {
+    const order = await lockOrder(tx, id);
+    await requireConfirmer(orderAccount(tx, order));
+    if (ORDER_STAGES.indexOf(order.status) >= ORDER_STAGES.indexOf(to)) return;
+    if (nextOrderStage(order.status) !== to) conflict("wrong_stage");
+    const fulfilment = await moveOrder(tx, order, to);
+    if (to === "delivered" && fulfilment) {
+      await updateRow(tx.db, "fulfilments", fulfilment, {
+        status: "handed_over",
+        settledAt: tx.now,
+      });
+    }
+  });
+
+/** The operator may cancel until delivery, and the buyer until the order is paid. */
+export const cancelOrder = (ctx, id, { reason }) =>
+  command(ctx, async (tx) => {
+    const order = await lockOrder(tx, id);
+    const account = orderAccount(tx, order);
+    await requireParty(tx, account);
+    if (order.status === "cancelled") return;
+    const allowed = (await account.isConfirmer())
+      ? order.status !== "delivered"
+      : order.status === "placed";
+    if (!allowed) conflict("wrong_stage");
+    const fulfilment = await moveOrder(tx, order, "cancelled", reason);
+    if (!fulfilment) return;
+    await tx.db.deleteFrom("fulfilments").where("id", "=", fulfilment.id).execute();
+    await leavePlace(tx, fulfilment.slotId);
+  });

@@ -1,0 +1,67 @@
+import { orderCharges } from "#rules";
+import { requireOperator } from "../auth/operators.js";
+import { expose, readPage } from "../db/rows.js";
+import { slotsOf } from "../fulfilment/slots.js";
+import { fulfilmentOf, fulfilmentView } from "../fulfilment/store.js";
+import { requireParty } from "../payments/accounts.js";
+import { historyPage } from "../payments/history.js";
+import { recordsOf } from "../payments/read.js";
+import { orderAccount } from "./account.js";
+import { orderBalance, readOrder, selectOrders, shopSettings } from "./store.js";
+
+const FIELDS = [
+  "id",
+  "userId",
+  "displayName",
+  "phone",
+  "totalCents",
+  "status",
+  "pendingCount",
+  "rejectedCount",
+  "cancelReason",
+  "createdAt",
+];
+
+const orderSummary = (order) => ({
+  ...expose(order, FIELDS),
+  ...orderBalance(order),
+  items: JSON.parse(order.items),
+});
+
+export const shopDetail = async ({ db, now }) => ({
+  ...(await shopSettings(db)),
+  slots: await slotsOf(db, null, now),
+});
+
+export async function orderDetail(ctx, id) {
+  const order = await readOrder(ctx, id);
+  const account = orderAccount(ctx, order);
+  await requireParty(ctx, account);
+  const { pickupPoint, slots, ...payee } = await shopDetail(ctx);
+  return {
+    ...orderSummary(order),
+    charges: orderCharges(order),
+    payee,
+    ...(await recordsOf(ctx, account)),
+    fulfilment: fulfilmentView(await fulfilmentOf(ctx.db, account.keys)),
+    pickupPoint,
+    slots,
+    history: (await historyPage(ctx, { orderId: id }, true, { limit: 100 })).items,
+  };
+}
+
+/** The caller's orders, newest first; or for an operator `queue`, open ones oldest first. */
+export async function listOrders(ctx, { queue, status, ...page }) {
+  if (queue) await requireOperator(ctx);
+  const orders = selectOrders(ctx.db)
+    .$if(!queue, (query) => query.where("userId", "=", ctx.userId))
+    .$if(queue === "open", (query) => query.where("needsOperator", "=", 1))
+    .$if(Boolean(status), (query) => query.where("status", "=", status));
+  const order = {
+    by: "orders.createdAt",
+    id: "orders.id",
+    direction: queue === "open" ? "asc" : "desc",
+  };
+  const { rows, nextCursor } = await readPage(orders, order, page);
+  return { items: rows.map(orderSummary), nextCursor };
+}
