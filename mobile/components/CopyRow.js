@@ -1,0 +1,67 @@
+import * as Clipboard from "expo-clipboard";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Button from "./Button";
+import Row from "./Row";
+import Stack from "./Stack";
+import Text from "./Text";
+
+const OUTCOME_MS = 2000;
+const ICONS = { copy: "copy-outline", copied: "checkmark", copyFailed: "alert-circle-outline" };
+
+/** Groups a number for reading aloud: phones as they are printed, accounts in fours. */
+function spaceOut(value) {
+  const phone = /^(\+251|0)(\d{2})(\d{3})(\d{4})$/.exec(value);
+  if (!phone) return value.replace(/(\S{4})(?=\S)/g, "$1 ");
+  const [, prefix, ...groups] = phone;
+  return `${prefix === "0" ? prefix : `${prefix} `}${groups.join(" ")}`;
+}
+
+export default function CopyRow({ label, value, spaced, onDark, ...props }) {
+  const { t } = useTranslation();
+  const [state, setState] = useState("copy");
+
+  useEffect(() => {
+    if (state === "copy") return undefined;
+    const timer = setTimeout(() => setState("copy"), OUTCOME_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
+
+  async function copy() {
+    const copied = await Clipboard.setStringAsync(value).catch(() => false);
+    setState(copied ? "copied" : "copyFailed");
+  }
+
+  return (
+    <Row gap="md" {...props}>
+      <Stack gap={2} flex>
+        <Text variant="caption" color={onDark ? "onDarkSecondary" : "textSecondary"}>
+          {label}
+        </Text>
+        <Text
+          selectable
+          variant="strong"
+          weight="bold"
+          color={onDark ? "onDark" : "text"}
+          style={spaced && styles.spaced}
+        >
+          {spaced && value ? spaceOut(value) : value}
+        </Text>
+      </Stack>
+      <Button
+        compact
+        variant={onDark ? "light" : "secondary"}
+        icon={ICONS[state]}
+        label={t(`ui.${state}`)}
+        accessibilityLabel={state === "copy" ? t("ui.copyLabel", { label }) : undefined}
+        aria-live="polite"
+        onPress={copy}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: { letterSpacing: 0.5 },
+});

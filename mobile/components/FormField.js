@@ -1,0 +1,21 @@
+import { useCallback, useRef } from "react";
+
+import Field from "./Field";
+import FormControl from "./FormControl";
+
+/** A typed value of a form, in a Field or another component that takes `onChangeText`. */
+export default function FormField({ form, name, as: Input = Field, style, ...props }) {
+  const ref = useRef(null);
+  const focus = useCallback(() => ref.current?.focus(), []);
+  return (
+    <FormControl form={form} name={name} onReveal={focus} style={style}>
+      <Input
+        ref={ref}
+        value={form.values[name] ?? ""}
+        onChangeText={(text) => form.set(name, text)}
+        error={form.errorFor(name)}
+        {...props}
+      />
+    </FormControl>
+  );
+}

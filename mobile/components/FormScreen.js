@@ -1,0 +1,59 @@
+import { useState } from "react";
+
+import { useOnline } from "../hooks/useOnline";
+import ActionError from "./ActionError";
+import Button from "./Button";
+import ConfirmSheet from "./ConfirmSheet";
+import Screen from "./Screen";
+
+/**
+ * A Screen whose pinned button submits a useForm. `review(input)` gives the ConfirmSheet props of a
+ * summary to show first. `footer` is drawn above the button.
+ */
+export default function FormScreen({ form, submitLabel, disabled, review, footer, ...screen }) {
+  const online = useOnline();
+  const [summary, setSummary] = useState(null);
+  const [reviewing, setReviewing] = useState(false);
+
+  function openReview() {
+    const input = form.check();
+    if (input === null) return;
+    setSummary(review(input));
+    setReviewing(true);
+  }
+
+  // The sheet closes first, so that errors are seen beside their fields and Retry.
+  function confirm() {
+    setReviewing(false);
+    form.submit();
+  }
+
+  return (
+    <>
+      <Screen
+        {...screen}
+        footer={(data) => (
+          <>
+            {typeof footer === "function" ? footer(data) : footer}
+            <ActionError action={form} />
+            <Button
+              label={submitLabel}
+              busy={form.busy}
+              disabled={disabled || !online}
+              onPress={review ? openReview : () => form.submit()}
+            />
+          </>
+        )}
+      />
+      {summary && (
+        <ConfirmSheet
+          {...summary}
+          visible={reviewing}
+          disabled={!online}
+          onClose={() => setReviewing(false)}
+          onConfirm={confirm}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import IconTile from "./IconTile";
+import OptionList from "./OptionList";
+import PickerField from "./PickerField";
+
+export default function SelectField({ label, value, options, onChange, placeholder, ...props }) {
+  const { t } = useTranslation();
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <PickerField
+      label={label}
+      text={chosen?.label}
+      icon={chosen?.icon}
+      left={chosen?.initials ? <IconTile initials={chosen.initials} size={32} /> : null}
+      placeholder={placeholder ?? t("ui.choose")}
+      {...props}
+    >
+      {(close) => (
+        <OptionList
+          label={label}
+          options={options}
+          value={value}
+          onChoose={(next) => {
+            close();
+            onChange(next);
+          }}
+        />
+      )}
+    </PickerField>
+  );
+}
