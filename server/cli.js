@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
-import { readSettings, SETTINGS, UsageError } from "./settings.js";
+import { serve, withDatabase } from "./serve.js";
+import { SETTINGS, UsageError } from "./settings.js";
 
 const OPTIONS = {
   force: { type: "boolean" },
@@ -9,35 +10,22 @@ const OPTIONS = {
   version: { type: "boolean", short: "v" },
 };
 
-async function withDatabase(work) {
-  const settings = readSettings(process.env);
-  const { openDatabase } = await import("./db/connect.js");
-  const db = await openDatabase(settings).catch((error) => {
-    const setting = settings.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
-    throw new UsageError(`${setting}: cannot open the database: ${error.message || error.code}`);
-  });
-  try {
-    return await work(db, settings);
-  } finally {
-    await db.destroy();
-  }
-}
-
-// Each command loads its own code, so that help is instant and the server holds only what it uses.
+// Commands load their own code, so that help is instant and the server holds only what it uses.
 const COMMANDS = [
   {
     name: "serve",
     help: "Serve the API and the web app until stopped",
-    async run() {
-      const { serve } = await import("./serve.js");
-      await withDatabase(serve);
-    },
+    run: () => withDatabase(serve),
   },
   {
     name: "operator add",
     argument: "CONTACT",
+    allowsSpaces: true,
     help: "Make a phone number or e-mail an operator, also before its first sign-in",
-    async run(contact) {
+    async run(typed) {
+      const { ERROR_TEXT, parseContact } = await import("#rules");
+      const contact = parseContact(typed);
+      if (!contact) throw new UsageError(ERROR_TEXT.bad_contact);
       const { addOperator } = await import("./auth/operators.js");
       await withDatabase((db) => addOperator(db, contact));
       console.log(`${contact} is an operator.`);
@@ -60,7 +48,7 @@ const COMMANDS = [
     async run(file, { force }) {
       const { restore } = await import("./db/backup.js");
       const rows = await withDatabase((db) => restore(db, file, { force }));
-      console.log(`Restored ${rows} records from ${file}.`);
+      console.log(`Restored ${rows} records from ${file}. Now start or restart the server.`);
     },
   },
 ];
@@ -102,17 +90,19 @@ async function main(args) {
 
   const command = COMMANDS.find(({ name }) => name.split(" ")[0] === positionals[0]);
   if (!command) throw new UsageError(`There is no command "${positionals[0]}". See kircha --help.`);
-  const words = usageOf(command).split(" ");
-  const fits = (word, i) => (word === command.argument ? positionals[i] : word === positionals[i]);
-  if (positionals.length !== words.length || !words.every(fits)) {
+  const words = command.name.split(" ");
+  const rest = positionals.slice(words.length);
+  const mostWords = command.allowsSpaces ? Infinity : 1;
+  const fits = command.argument ? rest[0] && rest.length <= mostWords : rest.length === 0;
+  if (!fits || words.some((word, i) => word !== positionals[i])) {
     throw new UsageError(`Usage: kircha ${usageOf(command)}`);
   }
-  await command.run(positionals.at(-1), values);
+  await command.run(rest.join(" "), values);
 }
 
 await main(process.argv.slice(2)).catch((error) => {
-  // A refusal by a rule, or by the file system, explains itself. Anything else is a fault.
-  const explained = error instanceof UsageError || error.syscall || error.statusCode;
+  // The file system's refusals explain themselves too. Anything else is a fault.
+  const explained = error instanceof UsageError || error.syscall;
   console.error(explained ? error.message : error.stack);
   process.exitCode = 1;
 });

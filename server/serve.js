@@ -1,8 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { buildApp } from "./app.js";
 import { createSenders } from "./auth/senders.js";
-import { UsageError } from "./settings.js";
+import { readSettings, UsageError } from "./settings.js";
 
 const DRAIN_MS = 25_000;
 
@@ -12,6 +11,21 @@ const serializers = {
   req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
   err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
 };
+
+/** Reads the settings, and keeps the database that they name open while `work` runs. */
+export async function withDatabase(work) {
+  const settings = readSettings(process.env);
+  const { openDatabase } = await import("./db/connect.js");
+  const db = await openDatabase(settings).catch((error) => {
+    const setting = settings.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
+    throw new UsageError(`${setting}: cannot open the database: ${error.message || error.code}`);
+  });
+  try {
+    return await work(db, settings);
+  } finally {
+    await db.destroy();
+  }
+}
 
 async function listen(app, { host, port }) {
   try {
@@ -39,6 +53,7 @@ async function drain(app) {
 export async function serve(db, settings, { onListening } = {}) {
   const { rateLimitPerMinute, codesPerHour, trustProxy, corsOrigins, logLevel } = settings;
   const hasWebApp = existsSync(path.join(settings.webDir, "index.html"));
+  const { buildApp } = await import("./app.js");
   const app = await buildApp({
     db,
     senders: await createSenders(settings),

@@ -90,7 +90,7 @@ export const SETTINGS = {
   RATE_LIMIT_PER_MINUTE: {
     key: "rateLimitPerMinute",
     help: "Requests from one client address",
-    fallback: "6000",
+    fallback: "12000",
     expects: "a whole number above 0",
     read: wholeNumber(1, Number.MAX_SAFE_INTEGER),
   },

@@ -1,4 +1,5 @@
-import { readdirSync } from "node:fs";
+import { mkdtempSync, readdirSync, rmSync } from "node:fs";
+import os from "node:os";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -14,4 +15,13 @@ export function sourceFiles(folder) {
       const file = `${folder}/${entry.name}`;
       return entry.isDirectory() ? sourceFiles(file) : [file];
     });
+}
+
+let scratch;
+process.on("exit", () => scratch && rmSync(scratch, { recursive: true, force: true }));
+
+/** A new temporary folder, removed when the process ends. */
+export function scratchFolder() {
+  scratch ??= mkdtempSync(path.join(os.tmpdir(), "kircha-"));
+  return mkdtempSync(path.join(scratch, "folder-"));
 }

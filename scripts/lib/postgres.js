@@ -5,7 +5,6 @@ import { appendFile, chown, mkdtemp, readFile, rm, writeFile } from "node:fs/pro
 import os from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
-import pg from "pg";
 import { freePorts } from "./ports.js";
 import { findOrInstall, findProgram, isRoot } from "./programs.js";
 
@@ -32,17 +31,6 @@ export function ensurePostgres() {
 function unprivilegedUser() {
   const id = (flag) => Number(execFileSync("id", [flag, "nobody"], { encoding: "utf8" }));
   return { uid: id("-u"), gid: id("-g") };
-}
-
-/** Makes an empty database through a superuser's URL, and returns the new one's URL. */
-export async function createDatabase(superuserUrl) {
-  const name = `kircha_${randomBytes(6).toString("hex")}`;
-  const client = new pg.Client(superuserUrl);
-  await client.connect();
-  await client.query(`CREATE DATABASE ${name}`).finally(() => client.end());
-  const url = new URL(superuserUrl);
-  url.pathname = name;
-  return url.href;
 }
 
 /**
@@ -93,7 +81,10 @@ export async function startPostgres({ durable = false } = {}) {
     url,
     halt,
     resume,
-    createDatabase: () => createDatabase(url),
+    async createDatabase() {
+      const { createPostgresDatabase } = await import("../../server/testing/server.js");
+      return (await createPostgresDatabase(url)).url;
+    },
     restart: (mode) => halt(mode).then(resume),
     stop: () => halt("immediate").then(() => rm(home, { recursive: true, force: true })),
   };

@@ -18,7 +18,8 @@ const wordingIn = (language) => (language === "am" ? WORDING.am : WORDING.en);
 // A gateway's own words can repeat the recipient or the URL's password, and errors are logged.
 // Only its error codes are passed on.
 function notSent(setting, ...codes) {
-  return new Error(`The server at ${setting} took no message: ${codes.filter(Boolean).join(" ")}`);
+  const code = [setting, ...codes].filter(Boolean).join(" ");
+  return Object.assign(new Error(`The gateway took no message: ${code}`), { code });
 }
 
 async function mailSender({ smtpUrl, mailFrom, timeoutMs }) {

@@ -1,0 +1,56 @@
+import sharp from "sharp";
+import { parseContact } from "#rules";
+import { createClient } from "./client.js";
+import { createScenes } from "./scenes.js";
+
+/** Stands where the test client expects an app, and sends its requests to a server's `url`. */
+export function overHttp(server) {
+  return {
+    async inject({ method, url, payload, headers }) {
+      const isJson = payload !== undefined && !(payload instanceof FormData);
+      const response = await fetch(server.url + url, {
+        method: method.toUpperCase(),
+        headers: { ...(isJson && { "content-type": "application/json" }), ...headers },
+        body: isJson ? JSON.stringify(payload) : payload,
+      });
+      const rawPayload = Buffer.from(await response.arrayBuffer());
+      const body = rawPayload.toString();
+      return {
+        statusCode: response.status,
+        headers: Object.fromEntries(response.headers),
+        rawPayload,
+        body,
+        json: () => JSON.parse(body),
+      };
+    },
+  };
+}
+
+/** The scenes, played against a process from `startServerProcess`. */
+export function scenesOn(server) {
+  const codes = new Map();
+  async function inject(request) {
+    const reply = await overHttp(server).inject(request);
+    if (request.url === "/auth/request-code" && reply.statusCode === 204) {
+      const contact = parseContact(request.payload.contact);
+      codes.set(contact, await server.takeCode(contact));
+    }
+    return reply;
+  }
+  return { codes, ...createScenes({ app: { inject }, codes, now: Date.now }) };
+}
+
+/** The same user, talking to another process. With no refresh, the token itself has to hold. */
+export const through = (server, { token, user } = {}) =>
+  createClient(overHttp(server), { token, user });
+
+/** A form that holds a small sample receipt. */
+export async function receiptForm() {
+  const noise = { type: "gaussian", mean: 128, sigma: 30 };
+  const image = await sharp({ create: { width: 120, height: 200, channels: 3, noise } })
+    .jpeg()
+    .toBuffer();
+  const form = new FormData();
+  form.set("receipt", new Blob([image], { type: "image/jpeg" }), "receipt.jpg");
+  return form;
+}
