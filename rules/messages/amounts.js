@@ -156,7 +156,9 @@ function sentAmount(text, { main, total, fees }, isDebit) {
 /** The transfer without its fees, as `{ amountCents, mayIncludeFees? }`, or null when unsure. */
 export function transferAmount(text, amounts, kind) {
   const withRole = (role) => amounts.filter((amount) => amount.role === role);
-  const [main, ...others] = withRole("main");
+  const [main, ...later] = withRole("main");
+  // Only the transfer's own sentence can cast doubt; later ones hold fees and balances by any name.
+  const others = later.filter((other) => !SENTENCE_END.test(text.slice(main.end, other.start)));
   const fees = withRole("fee");
   const feeCents = sum(fees, (fee) => fee.cents);
   // A second figure is fine as a repeat or as the debit with its fees, and a puzzle otherwise.

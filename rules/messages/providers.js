@@ -11,7 +11,7 @@ const NAMES = [
   ["awash", "awash(?: international)? bank|awash ?birr|አዋሽ ባንክ"],
   ["dashen", "dashen (?:bank|super ?app)|ዳሽን ባንክ"],
   ["abyssinia", "(?:bank of )?abyssinia(?: bank)?|boa|አቢሲ[ንኒ]ያ(?: ባንክ)?"],
-  ["other_bank", "(?!(?:your|other|the|a|to|from|our) )[a-z]{3,15} bank|bank of [a-z]{3,15}"],
+  ["other_bank", "(?!(?:your|other|the|and|via|from|our) )[a-z]{3,15} bank|bank of [a-z]{3,15}"],
 ];
 
 const perProvider = (phrase) =>
@@ -30,16 +30,21 @@ const SIGNS = [
   ...perProvider((name) => `${name} (?:account |wallet )?(?:balance|ቀሪ)`),
   ...OWN_WORDING,
   ...perProvider((name) => `(?:your ${name} |${name} (?:[ሂሒ]ሳብ|አካውንት|ቁጥር)ዎ)`),
-  ...perProvider((name) => `(?:[.!።]|thank you,?) (?:- )?${name}(?: s\\.?c)?(?:[.!]|$| -)`),
   ...perProvider((name) => `^${name}:`),
 ];
+const SIGNATURES = perProvider(
+  (name) => `(?:[.!።]|thank you,?)[ \\n]{1,2}(?:- )?${name}(?: s\\.?c)?(?:[.!\\n]|$| -)`,
+);
 
 const MENTIONS = perProvider((name) => `(?<![a-z])${name}`);
 
 /** The method id of the provider that wrote `message`, or null. */
 export function findProvider(message) {
-  const link = readReceiptLink(message);
-  return link?.method ?? SIGNS.find(([, sign]) => sign.test(message))?.[0] ?? null;
+  const line = message.replace(/\n{1,2}/g, " ");
+  const sign =
+    SIGNS.find(([, phrase]) => phrase.test(line)) ??
+    SIGNATURES.find(([, signature]) => signature.test(message));
+  return readReceiptLink(line)?.method ?? sign?.[0] ?? null;
 }
 
 /** The other provider that the account of a transfer names, or null. */
@@ -48,5 +53,7 @@ export function findOtherProvider(account, own) {
     (text, [method, name]) => (method === own ? text.replace(new RegExp(name, "gi"), "") : text),
     account,
   );
-  return MENTIONS.find(([, name]) => name.test(rest))?.[0] ?? null;
+  const named = MENTIONS.find(([, name]) => name.test(rest))?.[0];
+  // CBE Birr names no bank when it pays into an account at CBE.
+  return named ?? (own === "cbe_birr" && /\b1000\d{9}\b/.test(rest) ? "cbe" : null);
 }

@@ -10,6 +10,8 @@ import * as words from "./words.js";
 const PAYEE_ACCOUNT = /\baccount (?:number |no\.? )?\d{6}|\d[*x]{3,12}\d|\b(?:251|0)[79]\d{8}\b/i;
 const MASKED_PHONE = /\(\+?\d{2,6}\*{2,6}\d{2,5}\)/;
 
+const oneSpace = (text) => text.replace(/ {2}/g, " ");
+
 function movedKind(account) {
   if (words.TO_READER.test(account)) return words.FROM_READER.test(account) ? null : "received";
   if (words.FROM_READER.test(account) || words.TO.test(account)) return "sent";
@@ -17,7 +19,7 @@ function movedKind(account) {
 }
 
 /** `sent`, `debited` or `received`, by the first verb; null when no transfer is told of. */
-function findKind(account, method) {
+function findKind(account, method, isRecorded) {
   const [first] = [
     ["sent", words.SENT],
     ["received", words.RECEIVED],
@@ -36,7 +38,8 @@ function findKind(account, method) {
   }
   // telebirr shows a person as a name and a masked phone in every language, whatever the verb.
   const namesPerson = method === "telebirr" && MASKED_PHONE.test(account);
-  return words.MOVED.test(account) || namesPerson ? movedKind(account) : null;
+  const hasMoved = words.MOVED.test(account) || (isRecorded && words.TRANSFER.test(account));
+  return hasMoved || namesPerson ? movedKind(account) : null;
 }
 
 function isTransferBetweenPeople(account, body) {
@@ -55,12 +58,13 @@ function readMessage(lines) {
   const footer = flat.slice(first.end).search(words.FOOTER);
   const body = footer < 0 ? flat : flat.slice(0, first.end + footer);
   const balance = amounts.find(({ role, start }) => role === "balance" && start > first.start);
-  const account = body.slice(0, balance?.end);
+  const account = oneSpace(body.slice(0, balance?.end));
   if (!isTransferBetweenPeople(account, body)) return null;
 
-  const message = flat.replace(/ {2}/g, " ");
-  const method = findProvider(message);
-  const kind = findKind(account.replace(/ {2}/g, " "), method);
+  const message = oneSpace(flat);
+  const method = findProvider(text);
+  const references = findReferences(message, oneSpace(body), method);
+  const kind = findKind(account, method, Boolean(references.reference ?? balance));
   const amount = kind && transferAmount(flat, amounts, kind);
   if (!amount) return null;
 
@@ -68,13 +72,13 @@ function readMessage(lines) {
     payment: {
       method,
       direction: kind === "received" ? "received" : "sent",
-      ...findReferences(message, body.replace(/ {2}/g, " "), method),
+      ...references,
       amountCents: amount.amountCents,
       ...(amount.mayIncludeFees && { mayIncludeFees: true }),
     },
     otherMethod: findOtherProvider(account, method),
     otherAccounts: findOtherAccounts(account),
-    fingerprint: account.slice(first.start).replace(/\s/g, ""),
+    fingerprint: flat.slice(first.start, balance?.end ?? body.length).replace(/\s/g, ""),
   };
 }
 

@@ -3,7 +3,7 @@
 
 import { plainLine } from "../text.js";
 import { findAmounts } from "./amounts.js";
-import { DEBITED, FOOTER, GREETING, MOVED, PAID, RECEIVED, SENT } from "./words.js";
+import { DEBITED, FOOTER, GREETING, MOVED, PAID, RECEIVED, SENT, TRANSFER } from "./words.js";
 
 /** No bank's message is this long, and the bound keeps the work on any text linear. */
 const LONGEST_MESSAGE = 1500;
@@ -28,7 +28,7 @@ const SENTENCE_START = new RegExp(
   ].join("|"),
   "g",
 );
-const VERBS = [SENT, RECEIVED, DEBITED, MOVED, PAID];
+const VERBS = [SENT, RECEIVED, DEBITED, MOVED, PAID, TRANSFER];
 
 /** Plain characters and single spaces, with at most one blank line in a row and no quote marks. */
 export function tidy(text) {

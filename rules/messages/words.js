@@ -10,15 +10,16 @@ export const CURRENCY = "(?:etb|birr|br|qarshii|qar|ብር|ቅርሺ)";
 export const GREETING = new RegExp(
   [
     "Dear[ ,\\n]",
-    "\\b(?:dear|DEAR|Kabajam[aot]{2,4}|Gacaliye|Mudane|Macmiil[a-z]{0,3})[ ,\\n]",
+    "\\b(?:dear|DEAR|Kabajam[aotu]{2,4}|Gacaliye|Mudane|Macmiil[a-z]{0,3})[ ,\\n]",
     "(?<![ሀ-ፚ])(?:ውድ|ክቡር|ክብርት|[ዝየ]ተ?[ኸከ]በር[ሀ-ፚ]{1,3})[ \\n]",
     "\\b[A-Z0-9]{10} Confirmed",
+    "(?:Transfer|Transaction|Payment) [Ss]uccessful!?\\n(?=Amount)",
   ].join("|"),
 );
 
 export const BALANCE = words(
   ["balance", "bal", "haftee[a-z]{0,3}", "hafe", "ha(?:dh|r)aa[a-z]{0,6}", "baaqi[a-z]{0,6}"],
-  ["ቀሪ", "ተረፍ", "ዝተረፈ", "ባላንስ"],
+  ["ቀሪ", "ተረፍ", "ዝተረፈ", "ባላንስ", "ዘለ[ኩካኪ]ም? [ሒሕሂ]ሳብ", "ያለዎት [ሂሒ]ሳብ"],
 );
 
 export const FEE = words(
@@ -67,9 +68,12 @@ export const DEBITED = words(
 
 /** Money moved, and only the prepositions tell which way. */
 export const MOVED = words(
-  ["transferr?ed|transfer|sent|ergam[a-z]{1,6}|darbe[a-z]{0,4}"],
+  ["transferr?ed|sent|ergam[a-z]{1,6}|darbe[a-z]{0,4}|galeera"],
   ["ተላልፏል", "ተላልፎ", "ተልኳል", "ተመሓላሊፉ", "ተላኢኹ"],
 );
+
+/** Also the word of an offer or an instruction, so it needs a reference or a balance beside it. */
+export const TRANSFER = words(["transfer"], ["ዝውውር"]);
 
 export const PAID = words(["paid|payment of|kaffaltan[a-z]{0,7}|bixisay"], ["ከፍለዋል", "ከፊል[ኩካኪ]"]);
 
@@ -93,7 +97,7 @@ export const NOT_DONE = words(
     "pending|awaiting|in progress|being processed|processing|initiated|scheduled|about to",
     "will be (?:sent|transferr?ed|credited|debited|deducted|processed)",
     "revers(?:ed|al)|refund(?:ed)?|returned|credited back",
-    "otp|one[- ]time|(?:secret|verification|confirmation) code|voucher|to (?:confirm|approve)",
+    "otp|one[- ]time|(?:secret|verification|confirmation) code|voucher|to (?:confirm|approve|complete|authori[sz]e)",
     "hin (?:milkoof|milkaa|ergam|darb|raawwat|xumuram)[a-z']{1,8}|deebi'[a-z]{1,6}",
     "guuldarr?[a-z]{2,8}|fashil[a-z]{0,5}|celiyay|ma guul[a-z]{2,10}",
   ],
@@ -115,10 +119,11 @@ export const NOT_A_PERSON = words(
     "bill (?:payment|reference|number|for)|(?:water|electric|electricity|utility|your) bill",
     "subscription|ticket|fuel|school fees?|payment (?:reference )?number",
     "withdraw[a-z]{0,3}|cash[- ]?(?:out|in)|atm|pos|agent|you have (?:successfully )?deposited",
-    "loan|repaid|repayment|overdraft|credit (?:amount|limit|int)|outstanding|endekise|mela loan",
+    "loan|repaid|repay(?:ment)?|telebirr mela|overdraft|credit (?:amount|limit|int)|outstanding|endekise",
     "interest|bonus|cash ?back|reward|prize|lottery|salary|payroll|rec[ei]{2}ved your",
     "(?:for|as|being) (?:[a-z]{2,12} ){0,3}(?:fee|charges?)(?! (?:of|is))",
     "(?:maintenance|monthly|annual|alert|card|ledger) (?:service )?(?:fee|charges?)",
+    "debited (?:with|by) [^ ]{1,16} (?:[^ ]{1,16} )?for (?!.{0,20}(?:transfer|account|\\d))[a-z]{1,15}",
     "paakeejii|qilleensaa|bittan[a-z]{0,7}|liqii|liqaa|dhala|xirmo[a-z]{0,4}|iibsatay|deyn",
   ],
   [
