@@ -1,0 +1,34 @@
+import { reasonSchema } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import { cancelGroup } from "../../api/groups";
+import ActionSheet from "../../components/ActionSheet";
+import ReasonField from "../../components/ReasonField";
+import { organizes } from "./standing";
+
+const REASONS = { organizer: ["tooFew", "price", "animal"], operator: ["rules"] };
+
+export default function CancelGroupSheet({ group, onClose }) {
+  const { t } = useTranslation();
+  const reasons = REASONS[organizes(group) ? "organizer" : "operator"];
+  return (
+    <ActionSheet
+      danger
+      title={t("groups.cancel.title", { title: group.title })}
+      message={t("groups.cancel.message")}
+      confirmLabel={t("groups.cancel.action")}
+      cancelLabel={t("groups.cancel.keep")}
+      onClose={onClose}
+      form={{
+        draft: `cancel-group:${group.id}`,
+        initial: { reason: "" },
+        schema: reasonSchema,
+        submit: (input) => cancelGroup(group.id, input),
+      }}
+    >
+      {(form) => (
+        <ReasonField form={form} reasons={reasons.map((id) => t(`groups.cancel.reason.${id}`))} />
+      )}
+    </ActionSheet>
+  );
+}
