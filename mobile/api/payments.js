@@ -1,0 +1,25 @@
+import { download, post, url } from "./client";
+
+/** The balance, payee and records of a payer: `{ membershipId }` or `{ orderId }`. */
+export const accountUrl = ({ membershipId, orderId }) =>
+  membershipId ? url("/memberships/:id", { id: membershipId }) : url("/orders/:id", { id: orderId });
+export const groupPaymentsUrl = (id) => url("/groups/:id/payments", { id });
+export const statementUrl = (id) => url("/groups/:id/statement", { id });
+export const referencesUrl = (reference) => url("/references", { reference });
+
+const act = (verb) => (id, input) => post(url(`/contributions/:id/${verb}`, { id }), input);
+
+export const submitContribution = (input) => post("/contributions", input);
+export const resubmitContribution = act("resubmit");
+export const retractContribution = act("retract");
+export const confirmContribution = act("confirm");
+export const confirmContributions = (items) => post("/contributions/confirm", { items });
+export const rejectContribution = act("reject");
+export const reverseContribution = act("reverse");
+export const freeReference = act("free");
+
+export const recordRefund = (input) => post("/refunds", input);
+export const voidRefund = (id, input) => post(url("/refunds/:id/void", { id }), input);
+
+export const downloadReceipt = (receiptUrl) => download(receiptUrl);
+export const downloadLedger = (id) => download(url("/groups/:id/ledger.csv", { id }));
