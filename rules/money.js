@@ -5,7 +5,8 @@ export const MAX_CENTS = 10_000_000_000;
 /** 5,000 kg, in hundredths. */
 export const MAX_WEIGHT = 500_000;
 
-const unitPattern = (names) => new RegExp(`^(?:${names})\\.? ?| ?(?:${names})[.።]?$`, "gi");
+const unitPattern = (names) =>
+  new RegExp(`^(?:${names})(?:\\.(?!\\d))? ?| ?(?:${names})[.።]?$`, "gi");
 const BIRR = unitPattern("etb|birr|br|ብር|qarshii");
 const KG = unitPattern("kilograms?|kilos?|kgs?|ኪሎ ?ግራም|ኪሎ|ኪ[./]?ግ");
 
@@ -14,7 +15,10 @@ const PLAIN = /^(\d*)(?:[.,](\d{0,2}))?$/;
 const GROUPED = /^([1-9]\d{0,2}([, '’.])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{0,2}))?$/;
 
 function readHundredths(typed, unit, limit) {
-  const text = plainLine(typed).replace(unit, "");
+  const line = plainLine(typed);
+  // In "Br.45" the full stop could belong to the unit or to the number.
+  if (/^br\.\d{1,2}$/i.test(line)) return { error: "ambiguous_number" };
+  const text = line.replace(/^br\.(?=\d)/i, "").replace(unit, "");
   if (text === "") return { error: "required" };
   if (text.length > 24) return { error: "not_a_number" };
   if (/^[-−–] ?[\d.,]/.test(text)) return { error: "negative" };
