@@ -56,6 +56,8 @@ async function icons() {
   const letters = String.fromCodePoint(...Object.values(glyphs));
   const subset = await subsetFont(await readFile(IONICONS_FONT), letters, SUBSET);
   await writeFile(asset("fonts/Icons.ttf"), subset);
+  const licence = await readFile(path.join(packageDir("@expo/vector-icons"), "LICENSE"));
+  await writeFile(asset("fonts/Icons-MIT.txt"), licence);
   await writeFile(asset("icons.json"), `${JSON.stringify(glyphs, null, 2)}\n`);
 }
 

@@ -29,9 +29,6 @@ export default function BottomSheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <FadeIn rise={false} style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
-      </FadeIn>
       {/* Android draws edge to edge and no longer resizes the window, so both systems pad. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -68,6 +65,10 @@ export default function BottomSheet({
           ) : null}
         </FadeIn>
       </KeyboardAvoidingView>
+      {/* Last in order, so that focus enters the sheet and not the backdrop. */}
+      <FadeIn rise={false} style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+      </FadeIn>
     </Modal>
   );
 }
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.overlay },
-  holder: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  holder: { flex: 1, zIndex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,
     width: "100%",

@@ -49,7 +49,7 @@ export default function ListScreen({
     <ScreenFrame {...frame} footer={draw(footer)} headerRight={draw(headerRight)}>
       <FlatList
         data={draw(items) ?? []}
-        keyExtractor={keyOf}
+        keyExtractor={(item, index) => String(keyOf(item, index))}
         renderItem={({ item, index }) => renderItem(item, index)}
         ListHeaderComponent={
           stale || head ? (

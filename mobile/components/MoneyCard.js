@@ -16,8 +16,11 @@ export default function MoneyCard({
   style,
   testID,
 }) {
-  // The unit is set smaller, so that six-figure sums fit a narrow phone.
+  // The unit is set smaller and said once, so that six-figure sums fit a narrow phone.
   const [, number = amount, unit] = /^(.*\d)(\s\D+)$/.exec(amount) ?? [];
+  const items = figures
+    ?.filter(Boolean)
+    .map((item) => ({ ...item, value: String(item.value).replace(unit ?? "", "") }));
   return (
     <LinearGradient
       colors={gradients.money}
@@ -47,7 +50,7 @@ export default function MoneyCard({
           </Text>
         ) : null}
       </Stack>
-      {figures?.length ? <Figures items={figures} onDark style={styles.figures} /> : null}
+      {items?.length ? <Figures items={items} onDark style={styles.figures} /> : null}
       {children}
     </LinearGradient>
   );

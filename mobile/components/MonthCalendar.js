@@ -1,14 +1,13 @@
 import { addDays, addisDay } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../theme";
 import { inCalendar, useFormat, weekdayOf } from "../utils/format";
 import IconButton from "./IconButton";
 import Row from "./Row";
 import Stack from "./Stack";
 import Text from "./Text";
-import Touchable from "./Touchable";
 
 // Always six weeks, so that the arrows stay under the thumb from month to month.
 const WEEKS = [0, 1, 2, 3, 4, 5];
@@ -45,27 +44,35 @@ export default function MonthCalendar({ value, min, max, onChoose }) {
     const chosen = day === value;
     const ink = (color) => (chosen ? "onDark" : color);
     return (
-      <Touchable
+      <View
         key={weekday}
-        aria-label={date(day)}
-        accessibilityState={{ selected: chosen }}
-        disabled={!isAllowed(day)}
-        onPress={() => onChoose(day)}
-        style={[
-          styles.cell,
-          day === today && styles.today,
-          chosen && styles.chosen,
-          !isAllowed(day) && styles.barred,
-        ]}
-        testID={`day-${day}`}
+        style={[styles.cell, day === today && styles.today, chosen && styles.chosen]}
       >
-        <Text variant="strong" color={ink("text")} maxFontSizeMultiplier={1.3}>
-          {inCalendar(own, day).day}
-        </Text>
-        <Text variant="caption" color={ink("primary")} maxFontSizeMultiplier={1.3}>
-          {inCalendar(other, day).day}
-        </Text>
-      </Touchable>
+        <Stack
+          aria-hidden
+          aria-disabled={!isAllowed(day)}
+          gap={0}
+          align="center"
+          style={!isAllowed(day) && styles.barred}
+        >
+          <Text variant="strong" color={ink("text")} maxFontSizeMultiplier={1.3}>
+            {inCalendar(own, day).day}
+          </Text>
+          <Text variant="caption" color={ink("primary")} maxFontSizeMultiplier={1.3}>
+            {inCalendar(other, day).day}
+          </Text>
+        </Stack>
+        {/* A screen reader hears the whole date in place of two bare numbers. */}
+        <Pressable
+          role="button"
+          aria-label={date(day)}
+          accessibilityState={{ selected: chosen }}
+          disabled={!isAllowed(day)}
+          onPress={() => onChoose(day)}
+          style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+          testID={`day-${day}`}
+        />
+      </View>
     );
   }
 
@@ -138,5 +145,7 @@ const styles = StyleSheet.create({
   },
   today: { backgroundColor: colors.primarySoft },
   chosen: { backgroundColor: colors.primary },
+  target: { position: "absolute", inset: 0, borderRadius: radius.control },
+  pressed: { backgroundColor: colors.track },
   barred: { opacity: 0.3 },
 });

@@ -26,10 +26,7 @@ export default function TabBar({ insets, ...navigator }) {
               style={styles.tab}
             >
               {selected ? <View style={styles.indicator} /> : null}
-              <View>
-                <Icon name={selected ? activeIcon : idleIcon} size={24} color={color} />
-                <Badge count={badge} style={styles.badge} />
-              </View>
+              <Icon name={selected ? activeIcon : idleIcon} size={24} color={color} />
               <Text
                 variant="caption"
                 weight="semibold"
@@ -39,6 +36,7 @@ export default function TabBar({ insets, ...navigator }) {
               >
                 {label}
               </Text>
+              <Badge count={badge} style={styles.badge} />
             </Touchable>
           );
         })}
@@ -70,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.accent,
   },
-  badge: { position: "absolute", top: -5, left: 15 },
+  badge: { position: "absolute", top: 9, left: "50%", marginLeft: 3 },
 });

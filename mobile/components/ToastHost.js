@@ -2,7 +2,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
 import { space } from "../theme";
-import { toastConfig } from "./toastConfig";
+import toastConfig from "./toastConfig";
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
