@@ -1,5 +1,6 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 
@@ -26,11 +27,23 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
-function open(dataDir) {
+/** The switch ignores the busy timeout, and two processes can meet on a new file. */
+async function switchToWal(file) {
+  for (let triesLeft = 200; ; triesLeft -= 1) {
+    try {
+      return file.pragma("journal_mode = WAL");
+    } catch (error) {
+      if (error.code !== "SQLITE_BUSY" || triesLeft === 0) throw error;
+      await sleep(50);
+    }
+  }
+}
+
+async function open(dataDir) {
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = new Database(dataDir ? path.join(dataDir, "kircha.sqlite") : ":memory:");
   file.pragma("busy_timeout = 10000");
-  file.pragma("journal_mode = WAL");
+  await switchToWal(file);
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
 
@@ -46,7 +59,7 @@ function open(dataDir) {
 }
 
 export function createDialect({ dataDir }) {
-  const config = { database: open(dataDir) };
+  const config = { database: () => open(dataDir) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
     createAdapter: () => new TransactionalDdlAdapter(),
