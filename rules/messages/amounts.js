@@ -14,7 +14,7 @@ const SPACED_THOUSANDS = /^(?: \d{3}){1,2}(?:[.,]\d\d?)?(?![\d/:*-])/;
 const NAMES_A_SUM = /\b(?:amount|transfer of|sent|transferr?ed|received|with)[ :]{1,3}$/i;
 const JOINS_LABEL = /^(?: ?\(\d\d?%\))?(?: (?:of|is|now)){0,2}[ :-]{0,3}$/i;
 const PURPOSE = /^[ .]{0,2}(?:for |as |in )?(?:an? |the |\d\d?% )?(?:service |transaction )?/i;
-const SENTENCE_END = /[!።]|፡፡|\n\n|(?<!\b(?:S|bal|avail|acc|no|incl))\. (?=[^\d])/i;
+export const SENTENCE_END = /[!።]|፡፡|\n\n|(?<!\b(?:S|bal|avail|acc|no|incl))\. (?=[^\d])/i;
 
 const LABELS = [
   ["balance", BALANCE],

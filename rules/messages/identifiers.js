@@ -21,12 +21,21 @@ const hasUsualShape = (method, reference) =>
     ? isFtNumber(reference) || reference.length >= 10
     : referenceLooksRight(method, reference);
 
-function writtenReferences(text, method) {
+/** Puts back the spaces that banks drop around a reference: "isDLS7CKG7T3Your balance". */
+const unglue = (text) =>
+  text
+    .replace(/\b(is|number|No|Id|waa)(?=[A-Z0-9]{10})/g, "$1 ")
+    .replace(/(?<![\w-])([A-Z0-9]{10,16})(?=Your|your|Th[ae]|and|on|dha)/g, "$1 ");
+
+function writtenReferences(passage, method) {
+  const text = unglue(passage.replace(LINK, "link"));
   const labelled = [];
   const bare = [];
   for (const match of text.matchAll(TOKEN)) {
     const [token] = match;
     if (!/\d|^[A-Z]{10,11}$/.test(token)) continue;
+    // Mixed case is a reference run into a word, and where one ends is not known.
+    if (/[a-z]/.test(token) && /[A-Z]/.test(token) && !token.startsWith("v2-")) continue;
     const reference = normalizeReference(method, token);
     if (isFtNumber(reference)) labelled.push(reference);
     else if (REFERENCE_LABEL.test(textBefore(text, match))) {
@@ -34,7 +43,7 @@ function writtenReferences(text, method) {
       const after = text.slice(match.index + token.length, match.index + token.length + 14);
       const isBroken = /^(?:$|\.\.|…| (?:\d|[A-Z]{1,9}[\d.]))/.test(after);
       const isSure = hasUsualShape(method, reference) && (after !== "" || method !== null);
-      if (isSure || (!isBroken && token.length >= 8)) labelled.push(reference);
+      if (isSure || (!isBroken && /^[A-Z0-9]{8,20}$/.test(token))) labelled.push(reference);
     } else if (WALLET_REFERENCE.test(token)) bare.push(reference);
   }
   // In a wording with no known label, a wallet's message still holds just one such code.
@@ -53,13 +62,11 @@ function linkedReference(message, method) {
 
 /** `reference` is the writing provider's own; `altReference` is a second one for the same payment. */
 export function findReferences(message, body, method) {
-  const inBody = writtenReferences(body.replace(LINK, "link"), method);
+  const inBody = writtenReferences(body, method);
   // What follows the footer may be the remains of another message, so its shape must fit.
   const written = inBody.length
     ? inBody
-    : writtenReferences(message.replace(LINK, "link"), method).filter((each) =>
-        hasUsualShape(method, each),
-      );
+    : writtenReferences(message, method).filter((each) => hasUsualShape(method, each));
   const linked = linkedReference(message, method);
   const reference =
     written.find((each) => each === linked) ??

@@ -1,25 +1,31 @@
 // Reads banks' and wallets' messages by the meaning of their parts, since the wordings keep
 // changing. A wrong amount or reference costs someone money, so whatever is unsure is left out.
 
-import { findAmounts, transferAmount } from "./amounts.js";
+import { findAmounts, SENTENCE_END, transferAmount } from "./amounts.js";
 import { findOtherAccounts, findReferences } from "./identifiers.js";
 import { findOtherProvider, findProvider } from "./providers.js";
 import { splitMessages, tidy } from "./split.js";
 import * as words from "./words.js";
 
-const PAYEE_ACCOUNT = /\baccount (?:number |no\.? )?\d{6}|\d[*x]{3,12}\d|\b(?:251|0)[79]\d{8}\b/i;
+const PAYEE_ACCOUNT = /\b(?:bank|cbe)\b.{0,40}\d{6}|\d[*x]{3,12}\d|\b(?:251|0)[79]\d{8}\b/i;
 const MASKED_PHONE = /\(\+?\d{2,6}\*{2,6}\d{2,5}\)/;
+
+// A name can be any word: Demewoz means "salary" and Shilimat "prize".
+const NAMES =
+  /^(?:Dear|ውድ) [^ \d]{1,20}|(?:\b(?:to|from|gara) |ወደ|ናብ|ካብ| ከ)[^\d().]{1,50}(?=\(\+?\d{2,6}\*)/gi;
 
 const oneSpace = (text) => text.replace(/ {2}/g, " ");
 
 function movedKind(account) {
   if (words.TO_READER.test(account)) return words.FROM_READER.test(account) ? null : "received";
-  if (words.FROM_READER.test(account) || words.TO.test(account)) return "sent";
+  if (words.FROM_READER.test(account)) return "sent";
+  if (words.PASSED_ON.test(account) && words.FROM.test(account)) return "received";
+  if (words.TO.test(account)) return "sent";
   return words.FROM.test(account) ? "received" : null;
 }
 
 /** `sent`, `debited` or `received`, by the first verb; null when no transfer is told of. */
-function findKind(account, method, isRecorded) {
+function findKind(account, opening, method, isRecorded) {
   const [first] = [
     ["sent", words.SENT],
     ["received", words.RECEIVED],
@@ -34,17 +40,18 @@ function findKind(account, method, isRecorded) {
   // People are paid at an account or a phone; shops and billers are paid by name or till number.
   if (words.PAID.test(account)) {
     const payee = account.slice(account.search(words.TO));
-    return words.TO.test(account) && PAYEE_ACCOUNT.test(payee) ? movedKind(account) : null;
+    return words.TO.test(account) && PAYEE_ACCOUNT.test(payee) ? movedKind(opening) : null;
   }
   // telebirr shows a person as a name and a masked phone in every language, whatever the verb.
   const namesPerson = method === "telebirr" && MASKED_PHONE.test(account);
   const hasMoved = words.MOVED.test(account) || (isRecorded && words.TRANSFER.test(account));
-  return hasMoved || namesPerson ? movedKind(account) : null;
+  return hasMoved || namesPerson ? movedKind(opening) : null;
 }
 
 function isTransferBetweenPeople(account, body) {
-  if (words.NOT_DONE.test(body) || words.NOT_A_PERSON.test(account)) return false;
-  return !words.REQUEST.test(account) || words.SUCCESS.test(account);
+  if (words.NOT_DONE.test(body.replace(NAMES, ""))) return false;
+  if (words.NOT_A_PERSON.test(account.replace(NAMES, ""))) return false;
+  return !words.UNDER_WAY.test(account) || words.SUCCESS.test(account);
 }
 
 function readMessage(lines) {
@@ -64,7 +71,10 @@ function readMessage(lines) {
   const message = oneSpace(flat);
   const method = findProvider(text);
   const references = findReferences(message, oneSpace(body), method);
-  const kind = findKind(account, method, Boolean(references.reference ?? balance));
+  // Prepositions tell the direction only up to the end of the sentence that holds the sum.
+  const stop = body.slice(first.end + 4).search(SENTENCE_END);
+  const opening = oneSpace(stop < 0 ? body : body.slice(0, first.end + 4 + stop));
+  const kind = findKind(account, opening, method, Boolean(references.reference ?? balance));
   const amount = kind && transferAmount(flat, amounts, kind);
   if (!amount) return null;
 

@@ -10,8 +10,10 @@ export const CURRENCY = "(?:etb|birr|br|qarshii|qar|ብር|ቅርሺ)";
 export const GREETING = new RegExp(
   [
     "Dear[ ,\\n]",
-    "\\b(?:dear|DEAR|Kabajam[aotu]{2,4}|Gacaliye|Mudane|Macmiil[a-z]{0,3})[ ,\\n]",
-    "(?<![ሀ-ፚ])(?:ውድ|ክቡር|ክብርት|[ዝየ]ተ?[ኸከ]በር[ሀ-ፚ]{1,3})[ \\n]",
+    "\\b(?:dear|DEAR|Kabajam[aotu]{2,4}|Gacaliye|Macmiil[a-z]{0,3})[ ,\\n]",
+    "(?<![ሀ-ፚ])(?:ውድ|[ዝየ]ተ?[ኸከ]በር[ሀ-ፚ]{1,3})[ \\n]",
+    // These are also titles before a name in mid-sentence.
+    "(?<=^|[.።!] )(?:Mudane|ክቡር|ክብርት) ",
     "\\b[A-Z0-9]{10} Confirmed",
     "(?:Transfer|Transaction|Payment) [Ss]uccessful!?\\n(?=Amount)",
   ].join("|"),
@@ -77,6 +79,9 @@ export const TRANSFER = words(["transfer"], ["ዝውውር"]);
 
 export const PAID = words(["paid|payment of|kaffaltan[a-z]{0,7}|bixisay"], ["ከፍለዋል", "ከፊል[ኩካኪ]"]);
 
+/** Amharic's "has been transferred", which is how telebirr tells of money from a bank. */
+export const PASSED_ON = /ተላልፏል|ተላልፎ/;
+
 export const TO_READER = words(
   ["(?:in)?to your", "gara (?:[^ ]{1,20} ){1,3}keessan[a-z]{0,4}"],
   ["(?:ወደ|ናብ) ?(?:[^ ከ]{1,20} ){0,3}(?:[ሂሒ]ሳብ|[አኣ]ካውንት|ቁጥር|ሕሳብ)(?:ዎ|ኩም|ካ)"],
@@ -92,9 +97,9 @@ export const FROM = words(["from|irraa"], ["(?<![ሀ-ፚ])ከ", "ካብ "]);
 export const NOT_DONE = words(
   [
     "fail(?:ed|s|ure)?|unsuccessful(?:ly)?|declined|rejected|cancell?ed|insufficient|unable",
-    "not (?:been|be|yet|successful|completed?|sent|transferr?ed|credited|debited|rec[ei]{2}ved)",
+    "(?:is|was|were|has|have|did|will)(?: not|n't)|not (?:successful|completed?|sent)",
     "cannot|can't|couldn't|could not|timed out|expire[sd]?|on hold|sorry",
-    "pending|awaiting|in progress|being processed|processing|initiated|scheduled|about to",
+    "pending|awaiting|under review|in progress|being processed|processing|initiated|scheduled|about to",
     "will be (?:sent|transferr?ed|credited|debited|deducted|processed)",
     "revers(?:ed|al)|refund(?:ed)?|returned|credited back",
     "otp|one[- ]time|(?:secret|verification|confirmation) code|voucher|to (?:confirm|approve|complete|authori[sz]e)",
@@ -109,7 +114,8 @@ export const NOT_DONE = words(
   ],
 );
 
-export const REQUEST = words(["request(?:s|ed|ing)?"], ["ጥያቄ", "ጠይቀዋል"]);
+/** Said of a transfer whatever became of it, so it counts only with a word of success. */
+export const UNDER_WAY = words(["request(?:s|ed|ing)?|your transfer"], ["ጥያቄ", "ጠይቀዋል"]);
 export const SUCCESS = words(["success(?:ful|fully)?|completed"], ["በተሳካ", "ተሳክቷል"]);
 
 /** The other side is a shop, a biller, a cash point or the provider itself. */
@@ -119,8 +125,9 @@ export const NOT_A_PERSON = words(
     "bill (?:payment|reference|number|for)|(?:water|electric|electricity|utility|your) bill",
     "subscription|ticket|fuel|school fees?|payment (?:reference )?number",
     "withdraw[a-z]{0,3}|cash[- ]?(?:out|in)|atm|pos|agent|you have (?:successfully )?deposited",
-    "loan|repaid|repay(?:ment)?|telebirr mela|overdraft|credit (?:amount|limit|int)|outstanding|endekise",
-    "interest|bonus|cash ?back|reward|prize|lottery|salary|payroll|rec[ei]{2}ved your",
+    "loan|repaid|repay(?:ment)?|telebirr mela|overdraft|disburse(?:d|ment)|credit (?:amount|limit|int)|outstanding|endekise",
+    "(?:to|from|by) (?:ethio ?telecom|safaricom)(?! ?(?:m-?pesa|account|number))|p(?:ost|re)paid",
+    "interest|profit|dividend|sanduq|promo(?:tion|tional)?|bonus|cash ?back|reward|prize|lottery|salary|payroll|rec[ei]{2}ved your",
     "(?:for|as|being) (?:[a-z]{2,12} ){0,3}(?:fee|charges?)(?! (?:of|is))",
     "(?:maintenance|monthly|annual|alert|card|ledger) (?:service )?(?:fee|charges?)",
     "debited (?:with|by) [^ ]{1,16} (?:[^ ]{1,16} )?for (?!.{0,20}(?:transfer|account|\\d))[a-z]{1,15}",
