@@ -28,6 +28,8 @@ const SENTENCE_START = new RegExp(
   ].join("|"),
   "g",
 );
+// Only English messages go on to repeat a transfer as a debit.
+const ENGLISH_TRANSFER = /\b(?:transferr?ed|sent)\b/i;
 const VERBS = [SENT, RECEIVED, DEBITED, MOVED, PAID, TRANSFER];
 
 /** Plain characters and single spaces, with at most one blank line in a row and no quote marks. */
@@ -73,7 +75,7 @@ function ungreetedStarts(text) {
         starts.push(current.gap ?? start);
         current = {};
       }
-      if (!current.hasSum) current = { hasSum: true, isTransfer: SENT.test(words) };
+      if (!current.hasSum) current = { hasSum: true, isTransfer: ENGLISH_TRANSFER.test(words) };
     }
     current.hasBegun ||= /\d/.test(words);
     if (current.hasBegun && (roles.includes("balance") || FOOTER.test(words))) {
