@@ -1,0 +1,67 @@
+import { ANIMALS } from "@kircha/rules";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { discoverUrl } from "../../api/groups";
+import Chips from "../../components/Chips";
+import CityField from "../../components/CityField";
+import { useUser } from "../../hooks/useUser";
+import { space } from "../../theme";
+import { useFormat } from "../../utils/format";
+import GroupList from "./GroupList";
+import OpenGroupCard from "./OpenGroupCard";
+
+export default function DiscoverScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const homeCity = useUser()?.city;
+  const [chosenCity, setCity] = useState(null);
+  const [animal, setAnimal] = useState("");
+  const city = chosenCity ?? homeCity;
+
+  const filters = (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.edgeToEdge}
+      contentContainerStyle={styles.filters}
+    >
+      <CityField
+        compact
+        label={t("groups.form.city")}
+        anyLabel={t("groups.discover.anyCity")}
+        value={city}
+        onChange={setCity}
+      />
+      <Chips
+        accessibilityLabel={t("groups.form.animal")}
+        options={[
+          { value: "", label: t("groups.discover.anyAnimal") },
+          ...ANIMALS.map((value) => ({ value, label: t(`ui.animal.${value}`) })),
+        ]}
+        value={animal}
+        onChange={setAnimal}
+      />
+    </ScrollView>
+  );
+
+  return (
+    <GroupList
+      address={discoverUrl(city, animal)}
+      card={OpenGroupCard}
+      top={filters}
+      emptyAnimal={animal || "sheep"}
+      emptyHint={
+        city
+          ? t("groups.discover.emptyIn", { city: format.city(city) })
+          : t("groups.discover.emptyAnywhere")
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.page, marginVertical: -space.xs },
+  filters: { alignItems: "center", gap: space.sm, paddingHorizontal: space.page },
+});

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import AnimalArt from "../../components/AnimalArt";
+import Card from "../../components/Card";
+import Row from "../../components/Row";
+import Stack from "../../components/Stack";
+import Text from "../../components/Text";
+import { useFormat } from "../../utils/format";
+import { closingText, daysToClosing } from "./closing";
+import SharesBar from "./SharesBar";
+
+/** What the cards of both Home tabs have in common. `summary` stands under the group's name. */
+export default function GroupCard({ group, now, summary, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate("GroupDetail", { groupId: group.id })}>
+      <Row gap="md">
+        <AnimalArt animal={group.animal} size={72} radius={16} />
+        <Stack gap="xs" flex>
+          <Stack gap={0}>
+            <Text variant="strong" numberOfLines={2}>
+              {group.title}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {`${t(`ui.animal.${group.animal}`)} · ${format.city(group.city)}`}
+            </Text>
+          </Stack>
+          {summary}
+        </Stack>
+      </Row>
+      <SharesBar
+        group={group}
+        aside={group.status === "open" && closingText(group, now, t, format)}
+        asideColor={daysToClosing(group, now) <= 1 ? "warningText" : "textSecondary"}
+      />
+      {children}
+    </Card>
+  );
+}

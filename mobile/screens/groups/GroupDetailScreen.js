@@ -1,0 +1,117 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { groupUrl } from "../../api/groups";
+import EmptyState from "../../components/EmptyState";
+import IconButton from "../../components/IconButton";
+import Screen from "../../components/Screen";
+import { useResource } from "../../hooks/useResource";
+import { useFormat } from "../../utils/format";
+import { groupLink } from "../../utils/links";
+import { shareText } from "../../utils/share";
+import CancelGroupSheet from "./CancelGroupSheet";
+import AddSharesSheet from "./detail/AddSharesSheet";
+import CollectionSheet from "./detail/CollectionSheet";
+import GroupBanners from "./detail/GroupBanners";
+import GroupFacts from "./detail/GroupFacts";
+import GroupHero from "./detail/GroupHero";
+import GroupTimeline from "./detail/GroupTimeline";
+import LeaveActions from "./detail/LeaveActions";
+import MainAction from "./detail/MainAction";
+import MemberActions from "./detail/MemberActions";
+import MemberList from "./detail/MemberList";
+import MyMoney from "./detail/MyMoney";
+import OrganizerConsole from "./detail/OrganizerConsole";
+import ExtendSheet from "./ExtendSheet";
+import { nextStep } from "./nextStep";
+import { organizes, takesMembers } from "./standing";
+import { STEPS, waitingText } from "./steps";
+import { useNow } from "./useNow";
+import WithdrawSheet from "./WithdrawSheet";
+
+const SHEETS = {
+  addShares: AddSharesSheet,
+  collection: CollectionSheet,
+  withdraw: WithdrawSheet,
+  extend: ExtendSheet,
+  cancel: CancelGroupSheet,
+};
+
+export default function GroupDetailScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const resource = useResource(groupUrl(route.params.groupId));
+  const [sheet, setSheet] = useState(null);
+  const group = resource.data;
+
+  if (!group && [403, 404].includes(resource.error?.status)) {
+    return (
+      <Screen>
+        <EmptyState
+          animal="goat"
+          title={t("groups.detail.unavailable")}
+          message={t("groups.detail.unavailableHint")}
+          actionLabel={t("groups.detail.findAnother")}
+          onAction={() =>
+            navigation.popTo("Tabs", { screen: "Home", params: { screen: "Discover" } })
+          }
+        />
+      </Screen>
+    );
+  }
+  if (!group) return <Screen resource={resource} />;
+
+  const invite = () =>
+    shareText(
+      t("groups.detail.invitation", {
+        title: group.title,
+        amount: format.birr(group.sharePriceCents),
+        date: format.date(group.closesAt),
+        link: groupLink(group.id),
+      }),
+    );
+
+  /** Takes a step, or opens a sheet, by its name. */
+  function act(name) {
+    if (name === "invite") invite();
+    else if (SHEETS[name]) setSheet(name);
+    else navigation.navigate(...STEPS[name].route(group));
+  }
+
+  const step = nextStep(group, now);
+  const parts = { group, now, step, act };
+  const Sheet = SHEETS[sheet];
+
+  return (
+    <>
+      <Screen
+        resource={resource}
+        title={group.title}
+        headerRight={
+          takesMembers(group, now) && (
+            <IconButton
+              icon="share-social-outline"
+              label={t("groups.detail.share")}
+              onPress={invite}
+            />
+          )
+        }
+        footer={(step || waitingText(group, now, t)) && <MainAction {...parts} />}
+      >
+        <GroupBanners {...parts} />
+        <GroupHero {...parts} />
+        <MyMoney {...parts} />
+        {organizes(group) && <OrganizerConsole {...parts} />}
+        <MemberActions {...parts} />
+        <MemberList group={group} />
+        <GroupFacts group={group} />
+        <GroupTimeline group={group} />
+        <LeaveActions {...parts} />
+      </Screen>
+      {Sheet && (
+        <Sheet group={group} membership={group.membership} onClose={() => setSheet(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+
+import PillTabBar from "../../components/PillTabBar";
+import ScreenFrame from "../../components/ScreenFrame";
+import DiscoverScreen from "./DiscoverScreen";
+import HomeHeader from "./HomeHeader";
+import MyGroupsScreen from "./MyGroupsScreen";
+
+const Tab = createBottomTabNavigator();
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame header={<HomeHeader />}>
+      <Tab.Navigator
+        tabBar={(props) => <PillTabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: "top" }}
+      >
+        <Tab.Screen
+          name="MyGroups"
+          component={MyGroupsScreen}
+          options={{ title: t("groups.home.mine") }}
+        />
+        <Tab.Screen
+          name="Discover"
+          component={DiscoverScreen}
+          options={{ title: t("groups.home.discover") }}
+        />
+      </Tab.Navigator>
+    </ScreenFrame>
+  );
+}

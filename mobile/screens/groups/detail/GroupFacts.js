@@ -1,0 +1,63 @@
+import { roundingSurplus } from "@kircha/rules";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Card from "../../../components/Card";
+import Section from "../../../components/Section";
+import SummaryRows from "../../../components/SummaryRows";
+import { useFormat } from "../../../utils/format";
+import { differenceRow } from "../progress/figures";
+import { activeMembership, organizes } from "../standing";
+import ActionRows from "./ActionRows";
+
+export default function GroupFacts({ group }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const open = (screen) => () => navigation.navigate(screen, { groupId: group.id });
+  const { settlement, deliveryFeeCents } = group;
+  const surplus = roundingSurplus(group.targetPriceCents, group.shareCount);
+  const fact = (key, value) => ({ label: t(`groups.${key}`), value });
+
+  const purchase = settlement && [
+    fact("progress.actualPrice", format.birr(settlement.actualPriceCents)),
+    settlement.costsCents > 0 && fact("progress.costs", format.birr(settlement.costsCents)),
+    { ...differenceRow(settlement, t, format), strong: false },
+  ];
+
+  return (
+    <Section title={t("groups.detail.facts")}>
+      <Card>
+        <SummaryRows
+          rows={[
+            fact("organizer", group.organizerName),
+            fact("form.closing", format.date(group.closesAt)),
+            fact("form.pickupPoint", group.pickupPoint),
+            deliveryFeeCents > 0 && fact("form.deliveryFee", format.birr(deliveryFeeCents)),
+            fact(
+              "detail.payBy",
+              group.acceptedMethods.map((id) => t(`payments.method.${id}`)).join(" · "),
+            ),
+            ...(purchase ?? [surplus > 0 && fact("form.surplus", format.birr(surplus))]),
+          ]}
+        />
+      </Card>
+      <ActionRows
+        rows={[
+          {
+            icon: "document-text-outline",
+            title: t("groups.agreement.title"),
+            subtitle: t("groups.agreement.version", { version: group.agreementVersion }),
+            onPress: open("Agreement"),
+          },
+          (activeMembership(group) || organizes(group)) && {
+            icon: "list-outline",
+            title: t("groups.detail.statement"),
+            subtitle: t("groups.detail.statementHint"),
+            onPress: open("Statement"),
+          },
+        ]}
+      />
+    </Section>
+  );
+}

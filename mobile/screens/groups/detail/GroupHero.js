@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+
+import AnimalArt from "../../../components/AnimalArt";
+import Card from "../../../components/Card";
+import Divider from "../../../components/Divider";
+import Figures from "../../../components/Figures";
+import Row from "../../../components/Row";
+import Stack from "../../../components/Stack";
+import Text from "../../../components/Text";
+import { useFormat } from "../../../utils/format";
+import { closingText } from "../closing";
+import GroupStatusPill from "../GroupStatusPill";
+import SharePrice from "../SharePrice";
+import SharesBar from "../SharesBar";
+
+export default function GroupHero({ group, now }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const taken = t("groups.outOf", { part: group.sharesTaken, total: group.shareCount });
+  return (
+    <Card>
+      <Row gap="md">
+        <AnimalArt animal={group.animal} size={88} />
+        <Stack gap="xs" flex>
+          <GroupStatusPill status={group.status} />
+          <SharePrice variant="heading" amount={format.birr(group.sharePriceCents)} />
+          <Text variant="small" color="textSecondary">
+            {`${t(`ui.animal.${group.animal}`)} · ${format.city(group.city)}`}
+          </Text>
+        </Stack>
+      </Row>
+      <SharesBar
+        group={group}
+        aside={group.status === "open" && closingText(group, now, t, format)}
+      />
+      <Divider />
+      <Figures
+        items={[
+          { label: t("groups.form.target"), value: format.birr(group.targetPriceCents) },
+          group.meatKg
+            ? { label: t("groups.progress.meat"), value: format.apiKg(group.meatKg) }
+            : { label: t("groups.detail.sharesTaken"), value: taken },
+        ]}
+      />
+    </Card>
+  );
+}

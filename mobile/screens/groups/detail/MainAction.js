@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+
+import Button from "../../../components/Button";
+import Text from "../../../components/Text";
+import { useOnline } from "../../../hooks/useOnline";
+import { useFormat } from "../../../utils/format";
+import { STEPS, stepWords, waitingText } from "../steps";
+
+export default function MainAction({ group, now, step, act }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const { label, reason } = step
+    ? stepWords(step, group, t, format)
+    : { reason: waitingText(group, now, t) };
+  return (
+    <>
+      <Text variant="small" color="textSecondary" align="center">
+        {reason}
+      </Text>
+      {step && (
+        <Button
+          label={label}
+          icon={STEPS[step].icon}
+          disabled={STEPS[step].online && !online}
+          onPress={() => act(step)}
+        />
+      )}
+    </>
+  );
+}

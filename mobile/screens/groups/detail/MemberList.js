@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import Avatar from "../../../components/Avatar";
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import ListRow from "../../../components/ListRow";
+import Section from "../../../components/Section";
+import StatusPill from "../../../components/StatusPill";
+import Text from "../../../components/Text";
+import { useFormat } from "../../../utils/format";
+
+export const MEMBER_TONES = { paid: "success" };
+const FIRST_FEW = 6;
+
+export default function MemberList({ group }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [showsAll, setShowsAll] = useState(false);
+  const { members } = group;
+  const folded = !showsAll && members.length > FIRST_FEW + 1;
+
+  function describe({ id, shares, isOrganizer }) {
+    const parts = [
+      t("groups.shares", { count: shares }),
+      id === group.membership?.id && t("groups.detail.you"),
+      isOrganizer && t("groups.organizer"),
+    ];
+    return parts.filter(Boolean).join(" · ");
+  }
+
+  return (
+    <Section title={t("groups.detail.members")}>
+      <Card>
+        {members.length === 0 && (
+          <Text variant="small" color="textSecondary">
+            {t("groups.detail.noMembers")}
+          </Text>
+        )}
+        {(folded ? members.slice(0, FIRST_FEW) : members).map((member) => (
+          <ListRow
+            key={member.id}
+            left={<Avatar name={member.displayName} size={36} />}
+            title={member.displayName}
+            subtitle={describe(member)}
+            value={member.paidCents > 0 ? format.birr(member.paidCents) : undefined}
+            badge={
+              <StatusPill
+                label={t(`groups.memberStatus.${member.status}`)}
+                tone={MEMBER_TONES[member.status]}
+              />
+            }
+          />
+        ))}
+        {folded && (
+          <Button
+            compact
+            variant="quiet"
+            label={t("groups.detail.allMembers", { total: members.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { readKg, toHundredths } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import AmountField from "../../../components/AmountField";
+import Banner from "../../../components/Banner";
+import FormField from "../../../components/FormField";
+import FormScreen from "../../../components/FormScreen";
+import { useFormat } from "../../../utils/format";
+import { readApiKg } from "../../../utils/readers";
+import { kgText } from "./figures";
+import RecordedFigures from "./RecordedFigures";
+import StageSteps from "./StageSteps";
+import { useStageForm } from "./useStageForm";
+
+export default function ButcheringForm({ resource, correcting }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const group = resource.data;
+  const form = useStageForm(group, "butchered", correcting, {
+    initial: { meatKg: kgText(group.meatKg) },
+    read: { meatKg: readApiKg },
+  });
+
+  const meat = readKg(form.values.meatKg).value;
+  const perShare = (weight) => format.kg(Math.floor(weight / group.shareCount));
+  const label = t(correcting ? "groups.progress.saveCorrection" : "groups.step.recordButchering");
+  const review = ({ meatKg }) => ({
+    title: label,
+    message: t(
+      correcting ? "groups.progress.meatCorrectionNote" : "groups.progress.butcheringNote",
+    ),
+    rows: [
+      { label: t("groups.progress.meat"), value: format.apiKg(meatKg) },
+      { label: t("groups.progress.perShare"), value: perShare(toHundredths(meatKg)) },
+    ],
+  });
+
+  return (
+    <FormScreen form={form} resource={resource} submitLabel={label} review={review}>
+      {!correcting && <StageSteps group={group} />}
+      <FormField
+        form={form}
+        name="meatKg"
+        as={AmountField}
+        unit={format.words.kg}
+        label={t("groups.progress.meat")}
+        hint={
+          meat > 0
+            ? t("groups.progress.eachShare", { kg: perShare(meat) })
+            : t("groups.progress.meatHint")
+        }
+      />
+      {meat > toHundredths(group.liveWeightKg) && (
+        <Banner
+          message={t("groups.progress.overLiveWeight", { kg: format.apiKg(group.liveWeightKg) })}
+        />
+      )}
+      {!correcting && <RecordedFigures group={group} />}
+    </FormScreen>
+  );
+}

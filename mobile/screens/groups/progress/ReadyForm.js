@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Banner from "../../../components/Banner";
+import FormScreen from "../../../components/FormScreen";
+import RecordedFigures from "./RecordedFigures";
+import StageSteps from "./StageSteps";
+import { useStageForm } from "./useStageForm";
+
+export default function ReadyForm({ resource }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const group = resource.data;
+  const form = useStageForm(group, "ready", false, { initial: {} });
+  const review = () => ({
+    title: t("groups.progress.readyTitle"),
+    message: t("groups.progress.readyMessage"),
+  });
+  return (
+    <FormScreen
+      form={form}
+      resource={resource}
+      submitLabel={t("groups.step.markReady")}
+      review={review}
+    >
+      <StageSteps group={group} />
+      <Banner
+        tone="info"
+        icon="calendar-outline"
+        title={t("groups.progress.slotsTitle")}
+        message={t("groups.progress.slotsHint")}
+        onPress={() => navigation.navigate("Slots", { groupId: group.id })}
+      />
+      <RecordedFigures group={group} />
+    </FormScreen>
+  );
+}

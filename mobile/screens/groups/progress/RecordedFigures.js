@@ -1,0 +1,46 @@
+import { hasReached } from "@kircha/rules";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Banner from "../../../components/Banner";
+import Card from "../../../components/Card";
+import Section from "../../../components/Section";
+import SummaryRows from "../../../components/SummaryRows";
+import { useFormat } from "../../../utils/format";
+import { settlementRows } from "./figures";
+
+/** What has been recorded so far, each part with a way to correct it until the first handover. */
+export default function RecordedFigures({ group }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  if (!hasReached(group.status, "purchased")) return null;
+
+  const part = (stage, rows) => (
+    <Section
+      title={t(`groups.progress.stage.${stage}`)}
+      actionLabel={!group.firstHandoverAt && t(`groups.progress.correct.${stage}`)}
+      onAction={() => navigation.navigate("CorrectFigures", { groupId: group.id, stage })}
+    >
+      <Card>
+        <SummaryRows rows={rows} />
+      </Card>
+    </Section>
+  );
+
+  return (
+    <>
+      {hasReached(group.status, "butchered") &&
+        part("butchered", [
+          { label: t("groups.progress.meat"), value: format.apiKg(group.meatKg) },
+        ])}
+      {part("purchased", [
+        { label: t("groups.progress.liveWeight"), value: format.apiKg(group.liveWeightKg) },
+        ...settlementRows(group.settlement, t, format),
+      ])}
+      {group.firstHandoverAt && (
+        <Banner tone="neutral" icon="lock-closed-outline" message={t("errors.handover_started")} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { amountToPay } from "@kircha/rules";
+
+import { activeMembership, isPastClosing, sharesLeft } from "./standing";
+
+const ofGroup = (screen) => (group) => [screen, { groupId: group.id }];
+const ofMembership = (screen) => (group) => [screen, { membershipId: group.membership.id }];
+
+/**
+ * What can be done in a group. `route(group)` gives the screen; a step without one acts in place.
+ * `urgent` steps hold someone else up, and `online` ones are disabled offline.
+ */
+export const STEPS = {
+  join: { icon: "person-add-outline", route: ofGroup("Agreement"), online: true },
+  acceptAgreement: { icon: "document-text-outline", route: ofGroup("Agreement"), urgent: true },
+  pay: { icon: "wallet-outline", route: ofMembership("Pay"), urgent: true, online: true },
+  fixPayment: { icon: "alert-circle-outline", route: ofMembership("MyPayments"), urgent: true },
+  awaitConfirmation: { icon: "time-outline", route: ofMembership("MyPayments") },
+  awaitRefund: { icon: "arrow-undo-outline", route: ofMembership("MyPayments") },
+  setPreferences: { icon: "restaurant-outline", route: ofMembership("Portions") },
+  viewAllocation: { icon: "pie-chart-outline", route: ofGroup("MyAllocation") },
+  book: { icon: "calendar-outline", route: ofMembership("Fulfilment"), urgent: true },
+  collect: { icon: "key-outline", route: ofMembership("Fulfilment") },
+  invite: { icon: "share-social-outline" },
+  extend: { icon: "calendar-outline", urgent: true, online: true },
+  reviewPayments: { icon: "cash-outline", route: ofGroup("Payments"), urgent: true },
+  recordRefunds: { icon: "arrow-undo-outline", route: ofGroup("Payments"), urgent: true },
+  recordPurchase: { icon: "pricetag-outline", route: ofGroup("Progress") },
+  recordButchering: { icon: "scale-outline", route: ofGroup("Progress") },
+  markReady: { icon: "checkmark-circle-outline", route: ofGroup("Progress") },
+  handOver: { icon: "people-outline", route: ofGroup("Slots") },
+};
+
+const FACTS = {
+  join: (group) => ({ count: sharesLeft(group) }),
+  invite: (group) => ({ count: sharesLeft(group) }),
+  pay: ({ membership }, format) => ({ amount: format.birr(amountToPay(membership)) }),
+  awaitConfirmation: ({ membership }, format) => ({ amount: format.birr(membership.pendingCents) }),
+  awaitRefund: ({ membership }, format) => ({ amount: format.birr(membership.refundDueCents) }),
+  reviewPayments: ({ tasks }) => ({ count: tasks.pendingCount }),
+  recordRefunds: ({ tasks }) => ({ count: tasks.refundsDueCount }),
+};
+
+/** A step's `label` for a button, and the `reason` that it is next. */
+export function stepWords(step, group, t, format) {
+  const name = step === "join" && group.membership ? "rejoin" : step;
+  return {
+    label: t(`groups.step.${name}`),
+    reason: t(`groups.why.${step}`, FACTS[step]?.(group, format)),
+  };
+}
+
+/** What the group is waiting for, for a viewer who has no step to take. */
+export function waitingText(group, now, t) {
+  if (group.status === "cancelled" || group.status === "completed") return null;
+  if (group.membership?.leftAt) return t("groups.waiting.left");
+  if (group.status !== "open") return t(`groups.waiting.${group.status}`);
+  if (sharesLeft(group) === 0)
+    return t(
+      activeMembership(group) || group.tasks ? "groups.waiting.payments" : "errors.group_full",
+    );
+  return isPastClosing(group, now) ? t("errors.group_closed") : null;
+}

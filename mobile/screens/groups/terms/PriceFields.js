@@ -1,0 +1,67 @@
+import {
+  MAX_SHARES,
+  MIN_SHARES,
+  readBirr,
+  readCount,
+  roundingSurplus,
+  sharePrice,
+} from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import AmountField from "../../../components/AmountField";
+import FormChoice from "../../../components/FormChoice";
+import FormField from "../../../components/FormField";
+import MoneyCard from "../../../components/MoneyCard";
+import Stack from "../../../components/Stack";
+import Stepper from "../../../components/Stepper";
+import { useFormat } from "../../../utils/format";
+
+/** The terms that freeze at the first join, but for the animal, with the share price they give. */
+export default function PriceFields({ form }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const target = readBirr(form.values.targetPriceCents).value;
+  const count = readCount(form.values.shareCount).value;
+  const known = target > 0 && count >= MIN_SHARES && count <= MAX_SHARES;
+
+  function explain() {
+    if (!known) return t("groups.form.priceUnknown");
+    const surplus = roundingSurplus(target, count);
+    if (surplus === 0) return t("groups.form.noSurplus");
+    return t("groups.form.surplusNote", { amount: format.birr(surplus) });
+  }
+
+  return (
+    <Stack gap="lg">
+      <FormField
+        form={form}
+        name="targetPriceCents"
+        as={AmountField}
+        label={t("groups.form.target")}
+      />
+      <FormChoice
+        form={form}
+        name="shareCount"
+        as={Stepper}
+        label={t("groups.form.shareCount")}
+        hint={t("groups.form.shareCountHint", { min: MIN_SHARES, max: MAX_SHARES })}
+        min={MIN_SHARES}
+        max={MAX_SHARES}
+      />
+      <MoneyCard
+        label={t("groups.form.sharePrice")}
+        amount={known ? format.birr(sharePrice(target, count)) : "—"}
+        caption={explain()}
+      />
+      <FormField
+        form={form}
+        name="deliveryFeeCents"
+        label={t("groups.form.deliveryFee")}
+        hint={t("groups.form.deliveryFeeHint")}
+        optional
+        keypad="decimal"
+        suffix={format.currency}
+      />
+    </Stack>
+  );
+}

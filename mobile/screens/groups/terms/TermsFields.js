@@ -1,0 +1,88 @@
+import { addisDay } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import Banner from "../../../components/Banner";
+import CityField from "../../../components/CityField";
+import DateField from "../../../components/DateField";
+import FormChoice from "../../../components/FormChoice";
+import FormField from "../../../components/FormField";
+import Section from "../../../components/Section";
+import Stack from "../../../components/Stack";
+import PayeeFields from "../PayeeFields";
+import AgreementFields from "./AgreementFields";
+import AnimalChoice from "./AnimalChoice";
+import FrozenTerms from "./FrozenTerms";
+import PriceFields from "./PriceFields";
+
+/** A new group's fields, or those of `group`. `closing` stands in for a date that is no longer free. */
+export default function TermsFields({ form, now, group, closing }) {
+  const { t } = useTranslation();
+  const joined = Boolean(group?.firstJoinAt);
+  const agreementFrozen = Boolean(group) && group.status !== "open";
+  const agreementHint = joined ? "groups.edit.agreementHint" : "groups.form.agreementHint";
+
+  return (
+    <Stack gap="xxl">
+      <Stack gap="lg">
+        <FormField
+          form={form}
+          name="title"
+          label={t("groups.form.title")}
+          placeholder={t("groups.form.titleExample")}
+        />
+        {joined ? (
+          <FrozenTerms group={group} />
+        ) : (
+          <>
+            <FormChoice
+              form={form}
+              name="animal"
+              as={AnimalChoice}
+              label={t("groups.form.animal")}
+            />
+            <PriceFields form={form} />
+          </>
+        )}
+      </Stack>
+
+      <Section title={t("groups.form.whereWhen")} gap="lg">
+        <FormChoice form={form} name="city" as={CityField} label={t("groups.form.city")} />
+        <FormField
+          form={form}
+          name="pickupPoint"
+          label={t("groups.form.pickupPoint")}
+          placeholder={t("groups.form.pickupExample")}
+        />
+        {closing || (
+          <FormChoice
+            form={form}
+            name="closesAt"
+            as={DateField}
+            label={t("groups.form.closing")}
+            hint={t("groups.form.closingHint")}
+            min={addisDay(now)}
+          />
+        )}
+      </Section>
+
+      <Section
+        title={t("groups.form.payments")}
+        subtitle={t(joined ? "groups.edit.paymentsHint" : "groups.form.paymentsHint")}
+      >
+        <PayeeFields form={form} />
+      </Section>
+
+      <Section title={t("groups.agreement.title")} subtitle={!agreementFrozen && t(agreementHint)}>
+        {agreementFrozen ? (
+          <Banner
+            tone="neutral"
+            icon="lock-closed-outline"
+            message={t("errors.agreement_frozen")}
+          />
+        ) : (
+          <AgreementFields form={form} />
+        )}
+      </Section>
+    </Stack>
+  );
+}
