@@ -4,6 +4,7 @@ export * from "./calendar.js";
 export * from "./cities.js";
 export * from "./contacts.js";
 export * from "./errors.js";
+export * from "./history.js";
 export * from "./messages/index.js";
 export * from "./methods.js";
 export * from "./money.js";

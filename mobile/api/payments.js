@@ -1,8 +1,11 @@
-import { download, post, url } from "./client";
+import { download, post, upload, url } from "./client";
+import { withReceiptPart } from "./receiptPart";
 
 /** The balance, payee and records of a payer: `{ membershipId }` or `{ orderId }`. */
 export const accountUrl = ({ membershipId, orderId }) =>
-  membershipId ? url("/memberships/:id", { id: membershipId }) : url("/orders/:id", { id: orderId });
+  membershipId
+    ? url("/memberships/:id", { id: membershipId })
+    : url("/orders/:id", { id: orderId });
 export const groupPaymentsUrl = (id) => url("/groups/:id/payments", { id });
 export const statementUrl = (id) => url("/groups/:id/statement", { id });
 export const referencesUrl = (reference) => url("/references", { reference });
@@ -21,5 +24,24 @@ export const freeReference = act("free");
 export const recordRefund = (input) => post("/refunds", input);
 export const voidRefund = (id, input) => post(url("/refunds/:id/void", { id }), input);
 
-export const downloadReceipt = (receiptUrl) => download(receiptUrl);
+export const uploadReceipt = (id, base64, onProgress) =>
+  withReceiptPart(id, base64, (part) => {
+    const form = new FormData();
+    form.append("receipt", part);
+    return upload(url("/contributions/:id/receipt", { id }), form, onProgress);
+  });
+
+// A call takes only so many arguments.
+const CHUNK = 8192;
+
+/** The JPEG as base64. An image view cannot fetch it itself: it could not renew the token. */
+export async function downloadReceipt(receiptUrl) {
+  const bytes = new Uint8Array(await download(receiptUrl));
+  let binary = "";
+  for (let start = 0; start < bytes.length; start += CHUNK) {
+    binary += String.fromCharCode(...bytes.subarray(start, start + CHUNK));
+  }
+  return btoa(binary);
+}
+
 export const downloadLedger = (id) => download(url("/groups/:id/ledger.csv", { id }));

@@ -1,4 +1,5 @@
 import { hash, randomUUID } from "node:crypto";
+import { HISTORY_TYPES } from "#rules";
 import { Refusal, conflict } from "../http/refusal.js";
 import { encode, selectRow } from "./rows.js";
 
@@ -23,6 +24,7 @@ export function command({ db, now, userId }, work) {
  * concerns one person. Only that person and whoever handles their money read `privateData`.
  */
 export function record(tx, about, type, data = {}, privateData = null) {
+  if (!HISTORY_TYPES.includes(type)) throw new Error(`Unlisted history type: ${type}`);
   const { groupId = null, orderId = null, userId: subjectId = null } = about;
   const entry = { groupId, orderId, actorId: tx.userId, subjectId, type, data, privateData };
   tx.history.push(encode({ ...entry, createdAt: tx.now }));

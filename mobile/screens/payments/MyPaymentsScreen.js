@@ -1,0 +1,85 @@
+import { amountToPay } from "@kircha/rules";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { accountUrl } from "../../api/payments";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import Divider from "../../components/Divider";
+import EmptyState from "../../components/EmptyState";
+import ListRow from "../../components/ListRow";
+import Screen from "../../components/Screen";
+import { useOnline } from "../../hooks/useOnline";
+import { useResource } from "../../hooks/useResource";
+import { useFormat } from "../../utils/format";
+import WithdrawSheet from "../groups/WithdrawSheet";
+import BalanceCard from "./BalanceCard";
+import PaymentRecords from "./PaymentRecords";
+import StandingBanners from "./StandingBanners";
+
+export default function MyPaymentsScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const f = useFormat();
+  const online = useOnline();
+  const { membershipId } = route.params;
+  const resource = useResource(accountUrl({ membershipId }));
+  const [leaving, setLeaving] = useState(false);
+  const pay = () => navigation.navigate("Pay", { membershipId });
+
+  return (
+    <Screen resource={resource}>
+      {(account) => (
+        <>
+          <BalanceCard account={account}>
+            {amountToPay(account) > 0 && (
+              <Button
+                variant="light"
+                label={t("payments.mine.pay", { amount: f.birr(amountToPay(account)) })}
+                disabled={!online}
+                onPress={pay}
+              />
+            )}
+          </BalanceCard>
+          <StandingBanners account={account} />
+          <PaymentRecords account={account} />
+          {account.contributions.length === 0 && (
+            <EmptyState
+              icon="receipt-outline"
+              title={t("payments.mine.empty")}
+              message={t("payments.mine.emptyWhy")}
+            />
+          )}
+          <Card>
+            <ListRow
+              icon="people-outline"
+              title={account.group.title}
+              subtitle={t("payments.mine.group")}
+              onPress={() => navigation.popTo("GroupDetail", { groupId: account.groupId })}
+            />
+            {amountToPay(account) === 0 && (
+              <>
+                <Divider />
+                <ListRow
+                  icon="add"
+                  title={t("payments.mine.report")}
+                  subtitle={t("payments.mine.reportWhy")}
+                  disabled={!online}
+                  onPress={pay}
+                />
+              </>
+            )}
+          </Card>
+          {account.group.status === "open" && !account.leftAt && (
+            <Button
+              variant="dangerQuiet"
+              label={t("payments.mine.withdraw")}
+              disabled={!online}
+              onPress={() => setLeaving(true)}
+            />
+          )}
+          {leaving && <WithdrawSheet membership={account} onClose={() => setLeaving(false)} />}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+
+import Card from "../../components/Card";
+import CopyRow from "../../components/CopyRow";
+import Divider from "../../components/Divider";
+import Text from "../../components/Text";
+import { wordingFor } from "./paymentState";
+
+/** Every accepted method, with the account to copy into the bank's app. */
+export default function PayeeAccounts({ account }) {
+  const { t } = useTranslation();
+  const { acceptedMethods, receivingAccounts } = account.payee;
+  const banks = acceptedMethods.filter((method) => receivingAccounts[method]);
+  return (
+    <Card>
+      {banks.map((method, index) => (
+        <Fragment key={method}>
+          {index > 0 && <Divider />}
+          <CopyRow
+            // Another bank's account is free text that also names the bank.
+            spaced={/^\+?\d+$/.test(receivingAccounts[method])}
+            label={t(`payments.method.${method}`)}
+            value={receivingAccounts[method]}
+          />
+        </Fragment>
+      ))}
+      {acceptedMethods.includes("cash") && (
+        <Text variant={banks.length > 0 ? "caption" : "small"} color="textSecondary">
+          {t(`payments.pay.${banks.length > 0 ? "orCash" : "onlyCash"}`, wordingFor(account))}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import Banner from "../../components/Banner";
+import { useForm } from "../../hooks/useForm";
+import { keepPhoto, queueFormPhoto, usePhoto } from "../../store/receipts";
+import { useFormat } from "../../utils/format";
+import { showToast } from "../../utils/toast";
+import { pasteDoubts } from "./pasteWords";
+import { wordingFor } from "./paymentState";
+import { outcomeOf, transferForm, transferRows } from "./transfer";
+import { usePhotoPicker } from "./usePhotoPicker";
+
+/**
+ * The form that reports a transfer or corrects one, with its pasted message and its photo. Gives
+ * the `form`, and the props of its FormScreen, PasteMessage and ReceiptField.
+ */
+export function useTransfer(account, { corrected, onDone, ...options }) {
+  const { t } = useTranslation();
+  const f = useFormat();
+  const [reading, setReading] = useState(null);
+  const photo = usePhoto(options.draft);
+  const picker = usePhotoPicker(options.draft, (picked) => keepPhoto(options.draft, picked));
+
+  const form = useForm({
+    ...transferForm(account),
+    ...options,
+    onSuccess(payment) {
+      queueFormPhoto(options.draft, payment.id);
+      showToast(t("payments.pay.sent"), {
+        message: t("payments.pay.sentNext", wordingFor(account)),
+      });
+      onDone();
+    },
+  });
+
+  function review(input) {
+    const name = account.payee.receivingAccountName;
+    return {
+      title: t("payments.review.title"),
+      rows: [
+        name && { label: t("payments.review.to"), value: name },
+        photo && { label: t("payments.receipt.label"), value: t("payments.review.attached") },
+        ...transferRows(input, t, f),
+      ],
+      children: (
+        <>
+          {pasteDoubts(reading, form.values, t).map((doubt) => (
+            <Banner key={doubt} message={doubt} />
+          ))}
+          <Banner {...outcomeOf(account, input.amountCents, corrected, t, f)} />
+        </>
+      ),
+    };
+  }
+
+  return {
+    form,
+    screen: { form, review },
+    paste: { form, payee: account.payee, reading, onRead: setReading },
+    receipt: { draftKey: options.draft, picker, replaces: Boolean(corrected?.receiptUrl) },
+  };
+}
