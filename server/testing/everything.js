@@ -1,3 +1,4 @@
+import { TABLES } from "../db/tables.js";
 import { multipart, picture } from "./uploads.js";
 
 /** Text that only its owner and the responsible organizer or operator may ever be sent. */
@@ -47,14 +48,23 @@ export async function signInCast(server) {
   return cast;
 }
 
-/** A group at `stage` in which the owner has one record of every kind that the stage allows. */
-export async function furnishGroup(server, { owner, fellow, organizer }, stage) {
+/**
+ * A group at `stage` ("open", "funded" or "ready") in which the owner has one record of every kind
+ * that the stage allows. `crowd` are further members.
+ */
+export async function furnishGroup(
+  server,
+  { owner, fellow, organizer },
+  stage,
+  { crowd = [] } = {},
+) {
+  const members = [owner, fellow, ...crowd];
   const receivingAccounts = { telebirr: "0900000000", cbe: ACCOUNT_NUMBER };
   const { group, memberships } = await server.groupAt(stage === "open" ? stage : "funded", {
     organizer,
-    members: [owner, fellow],
-    shares: [1, 1],
-    terms: { receivingAccounts, shareCount: stage === "open" ? 10 : 2 },
+    members,
+    shares: members.map(() => 1),
+    terms: { receivingAccounts, shareCount: stage === "open" ? 40 : members.length },
   });
   const [membership, fellowMembership] = memberships;
   const money = await moveMoney(server, { owner, confirmer: organizer, account: membership });
@@ -106,4 +116,14 @@ export async function furnishOrder(server, { owner, operator }) {
   });
   const money = await moveMoney(server, { owner, confirmer: operator, account: order });
   return { item, slot, emptySlot, booking, order, ...money };
+}
+
+/** Every row of every table, in a steady order. */
+export async function dumpTables(db, tables = TABLES) {
+  const dump = {};
+  for (const table of tables) {
+    const rows = await db.selectFrom(table).selectAll().execute();
+    dump[table] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return dump;
 }

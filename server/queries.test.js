@@ -1,0 +1,56 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { CompiledQuery } from "kysely";
+import { signInCast } from "./testing/everything.js";
+import { REQUESTS, buildScene, send } from "./testing/requests.js";
+import { useServer } from "./testing/suite.js";
+
+const server = useServer();
+
+/** The steps of a query's plan that read a whole table. */
+function wholeTableScans({ sql, parameters }) {
+  const explain = (db, prefix) =>
+    db.executeQuery(CompiledQuery.raw(`${prefix} ${sql}`, parameters));
+  return server.db.transaction().execute(async (db) => {
+    if (!process.env.TEST_DATABASE_URL) {
+      const steps = (await explain(db, "explain query plan")).rows.map(({ detail }) => detail);
+      // Walking an index in order stops at the page's limit.
+      const walksPage = (step) => /USING (COVERING )?INDEX/.test(step) && / limit /.test(sql);
+      return steps.filter((step) => /^SCAN (?!.*CONSTANT ROW)/.test(step) && !walksPage(step));
+    }
+    // On small tables the planner prefers a scan, so ask whether it could do without one.
+    await db.executeQuery(CompiledQuery.raw("set local enable_seqscan = off"));
+    const steps = (await explain(db, "explain")).rows.map((row) => row["QUERY PLAN"]);
+    return steps.filter((step) => step.includes("Seq Scan"));
+  });
+}
+
+test("no request scans a table, or makes more queries for a large group than a small one", async () => {
+  const cast = { ...(await signInCast(server)), signedOut: server.anonymous };
+  const people = [];
+  while (people.length < 38) people.push(await server.signIn());
+  const explained = new Set();
+  const readScenes = {};
+
+  async function queriesFor({ route, scene, allowed, make }, size) {
+    // An open group keeps room for the shares that its requests take.
+    const crowd = people.slice(0, size - (scene === "open" && size > 3 ? 4 : 2));
+    const build = () => buildScene(server, cast, scene, { crowd });
+    const made = await (route.startsWith("GET") ? (readScenes[scene + size] ??= build()) : build());
+    const request = await make(made, server);
+    return server.queriesOf(async () =>
+      assert.ok((await send(cast[allowed[0]], route, request)).status < 300, route),
+    );
+  }
+
+  for (const row of REQUESTS) {
+    const small = await queriesFor(row, 3);
+    if (row.scene !== "none" && row.scene !== "order") {
+      assert.equal((await queriesFor(row, 40)).length, small.length, row.route);
+    }
+    for (const query of small.filter(({ sql }) => /^(select|update|delete|with)/.test(sql))) {
+      if (!explained.has(query.sql)) assert.deepEqual(await wholeTableScans(query), [], query.sql);
+      explained.add(query.sql);
+    }
+  }
+});
