@@ -1,0 +1,78 @@
+import ActionSheet from "../../components/ActionSheet";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import SummaryRows from "../../components/SummaryRows";
+import { shownReference, stateOf } from "../payments/paymentState";
+import { useWords } from "./useWords";
+
+const methodAndReference = (t, record) =>
+  [t(`payments.method.${record.method}`), shownReference(record)].filter(Boolean).join(" · ");
+
+/**
+ * A sheet that decides on `payment` as it was when the sheet opened. If the payment changes
+ * meanwhile, the decision waits until the confirmer has looked at the new one.
+ */
+export default function DecisionSheet({ book, payment, onReview, form, children, ...sheet }) {
+  const { t, format } = useWords();
+  const latest = book.payment(payment.id) ?? payment;
+  const isSettled = latest.status !== payment.status;
+  const isStale = isSettled || latest.version !== payment.version;
+  const name = book.accountOf(payment).displayName;
+  const reference = shownReference(payment);
+
+  const rows = [
+    { label: t("treasury.claim.from"), value: name },
+    { label: t("payments.field.method"), value: t(`payments.method.${payment.method}`) },
+    reference && { label: t("payments.field.reference"), value: reference },
+    {
+      label: t(`treasury.claim.${payment.status === "pending" ? "claimed" : "received"}`),
+      value: format.birr(payment.receivedCents ?? payment.amountCents),
+      strong: true,
+    },
+  ];
+
+  const change = isSettled ? (
+    <Banner
+      tone="info"
+      message={t("treasury.stale.settled", { status: t(`payments.status.${stateOf(latest)}`) })}
+    />
+  ) : (
+    <Banner
+      title={t("treasury.stale.changed", { name })}
+      message={t("treasury.stale.now", {
+        amount: format.birr(latest.amountCents),
+        details: methodAndReference(t, latest),
+      })}
+    >
+      <Button
+        compact
+        variant="secondary"
+        label={t("treasury.stale.review")}
+        onPress={() => onReview(latest)}
+      />
+    </Banner>
+  );
+
+  return (
+    <ActionSheet
+      {...sheet}
+      disabled={isStale}
+      form={{
+        ...form,
+        toInput: (values) => ({ ...(form.toInput?.(values) ?? values), version: payment.version }),
+      }}
+    >
+      {(live) =>
+        // While the request is out, the change may be this very decision.
+        isStale && !live.busy ? (
+          change
+        ) : (
+          <>
+            <SummaryRows rows={rows} />
+            {children(live)}
+          </>
+        )
+      }
+    </ActionSheet>
+  );
+}

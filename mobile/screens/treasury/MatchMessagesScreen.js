@@ -1,0 +1,132 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { confirmClaims } from "../../api/treasury";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import ListScreen from "../../components/ListScreen";
+import Row from "../../components/Row";
+import { useAction } from "../../hooks/useAction";
+import { errorText } from "../../utils/errorText";
+import { showToast } from "../../utils/toast";
+import ConfirmMatches from "./ConfirmMatches";
+import { matchRows, withResult } from "./matching";
+import MatchIntro from "./MatchIntro";
+import MatchRow from "./MatchRow";
+import MatchSummary from "./MatchSummary";
+import OpenSheet from "./OpenSheet";
+import PasteSheet from "./PasteSheet";
+import Remark from "./Remark";
+import { useGroupBook } from "./useGroupBook";
+import { usePastedMessages } from "./usePastedMessages";
+
+export default function MatchMessagesScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const resource = useGroupBook(route.params.groupId);
+  const book = resource.data;
+  // Against only some of the payments, money already confirmed could be offered again.
+  const messages = usePastedMessages(resource.hasMore ? undefined : book?.payments);
+  const { match, problem } = messages;
+  const [sheet, setSheet] = useState(null);
+  const [byHand, setByHand] = useState(false);
+  const [refused, setRefused] = useState([]);
+
+  const confirming = useAction(confirmClaims, {
+    onSuccess(results) {
+      const count = results.filter(({ confirmed }) => confirmed).length;
+      if (count > 0) showToast(t("treasury.match.confirmed", { count }));
+      setRefused(results.filter(({ confirmed }) => !confirmed));
+    },
+  });
+
+  function showPasteSheet(shown) {
+    if (problem) messages.clearProblem();
+    setByHand(shown);
+  }
+
+  function startOver() {
+    messages.clear();
+    setRefused([]);
+  }
+
+  const small = (key, icon, onPress) => (
+    <Button
+      compact
+      variant="quiet"
+      icon={icon}
+      label={t(`treasury.match.${key}`)}
+      onPress={onPress}
+    />
+  );
+  const pasteByHand = small("byHand", "create-outline", () => showPasteSheet(true));
+
+  const intro = ({ pending }) => (
+    <>
+      <MatchIntro pendingCount={pending.length} />
+      <Banner title={t("treasury.match.warning")} message={t("treasury.match.warningWhy")} />
+    </>
+  );
+
+  const review = () => (
+    <>
+      <MatchSummary match={match} />
+      <Remark tone="warning" text={t("treasury.match.warning")} />
+      <Row between wrap>
+        {small("addMore", "add", messages.paste)}
+        {small("startOver", "refresh", startOver)}
+      </Row>
+    </>
+  );
+
+  function mainAction() {
+    if (!match) {
+      return (
+        <Button
+          icon="clipboard-outline"
+          label={t("treasury.match.paste")}
+          onPress={messages.paste}
+        />
+      );
+    }
+    const claims = withResult(match, "exact").map(({ id }) => book.payment(id));
+    if (claims.length > 0)
+      return <ConfirmMatches book={book} claims={claims} action={confirming} />;
+    return <Button variant="secondary" label={t("ui.done")} onPress={() => navigation.goBack()} />;
+  }
+
+  const refusals = () =>
+    refused.map(
+      ({ id, error }) => `${book.accountOf(book.payment(id)).displayName}: ${errorText(t, error)}`,
+    );
+
+  const footer = () => (
+    <>
+      {refused.length > 0 && (
+        <Banner
+          title={t("treasury.match.refused", { count: refused.length })}
+          message={refusals().slice(0, 2).join("\n")}
+        />
+      )}
+      {problem && !byHand ? (
+        <Banner tone="error" message={t(`treasury.match.problem.${problem}`)} />
+      ) : null}
+      {mainAction()}
+      {!match || problem ? pasteByHand : null}
+    </>
+  );
+
+  return (
+    <>
+      <ListScreen
+        list={resource}
+        items={match ? matchRows(t, match) : []}
+        keyOf={(row) => row.key}
+        renderItem={(row) => <MatchRow book={book} row={row} onOpen={setSheet} />}
+        above={match ? review : intro}
+        footer={footer}
+      />
+      {byHand && <PasteSheet messages={messages} onClose={() => showPasteSheet(false)} />}
+      <OpenSheet book={book} sheet={sheet} onChange={setSheet} />
+    </>
+  );
+}

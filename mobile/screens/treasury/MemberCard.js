@@ -1,0 +1,65 @@
+import { formatBirr } from "@kircha/rules";
+
+import Avatar from "../../components/Avatar";
+import Card from "../../components/Card";
+import ListRow from "../../components/ListRow";
+import ProgressBar from "../../components/ProgressBar";
+import Row from "../../components/Row";
+import StatusPill from "../../components/StatusPill";
+import Text from "../../components/Text";
+import { useWords } from "./useWords";
+
+function standingOf({ remainingCents, refundDueCents, owedCents, status, leftAt }) {
+  if (remainingCents > 0) return { key: "owes", cents: remainingCents, tone: "warning" };
+  if (refundDueCents > 0) return { key: "toRefund", cents: refundDueCents, tone: "info" };
+  if (owedCents > 0) return { key: "paid", tone: "success" };
+  if (status === "refunded") return { key: "refunded" };
+  return { key: leftAt ? "left" : "clear" };
+}
+
+export default function MemberCard({ member, onPress }) {
+  const { t, format } = useWords();
+  const { displayName, shares, owedCents, paidCents, pendingCents, remainingCents } = member;
+  const { key, cents, tone } = standingOf(member);
+  const about = [
+    member.leftAt ? t("treasury.standing.left") : t("treasury.member.shares", { count: shares }),
+    member.isOrganizer && t("treasury.member.you"),
+  ];
+  const progress = t("treasury.member.paidOf", {
+    paid: formatBirr(paidCents),
+    total: formatBirr(owedCents),
+  });
+
+  return (
+    <Card gap="sm" onPress={onPress}>
+      <ListRow
+        left={<Avatar name={displayName} />}
+        title={displayName}
+        subtitle={about.filter(Boolean).join(" · ")}
+        value={cents && format.birr(cents)}
+        badge={<StatusPill label={t(`treasury.standing.${key}`)} tone={tone} />}
+      />
+      {remainingCents > 0 && (paidCents > 0 || pendingCents > 0) && (
+        <>
+          <ProgressBar
+            height={6}
+            value={paidCents}
+            pending={pendingCents}
+            max={owedCents}
+            label={progress}
+          />
+          <Row between wrap>
+            <Text variant="caption" color="textSecondary">
+              {progress}
+            </Text>
+            {pendingCents > 0 && (
+              <Text variant="caption" color="textSecondary">
+                {t("treasury.member.pending", { amount: formatBirr(pendingCents) })}
+              </Text>
+            )}
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

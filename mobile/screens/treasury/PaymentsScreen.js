@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import ScreenFrame from "../../components/ScreenFrame";
+import UnderlineTabs from "../../components/UnderlineTabs";
+import DecidedTab from "./DecidedTab";
+import ExportButton from "./ExportButton";
+import MembersTab from "./MembersTab";
+import OpenSheet from "./OpenSheet";
+import PendingTab from "./PendingTab";
+import RefundsTab from "./RefundsTab";
+import Totals from "./Totals";
+import { useGroupBook } from "./useGroupBook";
+
+const TABS = { pending: PendingTab, members: MembersTab, refunds: RefundsTab, decided: DecidedTab };
+const NAMES = Object.keys(TABS);
+
+export default function PaymentsScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const resource = useGroupBook(route.params.groupId);
+  const [sheet, setSheet] = useState(null);
+  const book = resource.data;
+
+  const badges = { pending: book?.pending.length, refunds: book?.refundsDue.length };
+  const mostUrgent = !badges.pending && badges.refunds ? "refunds" : "pending";
+  const tab = NAMES.find((name) => name === route.params.tab) ?? mostUrgent;
+  const Tab = TABS[tab];
+  const showTab = (name) => navigation.setParams({ tab: name });
+
+  function open(next) {
+    // Once work has begun on a tab, finishing it must not switch to another.
+    showTab(tab);
+    setSheet(next);
+  }
+
+  const top = book && (
+    <>
+      <Totals book={book} />
+      <UnderlineTabs
+        value={tab}
+        onChange={showTab}
+        options={NAMES.map((value) => ({
+          value,
+          label: t(`treasury.tabs.${value}`),
+          badge: badges[value],
+        }))}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame top={top} headerRight={book && <ExportButton group={book.group} />}>
+      <Tab resource={resource} onOpen={open} onTab={showTab} />
+      <OpenSheet book={book} sheet={sheet} onChange={setSheet} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,82 @@
+import { formatBirr, readBirr, toDecimal, transferSchema } from "@kircha/rules";
+import { useState } from "react";
+
+import { recordRefund } from "../../api/payments";
+import ActionSheet from "../../components/ActionSheet";
+import AmountField from "../../components/AmountField";
+import CopyRow from "../../components/CopyRow";
+import FormChoice from "../../components/FormChoice";
+import FormField from "../../components/FormField";
+import MethodField from "../payments/MethodField";
+import { payerOf } from "../payments/paymentState";
+import { recordsOf } from "./book";
+import { useWords } from "./useWords";
+
+export default function RefundSheet({ book, account, onClose }) {
+  const { t, format } = useWords();
+  const [refundCount] = useState(() => recordsOf(account, book.refunds).length);
+  const due = account.refundDueCents;
+  const lastPaid = recordsOf(account, book.decided).find(({ status }) => status === "confirmed");
+
+  function afterwards({ amountCents }) {
+    const { value } = readBirr(amountCents);
+    if (value === due) return t("treasury.refund.inFull");
+    const isPart = value > 0 && value < due;
+    return isPart ? t("treasury.refund.inPart", { amount: format.birr(due - value) }) : undefined;
+  }
+
+  return (
+    <ActionSheet
+      title={t("treasury.refund.title", { name: account.displayName })}
+      message={t("treasury.refund.sendFirst", { amount: format.birr(due) })}
+      confirmLabel={t("treasury.refund.action")}
+      onClose={onClose}
+      form={{
+        // With the count in its key, the id of a refund whose reply was lost never serves the next.
+        draft: `refund:${account.id}:${refundCount}`,
+        initial: { amountCents: toDecimal(due), method: lastPaid?.method, reference: "" },
+        read: { amountCents: readBirr },
+        toInput: ({ reference, ...values }) => ({
+          ...values,
+          ...payerOf(account),
+          ...(values.method !== "cash" && { reference }),
+        }),
+        schema: transferSchema,
+        check: ({ amountCents }) => ({
+          amountCents: amountCents > due && {
+            code: "refund_too_large",
+            params: { amount: formatBirr(due) },
+          },
+        }),
+        creates: true,
+        submit: recordRefund,
+        success: t("treasury.refund.done"),
+      }}
+    >
+      {(form) => (
+        <>
+          {account.phone ? (
+            <CopyRow spaced label={t("treasury.member.phone")} value={account.phone} />
+          ) : null}
+          <FormField
+            form={form}
+            name="amountCents"
+            as={AmountField}
+            label={t("payments.field.amount")}
+            hint={afterwards(form.values)}
+          />
+          <FormChoice form={form} name="method" as={MethodField} />
+          {form.values.method !== "cash" && (
+            <FormField
+              form={form}
+              name="reference"
+              label={t("payments.field.reference")}
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          )}
+        </>
+      )}
+    </ActionSheet>
+  );
+}
