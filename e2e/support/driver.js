@@ -1,0 +1,113 @@
+import assert from "node:assert/strict";
+import path from "node:path";
+import axe from "axe-core";
+
+const CONTROLS = ["button", "tab", "radio", "checkbox", "switch", "link"];
+const VISIBLE = { visible: true };
+
+/** A user's hands and eyes on one page. Names are exact strings or patterns; text is a substring. */
+export function createDriver(page, server) {
+  const context = page.context();
+  let offline = false;
+
+  // An open sheet covers the page, so only what is in the topmost one can be used.
+  const scope = () =>
+    page.locator('#root:not(body:has([role="dialog"]) *), [role="dialog"]').last();
+  const role = (kind, name, options) =>
+    scope()
+      .getByRole(kind, { name, exact: true, ...options })
+      .filter(VISIBLE);
+  const control = (name, options) =>
+    CONTROLS.map((kind) => role(kind, name, options)).reduce((all, one) => all.or(one));
+  const field = (label) => role("textbox", label);
+  // A hidden tab or a dismissed toast stays in the page, marked aria-hidden.
+  const text = (content) =>
+    page.getByText(content).and(page.locator(':not([aria-hidden="true"] *)')).filter(VISIBLE);
+
+  const refuseApi = (route) =>
+    ["xhr", "fetch"].includes(route.request().resourceType())
+      ? route.abort("internetdisconnected")
+      : route.fallback();
+
+  /** A phone holds its code, so the page itself loads even while the API is out of reach. */
+  async function load(navigate) {
+    await context.clock.setSystemTime(server.clock.now());
+    if (offline) await context.setOffline(false);
+    await navigate();
+  }
+
+  return {
+    page,
+    role,
+    control,
+    field,
+    text,
+    testId: (id) => scope().getByTestId(id).filter(VISIBLE),
+
+    tap: (name) => control(name).first().click(),
+    fill: (label, value) => field(label).fill(value),
+    see: (content) => text(content).first().waitFor(),
+    gone: (content) => text(content).first().waitFor({ state: "detached" }),
+    disabled: (name) => control(name, { disabled: true }).first().waitFor(),
+    enabled: (name) => control(name, { disabled: false }).first().waitFor(),
+
+    goto: (address) => load(() => page.goto(address)),
+    restart: () => load(() => page.reload()),
+    back: () =>
+      control(/^(Back|ተመለስ)$/)
+        .first()
+        .click(),
+
+    async goOffline() {
+      offline = true;
+      await context.route("**/*", refuseApi);
+      await context.setOffline(true);
+    },
+    async goOnline() {
+      offline = false;
+      await context.unroute("**/*", refuseApi);
+      await context.setOffline(false);
+    },
+
+    /** The server gets the next such request and acts on it, but its reply never arrives. */
+    async loseNextReply(method, pathname) {
+      const matches = (url) => url.pathname === pathname;
+      let lost = false;
+      await page.route(matches, async (route) => {
+        if (lost || route.request().method() !== method) return route.fallback();
+        lost = true;
+        await route.fetch();
+        await route.abort("connectionreset");
+      });
+    },
+
+    async setClipboard(content) {
+      await page.bringToFront();
+      await page.evaluate((value) => navigator.clipboard.writeText(value), content);
+    },
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+
+    /** Saves a screenshot when E2E_SHOTS names a folder. */
+    async shot(name) {
+      if (!process.env.E2E_SHOTS) return;
+      await page.evaluate(() => document.fonts.ready);
+      await page.waitForTimeout(400);
+      await page.screenshot({ path: path.join(process.env.E2E_SHOTS, `${name}.png`) });
+    },
+
+    /** Fails on any serious or critical finding of axe-core. */
+    async checkAccess() {
+      await page.evaluate(axe.source);
+      const { violations } = await page.evaluate(async () => {
+        // Text that is still fading in would be judged by its passing colour.
+        const ending = document.getAnimations().filter((a) => a.effect.getTiming().iterations < 2);
+        await Promise.allSettled(ending.map((animation) => animation.finished));
+        return window.axe.run({ resultTypes: ["violations"] });
+      });
+      const serious = violations
+        .filter(({ impact }) => impact === "serious" || impact === "critical")
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+      assert.deepEqual(serious, []);
+    },
+  };
+}

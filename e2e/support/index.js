@@ -1,0 +1,56 @@
+import assert from "node:assert/strict";
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import { fileURLToPath } from "node:url";
+import { startTestServer } from "../../server/testing/server.js";
+import { createDriver } from "./driver.js";
+import { createPhone } from "./phone.js";
+
+const WEB_DIR = path.resolve(
+  process.env.E2E_WEB_DIR ?? fileURLToPath(new URL("../../mobile/dist", import.meta.url)),
+);
+
+// The browser logs every refused or failed request, and tests cause those on purpose.
+const isPageError = (message) =>
+  message.type() === "error" && !message.text().startsWith("Failed to load resource");
+
+/**
+ * A test of the built app against a fresh, real server. `body` gets `server` (see server/testing)
+ * and `open(client or null, {path, language, timezoneId, width, height, notices, unread})`, which gives a
+ * driver on that user's own phone. Any error in a page fails the test.
+ */
+export function e2e(name, body, serverOptions) {
+  test(name, { timeout: 240_000 }, async (t) => {
+    assert.ok(existsSync(WEB_DIR), `No web build in ${WEB_DIR}. Run: npm run build`);
+    const server = await startTestServer({ webDir: WEB_DIR, ...serverOptions });
+    server.url = await server.app.listen({ host: "127.0.0.1", port: 0 });
+    const drivers = [];
+    const pageErrors = [];
+
+    async function open(client, options = {}) {
+      // Setting a scene leaves notices, whose toast would cover the first screen.
+      if (!options.unread) await client?.post("/notices/read");
+      const page = await (await createPhone(server, client, options)).newPage();
+      page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
+      page.on("console", (message) => isPageError(message) && pageErrors.push(message.text()));
+      const driver = createDriver(page, server);
+      drivers.push(driver);
+      await page.goto(options.path ?? "/");
+      return driver;
+    }
+
+    try {
+      await body({ server, open, t });
+      assert.deepEqual(pageErrors, []);
+    } catch (error) {
+      for (const pageError of pageErrors) t.diagnostic(`Page error: ${pageError}`);
+      const label = name.replace(/\W+/g, "-").slice(0, 60);
+      await Promise.allSettled(drivers.map((driver, n) => driver.shot(`failed-${label}-${n}`)));
+      throw error;
+    } finally {
+      await Promise.all(drivers.map(({ page }) => page.context().close()));
+      await server.close();
+    }
+  });
+}

@@ -1,0 +1,46 @@
+import { sharedBrowser } from "./browser.js";
+
+const WAIT_MS = 20_000;
+
+const saved = (name, record) => ({ name, value: JSON.stringify({ version: 1, ...record }) });
+
+/** What a browser holds once `client` has signed in and answered the question about notices. */
+function storageFor(origin, client, { language, notices }) {
+  const cookies = [];
+  const localStorage = [saved("kircha:settings", { state: { language } })];
+  if (client) {
+    const { user, refreshToken } = client;
+    cookies.push({
+      name: "kircha_session",
+      value: refreshToken,
+      domain: new URL(origin).hostname,
+      path: "/auth",
+      expires: -1,
+      httpOnly: true,
+      secure: false,
+      sameSite: "Strict",
+    });
+    localStorage.push(saved("kircha:session", { state: { user } }));
+    if (notices !== null)
+      localStorage.push(saved(`kircha:choice:${user.id}:notices`, { savedAt: 0, value: notices }));
+  }
+  return { cookies, origins: [{ origin, localStorage }] };
+}
+
+/** A browser context the size of a small phone, whose clock starts at the server's time. */
+export async function createPhone(server, client, options) {
+  const { language = "en", notices = true, width = 360, height = 740 } = options;
+  const browser = await sharedBrowser();
+  const context = await browser.newContext({
+    baseURL: server.url,
+    viewport: { width, height },
+    deviceScaleFactor: process.env.E2E_SHOTS ? 2 : 1,
+    timezoneId: options.timezoneId ?? "Africa/Addis_Ababa",
+    reducedMotion: "reduce",
+    permissions: ["clipboard-read", "clipboard-write"],
+    storageState: storageFor(server.url, client, { language, notices }),
+  });
+  context.setDefaultTimeout(WAIT_MS);
+  await context.clock.setSystemTime(server.clock.now());
+  return context;
+}

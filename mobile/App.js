@@ -1,0 +1,55 @@
+import "./locales";
+
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { watchConnection } from "./api/reachability";
+import ToastHost from "./components/ToastHost";
+import AppNavigator from "./navigation/AppNavigator";
+import AuthNavigator from "./navigation/AuthNavigator";
+import { holdLinks } from "./navigation/linking";
+import { restoreSession, useSession } from "./store/session";
+import { useSettings } from "./store/settings";
+import { colors, MAX_WIDTH } from "./theme";
+import { useAppFonts } from "./utils/fonts";
+
+export default function App() {
+  const fontsReady = useAppFonts();
+  const [restored, setRestored] = useState(false);
+  const signedIn = useSession(({ user }) => Boolean(user));
+  const named = useSession(({ user }) => Boolean(user?.displayName));
+
+  useEffect(watchConnection, []);
+  useEffect(holdLinks, []);
+  useEffect(() => {
+    // Storage that cannot be read leaves the app as if newly installed.
+    Promise.allSettled([useSettings.persist.rehydrate(), restoreSession()]).then(() =>
+      setRestored(true),
+    );
+  }, []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+      <StatusBar style="dark" />
+      <View style={styles.column}>
+        {fontsReady &&
+          restored &&
+          (named ? <AppNavigator /> : <AuthNavigator signedIn={signedIn} />)}
+        <ToastHost />
+      </View>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { backgroundColor: colors.fill },
+  column: {
+    flex: 1,
+    width: "100%",
+    maxWidth: MAX_WIDTH,
+    alignSelf: "center",
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,3 @@
+import { useSession } from "../store/session";
+
+export const useUser = () => useSession((state) => state.user);

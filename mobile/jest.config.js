@@ -1,0 +1,10 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  setupFiles: ["<rootDir>/testing/nativeModules.js"],
+  setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
+  modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/.expo"],
+});
+
+// The first test of a file also pays for compiling React Native.
+module.exports = { projects: ["android", "ios"].map(project), testTimeout: 60_000 };

@@ -1,0 +1,29 @@
+import auth from "./auth";
+import common from "./common";
+import errors from "./errors";
+import fulfilment from "./fulfilment";
+import groups from "./groups";
+import notices from "./notices";
+import operator from "./operator";
+import payments from "./payments";
+import portions from "./portions";
+import profile from "./profile";
+import shop from "./shop";
+import treasury from "./treasury";
+import ui from "./ui";
+
+export default {
+  auth,
+  common,
+  errors,
+  fulfilment,
+  groups,
+  notices,
+  operator,
+  payments,
+  portions,
+  profile,
+  shop,
+  treasury,
+  ui,
+};

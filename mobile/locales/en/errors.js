@@ -1,0 +1,11 @@
+import { ERROR_TEXT } from "@kircha/rules";
+
+export default {
+  ...ERROR_TEXT,
+  id_reused:
+    "Your earlier attempt was saved, with the details that it had then. Check it before you send this as a new one.",
+  network: "The server could not be reached. Check your connection and try again.",
+  timeout: "The server did not answer in time. Try again.",
+  slow: "The server is taking a long time to answer.",
+  unexpected: "Something went wrong. Try again.",
+};

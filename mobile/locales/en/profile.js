@@ -1,0 +1,21 @@
+export default {
+  name: "Your name",
+  city: "City",
+  phone: "Phone number",
+  phoneHint: "For organizers to reach you. It does not change how you sign in.",
+  edit: "Edit profile",
+  saved: "Profile saved",
+  pastGroups: "Past groups",
+  noPastGroups: "No past groups yet",
+  noPastGroupsHint: "Groups appear here once they are completed or cancelled.",
+  completed: "Completed",
+  cancelled: "Cancelled",
+  ended: "You left",
+  operator: "Operator panel",
+  notices: "Show notices",
+  noticesHint: "A short message while the app is open, when a payment or group changes.",
+  signOut: "Sign out",
+  signOutTitle: "Sign out?",
+  signOutMessage:
+    "Saved data and unsent forms are removed from this phone. Your groups and payments stay in your account.",
+};

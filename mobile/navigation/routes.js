@@ -1,0 +1,22 @@
+import fulfilment from "../screens/fulfilment/routes";
+import groups from "../screens/groups/routes";
+import notices from "../screens/notices/routes";
+import operator from "../screens/operator/routes";
+import payments from "../screens/payments/routes";
+import portions from "../screens/portions/routes";
+import profile from "../screens/profile/routes";
+import shop from "../screens/shop/routes";
+import treasury from "../screens/treasury/routes";
+
+/** The stack's screens: `{name, path (under /app/), title (a text key), load, screens?}`. */
+export const ROUTES = [
+  ...groups,
+  ...payments,
+  ...portions,
+  ...fulfilment,
+  ...treasury,
+  ...notices,
+  ...shop,
+  ...profile,
+  ...operator,
+];

@@ -1,0 +1,68 @@
+import { verifySchema } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import { requestCode, verifyCode } from "../../api/auth";
+import ActionError from "../../components/ActionError";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import CodeField from "../../components/CodeField";
+import FormField from "../../components/FormField";
+import FormScreen from "../../components/FormScreen";
+import IconTile from "../../components/IconTile";
+import Row from "../../components/Row";
+import Stack from "../../components/Stack";
+import Text from "../../components/Text";
+import { useAction } from "../../hooks/useAction";
+import { useForm } from "../../hooks/useForm";
+
+export default function CodeScreen({ route }) {
+  const { t, i18n } = useTranslation();
+  const { contact } = route.params;
+  const form = useForm({
+    initial: { code: "" },
+    toInput: ({ code }) => ({ contact, code }),
+    schema: verifySchema,
+    submit: verifyCode,
+  });
+  const resend = useAction(() => requestCode({ contact, language: i18n.language }), {
+    success: t("auth.resent"),
+    onSuccess: form.reset,
+  });
+
+  return (
+    <FormScreen form={form} submitLabel={t("auth.signIn")}>
+      <Stack gap="xs" align="center">
+        <IconTile icon="chatbubble-ellipses-outline" tone="success" size={64} />
+        <Text color="textSecondary" align="center">
+          {t("auth.codeSentTo")}
+        </Text>
+        <Text variant="strong" align="center">
+          {contact}
+        </Text>
+      </Stack>
+      <Card>
+        <FormField
+          form={form}
+          name="code"
+          as={CodeField}
+          label={t("auth.code")}
+          autoFocus
+          onComplete={() => form.submit()}
+        />
+      </Card>
+      <Row justify="center" gap={0} wrap>
+        <Text variant="small" color="textSecondary">
+          {t("auth.noCode")}
+        </Text>
+        <Button
+          compact
+          variant="quiet"
+          label={t("auth.resend")}
+          busy={resend.busy}
+          onPress={() => resend.run()}
+        />
+      </Row>
+      <ActionError action={resend} />
+    </FormScreen>
+  );
+}

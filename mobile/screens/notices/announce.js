@@ -1,0 +1,22 @@
+import { i18n } from "../../locales";
+import { navigationRef } from "../../navigation/navigationRef";
+import { formatFor } from "../../utils/format";
+import { showToast } from "../../utils/toast";
+import { describeNotice } from "./describeNotice";
+
+const DURATION_MS = 5000;
+
+/** One toast for the newest notice. With more behind it, the toast opens the list. */
+export function announceNotices(notices) {
+  if (notices.length === 0) return;
+  const { t, language } = i18n;
+  const { headline, subject, tone, target } = describeNotice(notices[0], t, formatFor(language));
+  const several = notices.length > 1;
+  showToast(headline, {
+    type: tone === "success" || tone === "error" ? tone : "info",
+    message: several ? `${subject} · ${t("notices.several", { total: notices.length })}` : subject,
+    duration: DURATION_MS,
+    onPress: () =>
+      navigationRef.isReady() && navigationRef.navigate(...(several ? ["Notices"] : target)),
+  });
+}

@@ -1,0 +1,70 @@
+const group = (name) => (notice) => [name, { groupId: notice.groupId }];
+const membership = (name) => (notice) =>
+  notice.data.membershipId
+    ? [name, { membershipId: notice.data.membershipId }]
+    : group("GroupDetail")(notice);
+
+const PAYMENTS = membership("MyPayments");
+
+/** Type → its icon, its tone, and the screen that it opens if not the group's own. */
+const KINDS = {
+  group_funded: ["checkmark-circle-outline", "success"],
+  group_reopened: ["refresh-outline", "warning"],
+  group_purchased: ["pricetag-outline", "info"],
+  group_butchered: ["restaurant-outline", "info"],
+  group_ready: ["bag-check-outline", "success"],
+  group_completed: ["checkmark-done-outline", "success"],
+  group_cancelled: ["close-circle-outline", "error"],
+  group_extended: ["calendar-outline", "info"],
+  group_corrected: ["create-outline", "info"],
+  agreement_changed: ["document-text-outline", "warning"],
+  accounts_changed: ["wallet-outline", "warning"],
+  member_joined: ["person-add-outline", "neutral"],
+  member_withdrew: ["person-remove-outline", "neutral"],
+  member_released: ["person-remove-outline", "warning"],
+  payment_submitted: ["cash-outline", "warning", group("Payments")],
+  payment_confirmed: ["cash-outline", "success", PAYMENTS],
+  payment_rejected: ["alert-circle-outline", "error", PAYMENTS],
+  payment_reversed: ["alert-circle-outline", "error", PAYMENTS],
+  refund_recorded: ["arrow-undo-outline", "success", PAYMENTS],
+  refund_voided: ["arrow-undo-outline", "warning", PAYMENTS],
+  portions_reminder: ["restaurant-outline", "warning", membership("Portions")],
+  portions_marked: ["restaurant-outline", "info", group("MyAllocation")],
+  handed_over: ["bag-check-outline", "success"],
+  handover_missed: ["time-outline", "warning", membership("Fulfilment")],
+  order_placed: ["receipt-outline", "info"],
+  order_updated: ["receipt-outline", "info"],
+};
+
+function headlineKey({ type, data }) {
+  if (type === "order_updated") return `notices.order.${data.status}`;
+  if (type === "portions_marked" && typeof data.met === "boolean")
+    return data.met ? "notices.portions.met" : "notices.portions.unmet";
+  return `notices.type.${type}`;
+}
+
+function explanation({ type, data }, t) {
+  if (data.reason) return t("notices.reason", { reason: data.reason });
+  return type === "group_cancelled" ? t("notices.closingPassed") : null;
+}
+
+/** A notice in words, with the `[route, params]` that it opens. */
+export function describeNotice(notice, t, format) {
+  const { type, data, orderId } = notice;
+  // A newer server may send kinds that this app does not know.
+  const [icon = "notifications-outline", tone = "neutral", open = group("GroupDetail")] =
+    KINDS[type] ?? [];
+  return {
+    icon,
+    tone,
+    headline: t([headlineKey(notice), "notices.other"], {
+      name: data.name,
+      shares: data.shares,
+      amount: data.amountCents === undefined ? undefined : format.birr(data.amountCents),
+      date: data.closesAt && format.date(data.closesAt),
+    }),
+    subject: orderId ? t("notices.shopOrder") : data.title,
+    explanation: explanation(notice, t),
+    target: orderId ? ["OrderDetail", { orderId }] : open(notice),
+  };
+}

@@ -1,0 +1,8 @@
+export default [
+  {
+    name: "Notices",
+    path: "notices",
+    title: "notices.title",
+    load: () => import("./NoticesScreen"),
+  },
+];

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+
+import { pastGroupsUrl } from "../../api/users";
+import AnimalArt from "../../components/AnimalArt";
+import Card from "../../components/Card";
+import EmptyState from "../../components/EmptyState";
+import Icon from "../../components/Icon";
+import ListScreen from "../../components/ListScreen";
+import Row from "../../components/Row";
+import Stack from "../../components/Stack";
+import StatusPill from "../../components/StatusPill";
+import Text from "../../components/Text";
+import { usePagedList } from "../../hooks/usePagedList";
+import { useFormat } from "../../utils/format";
+
+const OUTCOMES = {
+  completed: { text: "profile.completed", tone: "success" },
+  cancelled: { text: "profile.cancelled", tone: "error" },
+};
+const LEFT = { text: "profile.ended", tone: "neutral" };
+
+export default function PastGroupsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function renderGroup(group) {
+    const { text, tone } = OUTCOMES[group.status] ?? LEFT;
+    return (
+      <Card onPress={() => navigation.navigate("GroupDetail", { groupId: group.id })}>
+        <Row gap="md">
+          <AnimalArt animal={group.animal} size={56} />
+          <Stack gap="xs" align="flex-start" flex>
+            <Text variant="strong">{group.title}</Text>
+            <Text variant="small" color="textSecondary">
+              {format.date(group.closesAt)}
+            </Text>
+            <StatusPill label={t(text)} tone={tone} />
+          </Stack>
+          <Icon name="chevron-forward" color="textSecondary" />
+        </Row>
+      </Card>
+    );
+  }
+
+  return (
+    <ListScreen
+      list={usePagedList(pastGroupsUrl())}
+      renderItem={renderGroup}
+      empty={
+        <EmptyState
+          animal="sheep"
+          title={t("profile.noPastGroups")}
+          message={t("profile.noPastGroupsHint")}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+
+// A full disk must not break the screen: the value is still in memory and on the server.
+const ignore = () => {};
+
+function parseRecord(text, version) {
+  try {
+    const record = JSON.parse(text);
+    return record.version === version ? record : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * A zustand store of one user's values by key. Each key is its own record on disk, so saving one
+ * never rewrites the rest. Records of another version are dropped, as are the least recently used
+ * ones beyond `maxEntries` or `maxChars`.
+ */
+export function createSavedStore({ name, version, maxEntries = Infinity, maxChars = Infinity }) {
+  const useStore = create(() => ({}));
+  // Key → characters on disk, least recently used first.
+  const sizes = new Map();
+  let prefix = null;
+
+  const savedKeys = async (start) =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
+
+  function remove(key) {
+    sizes.delete(key);
+    useStore.setState(({ [key]: _removed, ...rest }) => rest, true);
+    if (prefix) AsyncStorage.removeItem(prefix + key).catch(ignore);
+  }
+
+  function use(key, size) {
+    sizes.delete(key);
+    sizes.set(key, size);
+  }
+
+  function trim() {
+    let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+    for (const [key, size] of sizes) {
+      if (sizes.size === 1 || (sizes.size <= maxEntries && total <= maxChars)) return;
+      total -= size;
+      remove(key);
+    }
+  }
+
+  function set(key, value) {
+    useStore.setState({ [key]: value });
+    if (!prefix) return;
+    const text = JSON.stringify({ version, savedAt: Date.now(), value });
+    AsyncStorage.setItem(prefix + key, text).catch(ignore);
+    use(key, text.length);
+    trim();
+  }
+
+  /** Forgets the values in memory and leaves those on disk. */
+  function close() {
+    prefix = null;
+    sizes.clear();
+    useStore.setState({}, true);
+  }
+
+  async function open(userId) {
+    close();
+    prefix = `kircha:${name}:${userId}:`;
+    const rows = await AsyncStorage.multiGet(await savedKeys(prefix));
+    const records = [];
+    for (const [savedKey, text] of rows) {
+      const record = parseRecord(text, version);
+      if (record) records.push({ ...record, key: savedKey.slice(prefix.length), text });
+      else AsyncStorage.removeItem(savedKey).catch(ignore);
+    }
+    records.sort((a, b) => a.savedAt - b.savedAt).forEach(({ key, text }) => use(key, text.length));
+    useStore.setState(Object.fromEntries(records.map(({ key, value }) => [key, value])), true);
+  }
+
+  async function erase() {
+    const start = prefix;
+    close();
+    if (start) await AsyncStorage.multiRemove(await savedKeys(start));
+  }
+
+  return {
+    useValue: (key) => useStore((values) => (key ? values[key] : undefined)),
+    get: (key) => useStore.getState()[key],
+    touch: (key) => sizes.has(key) && use(key, sizes.get(key)),
+    set,
+    remove,
+    open,
+    close,
+    erase,
+  };
+}

@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+/** Settings of the phone itself, which apply before anyone signs in. */
+export const useSettings = create(
+  persist(() => ({ language: "en", codeSent: null }), {
+    name: "kircha:settings",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+const CODE_WAIT_MS = 10 * 60_000;
+
+export const setLanguage = (language) => useSettings.setState({ language });
+
+/** Remembers whom a sign-in code was just sent to; null forgets. */
+export const awaitCode = (contact) =>
+  useSettings.setState({ codeSent: contact && { contact, at: Date.now() } });
+
+export function awaitedContact() {
+  const { codeSent } = useSettings.getState();
+  return codeSent && Date.now() - codeSent.at < CODE_WAIT_MS ? codeSent.contact : null;
+}
