@@ -7,7 +7,8 @@ import { startPostgres } from "../scripts/lib/postgres.js";
 import { startServerProcess } from "../scripts/lib/server-process.js";
 import { waitFor } from "../scripts/lib/wait.js";
 import { openDatabase } from "./db/connect.js";
-import { receiptForm, scenesOn, through } from "./testing/remote.js";
+import { scenesOn, through } from "./testing/remote.js";
+import { multipart, picture } from "./testing/uploads.js";
 
 // Two API processes on one PostgreSQL. The scenes talk to the first.
 const servers = [];
@@ -83,7 +84,7 @@ test("a receipt and a notice from one process reach a user of the other", async 
   const { organizer, members, memberships } = await scenes.groupAt("open");
   const payment = await scenes.pay(members[1], memberships[1]);
   const receipt = `/contributions/${payment.id}/receipt`;
-  await members[1].post(receipt, await receiptForm());
+  await members[1].post(receipt, ...(await multipart(await picture().jpeg().toBuffer())));
   const elsewhere = through(servers[1], members[1]);
   const { status, raw } = await elsewhere.try.get(receipt);
   assert.equal(status, 200);

@@ -1,4 +1,3 @@
-import sharp from "sharp";
 import { parseContact } from "#rules";
 import { createClient } from "./client.js";
 import { createScenes } from "./scenes.js";
@@ -7,7 +6,7 @@ import { createScenes } from "./scenes.js";
 export function overHttp(server) {
   return {
     async inject({ method, url, payload, headers }) {
-      const isJson = payload !== undefined && !(payload instanceof FormData);
+      const isJson = payload !== undefined && !Buffer.isBuffer(payload);
       const response = await fetch(server.url + url, {
         method: method.toUpperCase(),
         headers: { ...(isJson && { "content-type": "application/json" }), ...headers },
@@ -43,14 +42,3 @@ export function scenesOn(server) {
 /** The same user, talking to another process. With no refresh, the token itself has to hold. */
 export const through = (server, { token, user } = {}) =>
   createClient(overHttp(server), { token, user });
-
-/** A form that holds a small sample receipt. */
-export async function receiptForm() {
-  const noise = { type: "gaussian", mean: 128, sigma: 30 };
-  const image = await sharp({ create: { width: 120, height: 200, channels: 3, noise } })
-    .jpeg()
-    .toBuffer();
-  const form = new FormData();
-  form.set("receipt", new Blob([image], { type: "image/jpeg" }), "receipt.jpg");
-  return form;
-}
