@@ -1,11 +1,13 @@
 import { ANIMALS } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { discoverUrl } from "../../api/groups";
-import Chips from "../../components/Chips";
+import AnimalArt from "../../components/AnimalArt";
 import CityField from "../../components/CityField";
+import Row from "../../components/Row";
+import SelectField from "../../components/SelectField";
 import { useUser } from "../../hooks/useUser";
 import { space } from "../../theme";
 import { useFormat } from "../../utils/format";
@@ -21,12 +23,7 @@ export default function DiscoverScreen() {
   const city = chosenCity ?? homeCity;
 
   const filters = (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.edgeToEdge}
-      contentContainerStyle={styles.filters}
-    >
+    <Row wrap style={styles.filters}>
       <CityField
         compact
         label={t("groups.form.city")}
@@ -34,16 +31,21 @@ export default function DiscoverScreen() {
         value={city}
         onChange={setCity}
       />
-      <Chips
-        accessibilityLabel={t("groups.form.animal")}
+      <SelectField
+        compact
+        label={t("groups.form.animal")}
         options={[
           { value: "", label: t("groups.discover.anyAnimal") },
-          ...ANIMALS.map((value) => ({ value, label: t(`ui.animal.${value}`) })),
+          ...ANIMALS.map((value) => ({
+            value,
+            label: t(`ui.animal.${value}`),
+            left: <AnimalArt animal={value} size={40} />,
+          })),
         ]}
         value={animal}
         onChange={setAnimal}
       />
-    </ScrollView>
+    </Row>
   );
 
   return (
@@ -62,6 +64,5 @@ export default function DiscoverScreen() {
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -space.page, marginVertical: -space.xs },
-  filters: { alignItems: "center", gap: space.sm, paddingHorizontal: space.page },
+  filters: { rowGap: 0, marginVertical: -space.xs },
 });

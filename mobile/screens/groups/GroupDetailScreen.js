@@ -9,6 +9,7 @@ import { useResource } from "../../hooks/useResource";
 import { useFormat } from "../../utils/format";
 import { groupLink } from "../../utils/links";
 import { shareText } from "../../utils/share";
+import ReceiptUpload from "../payments/ReceiptUpload";
 import CancelGroupSheet from "./CancelGroupSheet";
 import AddSharesSheet from "./detail/AddSharesSheet";
 import CollectionSheet from "./detail/CollectionSheet";
@@ -82,6 +83,8 @@ export default function GroupDetailScreen({ route, navigation }) {
   const step = nextStep(group, now);
   const parts = { group, now, step, act };
   const Sheet = SHEETS[sheet];
+  // Someone deciding whether to join needs the details first; a member knows them.
+  const involved = Boolean(group.membership) || organizes(group);
 
   return (
     <>
@@ -100,13 +103,15 @@ export default function GroupDetailScreen({ route, navigation }) {
         footer={(step || waitingText(group, now, t)) && <MainAction {...parts} />}
       >
         <GroupBanners {...parts} />
+        <ReceiptUpload />
         <GroupHero {...parts} />
         <MyMoney {...parts} />
         {organizes(group) && <OrganizerConsole {...parts} />}
         <MemberActions {...parts} />
+        {!involved && <GroupFacts group={group} />}
         <MemberList group={group} />
-        <GroupFacts group={group} />
         <GroupTimeline group={group} />
+        {involved && <GroupFacts group={group} />}
         <LeaveActions {...parts} />
       </Screen>
       {Sheet && (

@@ -22,7 +22,7 @@ export default function WithdrawSheet({ membership, onClose }) {
           value: format.birr(pendingCents),
         },
         paidCents > 0 && {
-          label: t("groups.money.refundDue"),
+          label: t("groups.withdraw.refund"),
           value: format.birr(paidCents),
           strong: true,
         },

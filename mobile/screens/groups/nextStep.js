@@ -41,6 +41,7 @@ function candidates(group, now) {
     ["scheduled", "missed"].includes(own?.fulfilmentStatus) &&
       hasReached(status, "ready") &&
       "collect",
+    status === "completed" && membership?.refundDueCents > 0 && "awaitRefund",
     own && hasReached(status, "butchered") && "viewAllocation",
     membership?.refundDueCents > 0 && "awaitRefund",
     membership?.pendingCount > 0 && "awaitConfirmation",

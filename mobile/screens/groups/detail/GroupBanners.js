@@ -28,7 +28,7 @@ function deadline(group, now, t, format) {
     return {
       icon: "time",
       title: closingText(group, now, t, format),
-      message: t("groups.banner.closingSoon"),
+      message: t("groups.banner.closingSoon", { date: format.shortDate(group.closesAt) }),
     };
   }
   return null;

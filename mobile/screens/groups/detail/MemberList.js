@@ -10,7 +10,6 @@ import StatusPill from "../../../components/StatusPill";
 import Text from "../../../components/Text";
 import { useFormat } from "../../../utils/format";
 
-export const MEMBER_TONES = { paid: "success" };
 const FIRST_FEW = 6;
 
 export default function MemberList({ group }) {
@@ -47,7 +46,7 @@ export default function MemberList({ group }) {
             badge={
               <StatusPill
                 label={t(`groups.memberStatus.${member.status}`)}
-                tone={MEMBER_TONES[member.status]}
+                tone={member.status === "paid" ? "success" : "neutral"}
               />
             }
           />

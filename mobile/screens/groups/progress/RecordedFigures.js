@@ -16,9 +16,10 @@ export default function RecordedFigures({ group }) {
   const navigation = useNavigation();
   if (!hasReached(group.status, "purchased")) return null;
 
-  const part = (stage, rows) => (
+  const part = (stage, rows, subtitle) => (
     <Section
       title={t(`groups.progress.stage.${stage}`)}
+      subtitle={subtitle}
       actionLabel={!group.firstHandoverAt && t(`groups.progress.correct.${stage}`)}
       onAction={() => navigation.navigate("CorrectFigures", { groupId: group.id, stage })}
     >
@@ -34,10 +35,11 @@ export default function RecordedFigures({ group }) {
         part("butchered", [
           { label: t("groups.progress.meat"), value: format.apiKg(group.meatKg) },
         ])}
-      {part("purchased", [
-        { label: t("groups.progress.liveWeight"), value: format.apiKg(group.liveWeightKg) },
-        ...settlementRows(group.settlement, t, format),
-      ])}
+      {part(
+        "purchased",
+        settlementRows(group.settlement, t, format),
+        t("groups.progress.weighed", { kg: format.apiKg(group.liveWeightKg) }),
+      )}
       {group.firstHandoverAt && (
         <Banner tone="neutral" icon="lock-closed-outline" message={t("errors.handover_started")} />
       )}
