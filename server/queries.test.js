@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { mock, test } from "node:test";
 import { CompiledQuery } from "kysely";
 import { signInCast } from "./testing/everything.js";
 import { REQUESTS, buildScene, send } from "./testing/requests.js";
 import { useServer } from "./testing/suite.js";
 
+// Housekeeping would add its queries to whichever request was under way.
+mock.timers.enable({ apis: ["setInterval"] });
 const server = useServer();
 
 /** The steps of a query's plan that read a whole table. */

@@ -75,6 +75,14 @@ export const distinctListField = (item, min, max) =>
     v.check((items) => new Set(items).size === items.length, "repeated"),
   );
 
+/** An object that may be empty. Left to itself, valibot would take a list for one. */
+export const mapField = (schema) =>
+  v.pipe(
+    v.unknown(),
+    v.check((value) => !Array.isArray(value)),
+    schema,
+  );
+
 const ISO_INSTANT = /^(2\d{3}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
 function isInstant(text) {

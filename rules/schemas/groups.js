@@ -12,8 +12,10 @@ const shares = field.countField(1, MAX_SHARES);
 export const payeeFields = {
   acceptedMethods: field.distinctListField(field.methodField, 1, METHODS.length),
   receivingAccountName: field.lineField(2, 80),
-  receivingAccounts: v.strictObject(
-    Object.fromEntries(METHODS.map((method) => [method, v.optional(field.lineField(0, 60))])),
+  receivingAccounts: field.mapField(
+    v.strictObject(
+      Object.fromEntries(METHODS.map((method) => [method, v.optional(field.lineField(0, 60))])),
+    ),
   ),
 };
 
@@ -42,7 +44,7 @@ const purchaseFields = {
 
 const butcheringFields = {
   meatKg: field.kgField,
-  cutWeights: v.record(field.lineField(1, 20), field.kgOrZeroField),
+  cutWeights: field.mapField(v.record(field.lineField(1, 20), field.kgOrZeroField)),
 };
 
 export const createGroupSchema = v.strictObject({

@@ -2,7 +2,7 @@ import swagger from "@fastify/swagger";
 import { toJsonSchema } from "@valibot/to-json-schema";
 
 // Checks written as functions have no JSON Schema form; the field's description covers them.
-const jsonSchema = (schema) => toJsonSchema(schema, { errorMode: "ignore", typeMode: "input" });
+const jsonSchema = (schema) => toJsonSchema(schema, { errorMode: "ignore" });
 
 const ERROR = {
   description: "A refusal",
