@@ -22,7 +22,7 @@ e2e("after closing, the organizer extends once, by at most 14 days", async ({ se
   await app.see("Closes 21 Jan");
   await app.gone("Extend the closing date");
 
-  await app.tap("Edit group");
+  await app.tap(/^Edit group/);
   await app.see("Closing date, extended once");
   await app.see("cannot change once someone has joined");
   await app.gone("Extend the closing date");
@@ -54,7 +54,7 @@ e2e(
     await reader.tap("I accept");
 
     const editor = await open(organizer, at(group));
-    await editor.tap("Edit group");
+    await editor.tap(/^Edit group/);
     await editor.fill("Agreement text", "Sample agreement: bring your own bag.");
     await editor.checkAccess();
     await editor.tap("Save");
@@ -83,7 +83,7 @@ e2e("a member adds shares, changes to pickup, withdraws and rejoins", async ({ s
   const app = await open(members[1], at(group));
   await app.see("5,200.00 ETB left to pay");
 
-  await app.tap("Add shares");
+  await app.tap(/^Add shares/);
   await app.fill("Your new total", "4");
   await app.see("The maximum is 3 per member");
   await app.fill("Your new total", "3");
@@ -91,7 +91,7 @@ e2e("a member adds shares, changes to pickup, withdraws and rejoins", async ({ s
   await app.tap("Add shares");
   await app.see("15,200.00 ETB left to pay");
 
-  await app.tap("Pickup or delivery");
+  await app.tap(/^Pickup or delivery/);
   await app.tap(/^Pickup Sample/);
   await app.see("−200.00 ETB");
   await app.shot("collection");

@@ -27,7 +27,6 @@ export default {
   closing: { on: "{{date}} ይዘጋል", today: "ዛሬ ይዘጋል", tomorrow: "ነገ ይዘጋል", passed: "የመዝጊያው ቀን አልፏል" },
   home: {
     greeting: "ሰላም፣",
-    openProfile: "የእርስዎ መገለጫ",
     mine: "ቡድኖቼ",
     discover: "ያስሱ",
     empty: "እስካሁን ቡድን የለም — አንድ ይፍጠሩ",

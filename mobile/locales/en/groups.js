@@ -32,7 +32,6 @@ export default {
   },
   home: {
     greeting: "Selam,",
-    openProfile: "Your profile",
     mine: "My groups",
     discover: "Discover",
     empty: "No groups yet — create one",

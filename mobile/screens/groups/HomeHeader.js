@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,14 +6,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Avatar from "../../components/Avatar";
 import Stack from "../../components/Stack";
 import Text from "../../components/Text";
-import Touchable from "../../components/Touchable";
 import { useUser } from "../../hooks/useUser";
 import { gradients, space, TOUCH } from "../../theme";
 import NoticeBell from "../notices/NoticeBell";
 
 export default function HomeHeader() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const name = useUser()?.displayName ?? "";
   // The frame keeps clear of the status bar; the gradient alone reaches up behind it.
@@ -22,12 +19,7 @@ export default function HomeHeader() {
 
   return (
     <LinearGradient colors={gradients.header} style={[styles.header, behindStatusBar]}>
-      <Touchable
-        aria-label={t("groups.home.openProfile")}
-        onPress={() => navigation.navigate("Profile")}
-      >
-        <Avatar name={name} size={TOUCH} />
-      </Touchable>
+      <Avatar name={name} size={TOUCH} />
       <Stack gap={0} flex>
         <Text variant="small" color="textSecondary">
           {t("groups.home.greeting")}

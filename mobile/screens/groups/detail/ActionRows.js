@@ -11,7 +11,7 @@ export default function ActionRows({ rows }) {
       {rows.filter(Boolean).map((row, index) => (
         <Fragment key={row.title}>
           {index > 0 && <Divider />}
-          <ListRow aria-label={row.title} accessibilityHint={row.subtitle} {...row} />
+          <ListRow {...row} />
         </Fragment>
       ))}
     </Card>
