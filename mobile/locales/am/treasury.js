@@ -2,7 +2,7 @@ export default {
   title: "ክፍያዎች",
   tabs: { pending: "የሚጠብቁ", members: "አባላት", refunds: "ተመላሽ", decided: "የተወሰኑ" },
   figures: {
-    collected: "የተሰበሰበ (ብር)",
+    collected: "የተሰበሰበ",
     pending: "የሚጠብቅ",
     owed: "ቀሪ",
     toRefund: "የሚመለስ",
@@ -10,7 +10,6 @@ export default {
     paid: "የተከፈለ",
     paidInFull: "ሙሉ በሙሉ ተከፍሏል",
     nothingOwed: "ቀሪ የለም",
-    sharesPaid: "ከ{{total}} ድርሻ {{paid}} ተከፍሏል",
   },
   charge: {
     shares_one: "{{count}} ድርሻ፦ {{amount}}",
@@ -43,11 +42,12 @@ export default {
     reused: "ይህ የማመሳከሪያ ቁጥር ቀደም ሲል በሌላ ክፍያ ላይ ነበር። ሁለት ጊዜ እንዳይቆጠር ያጣሩ።",
   },
   effect: {
+    ifConfirmed: "ሲረጋገጥ፦ {{effect}}",
     full: "ሙሉ ክፍያ",
     funds: "የቡድኑን መዋጮ ያሟላል",
     over: "ትርፉ {{amount}} ይመለሳል",
     separator: "፤ ",
-    partial: "ከፊል ክፍያ፤ {{amount}} ይቀራል",
+    partial: "{{amount}} ይቀራል",
     allBack: "የሚከፈል የለም፤ {{amount}} ይመለሳል",
   },
   stale: {
@@ -66,7 +66,7 @@ export default {
     notes: {
       fee: "የአገልግሎት ክፍያ ተቆርጧል",
       typo: "መጠኑ በስህተት ተጽፏል",
-      message: "በባንኬ መልዕክት ላይ ያለው መጠን ይህ ነው",
+      message: "በባንኬ መልዕክት መሠረት",
     },
     done: "ክፍያው ተረጋግጧል",
   },
@@ -119,7 +119,7 @@ export default {
     shares_one: "{{count}} ድርሻ",
     shares_other: "{{count}} ድርሻ",
     you: "እርስዎ",
-    paidOf: "ከ{{total}} {{paid}} ተከፍሏል",
+    paidOf: "ከ{{total}} ውስጥ {{paid}} ተከፍሏል",
     pending: "{{amount}} ይጠብቃል",
     phone: "ስልክ",
     pay: "ድርሻዎን ይክፈሉ",
@@ -130,6 +130,7 @@ export default {
   },
   standing: {
     owes: "ቀሪ",
+    pending: "ይጠብቃል",
     toRefund: "የሚመለስ",
     paid: "ተከፍሏል",
     refunded: "ተመልሷል",
@@ -163,6 +164,7 @@ export default {
     title: "ተመላሽ ለ{{name}}",
     sendFirst: "{{amount}} መመለስ አለበት። መጀመሪያ ገንዘቡን ይላኩ፤ ከዚያ እዚህ ይመዝግቡ።",
     action: "እንደተመለሰ መዝግብ",
+    at: "የተመዘገበበት",
     inFull: "ሌላ የሚመለስ አይኖርም።",
     inPart: "ገና {{amount}} መመለስ ይቀራል።",
     morePending: "ሌላ {{amount}} ማረጋገጫ እየጠበቀ ነው።",
@@ -260,6 +262,8 @@ export default {
       cash: "ጥሬ ገንዘብ መልዕክት የለውም።",
       message_used: "ይህን ቁጥር የያዘው መልዕክት ለሌላ ክፍያ ውሏል።",
     },
+    allDone: "ሁሉም ተመሳክሯል",
+    allDoneHint: "የሚጠብቅ ክፍያ የለም፤ ሁሉም መልዕክቶች የተረጋገጡ ክፍያዎች ናቸው።",
     unknownSender: "ያሳወቀ የለም",
     wasRejected: "{{name}} ይህን አሳውቀው ነበር፤ ግን ውድቅ ሆኗል ወይም ተነስቷል። እንደገና እንዲያሳውቁ ይጠይቁ።",
     probably: "ይህ ክፍያ ሳይሆን አይቀርም፤ ቁጥሩ ግን በትክክል አይገጥምም።",

@@ -2,7 +2,7 @@ export default {
   title: "Payments",
   tabs: { pending: "Pending", members: "Members", refunds: "Refunds", decided: "Decided" },
   figures: {
-    collected: "Collected (ETB)",
+    collected: "Collected",
     pending: "Pending",
     owed: "Still owed",
     toRefund: "To refund",
@@ -10,7 +10,6 @@ export default {
     paid: "Paid",
     paidInFull: "Paid in full",
     nothingOwed: "Nothing owed",
-    sharesPaid: "{{paid}} of {{total}} shares paid",
   },
   charge: {
     shares_one: "{{count}} share: {{amount}}",
@@ -43,11 +42,12 @@ export default {
     reused: "This reference stood on an earlier claim. Check that it is not counted twice.",
   },
   effect: {
+    ifConfirmed: "If confirmed: {{effect}}",
     full: "Paid in full",
     funds: "funds the group",
     over: "{{amount}} too much, to refund",
     separator: "; ",
-    partial: "Part payment; {{amount}} still owed",
+    partial: "{{amount}} still owed",
     allBack: "Nothing is owed; {{amount}} to refund",
   },
   stale: {
@@ -66,7 +66,7 @@ export default {
     notes: {
       fee: "A fee was taken",
       typo: "Mistyped amount",
-      message: "This is the amount in my bank's message",
+      message: "As my bank's message shows",
     },
     done: "Payment confirmed",
   },
@@ -130,6 +130,7 @@ export default {
   },
   standing: {
     owes: "Owes",
+    pending: "Pending",
     toRefund: "To refund",
     paid: "Paid",
     refunded: "Refunded",
@@ -163,6 +164,7 @@ export default {
     title: "Refund to {{name}}",
     sendFirst: "{{amount}} is due. Send the money first, then record it here.",
     action: "Mark as refunded",
+    at: "Recorded",
     inFull: "Nothing more will be due.",
     inPart: "{{amount}} will still be due.",
     morePending: "Another {{amount}} is still pending.",
@@ -261,6 +263,8 @@ export default {
       cash: "Cash has no message.",
       message_used: "The message with this reference already covers another claim.",
     },
+    allDone: "All accounted for",
+    allDoneHint: "No claim is waiting, and every message belongs to a confirmed payment.",
     unknownSender: "No claim",
     wasRejected: "{{name}} claimed this, but it was rejected or taken back. Ask them to resend it.",
     probably: "Probably this payment; the reference is not an exact match.",

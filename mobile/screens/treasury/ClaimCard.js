@@ -27,6 +27,7 @@ export default function ClaimCard({ book, payment, verdict, onOpen }) {
   const account = book.accountOf(payment);
   const reference = shownReference(payment);
   const receivedCents = verdict?.message?.amountCents ?? payment.amountCents;
+  const effect = describeConfirming(words, account, receivedCents, book.group);
   const open = (kind) => onOpen({ kind, payment, verdict });
 
   return (
@@ -52,7 +53,11 @@ export default function ClaimCard({ book, payment, verdict, onOpen }) {
         <ClaimFlags payment={payment} />
         {account.userId === user.id && <Remark tone="neutral" text={t("treasury.claim.own")} />}
         {verdict?.result !== "not_found" && (
-          <Remark {...describeConfirming(words, account, receivedCents, book.group)} />
+          <Remark
+            tone={effect.tone}
+            icon="arrow-forward"
+            text={t("treasury.effect.ifConfirmed", { effect: effect.text })}
+          />
         )}
       </Stack>
       <Row>

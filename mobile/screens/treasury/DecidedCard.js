@@ -20,11 +20,19 @@ export default function DecidedCard({ payment, title, onOpen }) {
   const [unfolded, setUnfolded] = useState(false);
   const { amountCents, receivedCents, note, rejectReason, decidedAt, receiptUrl } = payment;
   const reference = shownReference(payment);
+  const day = format.shortDate(payment.createdAt);
   const isConfirmed = payment.status === "confirmed";
 
   return (
     <Card>
-      <PaymentRow payment={payment} title={title} onPress={() => setUnfolded(!unfolded)} />
+      <PaymentRow
+        payment={payment}
+        title={title}
+        subtitle={title ? `${t(`payments.method.${payment.method}`)} · ${day}` : day}
+        chevron={false}
+        aria-expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+      />
       {unfolded && (
         <>
           <Divider />

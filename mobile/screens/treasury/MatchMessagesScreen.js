@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { confirmClaims } from "../../api/treasury";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
 import ListScreen from "../../components/ListScreen";
 import Row from "../../components/Row";
+import Stack from "../../components/Stack";
 import { useAction } from "../../hooks/useAction";
 import { errorText } from "../../utils/errorText";
 import { showToast } from "../../utils/toast";
@@ -44,10 +46,12 @@ export default function MatchMessagesScreen({ route, navigation }) {
     setByHand(shown);
   }
 
-  function startOver() {
-    messages.clear();
+  /** What came of the last bulk confirmation is shown until the next step is taken. */
+  const nextStep = (step) => (subject) => {
     setRefused([]);
-  }
+    confirming.clearError();
+    return step(subject);
+  };
 
   const small = (key, icon, onPress) => (
     <Button
@@ -68,14 +72,25 @@ export default function MatchMessagesScreen({ route, navigation }) {
   );
 
   const review = () => (
-    <>
-      <MatchSummary match={match} />
-      <Remark tone="warning" text={t("treasury.match.warning")} />
+    <Stack gap="xs">
+      {match.claims.length + match.unclaimed.length === 0 ? (
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title={t("treasury.match.allDone")}
+          message={t("treasury.match.allDoneHint")}
+        />
+      ) : (
+        <Stack gap="sm">
+          <MatchSummary match={match} />
+          <Remark tone="warning" text={t("treasury.match.warning")} />
+        </Stack>
+      )}
       <Row between wrap>
-        {small("addMore", "add", messages.paste)}
-        {small("startOver", "refresh", startOver)}
+        {small("addMore", "add", nextStep(messages.paste))}
+        {small("startOver", "refresh", nextStep(messages.clear))}
       </Row>
-    </>
+    </Stack>
   );
 
   function mainAction() {
@@ -121,7 +136,7 @@ export default function MatchMessagesScreen({ route, navigation }) {
         list={resource}
         items={match ? matchRows(t, match) : []}
         keyOf={(row) => row.key}
-        renderItem={(row) => <MatchRow book={book} row={row} onOpen={setSheet} />}
+        renderItem={(row) => <MatchRow book={book} row={row} onOpen={nextStep(setSheet)} />}
         above={match ? review : intro}
         footer={footer}
       />

@@ -1,4 +1,4 @@
-import { formatBirr } from "@kircha/rules";
+import { amountToPay, formatBirr } from "@kircha/rules";
 
 import Avatar from "../../components/Avatar";
 import Card from "../../components/Card";
@@ -9,8 +9,10 @@ import StatusPill from "../../components/StatusPill";
 import Text from "../../components/Text";
 import { useWords } from "./useWords";
 
-function standingOf({ remainingCents, refundDueCents, owedCents, status, leftAt }) {
-  if (remainingCents > 0) return { key: "owes", cents: remainingCents, tone: "warning" };
+function standingOf(member) {
+  const { remainingCents, refundDueCents, owedCents, status, leftAt } = member;
+  if (amountToPay(member) > 0) return { key: "owes", cents: remainingCents, tone: "warning" };
+  if (remainingCents > 0) return { key: "pending", cents: remainingCents };
   if (refundDueCents > 0) return { key: "toRefund", cents: refundDueCents, tone: "info" };
   if (owedCents > 0) return { key: "paid", tone: "success" };
   if (status === "refunded") return { key: "refunded" };

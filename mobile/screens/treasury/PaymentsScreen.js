@@ -1,8 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import ScreenFrame from "../../components/ScreenFrame";
 import UnderlineTabs from "../../components/UnderlineTabs";
+import { space } from "../../theme";
 import DecidedTab from "./DecidedTab";
 import ExportButton from "./ExportButton";
 import MembersTab from "./MembersTab";
@@ -37,6 +39,7 @@ export default function PaymentsScreen({ route, navigation }) {
     <>
       <Totals book={book} />
       <UnderlineTabs
+        style={styles.tabs}
         value={tab}
         onChange={showTab}
         options={NAMES.map((value) => ({
@@ -49,9 +52,18 @@ export default function PaymentsScreen({ route, navigation }) {
   );
 
   return (
-    <ScreenFrame top={top} headerRight={book && <ExportButton group={book.group} />}>
+    <ScreenFrame
+      title={t("treasury.title")}
+      top={top}
+      headerRight={book && <ExportButton group={book.group} />}
+    >
       <Tab resource={resource} onOpen={open} onTab={showTab} />
       <OpenSheet book={book} sheet={sheet} onChange={setSheet} />
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // Edge to edge, so that four tabs with badges fit and the list slides under their rule.
+  tabs: { marginHorizontal: -space.page, marginTop: -space.sm, marginBottom: -space.sm },
+});

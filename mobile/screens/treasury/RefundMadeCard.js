@@ -15,16 +15,25 @@ export default function RefundMadeCard({ refund, title, onOpen }) {
   const online = useOnline();
   const [unfolded, setUnfolded] = useState(false);
   const reference = shownReference(refund);
+  const day = format.shortDate(refund.createdAt);
   const rows = [
     reference && { label: t("payments.field.reference"), value: reference },
+    { label: t("treasury.refund.at"), value: format.dateTime(refund.createdAt) },
     refund.voidedAt && { label: t("treasury.void.at"), value: format.dateTime(refund.voidedAt) },
     refund.voidedAt && { label: t("common.reason"), value: refund.voidReason },
   ];
   return (
     <Card>
-      <RefundRow refund={refund} title={title} onPress={() => setUnfolded(!unfolded)} />
+      <RefundRow
+        refund={refund}
+        title={title}
+        subtitle={title ? `${t(`payments.method.${refund.method}`)} · ${day}` : day}
+        chevron={false}
+        aria-expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+      />
       {unfolded && <Divider />}
-      {unfolded && rows.some(Boolean) && <SummaryRows rows={rows} />}
+      {unfolded && <SummaryRows rows={rows} />}
       {unfolded && !refund.voidedAt && (
         <Button
           compact

@@ -7,7 +7,7 @@ import { tones } from "../../theme";
 
 const ICONS = {
   success: "checkmark-circle",
-  info: "pie-chart",
+  info: "information-circle",
   warning: "alert-circle",
   error: "alert-circle",
   neutral: "information-circle",

@@ -1,47 +1,51 @@
 import { formatBirr } from "@kircha/rules";
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet } from "react-native";
 
-import Card from "../../components/Card";
 import Figures from "../../components/Figures";
-import ProgressBar from "../../components/ProgressBar";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import { gradients, radius, space } from "../../theme";
 import { totalOf } from "./book";
 import { useWords } from "./useWords";
 
-/** The group's money in one line. The unit is left out, so that six-figure sums fit. */
+/** The group's money in one line. The unit is said once, so that six-figure sums fit. */
 export default function Totals({ book: { accounts, group } }) {
-  const { t } = useWords();
-  const [paid, pending, remaining, toRefund] = [
-    "paidCents",
-    "pendingCents",
-    "remainingCents",
-    "refundDueCents",
-  ].map((field) => totalOf(accounts, field));
-  const figure = (key, cents, color) => ({
+  const { t, format } = useWords();
+  const figure = (key, field) => ({
     label: t(`treasury.figures.${key}`),
-    value: formatBirr(cents),
-    color: cents > 0 ? color : undefined,
+    value: formatBirr(totalOf(accounts, field)),
   });
+  const onlyRefunds = !totalOf(accounts, "remainingCents") && totalOf(accounts, "refundDueCents");
   return (
-    <Card gap="sm">
+    <LinearGradient colors={gradients.money} style={styles.card}>
+      <Row between>
+        <Text variant="label" color="onDark" numberOfLines={1}>
+          {group.title}
+        </Text>
+        <Text variant="caption" color="onDarkSecondary" style={styles.unit}>
+          {format.currency}
+        </Text>
+      </Row>
       <Figures
+        onDark
+        gap="xs"
         items={[
-          figure("collected", paid, "primary"),
-          figure("pending", pending),
-          remaining === 0 && toRefund > 0
-            ? figure("toRefund", toRefund, "warningText")
-            : figure("owed", remaining),
+          figure("collected", "paidCents"),
+          figure("pending", "pendingCents"),
+          onlyRefunds ? figure("toRefund", "refundDueCents") : figure("owed", "remainingCents"),
         ]}
       />
-      {group.status === "open" && (
-        <ProgressBar
-          height={6}
-          value={group.sharesPaid}
-          max={group.shareCount}
-          label={t("treasury.figures.sharesPaid", {
-            paid: group.sharesPaid,
-            total: group.shareCount,
-          })}
-        />
-      )}
-    </Card>
+    </LinearGradient>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+  },
+  unit: { flexShrink: 0 },
+});

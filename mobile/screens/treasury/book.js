@@ -44,10 +44,13 @@ export const canRelease = (member, group) =>
   member.pendingCount === 0 &&
   !member.isOrganizer;
 
-/** The largest debts first, and those who left last. */
+/** Those with most still to send first, and those who left last. */
 export const byDebt = (members) =>
   [...members].sort(
-    (a, b) => b.remainingCents - a.remainingCents || Boolean(a.leftAt) - Boolean(b.leftAt),
+    (a, b) =>
+      amountToPay(b) - amountToPay(a) ||
+      b.remainingCents - a.remainingCents ||
+      Boolean(a.leftAt) - Boolean(b.leftAt),
   );
 
 export function refundCause(account, group) {
