@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import IconTile from "./IconTile";
 import OptionList from "./OptionList";
 import PickerField from "./PickerField";
 
@@ -11,7 +10,6 @@ export default function SelectField({ label, value, options, onChange, placehold
       label={label}
       text={chosen?.label}
       icon={chosen?.icon}
-      left={chosen?.initials ? <IconTile initials={chosen.initials} size={32} /> : null}
       placeholder={placeholder ?? t("ui.choose")}
       {...props}
     >

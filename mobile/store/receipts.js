@@ -90,7 +90,9 @@ export function queueFormPhoto(draftKey, paymentId) {
 export function startReceiptUploads() {
   started = true;
   sendWaitingReceipts();
-  const unsubscribe = useConnection.subscribe(sendWaitingReceipts);
+  const unsubscribe = useConnection.subscribe((now, before) => {
+    if (now.online && !before.online) sendWaitingReceipts();
+  });
   return () => {
     started = false;
     failures = 0;

@@ -5,10 +5,14 @@ import MoneyCard from "../../components/MoneyCard";
 import StatusPill from "../../components/StatusPill";
 import { useFormat } from "../../utils/format";
 
-/** The one figure that matters now. */
-function headline({ owedCents, paidCents, remainingCents, refundDueCents }) {
+/** The one figure that matters now. Money that is on its way is never shown as still to send. */
+function headline(account) {
+  const { owedCents, paidCents, pendingCents, remainingCents, refundDueCents } = account;
   if (refundDueCents > 0) return ["refundDue", refundDueCents];
-  if (remainingCents > 0) return ["remaining", remainingCents];
+  if (amountToPay(account) > 0) {
+    return [pendingCents > 0 ? "afterPending" : "remaining", amountToPay(account)];
+  }
+  if (remainingCents > 0) return ["waiting", pendingCents];
   return owedCents > 0 ? ["paidInFull", paidCents] : ["nothingOwed", 0];
 }
 
@@ -25,12 +29,9 @@ export default function BalanceCard({ account, children }) {
     }),
   );
 
-  let badge = null;
-  if (kind === "paidInFull") {
-    badge = <StatusPill tone="success" icon="checkmark" label={t("payments.balance.paid")} />;
-  } else if (kind === "remaining" && amountToPay(account) === 0) {
-    badge = <StatusPill tone="warning" icon="time-outline" label={t("payments.status.pending")} />;
-  }
+  const badge = kind === "paidInFull" && (
+    <StatusPill tone="success" icon="checkmark" label={t("payments.balance.paid")} />
+  );
 
   return (
     <MoneyCard

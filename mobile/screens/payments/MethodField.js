@@ -1,8 +1,13 @@
-import { METHODS } from "@kircha/rules";
+import { METHODS, WALLETS } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import SelectField from "../../components/SelectField";
 import { METHOD_INITIALS } from "./methods";
+
+function iconOf(method) {
+  if (method === "cash") return "cash-outline";
+  return WALLETS.includes(method) ? "phone-portrait-outline" : "business-outline";
+}
 
 export default function MethodField({ methods = METHODS, label, ...props }) {
   const { t } = useTranslation();
@@ -11,5 +16,12 @@ export default function MethodField({ methods = METHODS, label, ...props }) {
     label: t(`payments.method.${method}`),
     initials: METHOD_INITIALS[method],
   }));
-  return <SelectField label={label ?? t("payments.field.method")} options={options} {...props} />;
+  return (
+    <SelectField
+      label={label ?? t("payments.field.method")}
+      options={options}
+      icon={props.value ? iconOf(props.value) : undefined}
+      {...props}
+    />
+  );
 }

@@ -17,6 +17,9 @@ import BalanceCard from "./BalanceCard";
 import PaymentRecords from "./PaymentRecords";
 import StandingBanners from "./StandingBanners";
 
+// A rejected payment is usually a slip in its report, so correcting it comes before paying again.
+const leadsToPay = (account) => amountToPay(account) > 0 && account.rejectedCount === 0;
+
 export default function MyPaymentsScreen({ route, navigation }) {
   const { t } = useTranslation();
   const f = useFormat();
@@ -31,7 +34,7 @@ export default function MyPaymentsScreen({ route, navigation }) {
       {(account) => (
         <>
           <BalanceCard account={account}>
-            {amountToPay(account) > 0 && (
+            {leadsToPay(account) && (
               <Button
                 variant="light"
                 label={t("payments.mine.pay", { amount: f.birr(amountToPay(account)) })}
@@ -56,7 +59,7 @@ export default function MyPaymentsScreen({ route, navigation }) {
               subtitle={t("payments.mine.group")}
               onPress={() => navigation.popTo("GroupDetail", { groupId: account.groupId })}
             />
-            {amountToPay(account) === 0 && (
+            {!leadsToPay(account) && (
               <>
                 <Divider />
                 <ListRow

@@ -37,7 +37,7 @@ export default function StandingBanners({ account, onOpenRecords }) {
           onPress={onOpenRecords}
         />
       )}
-      {onOpenRecords && account.rejectedCount > 0 && rest > 0 && (
+      {account.rejectedCount > 0 && rest > 0 && (
         <Banner title={say("rejected")} message={say("rejectedNext")} onPress={onOpenRecords} />
       )}
       {account.refundDueCents > 0 && <Banner tone="info" message={say("refundDue")} />}

@@ -19,8 +19,7 @@ function standingOf({ remainingCents, refundDueCents }) {
 export default function StatementMembers({ statement: { members } }) {
   const { t } = useTranslation();
   const f = useFormat();
-  const say = (key, cents, more) =>
-    t(`payments.statement.${key}`, { amount: f.birr(Math.abs(cents)), ...more });
+  const say = (key, cents) => t(`payments.statement.${key}`, { amount: f.birr(Math.abs(cents)) });
   if (members.length === 0) return null;
 
   return (
@@ -31,7 +30,8 @@ export default function StatementMembers({ statement: { members } }) {
           const { key, tone, cents } = standingOf(member);
           const left = member.status === "withdrawn" || member.status === "refunded";
           const lines = [
-            say(left ? "paidAndLeft" : "paidFor", paidCents, { count: shares }),
+            left ? t("payments.statement.left") : t("payments.history.shares", { count: shares }),
+            say("paid", paidCents),
             settlementCents !== 0 && say(settlementCents > 0 ? "topUp" : "credit", settlementCents),
           ];
           return (

@@ -40,7 +40,14 @@ export default function ZoomableImage({ uri, label }) {
         onResponderMove={follow}
       >
         <View testID="zoom-picture" style={[styles.picture, { transform }]}>
-          <Image accessible alt={label} source={{ uri }} resizeMode="contain" style={styles.fill} />
+          <Image
+            accessible
+            role="img"
+            alt={label}
+            source={{ uri }}
+            resizeMode="contain"
+            style={styles.fill}
+          />
         </View>
       </View>
       <Row gap="lg" justify="center" style={styles.buttons}>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Banner from "../../components/Banner";
+import Text from "../../components/Text";
 import { useForm } from "../../hooks/useForm";
 import { keepPhoto, queueFormPhoto, usePhoto } from "../../store/receipts";
 import { useFormat } from "../../utils/format";
@@ -32,6 +33,9 @@ export function useTransfer(account, { corrected, onDone, ...options }) {
       });
       onDone();
     },
+    onError({ code }) {
+      if (code === "duplicate_reference") form.controls.get("reference")?.reveal();
+    },
   });
 
   function review(input) {
@@ -56,7 +60,15 @@ export function useTransfer(account, { corrected, onDone, ...options }) {
 
   return {
     form,
-    screen: { form, review },
+    screen: {
+      form,
+      review,
+      footer: form.retry && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t("payments.pay.retryIsSafe")}
+        </Text>
+      ),
+    },
     paste: { form, payee: account.payee, reading, onRead: setReading },
     receipt: { draftKey: options.draft, picker, replaces: Boolean(corrected?.receiptUrl) },
   };
