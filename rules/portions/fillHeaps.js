@@ -1,7 +1,8 @@
 import { GRADES } from "./cuts.js";
 
-const RESERVED = 0.5;
-const CAP = 2;
+/** Of its equal amount of each cut, a heap always keeps this part, and can ask for this multiple. */
+export const RESERVED = 0.5;
+export const CAP = 2;
 // Amounts here are fractions of the animal, so this is far below a gram.
 const DUST = 1e-13;
 
