@@ -69,6 +69,7 @@ export default {
     invite_other: "{{count}} ድርሻዎች ገና አልተያዙም",
     acceptAgreement: "ከቀጣዩ ክፍያዎ በፊት ይቀበሉት",
     pay: "{{amount}} ይቀርብዎታል",
+    pay_pending: "ካልተረጋገጠው ሌላ {{amount}} ይቀርብዎታል",
     fixPayment: "ምክንያቱን አይተው ያስተካክሉ ወይም እንደገና ይክፈሉ",
     awaitConfirmation: "{{amount}} ማረጋገጫ እየጠበቀ ነው",
     awaitRefund: "{{amount}} ይመለስልዎታል",

@@ -75,6 +75,7 @@ export default {
     invite_other: "{{count}} shares are still free",
     acceptAgreement: "Accept it before your next payment",
     pay: "{{amount}} left to pay",
+    pay_pending: "{{amount}} left, besides what is pending",
     fixPayment: "See why, then correct it or pay again",
     awaitConfirmation: "{{amount}} is waiting for confirmation",
     awaitRefund: "{{amount}} is due back to you",

@@ -7,7 +7,7 @@ import ActionSheet from "../../components/ActionSheet";
 import DateField from "../../components/DateField";
 import FormChoice from "../../components/FormChoice";
 import { useFormat } from "../../utils/format";
-import { closingInstant, extensionDays } from "./closing";
+import { closingDateLines, closingInstant, extensionDays } from "./closing";
 
 export default function ExtendSheet({ group, onClose }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export default function ExtendSheet({ group, onClose }) {
     <ActionSheet
       title={t("groups.extend.title")}
       message={t("groups.extend.message", { days: MAX_EXTENSION_DAYS })}
-      rows={[{ label: t("groups.extend.current"), value: format.date(group.closesAt) }]}
+      rows={[{ label: t("groups.extend.current"), value: closingDateLines(group, format) }]}
       confirmLabel={t("groups.extend.confirm")}
       onClose={onClose}
       form={{

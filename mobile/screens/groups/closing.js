@@ -22,4 +22,7 @@ export function extensionDays(group, now) {
   };
 }
 
+/** The closing date with one calendar on each line, for a narrow column. */
+export const closingDateLines = (group, format) => format.date(group.closesAt).replace(" (", "\n(");
+
 export const closingInstant = (day) => (day ? endOfAddisDay(day) : undefined);

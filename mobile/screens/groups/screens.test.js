@@ -1,4 +1,4 @@
-import { addisDay, endOfAddisDay } from "@kircha/rules";
+import { addisDay, endOfAddisDay, settlementOf } from "@kircha/rules";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 
@@ -176,6 +176,32 @@ test("the purchase shows its shortfall, and names a cost that cannot be read", a
       liveWeightKg: 310.5,
       costs: [{ label: "Butcher", amountCents: 120_000 }],
     },
+  ]);
+});
+
+test("the butchering refuses cuts that outweigh the meat, then sends both", async () => {
+  const server = await openGroup(
+    ProgressScreen,
+    {
+      status: "purchased",
+      tasks: NO_TASKS,
+      liveWeightKg: 300,
+      settlement: settlementOf(sampleGroup({ actualPriceCents: 3_000_000 })),
+    },
+    { "POST /groups/g1/advance": sampleGroup() },
+  );
+  type("Meat weight", "10");
+  press("Add real weights of cuts");
+  type("Ribs", "12,5");
+  await submit("Record the butchering");
+  screen.getByText("The cuts weigh 2.50 kg more than all the meat.");
+
+  type("Meat weight", "100");
+  expect(screen.queryByText(/more than all the meat/)).toBeNull();
+  await submit("Record the butchering");
+  await submit("Confirm");
+  expect(server.sent("POST /groups/g1/advance")).toEqual([
+    { to: "butchered", meatKg: 100, cutWeights: { ribs: 12.5 } },
   ]);
 });
 

@@ -33,7 +33,10 @@ export const STEPS = {
 const FACTS = {
   join: (group) => ({ count: sharesLeft(group) }),
   invite: (group) => ({ count: sharesLeft(group) }),
-  pay: ({ membership }, format) => ({ amount: format.birr(amountToPay(membership)) }),
+  pay: ({ membership }, format) => ({
+    amount: format.birr(amountToPay(membership)),
+    context: membership.pendingCents > 0 ? "pending" : undefined,
+  }),
   awaitConfirmation: ({ membership }, format) => ({ amount: format.birr(membership.pendingCents) }),
   awaitRefund: ({ membership }, format) => ({ amount: format.birr(membership.refundDueCents) }),
   reviewPayments: ({ tasks }) => ({ count: tasks.pendingCount }),

@@ -6,6 +6,7 @@ import Card from "../../../components/Card";
 import Section from "../../../components/Section";
 import SummaryRows from "../../../components/SummaryRows";
 import { useFormat } from "../../../utils/format";
+import { closingDateLines } from "../closing";
 import { differenceRow } from "../progress/figures";
 import { activeMembership, organizes } from "../standing";
 import ActionRows from "./ActionRows";
@@ -31,7 +32,7 @@ export default function GroupFacts({ group }) {
         <SummaryRows
           rows={[
             fact("organizer", group.organizerName),
-            fact("form.closing", format.date(group.closesAt)),
+            fact("form.closing", closingDateLines(group, format)),
             fact("form.pickupPoint", group.pickupPoint),
             deliveryFeeCents > 0 && fact("form.deliveryFee", format.birr(deliveryFeeCents)),
             fact(

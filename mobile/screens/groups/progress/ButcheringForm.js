@@ -1,24 +1,37 @@
-import { readKg, toHundredths } from "@kircha/rules";
+import { cutWeights, readKg, toHundredths } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import AmountField from "../../../components/AmountField";
 import Banner from "../../../components/Banner";
+import FormControl from "../../../components/FormControl";
 import FormField from "../../../components/FormField";
 import FormScreen from "../../../components/FormScreen";
 import { useFormat } from "../../../utils/format";
 import { readApiKg } from "../../../utils/readers";
+import CutWeightsFields from "../../portions/CutWeightsFields";
+import { readCutWeights, readTypedWeights, typedCutWeights } from "../../portions/cutWeightsText";
 import { kgText } from "./figures";
 import RecordedFigures from "./RecordedFigures";
 import StageSteps from "./StageSteps";
 import { useStageForm } from "./useStageForm";
+
+function cutWeightsProblem(animal, { meatKg, cutWeights: typed }) {
+  const { error } = readCutWeights(typed);
+  if (error) return { code: error };
+  return (
+    meatKg > 0 && cutWeights(animal, toHundredths(meatKg), readTypedWeights(typed).weights).problem
+  );
+}
 
 export default function ButcheringForm({ resource, correcting }) {
   const { t } = useTranslation();
   const format = useFormat();
   const group = resource.data;
   const form = useStageForm(group, "butchered", correcting, {
-    initial: { meatKg: kgText(group.meatKg) },
+    initial: { meatKg: kgText(group.meatKg), cutWeights: typedCutWeights(group.cutWeights) },
     read: { meatKg: readApiKg },
+    toInput: (values) => ({ ...values, cutWeights: readCutWeights(values.cutWeights).value }),
+    check: (values) => ({ cutWeights: cutWeightsProblem(group.animal, values) }),
   });
 
   const meat = readKg(form.values.meatKg).value;
@@ -42,6 +55,8 @@ export default function ButcheringForm({ resource, correcting }) {
         form={form}
         name="meatKg"
         as={AmountField}
+        // The cuts may have been refused only because this weight was wrong.
+        onChangeText={(meatKg) => form.update({ meatKg, cutWeights: form.values.cutWeights })}
         unit={format.words.kg}
         label={t("groups.progress.meat")}
         hint={
@@ -55,6 +70,15 @@ export default function ButcheringForm({ resource, correcting }) {
           message={t("groups.progress.overLiveWeight", { kg: format.apiKg(group.liveWeightKg) })}
         />
       )}
+      <FormControl form={form} name="cutWeights">
+        <CutWeightsFields
+          animal={group.animal}
+          meatKgText={form.values.meatKg}
+          value={form.values.cutWeights}
+          onChange={(typed) => form.set("cutWeights", typed)}
+          error={form.errorFor("cutWeights")}
+        />
+      </FormControl>
       {!correcting && <RecordedFigures group={group} />}
     </FormScreen>
   );
