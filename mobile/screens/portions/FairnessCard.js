@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import Card from "../../components/Card";
+import Icon from "../../components/Icon";
+import Row from "../../components/Row";
+import Section from "../../components/Section";
+import Text from "../../components/Text";
+
+const GUARANTEES = ["weight", "half", "first", "bone", "prime", "same"];
+
+export default function FairnessCard() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("portions.fair.title")} subtitle={t("portions.fair.intro")}>
+      <Card gap="sm">
+        {GUARANTEES.map((guarantee) => (
+          <Row key={guarantee} align="flex-start">
+            <Icon name="checkmark-circle" size={18} color="accent" style={styles.tick} />
+            <Text variant="small">{t(`portions.fair.${guarantee}`)}</Text>
+          </Row>
+        ))}
+        <Text variant="caption" color="textSecondary">
+          {t("portions.fair.rounding")}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: { marginTop: 1 },
+});

@@ -1,0 +1,49 @@
+import { portionMarkSchema } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import { markPortionRequests } from "../../api/portions";
+import ActionSheet from "../../components/ActionSheet";
+import Chips from "../../components/Chips";
+import FormChoice from "../../components/FormChoice";
+import ReasonField from "../../components/ReasonField";
+
+export default function MarkSheet({ groupId, heap, onClose }) {
+  const { t } = useTranslation();
+  const { membershipId, request } = heap;
+  const options = [
+    { value: true, label: t("portions.mark.met") },
+    { value: false, label: t("portions.mark.unmet") },
+  ];
+  const reasons = [t("portions.mark.reasons.shared"), t("portions.mark.reasons.small")];
+
+  return (
+    <ActionSheet
+      title={t("portions.mark.title", { name: heap.displayName })}
+      message={t("portions.mark.hint")}
+      confirmLabel={t("portions.mark.save")}
+      onClose={onClose}
+      form={{
+        draft: `mark:${membershipId}`,
+        initial: { met: request.met ?? request.suggestedMet, reason: request.metReason ?? "" },
+        toInput: ({ met, reason }) => ({ membershipId, met: met ?? undefined, reason }),
+        schema: portionMarkSchema,
+        submit: (mark) => markPortionRequests(groupId, [mark]),
+        success: t("portions.mark.saved"),
+      }}
+    >
+      {(form) => (
+        <>
+          <FormChoice
+            form={form}
+            name="met"
+            as={Chips}
+            columns={2}
+            label={t("portions.mark.question")}
+            options={options}
+          />
+          <ReasonField form={form} optional reasons={form.values.met === false ? reasons : []} />
+        </>
+      )}
+    </ActionSheet>
+  );
+}

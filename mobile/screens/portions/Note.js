@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+
+import Icon from "../../components/Icon";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import { colors, radius, space } from "../../theme";
+
+export default function Note({ text }) {
+  if (!text) return null;
+  return (
+    <Row align="flex-start" style={styles.note}>
+      <Icon name="chatbubble-outline" size={16} color="textSecondary" style={styles.icon} />
+      <Text variant="small">{text}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.fill },
+  icon: { marginTop: 2 },
+});

@@ -1,0 +1,72 @@
+import { portionRequestSchema } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import { portionRequestUrl, savePortionRequest } from "../../api/portions";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import FormScreen from "../../components/FormScreen";
+import Screen from "../../components/Screen";
+import Section from "../../components/Section";
+import Text from "../../components/Text";
+import { useForm } from "../../hooks/useForm";
+import { useResource } from "../../hooks/useResource";
+import MarkBanner from "./MarkBanner";
+import Note from "./Note";
+import PortionsForm from "./PortionsForm";
+import RankedChoices from "./RankedChoices";
+
+const NO_CUTS = [];
+
+export default function PortionsScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { membershipId } = route.params;
+  const portions = useResource(portionRequestUrl(membershipId));
+  const { group, request, lockedBy } = portions.data ?? {};
+  const form = useForm({
+    draft: `portions:${membershipId}`,
+    initial: { cuts: request?.cuts ?? NO_CUTS, note: request?.note ?? "" },
+    schema: portionRequestSchema,
+    submit: (input) => savePortionRequest(membershipId, input),
+    success: t("portions.choose.saved"),
+    onSuccess: () => navigation.canGoBack() && navigation.goBack(),
+  });
+
+  if (lockedBy) {
+    const toAllocation = lockedBy === "portions_locked" && (
+      <Button
+        label={t("portions.choose.viewAllocation")}
+        onPress={() => navigation.navigate("MyAllocation", { groupId: group.id })}
+      />
+    );
+    return (
+      <Screen resource={portions} footer={toAllocation}>
+        <Banner tone="info" icon="lock-closed" message={t(`portions.choose.locked.${lockedBy}`)} />
+        {lockedBy !== "not_a_member" && (
+          <Section title={t("portions.choose.yours")}>
+            {request?.cuts.length > 0 ? (
+              <RankedChoices value={request.cuts} />
+            ) : (
+              <Text color="textSecondary">{t("portions.choose.nothingAsked")}</Text>
+            )}
+            <Note text={request?.note} />
+            <MarkBanner request={request} />
+          </Section>
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <FormScreen form={form} resource={portions} submitLabel={t("portions.choose.save")}>
+      {({ shares, demand }) => (
+        <>
+          <Text variant="small" color="textSecondary">
+            {t("portions.choose.locksAt")}
+          </Text>
+          <MarkBanner request={request} />
+          <PortionsForm form={form} group={group} shares={shares} demand={demand} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { markPortionRequests } from "../../api/portions";
+import ActionSheet from "../../components/ActionSheet";
+import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
+import ListScreen from "../../components/ListScreen";
+import { useOnline } from "../../hooks/useOnline";
+import MarkSheet from "./MarkSheet";
+import RequestCard from "./RequestCard";
+import { hasRequest, keyOfMember, suggestedMarks } from "./sheetRows";
+
+export default function RequestsList({ portions }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { group, sheet } = portions.data;
+  const [marking, setMarking] = useState(null);
+  const [accepting, setAccepting] = useState(null);
+  const suggestions = suggestedMarks(sheet);
+  const countOf = (met) => String(accepting.filter((mark) => mark.met === met).length);
+
+  return (
+    <>
+      <ListScreen
+        list={portions}
+        items={sheet.items.filter(hasRequest)}
+        keyOf={keyOfMember}
+        renderItem={(heap) => <RequestCard heap={heap} onMark={() => setMarking(heap)} />}
+        empty={
+          <EmptyState
+            icon="restaurant-outline"
+            title={t("portions.mark.empty")}
+            message={t("portions.mark.emptyHint")}
+          />
+        }
+        footer={
+          suggestions.length > 0 && (
+            <Button
+              label={t("portions.mark.acceptAll", { count: suggestions.length })}
+              disabled={!online}
+              onPress={() => setAccepting(suggestions)}
+            />
+          )
+        }
+      />
+      {marking && <MarkSheet groupId={group.id} heap={marking} onClose={() => setMarking(null)} />}
+      {accepting && (
+        <ActionSheet
+          title={t("portions.mark.acceptTitle")}
+          message={t("portions.mark.acceptHint")}
+          rows={[
+            { label: t("portions.mark.met"), value: countOf(true) },
+            { label: t("portions.mark.unmet"), value: countOf(false) },
+          ]}
+          confirmLabel={t("portions.mark.accept")}
+          onClose={() => setAccepting(null)}
+          form={{
+            submit: () => markPortionRequests(group.id, accepting),
+            success: t("portions.mark.accepted"),
+          }}
+        />
+      )}
+    </>
+  );
+}
