@@ -69,7 +69,7 @@ const SUITES = {
     start: () =>
       nodeTests([
         ...testsIn("server").filter((file) => OPERATIONS.test(file)),
-        ...testsIn("scripts"),
+        ...["scripts", "bench"].flatMap(testsIn),
       ]),
   },
   mobile: { start: () => run("npm", ["test", "-w", "mobile", "--", `--maxWorkers=${CORES}`]) },

@@ -83,7 +83,7 @@ export const SETTINGS = {
   },
   CODES_PER_HOUR: {
     key: "codesPerHour",
-    help: "Codes sent to everyone together; 1000 once a sender is set",
+    help: "Most codes sent by SMS, and most by e-mail (1000 once either is set)",
     expects: "a whole number above 0",
     read: wholeNumber(1, Number.MAX_SAFE_INTEGER),
   },
