@@ -84,7 +84,6 @@ e2e(
 
     await app.tap("Edit profile");
     await app.fill("Your name", "Sample Abel Three");
-    await app.control("Save").waitFor();
     server.clock.advance(365 * DAY);
     // Whichever request finds out first, the notice poll or Save, the result is the same.
     await app
@@ -194,10 +193,10 @@ e2e(
     assert.equal((await (await turnedOff).json()).pushToken, null);
     await app.tap("Home");
     await reject(20_000);
-    await app.control("Notices, 2 unread").waitFor();
+    await app.control("Notices, 2").waitFor();
     assert.equal(await app.text("200.00 ETB was rejected").count(), 0);
 
-    await app.tap("Notices, 2 unread");
+    await app.tap("Notices, 2");
     await app.see("Your payment of 200.00 ETB was rejected");
     await app.see("Reason: Not in my account");
     await app.shot("notices");

@@ -38,6 +38,8 @@ export async function send(config) {
   }
 }
 
+const leadToSignIn = () => Promise.all([forgetTokens(), expireSession()]);
+
 async function renewToken() {
   const userId = currentUserId();
   const refused = new ApiError({ code: "signed_out", status: 401 });
@@ -52,7 +54,7 @@ async function renewToken() {
   if (userId !== currentUserId()) throw refused;
   // Another tab of the same browser may have signed in as someone else.
   if (!reply || reply.user.id !== userId) {
-    await Promise.all([forgetTokens(), expireSession()]);
+    await leadToSignIn();
     throw refused;
   }
   await keepTokens(reply);
@@ -78,7 +80,12 @@ export async function request(config) {
   } catch (error) {
     if (error.status !== 401) throw error;
     if (!token || token === tried) await refresh();
-    return attempt();
+  }
+  try {
+    return await attempt();
+  } catch (error) {
+    if (error.status === 401) await leadToSignIn();
+    throw error;
   }
 }
 

@@ -1,9 +1,9 @@
-import axios from "axios";
+import { create } from "axios";
 
 import { API_URL } from "./address";
 
 /** The one axios instance. Use it through client.js, which adds sign-in and the error shape. */
-export const http = axios.create({
+export const http = create({
   baseURL: API_URL,
   timeout: 15_000,
   validateStatus: (status) => (status >= 200 && status < 300) || status === 304,

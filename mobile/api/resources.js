@@ -4,29 +4,57 @@ import { url } from "./address";
 import { ApiError } from "./ApiError";
 import { get, request } from "./client";
 
-const latestRequest = new Map();
+// Replies can overtake each other, so each address remembers how new its saved copy is.
+let serial = 0;
+const savedSerials = new Map();
+const startingLoads = new Map();
 
-/** Brings the saved copy of a resource up to date. Unchanged data costs a 304 and no redraw. */
-export async function loadResource(address) {
+async function load(address) {
   const userId = currentUserId();
+  const mine = ++serial;
   const saved = cache.get(address);
-  const pending = request({ url: address, headers: { "If-None-Match": saved?.etag } });
-  latestRequest.set(address, pending);
-  // Replies can overtake each other, and can outlive the session that asked.
-  const wanted = () => latestRequest.get(address) === pending && currentUserId() === userId;
+
+  function keep(entry) {
+    if (currentUserId() !== userId || savedSerials.get(address) > mine) return;
+    savedSerials.set(address, mine);
+    if (!entry) cache.remove(address);
+    else if (entry === cache.get(address)) cache.touch(address);
+    else cache.set(address, entry);
+  }
+
   try {
-    const { status, data, headers } = await pending;
-    if (!wanted()) return;
-    if (status === 304) cache.touch(address);
-    else if (data && typeof data === "object") cache.set(address, { data, etag: headers.etag });
+    const headers = { "If-None-Match": saved?.etag };
+    const reply = await request({ url: address, headers });
+    if (reply.status === 304) keep(saved);
+    else if (reply.data && typeof reply.data === "object")
+      keep({ data: reply.data, etag: reply.headers.etag });
+    // A Wi-Fi login page answers 200 to anything.
     else throw new ApiError({ code: "unexpected", status: 502 });
   } catch (error) {
-    if (wanted() && (error.status === 403 || error.status === 404)) cache.remove(address);
+    if (error.status === 403 || error.status === 404) keep(null);
     throw error;
   }
 }
 
+/**
+ * Brings the saved copy of a resource up to date. Unchanged data costs a 304 and no redraw, and
+ * parts of a screen that ask at the same moment share one request.
+ */
+export function loadResource(address) {
+  if (!startingLoads.has(address)) {
+    const loading = Promise.resolve().then(() => {
+      startingLoads.delete(address);
+      return load(address);
+    });
+    startingLoads.set(address, loading);
+  }
+  return startingLoads.get(address);
+}
+
 /** Saves what an action returned as a resource's data, so that the next screen draws at once. */
-export const primeResource = (address, data) => cache.set(address, { data });
+export function primeResource(address, data) {
+  savedSerials.set(address, ++serial);
+  cache.set(address, { data });
+}
 
 export const loadPage = (address, cursor) => get(url(address, { cursor }));

@@ -23,6 +23,11 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+// Screen readers in a browser pick their voice by the page's language.
+i18n.on("languageChanged", (language) =>
+  globalThis.document?.documentElement.setAttribute("lang", language),
+);
+
 useSettings.subscribe(({ language }) => {
   if (language !== i18n.language) i18n.changeLanguage(language);
 });

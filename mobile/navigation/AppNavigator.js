@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLiveUpdates } from "../hooks/useLiveUpdates";
 import { useOnline } from "../hooks/useOnline";
+import { startReceiptUploads } from "../store/receipts";
 import { navigationTheme } from "../theme";
 import { lazyScreen, prefetchScreens } from "./lazyScreen";
 import { linking } from "./linking";
@@ -23,6 +24,7 @@ export default function AppNavigator() {
   const { t } = useTranslation();
   const online = useOnline();
   useLiveUpdates();
+  useEffect(startReceiptUploads, []);
 
   useEffect(() => {
     if (!online) return;

@@ -33,7 +33,7 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
     if (prefix) AsyncStorage.removeItem(prefix + key).catch(ignore);
   }
 
-  function use(key, size) {
+  function markUsed(key, size) {
     sizes.delete(key);
     sizes.set(key, size);
   }
@@ -52,7 +52,7 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
     if (!prefix) return;
     const text = JSON.stringify({ version, savedAt: Date.now(), value });
     AsyncStorage.setItem(prefix + key, text).catch(ignore);
-    use(key, text.length);
+    markUsed(key, text.length);
     trim();
   }
 
@@ -73,7 +73,9 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
       if (record) records.push({ ...record, key: savedKey.slice(prefix.length), text });
       else AsyncStorage.removeItem(savedKey).catch(ignore);
     }
-    records.sort((a, b) => a.savedAt - b.savedAt).forEach(({ key, text }) => use(key, text.length));
+    records
+      .sort((a, b) => a.savedAt - b.savedAt)
+      .forEach(({ key, text }) => markUsed(key, text.length));
     useStore.setState(Object.fromEntries(records.map(({ key, value }) => [key, value])), true);
   }
 
@@ -86,7 +88,7 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
   return {
     useValue: (key) => useStore((values) => (key ? values[key] : undefined)),
     get: (key) => useStore.getState()[key],
-    touch: (key) => sizes.has(key) && use(key, sizes.get(key)),
+    touch: (key) => sizes.has(key) && markUsed(key, sizes.get(key)),
     set,
     remove,
     open,
