@@ -1,8 +1,28 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
-import Screen from "../../components/Screen";
+import PillTabBar from "../../components/PillTabBar";
+import ScreenFrame from "../../components/ScreenFrame";
+import CategoryScreen from "./CategoryScreen";
+
+const Tab = createBottomTabNavigator();
+
+const CATEGORIES = { Livestock: "livestock", Processed: "processed" };
 
 export default function ShopScreen() {
   const { t } = useTranslation();
-  return <Screen title={t("common.tabs.shop")} />;
+  return (
+    <ScreenFrame title={t("common.tabs.shop")}>
+      <Tab.Navigator
+        tabBar={(props) => <PillTabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: "top" }}
+      >
+        {Object.entries(CATEGORIES).map(([name, category]) => (
+          <Tab.Screen key={name} name={name} options={{ title: t(`shop.category.${category}`) }}>
+            {({ navigation }) => <CategoryScreen category={category} navigation={navigation} />}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </ScreenFrame>
+  );
 }

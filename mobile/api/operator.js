@@ -1,0 +1,3 @@
+import { url } from "./client";
+
+export const allGroupsUrl = () => url("/groups", { all: "true" });

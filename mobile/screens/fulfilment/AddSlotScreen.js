@@ -1,0 +1,7 @@
+import OrganizerOnly from "../groups/OrganizerOnly";
+import SlotForm from "./SlotForm";
+
+export default function AddSlotScreen({ route }) {
+  const { groupId } = route.params;
+  return <OrganizerOnly groupId={groupId}>{() => <SlotForm groupId={groupId} />}</OrganizerOnly>;
+}

@@ -1,0 +1,28 @@
+import { amountToPay } from "@kircha/rules";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Banner from "../../components/Banner";
+import { useFormat } from "../../utils/format";
+
+/** What a member still owes or is owed, leading to their payments. */
+export default function BalanceBanner({ membership }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, remainingCents, refundDueCents } = membership;
+  const open = () => navigation.navigate("MyPayments", { membershipId: id });
+
+  if (refundDueCents > 0) {
+    const title = t("fulfilment.dueBack", { amount: format.birr(refundDueCents) });
+    return <Banner tone="info" title={title} onPress={open} />;
+  }
+  if (remainingCents === 0) return null;
+  return (
+    <Banner
+      title={t("fulfilment.youOwe", { amount: format.birr(remainingCents) })}
+      message={t(amountToPay(membership) > 0 ? "fulfilment.payIt" : "fulfilment.paymentWaits")}
+      onPress={open}
+    />
+  );
+}

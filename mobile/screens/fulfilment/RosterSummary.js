@@ -1,0 +1,40 @@
+import { hasReached } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import Card from "../../components/Card";
+import Figures from "../../components/Figures";
+import Row from "../../components/Row";
+import Stack from "../../components/Stack";
+import Text from "../../components/Text";
+import GroupStatusPill from "../groups/GroupStatusPill";
+
+const GUIDED_STAGES = ["butchered", "ready", "completed", "cancelled"];
+
+export default function RosterSummary({ roster: { group, members } }) {
+  const { t } = useTranslation();
+  const count = (status) => members.filter((line) => line.fulfilment?.status === status).length;
+  const [handed, missed] = [count("handed_over"), count("missed")];
+  const stage = GUIDED_STAGES.includes(group.status) ? group.status : "early";
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Stack flex>
+          <Text variant="strong">{group.title}</Text>
+        </Stack>
+        <GroupStatusPill status={group.status} />
+      </Row>
+      {hasReached(group.status, "ready") && (
+        <Figures
+          items={[
+            { label: t("fulfilment.roster.waiting"), value: members.length - handed - missed },
+            { label: t("fulfilment.status.handed_over"), value: handed, color: "primary" },
+            { label: t("fulfilment.status.missed"), value: missed },
+          ]}
+        />
+      )}
+      <Text variant="small" color="textSecondary">
+        {t(`fulfilment.roster.guide.${stage}`)}
+      </Text>
+    </Card>
+  );
+}

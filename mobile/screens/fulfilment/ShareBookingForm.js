@@ -1,0 +1,69 @@
+import { deliveryFeeFor } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import FormScreen from "../../components/FormScreen";
+import Section from "../../components/Section";
+import { useFormat } from "../../utils/format";
+import { chosenSlot } from "./booking";
+import BookingFields from "./BookingFields";
+import { useBooking } from "./useBooking";
+
+/** Books a member's share. `children` are drawn below the form. */
+export default function ShareBookingForm({ resource, onDone, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { group, membership, fulfilment, slots } = resource.data;
+  const { form, screen, fields } = useBooking({
+    owner: { membershipId: membership.id },
+    kind: membership.collection,
+    fulfilment,
+    slots,
+    onDone,
+  });
+
+  const { kind } = form.values;
+  const feeChange = deliveryFeeFor(group, kind) - deliveryFeeFor(group, membership.collection);
+  const feeText = t(feeChange > 0 ? "fulfilment.feeAdded" : "fulfilment.feeDropped", {
+    amount: format.birr(Math.abs(feeChange)),
+  });
+
+  function review() {
+    const { start, end } = chosenSlot(form.values, slots);
+    const balance = membership.owedCents + feeChange - membership.paidCents;
+    return {
+      title: screen.submitLabel,
+      message: format.window(start, end),
+      rows: [
+        { label: t("fulfilment.fee"), value: format.signedBirr(feeChange) },
+        {
+          label: t(balance < 0 ? "fulfilment.thenDue" : "fulfilment.thenOwed"),
+          value: format.birr(Math.abs(balance)),
+          strong: true,
+        },
+      ],
+    };
+  }
+
+  function keep() {
+    form.reset();
+    onDone();
+  }
+
+  return (
+    <FormScreen {...screen} resource={resource} review={feeChange === 0 ? undefined : review}>
+      <Section title={t("fulfilment.question")} subtitle={group.title}>
+        <BookingFields
+          {...fields}
+          pickupPoint={group.pickupPoint}
+          whenNone={t("fulfilment.askOrganizer")}
+        >
+          {feeChange !== 0 && <Banner tone="info" icon="cash-outline" message={feeText} />}
+        </BookingFields>
+      </Section>
+      {fulfilment && <Button variant="quiet" label={t("fulfilment.keep")} onPress={keep} />}
+      {children}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { removeSlot } from "../../api/fulfilment";
+import ActionSheet from "../../components/ActionSheet";
+import Card from "../../components/Card";
+import IconButton from "../../components/IconButton";
+import Row from "../../components/Row";
+import Stack from "../../components/Stack";
+import StatusPill from "../../components/StatusPill";
+import Text from "../../components/Text";
+import { useOnline } from "../../hooks/useOnline";
+import { useFormat } from "../../utils/format";
+import { KIND_ICONS, placesLeft } from "./booking";
+import { hoursOf } from "./slotWords";
+
+/** A slot as its keeper sees it, in a group or the shop. `children` are those who booked it. */
+export default function SlotCard({ slot, locked, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const [removing, setRemoving] = useState(false);
+  const when = format.window(slot.start, slot.end);
+
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Stack gap={2} flex>
+          <Text variant="strong">{hoursOf(slot, format)}</Text>
+          <Text variant="small" color="textSecondary">
+            {format.dayDate(slot.start)}
+          </Text>
+        </Stack>
+        {slot.booked === 0 && !locked && (
+          <IconButton
+            icon="trash-outline"
+            color="textSecondary"
+            label={t("fulfilment.slot.removeNamed", { when })}
+            disabled={!online}
+            onPress={() => setRemoving(true)}
+          />
+        )}
+      </Row>
+      <Row wrap>
+        <StatusPill
+          tone="info"
+          icon={KIND_ICONS[slot.kind]}
+          label={t(`fulfilment.kind.${slot.kind}`)}
+        />
+        <StatusPill
+          tone={placesLeft(slot) > 0 ? "neutral" : "warning"}
+          label={t("fulfilment.slot.booked", { booked: slot.booked, capacity: slot.capacity })}
+        />
+      </Row>
+      {children}
+      {removing && (
+        <ActionSheet
+          danger
+          title={t("fulfilment.slot.removeTitle")}
+          message={when}
+          confirmLabel={t("fulfilment.slot.remove")}
+          onClose={() => setRemoving(false)}
+          form={{ submit: () => removeSlot(slot.id), success: t("fulfilment.slot.removed") }}
+        />
+      )}
+    </Card>
+  );
+}

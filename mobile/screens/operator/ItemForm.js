@@ -1,0 +1,79 @@
+import { ANIMALS, UNITS } from "@kircha/rules";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { editItem } from "../../api/shop";
+import ActionError from "../../components/ActionError";
+import AmountField from "../../components/AmountField";
+import Button from "../../components/Button";
+import Chips from "../../components/Chips";
+import FormChoice from "../../components/FormChoice";
+import FormField from "../../components/FormField";
+import FormScreen from "../../components/FormScreen";
+import { useAction } from "../../hooks/useAction";
+import { useOnline } from "../../hooks/useOnline";
+import { useItemForm } from "./useItemForm";
+
+export default function ItemForm({ resource }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const navigation = useNavigation();
+  const item = resource?.data;
+  const leave = () => navigation.popTo("Operator", { tab: "catalog" });
+  const form = useItemForm(item, leave);
+  const shelve = useAction((active) => editItem(item.id, { active }), {
+    success: t(item?.active ? "operator.item.archived" : "operator.item.restored"),
+    onSuccess: leave,
+  });
+  const { category } = form.values;
+  const field = (name) => ({ form, name, label: t(`operator.item.${name}`) });
+  const options = (values, words) =>
+    values.map((value) => ({ value, label: t(`${words}.${value}`) }));
+
+  return (
+    <FormScreen
+      form={form}
+      resource={resource}
+      title={t(item ? "operator.item.edit" : "operator.item.add")}
+      submitLabel={t("ui.save")}
+    >
+      {!item && (
+        <FormChoice
+          {...field("category")}
+          as={Chips}
+          columns={2}
+          options={options(Object.keys(UNITS), "shop.category")}
+        />
+      )}
+      <FormField {...field("name")} />
+      {category === "livestock" && (
+        <>
+          <FormChoice
+            {...field("animal")}
+            as={Chips}
+            columns={3}
+            options={options(ANIMALS, "ui.animal")}
+          />
+          <FormField {...field("weightRange")} optional hint={t("operator.item.weightHint")} />
+        </>
+      )}
+      <FormField
+        form={form}
+        name="priceCents"
+        as={AmountField}
+        label={t(`operator.item.price.${UNITS[category]}`)}
+        hint={item && t("operator.item.priceHint")}
+      />
+      <ActionError action={shelve} />
+      {item && (
+        <Button
+          variant={item.active ? "dangerQuiet" : "secondary"}
+          label={t(item.active ? "operator.item.archive" : "operator.item.restore")}
+          busy={shelve.busy}
+          disabled={!online}
+          onPress={() => shelve.run(!item.active)}
+        />
+      )}
+    </FormScreen>
+  );
+}

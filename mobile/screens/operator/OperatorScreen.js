@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+
+import ScreenFrame from "../../components/ScreenFrame";
+import UnderlineTabs from "../../components/UnderlineTabs";
+import CatalogTab from "./CatalogTab";
+import GroupsTab from "./GroupsTab";
+import OperatorOnly from "./OperatorOnly";
+import QueueTab from "./QueueTab";
+import ReferencesTab from "./ReferencesTab";
+import SetupTab from "./SetupTab";
+
+const TABS = {
+  orders: QueueTab,
+  catalog: CatalogTab,
+  setup: SetupTab,
+  groups: GroupsTab,
+  references: ReferencesTab,
+};
+const NAMES = Object.keys(TABS);
+
+export default function OperatorScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const tab = NAMES.find((name) => name === route.params?.tab) ?? "orders";
+  const Tab = TABS[tab];
+  const tabs = (
+    <UnderlineTabs
+      options={NAMES.map((name) => ({ value: name, label: t(`operator.tab.${name}`) }))}
+      value={tab}
+      onChange={(name) => navigation.setParams({ tab: name })}
+    />
+  );
+  return (
+    <OperatorOnly>
+      <ScreenFrame top={tabs}>
+        <Tab navigation={navigation} />
+      </ScreenFrame>
+    </OperatorOnly>
+  );
+}

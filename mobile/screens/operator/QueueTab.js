@@ -1,0 +1,42 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { orderQueueUrl } from "../../api/orders";
+import Chips from "../../components/Chips";
+import EmptyState from "../../components/EmptyState";
+import ListScreen from "../../components/ListScreen";
+import { usePagedList } from "../../hooks/usePagedList";
+import OrderCard from "../shop/OrderCard";
+
+export default function QueueTab({ navigation }) {
+  const { t } = useTranslation();
+  const [queue, setQueue] = useState("open");
+  const list = usePagedList(orderQueueUrl(queue));
+  return (
+    <ListScreen
+      list={list}
+      top={
+        <Chips
+          accessibilityLabel={t("operator.show")}
+          options={["open", "all"].map((value) => ({ value, label: t(`operator.queue.${value}`) }))}
+          value={queue}
+          onChange={setQueue}
+        />
+      }
+      renderItem={(order) => (
+        <OrderCard
+          showBuyer
+          order={order}
+          onPress={() => navigation.navigate("OperatorOrder", { orderId: order.id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="receipt-outline"
+          title={t(`operator.queue.empty.${queue}`)}
+          message={t("operator.queue.emptyHint")}
+        />
+      }
+    />
+  );
+}

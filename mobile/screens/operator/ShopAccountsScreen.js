@@ -1,0 +1,38 @@
+import { shopSchema } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import { saveShop, shopUrl } from "../../api/shop";
+import FormField from "../../components/FormField";
+import FormScreen from "../../components/FormScreen";
+import Text from "../../components/Text";
+import { useForm } from "../../hooks/useForm";
+import { useResource } from "../../hooks/useResource";
+import PayeeFields from "../groups/PayeeFields";
+import { payeeInput, payeeProblems, payeeValues } from "../groups/payeeForm";
+import OperatorOnly from "./OperatorOnly";
+
+export default function ShopAccountsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const resource = useResource(shopUrl());
+  const form = useForm({
+    draft: "shop-accounts",
+    initial: { ...payeeValues(resource.data), pickupPoint: resource.data?.pickupPoint ?? "" },
+    toInput: (values) => ({ ...payeeInput(values), pickupPoint: values.pickupPoint }),
+    schema: shopSchema,
+    check: payeeProblems,
+    submit: saveShop,
+    success: t("operator.setup.saved"),
+    onSuccess: () => navigation.popTo("Operator", { tab: "setup" }),
+  });
+  return (
+    <OperatorOnly>
+      <FormScreen form={form} resource={resource} submitLabel={t("ui.save")}>
+        <Text variant="small" color="textSecondary">
+          {t("operator.setup.intro")}
+        </Text>
+        <PayeeFields form={form} />
+        <FormField form={form} name="pickupPoint" label={t("operator.setup.pickupPoint")} />
+      </FormScreen>
+    </OperatorOnly>
+  );
+}

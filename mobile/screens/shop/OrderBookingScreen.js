@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import { orderUrl } from "../../api/orders";
+import FormScreen from "../../components/FormScreen";
+import { useResource } from "../../hooks/useResource";
+import BookingFields from "../fulfilment/BookingFields";
+import { useBooking } from "../fulfilment/useBooking";
+
+export default function OrderBookingScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { orderId } = route.params;
+  const resource = useResource(orderUrl(orderId));
+  const { fulfilment, slots = [], pickupPoint } = resource.data ?? {};
+  const { screen, fields } = useBooking({
+    owner: { orderId },
+    fulfilment,
+    slots,
+    onDone: () => navigation.popTo("OrderDetail", { orderId }),
+  });
+  return (
+    <FormScreen {...screen} resource={resource}>
+      <BookingFields {...fields} pickupPoint={pickupPoint} whenNone={t("shop.order.noSlots")} />
+    </FormScreen>
+  );
+}

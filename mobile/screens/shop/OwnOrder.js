@@ -1,0 +1,63 @@
+import { amountToPay } from "@kircha/rules";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import Screen from "../../components/Screen";
+import Section from "../../components/Section";
+import { useOnline } from "../../hooks/useOnline";
+import { useFormat } from "../../utils/format";
+import BookingCard from "../fulfilment/BookingCard";
+import BalanceCard from "../payments/BalanceCard";
+import PaymentRecords from "../payments/PaymentRecords";
+import StandingBanners from "../payments/StandingBanners";
+import CancelOrder from "./CancelOrder";
+import OrderItems from "./OrderItems";
+import { isFinished } from "./orderState";
+import OrderTimeline from "./OrderTimeline";
+
+/** An order as its buyer sees it. */
+export default function OwnOrder({ resource }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const navigation = useNavigation();
+  const order = resource.data;
+  const { id: orderId, fulfilment } = order;
+  const toPay = amountToPay(order);
+  const pay = { disabled: !online, onPress: () => navigation.navigate("Pay", { orderId }) };
+  const book = isFinished(order) ? null : () => navigation.navigate("OrderBooking", { orderId });
+
+  return (
+    <Screen
+      resource={resource}
+      footer={
+        toPay > 0 && <Button {...pay} label={t("shop.order.pay", { amount: format.birr(toPay) })} />
+      }
+    >
+      <OrderItems order={order} />
+      <StandingBanners account={order} />
+      {fulfilment && (
+        <Section title={t("fulfilment.yourBooking")}>
+          <BookingCard fulfilment={fulfilment} pickupPoint={order.pickupPoint} onChange={book} />
+        </Section>
+      )}
+      {!fulfilment && book && (
+        <Banner
+          icon="calendar-outline"
+          title={t("shop.order.book")}
+          message={t("shop.order.bookHint")}
+          onPress={book}
+        />
+      )}
+      <BalanceCard account={order} />
+      <PaymentRecords account={order} />
+      <OrderTimeline order={order} />
+      {toPay === 0 && order.status !== "delivered" && (
+        <Button {...pay} variant="quiet" label={t("shop.order.report")} />
+      )}
+      {order.status === "placed" && <CancelOrder order={order} by="buyer" />}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { orderSchema } from "@kircha/rules";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { placeOrder } from "../../api/orders";
+import { useForm } from "../../hooks/useForm";
+import { useUser } from "../../hooks/useUser";
+import { drafts } from "../../store/userData";
+import { bookingInput, bookingValues, canBook, chosenSlot } from "../fulfilment/booking";
+import { payDraftKey } from "../payments/transfer";
+import { readQuantity, totalFor } from "./quantity";
+
+// Fields are named by their paths in the request, so that the server's errors land beside them.
+export const QUANTITY = "items.0.qty";
+export const BOOKING = "fulfilment.";
+
+/** The form that orders one item. While no slot has room, the order goes without a booking. */
+export function useCheckout(item) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const { slots, acceptedMethods } = item.shop;
+  const books = (values) => canBook(values, slots, BOOKING);
+
+  const form = useForm({
+    draft: `order:${item.id}`,
+    initial: {
+      [QUANTITY]: "1",
+      ...bookingValues({ phone: user.phone }, BOOKING),
+      method: acceptedMethods[0],
+    },
+    read: { [QUANTITY]: (text) => readQuantity(item.unit, text) },
+    toInput: (values) => ({
+      items: [{ itemId: item.id, qty: values[QUANTITY] }],
+      fulfilment: books(values) ? bookingInput(values, slots, BOOKING) : undefined,
+      expectedTotalCents: totalFor(item, values[QUANTITY]),
+    }),
+    schema: orderSchema,
+    check: (values) => ({
+      [`${BOOKING}slotId`]:
+        books(values) && !chosenSlot(values, slots, BOOKING) && t("fulfilment.chooseTime"),
+      method: !acceptedMethods.includes(values.method) && { code: "method_not_accepted" },
+    }),
+    creates: true,
+    submit: placeOrder,
+    success: t("shop.checkout.placed"),
+    onSuccess(order) {
+      // An order holds no method: the choice is handed to Pay as the start of its draft.
+      drafts.set(payDraftKey(order), { edits: { method: form.values.method } });
+      navigation.replace("OrderDetail", { orderId: order.id });
+      navigation.navigate("Pay", { orderId: order.id });
+    },
+  });
+  return form;
+}
