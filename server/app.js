@@ -1,10 +1,10 @@
 import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
+import helmet from "helmet";
 import { authRoutes } from "./auth/routes.js";
 import { createTokens } from "./auth/tokens.js";
 import { fulfilmentRoutes } from "./fulfilment/routes.js";
@@ -40,7 +40,8 @@ export const ROUTES = {
 };
 
 async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
-  await app.register(helmet, {
+  // Not its Fastify plugin, which works the headers out again for every request.
+  const setSafetyHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // Picked and downloaded receipts are blobs, and a server on a home network has no TLS.
@@ -50,6 +51,9 @@ async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
       },
     },
   });
+  app.addHook("onRequest", (request, reply, done) =>
+    setSafetyHeaders(request.raw, reply.raw, done),
+  );
   if (corsOrigins.length > 0) {
     await app.register(cors, {
       origin: corsOrigins,
@@ -60,7 +64,12 @@ async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
   }
   await app.register(rateLimit, { global: false });
   app.addHook("onRequest", app.rateLimit({ max: rateLimitPerMinute, timeWindow: 60_000 }));
-  await app.register(compress, { globalDecompression: false });
+  // Replies are small, and a compression stream costs more to set up than to run.
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ["gzip"],
+    syncThreshold: 65_536,
+  });
   await app.register(cookie);
   await app.register(multipart);
   await registerOpenApi(app);

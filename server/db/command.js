@@ -1,7 +1,24 @@
 import { hash, randomUUID } from "node:crypto";
 import { HISTORY_TYPES } from "#rules";
 import { Refusal, conflict } from "../http/refusal.js";
+import { prepare, prepareByShape, prepareWrite } from "./prepare.js";
 import { encode, selectRow } from "./rows.js";
+
+const insertRow = prepareByShape(prepareWrite, (db, $, table, slots) =>
+  db.insertInto(table).values(slots),
+);
+const insertUnlessTaken = prepareByShape(prepare, (db, $, table, slots) =>
+  db
+    .insertInto(table)
+    .values(slots)
+    .onConflict((clash) => clash.doNothing())
+    .returningAll(),
+);
+
+async function insertRows(db, table, rows) {
+  if (rows.length === 1) await insertRow(db, table, rows[0]);
+  if (rows.length > 1) await db.insertInto(table).values(rows).execute();
+}
 
 /**
  * Runs `work(tx)` as one transaction. `tx` is the request's context with `db` swapped for the
@@ -12,9 +29,8 @@ export function command({ db, now, userId }, work) {
   return db.transaction().execute(async (trx) => {
     const tx = { db: trx, now, userId, history: [], notices: [] };
     const result = await work(tx);
-    for (const table of ["history", "notices"]) {
-      if (tx[table].length > 0) await trx.insertInto(table).values(tx[table]).execute();
-    }
+    await insertRows(trx, "history", tx.history);
+    await insertRows(trx, "notices", tx.notices);
     return result;
   });
 }
@@ -50,12 +66,8 @@ export async function createOnce(ctx, table, request, work) {
   const insert =
     (tx) =>
     async (values, conflictCode = "id_reused") =>
-      (await tx.db
-        .insertInto(table)
-        .values(encode({ ...values, id, fingerprint }))
-        .onConflict((clash) => clash.doNothing())
-        .returningAll()
-        .executeTakeFirst()) ?? conflict(conflictCode);
+      (await insertUnlessTaken(tx.db, table, encode({ ...values, id, fingerprint })))[0] ??
+      conflict(conflictCode);
 
   try {
     return await command(ctx, (tx) => work(tx, insert(tx)));

@@ -1,14 +1,24 @@
 import { sql } from "kysely";
 import { notFound } from "../http/refusal.js";
+import { prepare, prepareByShape, prepareWrite } from "./prepare.js";
 
-export const selectRow = (db, table, id) =>
-  db.selectFrom(table).selectAll().where("id", "=", id).executeTakeFirst();
+const selectWhere = prepareByShape(prepare, (db, $, table, slots) =>
+  db
+    .selectFrom(table)
+    .selectAll()
+    .where((eb) => eb.and(slots)),
+);
+const updateById = prepareByShape(prepareWrite, (db, $, table, slots) =>
+  db.updateTable(table).set(slots).where("id", "=", $.rowId),
+);
+
+export const selectRow = async (db, table, id) => (await selectWhere(db, table, { id }))[0];
 
 export const findRow = async (db, table, id) => (await selectRow(db, table, id)) ?? notFound();
 
 /** Writes the changes, lists and objects as JSON, and applies them to `row` as well. */
 export async function updateRow(db, table, row, changes) {
-  await db.updateTable(table).set(encode(changes)).where("id", "=", row.id).execute();
+  await updateById(db, table, encode(changes), { rowId: row.id });
   return Object.assign(row, changes);
 }
 
@@ -22,9 +32,13 @@ export function encode(values) {
 
 /** Those of `values` that are given and differ from `row`. */
 export function changedFrom(row, values) {
-  const differs = ([name, value]) =>
-    value !== undefined && JSON.stringify(value) !== JSON.stringify(row[name]);
-  return Object.fromEntries(Object.entries(values).filter(differs));
+  const changes = {};
+  for (const name of Object.keys(values)) {
+    const value = values[name];
+    if (value === undefined || value === row[name]) continue;
+    if (JSON.stringify(value) !== JSON.stringify(row[name])) changes[name] = value;
+  }
+  return changes;
 }
 
 export const iso = (time) => (time === null ? null : new Date(time).toISOString());

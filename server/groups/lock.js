@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { command } from "../db/command.js";
+import { prepare } from "../db/prepare.js";
 import { findRow } from "../db/rows.js";
 import { notFound } from "../http/refusal.js";
 import { cancelLockedGroup } from "./cancel.js";
@@ -7,31 +8,36 @@ import { decodeGroup, selectMembers } from "./store.js";
 
 const isOverdue = (group, now) => group.expiresAt !== null && group.expiresAt <= now;
 
-/**
- * Takes the group's row lock, which every command on a group does first. A group past its deadline
- * is cancelled here, so no command can act on it in the moments before housekeeping comes by.
- */
-export async function lockGroup(tx, groupId) {
-  const row = await tx.db
-    .updateTable("groups")
-    .set({ version: sql`version + 1` })
-    .where("id", "=", groupId)
-    .returningAll()
-    .executeTakeFirst();
+const locking = (idOf) =>
+  prepare((db, $) =>
+    db
+      .updateTable("groups")
+      .set({ version: sql`version + 1` })
+      .where("id", "=", idOf(db, $))
+      .returningAll(),
+  );
+const lockById = locking((db, $) => $.id);
+const lockByMembership = locking((db, $) =>
+  db.selectFrom("memberships").select("groupId").where("id", "=", $.id),
+);
+const selectMembership = prepare((db, $) => selectMembers(db).where("memberships.id", "=", $.id));
+
+const findMembership = async (db, id) => (await selectMembership(db, { id }))[0] ?? notFound();
+
+// A group past its deadline is cancelled here, so that no command can act on it in the moments
+// before housekeeping comes by.
+async function lockedGroup(tx, [row]) {
   const group = decodeGroup(row ?? notFound());
   if (isOverdue(group, tx.now)) await cancelLockedGroup({ ...tx, userId: null }, group, "deadline");
   return group;
 }
 
-const findMembership = async (db, id) =>
-  (await selectMembers(db).where("memberships.id", "=", id).executeTakeFirst()) ?? notFound();
+/** Takes the group's row lock, which every command on a group does first. */
+export const lockGroup = async (tx, id) => lockedGroup(tx, await lockById(tx.db, { id }));
 
 /** Locks a membership's group, and only then reads the membership. */
 export async function lockMembership(tx, id) {
-  const group = await lockGroup(
-    tx,
-    tx.db.selectFrom("memberships").select("groupId").where("id", "=", id),
-  );
+  const group = await lockedGroup(tx, await lockByMembership(tx.db, { id }));
   return { group, membership: await findMembership(tx.db, id) };
 }
 

@@ -1,8 +1,10 @@
 import { sql } from "kysely";
 import { cityKey } from "#rules";
 import { requireOperator } from "../auth/operators.js";
+import { prepare } from "../db/prepare.js";
 import { expose, readPage } from "../db/rows.js";
 import { notFound } from "../http/refusal.js";
+import { PAYEE_FIELDS } from "../payments/payee.js";
 import { currentGroup } from "./lock.js";
 import { isActive, isInsider, isOrganizer, selectMembers } from "./store.js";
 import {
@@ -35,15 +37,15 @@ const DETAIL = [
   "cancelledAt",
 ];
 
-/** Memberships, the caller's own with what its next step depends on. */
-function selectMembersFor({ db, userId }) {
+/** For the caller's own membership alone, what its next step depends on. */
+function nextStepColumns(userId) {
   const own = (table, column) =>
     sql`case when memberships."userId" = ${userId} then
       (select ${sql.ref(column)} from ${sql.table(table)} where "membershipId" = memberships.id) end`;
-  return selectMembers(db).select([
+  return [
     own("portionRequests", "cuts").as("requestedCuts"),
     own("fulfilments", "status").as("fulfilmentStatus"),
-  ]);
+  ];
 }
 
 /** The caller's own part in a group: their membership and, for the organizer, what waits. */
@@ -51,11 +53,10 @@ function ownPart(ctx, group, members) {
   const own = members.find((member) => member.userId === ctx.userId);
   return {
     membership: own
-      ? {
-          ...membershipView(group, own),
+      ? Object.assign(membershipView(group, own), {
           requestedCuts: JSON.parse(own.requestedCuts),
           fulfilmentStatus: own.fulfilmentStatus,
-        }
+        })
       : null,
     tasks: isOrganizer(ctx, group) ? organizerTasks(group, members) : null,
   };
@@ -68,40 +69,65 @@ const selectGroups = (db) =>
     .selectAll("groups")
     .select("users.displayName as organizerName");
 
-export async function groupDetail(ctx, id) {
-  const row = await selectGroups(ctx.db)
+// JSON cannot be built from "*".
+const MEMBER_COLUMNS = [
+  "id",
+  "groupId",
+  "userId",
+  "shares",
+  "status",
+  "collection",
+  "requiredFeeCents",
+  "settlementCents",
+  "confirmedCents",
+  "pendingCents",
+  "refundedCents",
+  "pendingCount",
+  "rejectedCount",
+  "agreementAcceptedAt",
+  "agreementVersionHash",
+  "leftAt",
+  "releaseReason",
+].map((column) => `memberships.${column}`);
+
+// One query, so that the group and its members are of the same moment.
+const selectDetail = prepare((db, $, { jsonArrayFrom }) => {
+  const members = selectMembers(db)
+    .clearSelect()
+    .select([...MEMBER_COLUMNS, "users.displayName", ...nextStepColumns($.userId)])
+    .where("groupId", "=", $.id)
+    .orderBy("position");
+  return selectGroups(db)
     .innerJoin("agreements", (join) =>
       join
         .onRef("agreements.groupId", "=", "groups.id")
         .onRef("agreements.version", "=", "groups.agreementVersion"),
     )
-    .select("agreements.text as agreementText")
-    .where("groups.id", "=", id)
-    .executeTakeFirst();
+    .select(["agreements.text as agreementText", jsonArrayFrom(members).as("members")])
+    .where("groups.id", "=", $.id);
+});
+
+export async function groupDetail(ctx, id) {
+  const [row] = await selectDetail(ctx.db, { id, userId: ctx.userId });
   const group = await currentGroup(ctx, row ?? notFound());
-  const members = await selectMembersFor(ctx)
-    .where("groupId", "=", id)
-    .orderBy("position")
-    .execute();
+  const members = JSON.parse(row.members);
 
   const own = ownPart(ctx, group, members);
   const insider = isInsider(ctx, group, members);
   if (!insider && !own.membership && group.status !== "open") await requireOperator(ctx);
-  const listed = (member) =>
-    insider
-      ? { ...memberSummary(group, member), paidCents: memberBalance(group, member).paidCents }
-      : memberSummary(group, member);
-  return {
-    ...groupSummary(group),
-    ...expose(group, DETAIL),
-    ...own,
-    members: members.filter(isActive).map(listed),
-    ...(insider && {
-      ...expose(group, ["receivingAccountName", "receivingAccounts"]),
-      ...figuresView(group),
-      settlement: settlementView(group),
-    }),
-  };
+  const listed = members.filter(isActive).map((member) => {
+    const shown = memberSummary(group, member);
+    if (insider) shown.paidCents = memberBalance(group, member).paidCents;
+    return shown;
+  });
+  // Spreading objects this wide was a tenth of the route's time.
+  const detail = Object.assign(groupSummary(group), expose(group, DETAIL), own, {
+    members: listed,
+  });
+  if (!insider) return detail;
+  return Object.assign(detail, expose(group, PAYEE_FIELDS), figuresView(group), {
+    settlement: settlementView(group),
+  });
 }
 
 // Running groups come before finished ones, and newer before older.
@@ -144,7 +170,8 @@ export async function listGroups(ctx, query) {
   const groups = await Promise.all(rows.map((row) => currentGroup(ctx, row)));
   const ids = groups.map((group) => group.id);
   const organized = groups.filter((group) => isOrganizer(ctx, group)).map((group) => group.id);
-  const members = await selectMembersFor(ctx)
+  const members = await selectMembers(ctx.db)
+    .select(nextStepColumns(ctx.userId))
     .where((eb) =>
       eb.or([
         eb.and([eb("userId", "=", ctx.userId), eb("groupId", "in", ids)]),

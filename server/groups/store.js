@@ -1,5 +1,6 @@
 import { expiryOf } from "#rules";
 import { notify, others } from "../db/command.js";
+import { prepare } from "../db/prepare.js";
 import { updateRow } from "../db/rows.js";
 import { forbidden } from "../http/refusal.js";
 
@@ -22,9 +23,12 @@ export const selectMembers = (db) =>
     .selectAll("memberships")
     .select("users.displayName");
 
+const selectMembersOf = prepare((db, $) =>
+  selectMembers(db).where("groupId", "=", $.groupId).orderBy("position"),
+);
+
 /** Everyone who ever joined, in joining order. */
-export const membersOf = (db, groupId) =>
-  selectMembers(db).where("memberships.groupId", "=", groupId).orderBy("position").execute();
+export const membersOf = (db, groupId) => selectMembersOf(db, { groupId });
 
 export const isActive = (membership) => membership.leftAt === null;
 

@@ -55,6 +55,7 @@ const MEMBERSHIP = [
   "groupId",
   "userId",
   "collection",
+  "requiredFeeCents",
   "agreementAcceptedAt",
   "agreementVersionHash",
   "pendingCount",
@@ -69,13 +70,16 @@ export const mustAcceptAgreement = (group, membership) =>
   membership.agreementVersionHash !== group.agreementVersionHash;
 
 /** A membership as its owner and the organizer see it. */
-export const membershipView = (group, membership) => ({
-  ...memberSummary(group, membership),
-  ...expose(membership, MEMBERSHIP),
-  ...memberBalance(group, membership),
-  charges: membershipCharges(group, membership),
-  mustAcceptAgreement: mustAcceptAgreement(group, membership),
-});
+export const membershipView = (group, membership) =>
+  Object.assign(
+    memberSummary(group, membership),
+    expose(membership, MEMBERSHIP),
+    memberBalance(group, membership),
+    {
+      charges: membershipCharges(group, membership),
+      mustAcceptAgreement: mustAcceptAgreement(group, membership),
+    },
+  );
 
 /** What waits for the organizer. */
 export const organizerTasks = (group, members) => ({

@@ -1,0 +1,45 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { useServer } from "../testing/suite.js";
+import { isUniqueViolation } from "./connect.js";
+import { prepare, prepareWrite } from "./prepare.js";
+
+const server = useServer();
+const add = prepareWrite((db, $) =>
+  db.insertInto("settings").values({ name: $.name, value: "sample" }),
+);
+const find = prepare((db, $) =>
+  db.selectFrom("settings").select("name").where("name", "=", $.name),
+);
+const inTransaction = (work) => server.db.transaction().execute(work);
+
+test("a queued write is seen by the next query, and outside a transaction is done at once", async () => {
+  const seen = await inTransaction(async (trx) => {
+    await add(trx, { name: "queued" });
+    return find(trx, { name: "queued" });
+  });
+  assert.deepEqual(seen, [{ name: "queued" }]);
+  await assert.rejects(add(server.db, { name: "queued" }), isUniqueViolation);
+});
+
+test("a queued write that fails is reported as itself, and nothing commits", async () => {
+  const endings = { commit() {}, query: (trx) => find(trx, { name: "any" }) };
+  for (const [name, end] of Object.entries(endings)) {
+    const failing = inTransaction(async (trx) => {
+      for (const each of [name, name, `${name} after`]) await add(trx, { name: each });
+      await end(trx);
+    });
+    await assert.rejects(failing, isUniqueViolation);
+    for (const each of [name, `${name} after`])
+      assert.deepEqual(await find(server.db, { name: each }), []);
+  }
+});
+
+test("a refusal rolls queued writes back", async () => {
+  const refused = inTransaction(async (trx) => {
+    await add(trx, { name: "refused" });
+    throw new Error("refused");
+  });
+  await assert.rejects(refused, /refused/);
+  assert.deepEqual(await find(server.db, { name: "refused" }), []);
+});
