@@ -3,7 +3,8 @@
 import { parseBirr, sum } from "../money.js";
 import { BALANCE, CURRENCY, DEBITED, FEE, INCLUDING, RECEIVED, SENT, TOTAL } from "./words.js";
 
-const NUMBER = /\d(?:[\d,.]{0,30}\d)?/g;
+// Dashen leaves out the zero of a sum under one birr: "ETB .45".
+const NUMBER = /(?<= )\.\d\d?(?![\d,]|\.\d)|\d(?:[\d,.]{0,30}\d)?/g;
 const CURRENCY_BEFORE = new RegExp(`(?<![a-z]|cbe |[ሀ-ፚ])${CURRENCY}[.:]? ?-? ?$`, "i");
 const CURRENCY_AFTER = new RegExp(`^ ?${CURRENCY}(?![a-zሀ-ፚ])`, "i");
 // "500.00Br. 2 days ago": this currency word closes the figure before it.

@@ -33,7 +33,8 @@ const SIGNS = [
   ...perProvider((name) => `^${name}:`),
 ];
 const SIGNATURES = perProvider(
-  (name) => `(?:[.!።]|thank you,?)[ \\n]{1,2}(?:- )?${name}(?: s\\.?c)?(?:[.!\\n]|$| -)`,
+  (name) =>
+    `(?:[.!።]|thank you,?|://[^ \\n]{1,80})[ \\n]{1,2}(?:- )?${name}(?: s\\.?c)?(?:[.!\\n]|$| -)`,
 );
 
 const MENTIONS = perProvider((name) => `(?<![a-z])${name}`);

@@ -101,7 +101,7 @@ export const NOT_DONE = words(
     "cannot|can't|couldn't|could not|timed out|expire[sd]?|on hold|sorry",
     "pending|awaiting|under review|in progress|being processed|processing|initiated|scheduled|about to",
     "will be (?:sent|transferr?ed|credited|debited|deducted|processed)",
-    "revers(?:ed|al)|refund(?:ed)?|returned|credited back",
+    "revers(?:ed|al)|refund(?:ed)?|returned|credited back|beware",
     "otp|one[- ]time|(?:secret|verification|confirmation) code|voucher|to (?:confirm|approve|complete|authori[sz]e)",
     "hin (?:milkoof|milkaa|ergam|darb|raawwat|xumuram)[a-z']{1,8}|deebi'[a-z]{1,6}",
     "guuldarr?[a-z]{2,8}|fashil[a-z]{0,5}|celiyay|ma guul[a-z]{2,10}",
@@ -127,7 +127,7 @@ export const NOT_A_PERSON = words(
     "withdraw[a-z]{0,3}|cash[- ]?(?:out|in)|atm|pos|agent|you have (?:successfully )?deposited",
     "loan|repaid|repay(?:ment)?|telebirr mela|overdraft|disburse(?:d|ment)|credit (?:amount|limit|int)|outstanding|endekise",
     "(?:to|from|by) (?:ethio ?telecom|safaricom)(?! ?(?:m-?pesa|account|number))|p(?:ost|re)paid",
-    "interest|profit|dividend|sanduq|promo(?:tion|tional)?|bonus|cash ?back|reward|prize|lottery|salary|payroll|rec[ei]{2}ved your",
+    "interest|profit|dividend|sanduq|promo(?:tion|tional)?|bonus|cash ?back|reward|prize|lottery|win|up to(?= etb| birr| \\d)|salary|payroll|rec[ei]{2}ved your",
     "(?:for|as|being) (?:[a-z]{2,12} ){0,3}(?:fee|charges?)(?! (?:of|is))",
     "(?:maintenance|monthly|annual|alert|card|ledger) (?:service )?(?:fee|charges?)",
     "debited (?:with|by) [^ ]{1,16} (?:[^ ]{1,16} )?for (?!.{0,20}(?:transfer|account|\\d))[a-z]{1,15}",
@@ -142,7 +142,7 @@ export const NOT_A_PERSON = words(
 /** Thanks, warnings and offers, whose words say nothing about the payment. */
 export const FOOTER = words(
   [
-    "thanks?|if you|if this|never|do not share|don't share|for any|for help|for feedback",
+    "thanks?|beware|if you|if this|never|do not share|don't share|for any|for help|for feedback",
     "to download|contact cent(?:er|re)|galatoom[a-z]{1,4}|mahadsan[a-z]{2,5}",
   ],
   ["እናመሰግናለን", "ስለተገለገሉ", "ስለተጠቀሙ", "ለማውረድ", "ነመስግን", "የቐንየልና", "https?://"],
