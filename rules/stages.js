@@ -46,5 +46,5 @@ export function extensionLimit({ status, closesAt, extendedAt }, now) {
 }
 
 /** Until someone joins or the date passes, the closing date moves without using the extension. */
-export const closingIsFree = ({ firstJoinAt, closesAt }, now) =>
-  !firstJoinAt && now <= time(closesAt);
+export const closingIsFree = ({ firstJoinAt, extendedAt, closesAt }, now) =>
+  !firstJoinAt && !extendedAt && now <= time(closesAt);

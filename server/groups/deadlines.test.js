@@ -58,6 +58,14 @@ test("one extension, of up to 14 days", async () => {
   await server.join(await server.signIn(), group);
 });
 
+test("a group that nobody has joined also has only one extension", async () => {
+  const organizer = await server.signIn();
+  const group = await server.createGroup(organizer);
+  server.clock.set(afterClosing(group, HOUR));
+  has(await extend(organizer, group, 14 * DAY), { status: 200 });
+  await refused(extend(organizer, group, 60 * DAY), 409, "extension_used");
+});
+
 test("a full group waits, and its 48 hours run from when it stops being full", async () => {
   const { group, organizer, members, memberships } = await server.groupAt("open");
   server.clock.set(afterClosing(group, 30 * DAY));
