@@ -178,6 +178,20 @@ test("a payment confirmed after cancellation is a refund due", async () => {
   has(await balance(), { status: "joined", refundDueCents: 1_000_000 });
 });
 
+test("one refund transfer is recorded once, whatever ids it comes with", async () => {
+  const { group, organizer, pay, decide, refund, balance } = await scene();
+  await decide(await pay(), "confirm");
+  await organizer.post(`/groups/${group.id}/cancel`, REASON);
+  const send = (reference) => refund(300_000, { reference });
+  const replies = await Promise.all([send("RFD0000001"), send(" rfd 0000001")]);
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 409]);
+  has(await balance(), { refundDueCents: 700_000 });
+
+  const { body } = replies.find(({ status }) => status === 201);
+  await organizer.post(`/refunds/${body.id}/void`, REASON);
+  has(await send("RFD0000001"), { status: 201 });
+});
+
 test("cancelling lists exactly what full, partial and over-payers are owed", async () => {
   const { group, organizer, members, memberships } = await scene("open", {
     terms: { deliveryFeeCents: 5000 },
