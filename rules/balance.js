@@ -51,14 +51,17 @@ export function membershipCharges(group, membership) {
 export const orderCharges = (order) =>
   order.status === "cancelled" ? [] : [{ kind: "order", amountCents: order.totalCents }];
 
+/** `requiredFeeCents` leaves out a delivery fee taken on after Funded, which is only a charge. */
+export const neededForPaid = (group, { shares, requiredFeeCents }) =>
+  shares * group.sharePriceCents + requiredFeeCents;
+
 /**
- * Whether the membership counts as Paid. `requiredFeeCents` is the part of the delivery fee that
- * counts towards it: a fee taken on after Funded is only a charge. From the purchase on the answer
- * is fixed, and money confirmed after a cancellation revives nothing.
+ * Whether the membership counts as Paid. From the purchase on the answer is fixed, and money
+ * confirmed after a cancellation revives nothing.
  */
 export function isCovered(group, membership) {
   if (membership.leftAt) return false;
-  const needed = membership.shares * group.sharePriceCents + membership.requiredFeeCents;
+  const needed = neededForPaid(group, membership);
   if (isCollecting(group.status)) {
     return membership.confirmedCents - membership.refundedCents >= needed;
   }

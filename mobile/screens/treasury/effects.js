@@ -1,4 +1,4 @@
-import { confirmationEffect, isCollecting, sum } from "@kircha/rules";
+import { confirmationEffect, isCollecting, neededForPaid, sum } from "@kircha/rules";
 
 /** What confirming `receivedCents` will do, as `{tone, text}`. */
 export function describeConfirming({ t, format }, account, receivedCents, group) {
@@ -43,13 +43,15 @@ export function describeReversing({ t, format }, account, payment, group) {
   const say = (key, cents = 0) =>
     t(`treasury.reverse.${key}`, { name: account.displayName, amount: format.birr(cents) });
   const fallsShort = Boolean(group) && account.status === "paid" && remainingCents > 0;
-  const losesPaid = fallsShort && isCollecting(group.status);
+  const collecting = fallsShort && isCollecting(group.status);
+  const losesPaid =
+    collecting && account.paidCents - payment.receivedCents < neededForPaid(group, account);
   return [
     remainingCents > 0 ? say("owes", remainingCents) : null,
     account.refundDueCents > 0 &&
       (refundDueCents > 0 ? say("lessRefund", refundDueCents) : say("noRefund")),
     losesPaid && say("losesPaid"),
     losesPaid && group.status === "funded" && say("reopens"),
-    fallsShort && !losesPaid && group.status !== "cancelled" && say("keepsShare"),
+    fallsShort && !collecting && group.status !== "cancelled" && say("keepsShare"),
   ].filter(Boolean);
 }

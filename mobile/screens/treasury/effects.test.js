@@ -33,6 +33,17 @@ test.each([
   expect(undone.join(" ")).toMatch(sentences);
 });
 
+test("reversing a delivery fee taken on after Funded undoes neither Paid nor Funded", () => {
+  const fee = confirmed(2, BEKELE, 5000);
+  const book = bookOf([confirmed(1, BEKELE, 500_000), fee], {
+    group: { status: "funded", deliveryFeeCents: 5000 },
+    members: [{ ...BEKELE, status: "paid", collection: "delivery" }],
+  });
+  expect(describeReversing(words, book.accounts[0], fee, book.group)).toEqual([
+    expect.stringMatching(/will owe 50.00 ETB/),
+  ]);
+});
+
 test.each([
   ["overpaid", 510_000, {}, "open"],
   ["withdrew", 100, { leftAt: 1 }, "cancelled"],

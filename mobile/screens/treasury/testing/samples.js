@@ -46,7 +46,14 @@ export const confirmed = (n, member, cents) =>
 export function paymentsReply(items, { group: changes, members = [BEKELE, CHALTU] } = {}) {
   const group = { ...GROUP, ...changes };
   function withBalance(given) {
-    const member = { groupId: group.id, shares: 1, status: "joined", settlementCents: 0, ...given };
+    const member = {
+      groupId: group.id,
+      shares: 1,
+      status: "joined",
+      settlementCents: 0,
+      requiredFeeCents: 0,
+      ...given,
+    };
     const own = items.filter(({ membershipId }) => membershipId === member.id);
     const totals = totalsOf(own, []);
     const charges = membershipCharges(group, member);
