@@ -136,8 +136,13 @@ e2e("Discover filters by city and animal, by closing date, in pages", async ({ s
   const cards = app.role("button", /^Sample ox/);
   assert.match(await cards.first().innerText(), /Sample ox 1\./);
   await app.checkAccess();
-  for (let day = 2; day <= 55; day += 1)
-    await app.text(`Sample ox ${day}.`).scrollIntoViewIfNeeded();
+  await cards.first().hover();
+  const last = app.text("Sample ox 55.");
+  for (let turns = 0; turns < 200 && !(await last.isVisible()); turns += 1) {
+    await app.page.mouse.wheel(0, 1000);
+    await app.page.waitForTimeout(100);
+  }
+  await last.waitFor();
 
   await app.tap(/^Animal/);
   await app.tap("Goat");

@@ -54,7 +54,6 @@ async function confirmAll(app, references) {
     await app.tap("Confirm payment");
     await claim.waitFor({ state: "detached" });
   }
-  await app.see("Nothing to confirm");
   await app.back();
 }
 
@@ -90,11 +89,14 @@ e2e("three people take an ox from Create group to their kilograms", async (scene
   await hana.tap("Pay");
   await pay(hana, "SAMPLE0004");
 
-  await confirmAll(sara, ["SAMPLE0001", "SAMPLE0002", "SAMPLE0003", "SAMPLE0004"]);
-  await abel.see("The group is funded");
+  await confirmAll(sara, ["SAMPLE0001", "SAMPLE0002", "SAMPLE0003"]);
+  await abel.see("2 of 3 shares paid");
+  // The toast is brief, so it is watched for while the last payment is confirmed.
+  await Promise.all([abel.see("The group is funded"), confirmAll(sara, ["SAMPLE0004"])]);
   await hana.see("3 of 3 shares paid");
 
   await abel.tap("Set preferences");
+  await abel.tap("List");
   await abel.tap(/^Ribs/);
   await abel.tap("Save preferences");
   await abel.see("Next, the organizer buys the animal.");

@@ -103,6 +103,7 @@ export default {
     unavailableHint: "አባል መቀበል አቁሟል፤ ወይም ሊንኩ ሙሉ አይደለም።",
     findAnother: "ሌላ ቡድን ፈልግ",
     sharesTaken: "የተያዙ ድርሻዎች",
+    nothingToSend: "የሚልኩት ቀሪ የለም። «ክፈል» ሌላ ክፍያ ለማሳወቅ ብቻ ነው።",
     myShare: "የእኔ ድርሻ",
     myPayments: "ክፍያዎቼ",
     myPaymentsHint: "የማመሳከሪያ ቁጥሮች፣ ደረሰኞች እና ተመላሾች",

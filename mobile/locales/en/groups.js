@@ -109,6 +109,7 @@ export default {
     unavailableHint: "It no longer takes members, or the link is incomplete.",
     findAnother: "Find another group",
     sharesTaken: "Shares taken",
+    nothingToSend: "Nothing more to send. Use Pay only to report another transfer.",
     myShare: "My share",
     myPayments: "My payments",
     myPaymentsHint: "References, receipts and refunds",

@@ -23,10 +23,10 @@ export default function GroupHero({ group, now }) {
         <AnimalArt animal={group.animal} size={88} />
         <Stack gap="xs" flex>
           <GroupStatusPill status={group.status} />
-          <SharePrice variant="heading" amount={format.birr(group.sharePriceCents)} />
           <Text variant="small" color="textSecondary">
             {`${t(`ui.animal.${group.animal}`)} · ${format.city(group.city)}`}
           </Text>
+          <SharePrice variant="heading" amount={format.birr(group.sharePriceCents)} />
         </Stack>
       </Row>
       <SharesBar

@@ -1,6 +1,10 @@
+import { amountToPay } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/Button";
+import Row from "../../../components/Row";
+import Stack from "../../../components/Stack";
+import Text from "../../../components/Text";
 import { useOnline } from "../../../hooks/useOnline";
 import BalanceCard from "../../payments/BalanceCard";
 
@@ -11,17 +15,30 @@ export default function MyMoney({ group: { membership }, step, act }) {
   if (!membership) return null;
   const { owedCents, paidCents, pendingCents, remainingCents } = membership;
   if (owedCents === 0 && paidCents === 0 && pendingCents === 0) return null;
+  if (remainingCents === 0 || step === "pay" || membership.mustAcceptAgreement)
+    return <BalanceCard account={membership} />;
+
+  const pay = (
+    <Button
+      compact
+      variant="light"
+      label={t("groups.step.pay")}
+      disabled={!online}
+      onPress={() => act("pay")}
+    />
+  );
+  if (amountToPay(membership) > 0) return <BalanceCard account={membership}>{pay}</BalanceCard>;
+  // Pending claims cover it all. Pay stays in reach, but must not read as a call to pay twice.
   return (
     <BalanceCard account={membership}>
-      {remainingCents > 0 && step !== "pay" && !membership.mustAcceptAgreement && (
-        <Button
-          compact
-          variant="light"
-          label={t("groups.step.pay")}
-          disabled={!online}
-          onPress={() => act("pay")}
-        />
-      )}
+      <Row gap="md">
+        <Stack flex>
+          <Text variant="small" color="onDarkSecondary">
+            {t("groups.detail.nothingToSend")}
+          </Text>
+        </Stack>
+        {pay}
+      </Row>
     </BalanceCard>
   );
 }
