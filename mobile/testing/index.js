@@ -35,8 +35,8 @@ export async function signIn(user) {
   await startSession({ ...USER, ...user });
 }
 
-/** Lets requests that are already answered, and the redraws that follow (a list waits 50 ms), finish. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+/** Lets requests that are already answered, and the redraws that follow, finish. */
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 10)));
 
 /** Draws one screen, signed in, on a stack whose other screens are blank. Returns the server. */
 export async function renderScreen(Screen, { params, replies, user, language = "en" } = {}) {

@@ -55,7 +55,7 @@ export default function ProfileScreen({ navigation }) {
           </Stack>
         </Row>
       </Card>
-      <Card gap={0}>
+      <Card gap="sm">
         <ListRow
           icon="create-outline"
           title={t("profile.edit")}
