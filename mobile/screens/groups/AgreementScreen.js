@@ -6,9 +6,9 @@ import Banner from "../../components/Banner";
 import Screen from "../../components/Screen";
 import { useResource } from "../../hooks/useResource";
 import { useFormat } from "../../utils/format";
-import AcceptForm from "./AcceptForm";
-import AgreementText from "./AgreementText";
-import JoinForm from "./JoinForm";
+import AcceptForm from "./agreement/AcceptForm";
+import AgreementText from "./agreement/AgreementText";
+import JoinForm from "./agreement/JoinForm";
 import { activeMembership, canJoin, sharesLeft } from "./standing";
 import { useNow } from "./useNow";
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import PillTabBar from "../../components/PillTabBar";
 import ScreenFrame from "../../components/ScreenFrame";
-import DiscoverScreen from "./DiscoverScreen";
-import HomeHeader from "./HomeHeader";
-import MyGroupsScreen from "./MyGroupsScreen";
+import DiscoverScreen from "./home/DiscoverScreen";
+import HomeHeader from "./home/HomeHeader";
+import MyGroupsScreen from "./home/MyGroupsScreen";
 
 const Tab = createBottomTabNavigator();
 

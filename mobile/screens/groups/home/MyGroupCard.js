@@ -1,18 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import StatusPill from "../../components/StatusPill";
-import Text from "../../components/Text";
-import { radius, space, tones } from "../../theme";
-import { useFormat } from "../../utils/format";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Stack from "../../../components/Stack";
+import StatusPill from "../../../components/StatusPill";
+import Text from "../../../components/Text";
+import { radius, space, tones } from "../../../theme";
+import { useFormat } from "../../../utils/format";
 import GroupCard from "./GroupCard";
-import GroupStatusPill from "./GroupStatusPill";
-import { nextStep } from "./nextStep";
-import { organizes } from "./standing";
-import { STEPS, stepWords, waitingText } from "./steps";
+import GroupStatusPill from "../GroupStatusPill";
+import { nextStep } from "../nextStep";
+import { organizes } from "../standing";
+import { STEPS, stepWords, waitingText } from "../steps";
 
 export default function MyGroupCard({ group, now }) {
   const { t } = useTranslation();

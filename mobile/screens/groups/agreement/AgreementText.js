@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import Section from "../../components/Section";
-import Text from "../../components/Text";
+import Card from "../../../components/Card";
+import Section from "../../../components/Section";
+import Text from "../../../components/Text";
 
 export default function AgreementText({ group }) {
   const { t } = useTranslation();

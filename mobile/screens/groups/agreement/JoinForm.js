@@ -2,21 +2,21 @@ import { joinSchema, membershipCharges, readCount, sharesProblem, sum } from "@k
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { joinGroup } from "../../api/memberships";
-import AnimalArt from "../../components/AnimalArt";
-import FormChoice from "../../components/FormChoice";
-import FormScreen from "../../components/FormScreen";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import SummaryRows from "../../components/SummaryRows";
-import Text from "../../components/Text";
-import { useForm } from "../../hooks/useForm";
-import { useFormat } from "../../utils/format";
+import { joinGroup } from "../../../api/memberships";
+import AnimalArt from "../../../components/AnimalArt";
+import FormChoice from "../../../components/FormChoice";
+import FormScreen from "../../../components/FormScreen";
+import Row from "../../../components/Row";
+import Stack from "../../../components/Stack";
+import SummaryRows from "../../../components/SummaryRows";
+import Text from "../../../components/Text";
+import { useForm } from "../../../hooks/useForm";
+import { useFormat } from "../../../utils/format";
 import AcceptanceBox, { isAccepted } from "./AcceptanceBox";
 import AgreementText from "./AgreementText";
-import CollectionChoice from "./CollectionChoice";
-import SharePrice from "./SharePrice";
-import SharesField, { chosenShares } from "./SharesField";
+import CollectionChoice from "../CollectionChoice";
+import SharePrice from "../SharePrice";
+import SharesField, { chosenShares } from "../SharesField";
 
 export default function JoinForm({ resource }) {
   const { t } = useTranslation();

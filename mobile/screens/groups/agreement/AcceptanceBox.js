@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../components/Banner";
-import Card from "../../components/Card";
-import Checkbox from "../../components/Checkbox";
+import Banner from "../../../components/Banner";
+import Card from "../../../components/Card";
+import Checkbox from "../../../components/Checkbox";
 
 /** The tick is the hash of the text that was on screen, so a new version unticks the box. */
 export const isAccepted = (form, group) =>

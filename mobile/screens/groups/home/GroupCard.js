@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import AnimalArt from "../../components/AnimalArt";
-import Card from "../../components/Card";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
-import { useFormat } from "../../utils/format";
-import { closingText, daysToClosing } from "./closing";
-import SharesBar from "./SharesBar";
+import AnimalArt from "../../../components/AnimalArt";
+import Card from "../../../components/Card";
+import Row from "../../../components/Row";
+import Stack from "../../../components/Stack";
+import Text from "../../../components/Text";
+import { useFormat } from "../../../utils/format";
+import { closingText, daysToClosing } from "../closing";
+import SharesBar from "../SharesBar";
 
 /** What the cards of both Home tabs have in common. `summary` stands under the group's name. */
 export default function GroupCard({ group, now, summary, children }) {

@@ -3,14 +3,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { discoverUrl } from "../../api/groups";
-import AnimalArt from "../../components/AnimalArt";
-import CityField from "../../components/CityField";
-import Row from "../../components/Row";
-import SelectField from "../../components/SelectField";
-import { useUser } from "../../hooks/useUser";
-import { space } from "../../theme";
-import { useFormat } from "../../utils/format";
+import { discoverUrl } from "../../../api/groups";
+import AnimalArt from "../../../components/AnimalArt";
+import CityField from "../../../components/CityField";
+import Row from "../../../components/Row";
+import SelectField from "../../../components/SelectField";
+import { useUser } from "../../../hooks/useUser";
+import { space } from "../../../theme";
+import { useFormat } from "../../../utils/format";
 import GroupList from "./GroupList";
 import OpenGroupCard from "./OpenGroupCard";
 

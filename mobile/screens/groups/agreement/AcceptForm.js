@@ -2,10 +2,10 @@ import { acceptSchema } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { acceptAgreement } from "../../api/memberships";
-import Banner from "../../components/Banner";
-import FormScreen from "../../components/FormScreen";
-import { useForm } from "../../hooks/useForm";
+import { acceptAgreement } from "../../../api/memberships";
+import Banner from "../../../components/Banner";
+import FormScreen from "../../../components/FormScreen";
+import { useForm } from "../../../hooks/useForm";
 import AcceptanceBox, { isAccepted } from "./AcceptanceBox";
 import AgreementText from "./AgreementText";
 

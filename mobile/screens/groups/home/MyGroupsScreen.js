@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { myGroupsUrl } from "../../api/groups";
-import { useNoticeChoice } from "../../hooks/useNoticeChoice";
-import NoticesPrompt from "../notices/NoticesPrompt";
+import { myGroupsUrl } from "../../../api/groups";
+import { useNoticeChoice } from "../../../hooks/useNoticeChoice";
+import NoticesPrompt from "../../notices/NoticesPrompt";
 import GroupList from "./GroupList";
 import MyGroupCard from "./MyGroupCard";
 

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
-import { usePagedList } from "../../hooks/usePagedList";
-import { radius, shadow, space, TOUCH } from "../../theme";
-import { useNow } from "./useNow";
+import Button from "../../../components/Button";
+import EmptyState from "../../../components/EmptyState";
+import ListScreen from "../../../components/ListScreen";
+import { usePagedList } from "../../../hooks/usePagedList";
+import { radius, shadow, space, TOUCH } from "../../../theme";
+import { useNow } from "../useNow";
 
 /** A Home tab. Create is in the empty state, or floats over the cards when there are some. */
 export default function GroupList({ address, card: Card, emptyAnimal, emptyHint, ...screen }) {

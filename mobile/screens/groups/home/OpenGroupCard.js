@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Divider from "../../components/Divider";
-import Row from "../../components/Row";
-import StatusPill from "../../components/StatusPill";
-import Text from "../../components/Text";
-import { useFormat } from "../../utils/format";
+import Divider from "../../../components/Divider";
+import Row from "../../../components/Row";
+import StatusPill from "../../../components/StatusPill";
+import Text from "../../../components/Text";
+import { useFormat } from "../../../utils/format";
 import GroupCard from "./GroupCard";
-import SharePrice from "./SharePrice";
-import { activeMembership, sharesLeft } from "./standing";
+import SharePrice from "../SharePrice";
+import { activeMembership, sharesLeft } from "../standing";
 
 function availability(group, t) {
   if (activeMembership(group)) return { label: t("groups.discover.joined"), tone: "info" };
