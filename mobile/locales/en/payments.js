@@ -72,7 +72,7 @@ export default {
     sent: "Payment submitted",
     sentNext: "The organizer will confirm it. Do not pay it again.",
     sentNext_shop: "The shop will confirm it. Do not pay it again.",
-    retryIsSafe: "Do not send the money again. Retrying never reports it twice.",
+    retryIsSafe: "Retrying is safe. Do not send the money again.",
     recovered: "Your payment of {{amount}} was saved",
     recoveredWhy: "Only the reply was lost. You need not submit it again.",
     agreementChanged: "The agreement has changed",

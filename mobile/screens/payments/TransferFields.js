@@ -42,7 +42,8 @@ export default function TransferFields({ form, account, corrected }) {
   const others = account.contributions.filter(
     ({ id, retractedAt }) => id !== corrected?.id && !retractedAt,
   );
-  const methods = new Set([...account.payee.acceptedMethods, corrected?.method, values.method]);
+  const { acceptedMethods, formerMethods } = account.payee;
+  const methods = new Set([...acceptedMethods, ...formerMethods, corrected?.method, values.method]);
   const inCash = values.method === "cash";
 
   return (

@@ -43,7 +43,7 @@ export default function ZoomableImage({ uri, label }) {
           <Image
             accessible
             role="img"
-            alt={label}
+            aria-label={label}
             source={{ uri }}
             resizeMode="contain"
             style={styles.fill}
