@@ -65,7 +65,7 @@ export function isCovered(group, membership) {
   if (isCollecting(group.status)) {
     return membership.confirmedCents - membership.refundedCents >= needed;
   }
-  if (!membership.covered) return false;
+  if (!membership.covered || membership.status === "refunded") return false;
   return group.actualPriceCents !== null || membership.confirmedCents >= needed;
 }
 

@@ -1,22 +1,22 @@
 import { Kysely, Migrator } from "kysely";
 import { firstRelease } from "./migrations/001-first-release.js";
 
-async function migrate(db, columnTypes) {
+async function migrate(db, columnTypes, upTo) {
   const migrations = { "001-first-release": { up: (trx) => firstRelease(trx, columnTypes) } };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;
 }
 
 /**
  * Opens PostgreSQL at `databaseUrl`, else SQLite in `dataDir`, else SQLite in memory, and brings
- * its tables up to date. `log` is Kysely's query hook.
+ * its tables up to date, or only as far as the migration `upTo`. `log` is Kysely's query hook.
  */
-export async function openDatabase({ databaseUrl, dataDir, log } = {}) {
+export async function openDatabase({ databaseUrl, dataDir, log, upTo } = {}) {
   const engine = await import(databaseUrl ? "./postgres.js" : "./sqlite.js");
   const db = new Kysely({ dialect: engine.createDialect({ databaseUrl, dataDir }), log });
   try {
-    await migrate(db, engine.COLUMN_TYPES);
+    await migrate(db, engine.COLUMN_TYPES, upTo);
   } catch (error) {
     await db.destroy();
     throw error;

@@ -4,7 +4,13 @@ import { prepare } from "../db/prepare.js";
 import { updateRow } from "../db/rows.js";
 import { forbidden } from "../http/refusal.js";
 
-const JSON_COLUMNS = ["acceptedMethods", "receivingAccounts", "costs", "cutWeights"];
+const JSON_COLUMNS = [
+  "acceptedMethods",
+  "formerMethods",
+  "receivingAccounts",
+  "costs",
+  "cutWeights",
+];
 
 export function decodeGroup(row) {
   for (const column of JSON_COLUMNS) row[column] = JSON.parse(row[column]);

@@ -3,7 +3,7 @@ import { cityKey, closingIsFree, expiryOf, extensionLimit, isOver, sharePrice } 
 import { createOnce, record } from "../db/command.js";
 import { changedFrom, expose, iso } from "../db/rows.js";
 import { conflict, refuseField } from "../http/refusal.js";
-import { PAYEE_FIELDS, checkedPayee } from "../payments/payee.js";
+import { PAYEE_FIELDS, checkedPayee, formerMethodsAfter } from "../payments/payee.js";
 import { saveGroup, tellGroup } from "./store.js";
 
 const FROZEN_TERMS = ["animal", "targetPriceCents", "shareCount", "deliveryFeeCents"];
@@ -103,7 +103,7 @@ async function editPayee(tx, group, body) {
     from: expose(group, PAYEE_FIELDS),
     to: payee,
   });
-  await saveGroup(tx, group, payee);
+  await saveGroup(tx, group, { ...payee, formerMethods: formerMethodsAfter(group, payee) });
   await tellGroup(tx, group, "accounts_changed");
 }
 

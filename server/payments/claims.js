@@ -36,8 +36,9 @@ export async function saveContribution(tx, account, payment, changes) {
 }
 
 async function checkMethod(account, method) {
-  const { acceptedMethods } = await account.payee();
-  if (!acceptedMethods.includes(method)) refuseField("method", "method_not_accepted");
+  const { acceptedMethods, formerMethods } = await account.payee();
+  if (![...acceptedMethods, ...formerMethods].includes(method))
+    refuseField("method", "method_not_accepted");
 }
 
 /** The payer's claim, which waits; or cash that the confirmer records, which counts at once. */

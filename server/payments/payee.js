@@ -13,3 +13,7 @@ export function checkedPayee({ acceptedMethods, receivingAccountName, receivingA
     .map((method) => [method, receivingAccounts[method]]);
   return { acceptedMethods, receivingAccountName, receivingAccounts: Object.fromEntries(accounts) };
 }
+
+/** Methods that were once accepted. Money sent by one before it was dropped can still be reported. */
+export const formerMethodsAfter = ({ acceptedMethods, formerMethods }, next) =>
+  [...formerMethods, ...acceptedMethods].filter((method) => !next.acceptedMethods.includes(method));

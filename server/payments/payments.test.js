@@ -106,6 +106,21 @@ test("references are measured after normalising, and cash needs none", async () 
   assert.match((await pay({ method: "cash", reference: undefined })).reference, /^CASH-/);
 });
 
+test("money sent by a method that was then dropped can still be reported", async () => {
+  const { group, organizer, pay, balance } = await scene();
+  await organizer.patch(`/groups/${group.id}`, { acceptedMethods: ["cbe"] });
+  has((await balance()).payee, { acceptedMethods: ["cbe"], formerMethods: ["telebirr", "cash"] });
+  has(await pay({ method: "telebirr" }), { status: "pending" });
+});
+
+test("late money does not make a refunded member of a cancelled group Paid again", async () => {
+  const { group, organizer, paid, refund, balance } = await scene("funded");
+  await organizer.post(`/groups/${group.id}/cancel`, REASON);
+  await refund(1_000_000);
+  await paid(500);
+  has(await balance(), { status: "joined", refundDueCents: 500 });
+});
+
 test("a rejected claim is corrected, and a decision on the old figures is refused", async () => {
   const { pay, tryPay, decide, amend, member } = await scene();
   const [claim, other] = [await pay(), await pay()];

@@ -55,7 +55,7 @@ export async function membershipDetail(ctx, id) {
   return {
     ...membershipView(group, membership),
     group: groupSummary(group),
-    payee,
+    payee: { ...payee, formerMethods: group.formerMethods },
     ...(await recordsOf(ctx, account)),
   };
 }

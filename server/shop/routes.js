@@ -10,11 +10,11 @@ import {
 } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { thenRead } from "../http/routes.js";
-import { checkedPayee } from "../payments/payee.js";
+import { checkedPayee, formerMethodsAfter } from "../payments/payee.js";
 import { addItem, editItem, listItems, readItem } from "./catalog.js";
 import { advanceOrder, cancelOrder, placeOrder } from "./orders.js";
 import { listOrders, orderDetail, shopDetail } from "./read.js";
-import { saveShopSettings } from "./store.js";
+import { saveShopSettings, shopSettings } from "./store.js";
 
 export const shopRoutes = {
   "GET /catalog-items": {
@@ -49,6 +49,7 @@ export const shopRoutes = {
       const acceptedMethods = [...new Set([...body.acceptedMethods, "cash"])];
       await saveShopSettings(ctx.db, {
         ...checkedPayee({ ...body, acceptedMethods }),
+        formerMethods: formerMethodsAfter(await shopSettings(ctx.db), { acceptedMethods }),
         pickupPoint: body.pickupPoint,
       });
       return shopDetail(ctx);

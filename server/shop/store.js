@@ -42,6 +42,7 @@ export function saveOrder(tx, order, changes) {
 
 const CASH_ONLY = {
   acceptedMethods: ["cash"],
+  formerMethods: [],
   receivingAccountName: "",
   receivingAccounts: {},
   pickupPoint: "",

@@ -57,6 +57,7 @@ const tables = ({ key, integer, serial, bytes }) => {
       agreementVersion: int,
       agreementVersionHash: text,
       acceptedMethods: text,
+      formerMethods: `${text} default '[]'`,
       receivingAccountName: text,
       receivingAccounts: text,
       status: `${key} not null`,

@@ -1,0 +1,79 @@
+import assert from "node:assert/strict";
+import { mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
+import Database from "better-sqlite3";
+import { assertBooksBalance } from "../testing/books.js";
+import { createClient } from "../testing/client.js";
+import { send } from "../testing/requests.js";
+import { createPostgresDatabase, startTestServer } from "../testing/server.js";
+import { openDatabase } from "./connect.js";
+import { TABLES } from "./tables.js";
+
+// Each release's data, from scripts/keep-release.js. These files are never made again.
+const FOLDER = new URL("../testing/releases/", import.meta.url);
+const unpack = (name) => gunzipSync(readFileSync(new URL(name, FOLDER)));
+const releases = readdirSync(FOLDER).flatMap((name) => /^(.*)\.sqlite\.gz$/.exec(name)?.[1] ?? []);
+
+function readTables(file) {
+  const stored = new Database(file);
+  const own = "name not like 'kysely%' and name not like 'sqlite%'";
+  const names = stored
+    .prepare(`select name from sqlite_schema where type = 'table' and ${own} order by rowid`)
+    .pluck()
+    .all();
+  const tables = names.map((name) => [name, stored.prepare(`select * from "${name}"`).all()]);
+  stored.close();
+  return tables;
+}
+
+/** The same rows in a PostgreSQL database that is as far as the release's last migration. */
+async function copyToPostgres(databaseUrl, upTo, tables) {
+  const db = await openDatabase({ databaseUrl, upTo });
+  for (const [name, rows] of tables) await db.insertInto(name).values(rows).execute();
+  await db.destroy();
+}
+
+/** `actual` cut down to the fields that `old` has, since later releases may add more. */
+function withFieldsOf(old, actual) {
+  if (typeof old !== "object" || !old || !actual) return actual;
+  if (Array.isArray(old)) return actual.map((item, index) => withFieldsOf(old[index], item));
+  return Object.fromEntries(
+    Object.keys(old).map((key) => [key, withFieldsOf(old[key], actual[key])]),
+  );
+}
+
+for (const release of releases) {
+  test(`the data of release ${release} opens whole`, async (t) => {
+    const { migration, reads } = JSON.parse(unpack(`${release}.json.gz`));
+    const dataDir = mkdtempSync(path.join(os.tmpdir(), "kircha-"));
+    writeFileSync(path.join(dataDir, "kircha.sqlite"), unpack(`${release}.sqlite.gz`));
+    const tables = readTables(path.join(dataDir, "kircha.sqlite"));
+    const cluster = process.env.TEST_DATABASE_URL;
+    const postgres = cluster && (await createPostgresDatabase(cluster));
+    if (postgres) await copyToPostgres(postgres.url, migration, tables);
+
+    const server = await startTestServer({ database: { dataDir, databaseUrl: postgres?.url } });
+    t.after(async () => {
+      await server.close();
+      await postgres?.drop();
+      rmSync(dataDir, { recursive: true });
+    });
+    for (const [name, rows] of tables) {
+      assert.ok(rows.length > 0 && TABLES.includes(name), name);
+      assert.equal(
+        (await server.db.selectFrom(name).selectAll().execute()).length,
+        rows.length,
+        name,
+      );
+    }
+    await assertBooksBalance(server.db);
+    for (const { route, request, refreshToken, reply } of reads) {
+      const { body, raw } = await send(createClient(server.app, { refreshToken }), route, request);
+      const actual = typeof reply === "string" ? raw.toString("base64") : withFieldsOf(reply, body);
+      assert.deepEqual(actual, reply, route);
+    }
+  });
+}
