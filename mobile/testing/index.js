@@ -27,7 +27,7 @@ export const USER = {
 
 const Stack = createNativeStackNavigator();
 const OTHER_SCREENS = ["Tabs", "Home", "Shop", "Orders", "Profile", ...ROUTES.map((r) => r.name)];
-const ON_STACK = { title: "" };
+const ON_STACK = { title: "Subject" };
 const Blank = () => null;
 
 export async function signIn(user) {

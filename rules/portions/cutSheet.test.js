@@ -49,19 +49,25 @@ test("a wish for some liver doubles it and does not fill the heap", () => {
   const [heap] = share(ox(), [["offal"], ...others(11)]);
   assert.equal(heap.equal.offal, 100);
   assert.ok(heap.cuts.offal >= 200 && heap.cuts.offal < 300);
-  assert.deepEqual(heap.reasons, ["capped"]);
+  assert.deepEqual(heap.reasons, ["topped_up"]);
   assert.equal(suggestMet(heap), true);
+});
+
+test("a request alone brings exactly twice the equal amount", () => {
+  const [heap] = share(ox(), [["tenderloin", "leg"], ...others(11)]);
+  assert.equal(heap.cuts.tenderloin, 2 * heap.equal.tenderloin);
+  assert.equal(heap.reasons[0], "capped");
 });
 
 test("a second choice that others put first is gone by its turn", () => {
   const [heap] = share(ox(), [["ribs", "hump"], ...others(11, ["hump"])]);
-  assert.deepEqual(heap.reasons, ["capped", "gone"]);
+  assert.deepEqual(heap.reasons, ["topped_up", "gone"]);
   assert.equal(heap.cuts.hump, heap.equal.hump / 2);
 });
 
 test("a second choice shares what the first choosers left", () => {
   const [heap] = share(ox(), [["tenderloin", "ribs"], ...others(11, ["ribs"])]);
-  assert.deepEqual(heap.reasons, ["capped", "remainder"]);
+  assert.deepEqual(heap.reasons, ["topped_up", "remainder"]);
 });
 
 test("a lone wish for loin shares it with those who asked for nothing", () => {
@@ -75,7 +81,7 @@ test("large choices can fill a heap before its third is reached", () => {
 
 test("a cut that weighed nothing is passed over", () => {
   const [heap] = share(ox({ hump: 0 }), [["hump", "offal"], ...others(11)]);
-  assert.deepEqual(heap.reasons, ["absent", "capped"]);
+  assert.deepEqual(heap.reasons, ["absent", "topped_up"]);
   assert.equal(heap.cuts.hump, 0);
 });
 

@@ -1,3 +1,5 @@
+import { CAP } from "./fillHeaps.js";
+
 /**
  * "more", "same" or "less" than the equal heap, as the eye would judge it: a difference within
  * the rounding, or within a twentieth, is the same.
@@ -21,6 +23,7 @@ export function countWishes(cutIds, wishLists) {
  *
  * - absent: the animal gave none of this cut
  * - capped: the heap reached twice its equal amount
+ * - topped_up: the same, and more of the cut came when the rest of the heap was filled
  * - divided: a first choice that others wanted too, and that ran out
  * - remainder: a lower choice that others wanted too; the heap shared what was left of it
  * - spread: nobody else asked, but heaps with no wish left drew on it until it ran out
@@ -32,6 +35,8 @@ export function explainWishes(heap, counts) {
   return heap.wishes.map((cut, rank) => {
     const askers = counts[cut];
     const outcome = heap.outcomes[rank];
+    const overCap = compareWithEqual(heap.cuts[cut], CAP * heap.equal[cut]) === "more";
+    if (outcome === "capped" && overCap) return { cut, askers, reason: "topped_up" };
     if (outcome !== "ran_out") return { cut, askers, reason: outcome };
     if (askers === 1) return { cut, askers, reason: "spread" };
     return { cut, askers, reason: rank === 0 ? "divided" : "remainder" };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import Card from "../../components/Card";
-import Chips from "../../components/Chips";
+import IconButton from "../../components/IconButton";
 import ListScreen from "../../components/ListScreen";
 import Row from "../../components/Row";
 import Stack from "../../components/Stack";
@@ -23,8 +23,10 @@ export default function ByCutList({ portions }) {
   const { name, otherName } = useCutNames();
   const { sheet } = portions.data;
   const cuts = sheet.cuts.filter((cut) => cut.kg > 0);
-  const [chosen, setChosen] = useState(null);
-  const cut = cuts.find(({ id }) => id === chosen) ?? cuts[0];
+  const [turn, setTurn] = useState(0);
+  const index = turn % cuts.length;
+  const cut = cuts[index];
+  const position = t("portions.sheet.position", { number: index + 1, total: cuts.length });
   const heaps = heapsOf(sheet, t).filter((heap) => heap.heap || heap.cuts[cut.id] > 0);
   const allEqual = heaps.every((heap) => compareCut(heap, cut.id) === "same");
 
@@ -45,36 +47,43 @@ export default function ByCutList({ portions }) {
       items={heaps}
       keyOf={keyOfMember}
       top={
-        <Chips
-          scroll
-          accessibilityLabel={t("portions.sheet.whichCut")}
-          options={cuts.map(({ id }) => ({ value: id, label: t(`portions.shortCut.${id}`) }))}
-          value={cut.id}
-          onChange={setChosen}
-        />
+        <Row>
+          <IconButton
+            variant="filled"
+            icon="chevron-back"
+            label={t("portions.sheet.previousCut")}
+            onPress={() => setTurn(index + cuts.length - 1)}
+          />
+          <Stack gap={0} flex aria-live="polite">
+            <Text variant="title" align="center">
+              {name(cut.id)}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              {`${otherName(cut.id)} · ${position}`}
+            </Text>
+          </Stack>
+          <IconButton
+            variant="filled"
+            icon="chevron-forward"
+            label={t("portions.sheet.nextCut")}
+            onPress={() => setTurn(index + 1)}
+          />
+        </Row>
       }
       above={
-        <Stack gap="xs">
-          <Row between align="flex-start">
-            <Stack gap={0} flex>
-              <Text variant="title">{name(cut.id)}</Text>
-              <Text variant="small" color="textSecondary">
-                {otherName(cut.id)}
-              </Text>
-            </Stack>
-            <Stack gap={0} align="flex-end">
-              <Text variant="title" role={undefined}>
-                {format.apiKg(cut.kg)}
-              </Text>
-              <Text variant="small" color="textSecondary">
-                {t(cut.estimated ? "portions.sheet.estimated" : "portions.sheet.weighed")}
-              </Text>
-            </Stack>
+        <Card gap="xs" tone="neutral">
+          <Row between>
+            <Text variant="title" role={undefined}>
+              {format.apiKg(cut.kg)}
+            </Text>
+            <Text variant="label" color="textSecondary">
+              {t(cut.estimated ? "portions.sheet.estimated" : "portions.sheet.weighed")}
+            </Text>
           </Row>
           <Text variant="small" color="textSecondary">
             {t(allEqual ? "portions.sheet.allEqual" : "portions.sheet.noScale")}
           </Text>
-        </Stack>
+        </Card>
       }
       renderItem={drawHeap}
     />

@@ -67,15 +67,16 @@ export default function CutDiagram({ animal, chosen, counts, onToggle }) {
         {front.map(paint)}
       </Svg>
 
-      {cuts.map(({ id, label: [x, y], rank }) => {
+      {cuts.map(({ id, label: [x, y], narrow, rank }) => {
         const ink = rank ? "onDark" : "text";
+        const half = narrow ? 25 : 40;
         return (
-          <View key={id} style={[styles.spot, place([x - 38, y - 30, 76, 60])]}>
+          <View key={id} style={[styles.spot, place([x - half, y - 45, 2 * half, 90])]}>
             <View style={[styles.label, rank > 0 && id === "bones" && styles.offBody]}>
               <Text variant="caption" weight="semibold" color={ink} {...FIXED}>
                 {t(`portions.shortCut.${id}`)}
               </Text>
-              <Row gap={3}>
+              <Row gap={4} style={narrow && styles.stacked}>
                 {rank > 0 && (
                   <Text
                     variant="caption"
@@ -88,12 +89,12 @@ export default function CutDiagram({ animal, chosen, counts, onToggle }) {
                   </Text>
                 )}
                 {counts[id] > 0 && (
-                  <>
+                  <Row gap={3}>
                     <Icon name="people" size={11} color={ink} />
                     <Text variant="caption" color={ink} {...FIXED}>
                       {counts[id]}
                     </Text>
-                  </>
+                  </Row>
                 )}
               </Row>
             </View>
@@ -117,6 +118,7 @@ const styles = StyleSheet.create({
   chart: { width: "100%", aspectRatio: WIDTH / HEIGHT },
   spot: { position: "absolute", alignItems: "center", justifyContent: "center" },
   label: { alignItems: "center" },
+  stacked: { flexDirection: "column", gap: 2, paddingTop: 2 },
   words: { fontSize: 11, lineHeight: 14 },
   offBody: {
     paddingHorizontal: 8,
@@ -126,7 +128,6 @@ const styles = StyleSheet.create({
   },
   rank: {
     width: 15,
-    marginRight: 2,
     fontSize: 11,
     lineHeight: 15,
     overflow: "hidden",

@@ -34,7 +34,9 @@ export default function DemandCard({ demand }) {
                 <Stack gap={0} flex>
                   <Text variant="strong">{t(`portions.cut.${id}`)}</Text>
                   <Text variant="caption" color="textSecondary">
-                    {t("portions.demand.askers", { askers, first: firstChoices })}
+                    {t("portions.demand.askers", { askers })}
+                    {firstChoices > 0 &&
+                      ` · ${t("portions.demand.firstChoices", { first: firstChoices })}`}
                   </Text>
                 </Stack>
                 <StatusPill

@@ -25,7 +25,8 @@ export default function MarkSheet({ groupId, heap, onClose }) {
       form={{
         draft: `mark:${membershipId}`,
         initial: { met: request.met ?? request.suggestedMet, reason: request.metReason ?? "" },
-        toInput: ({ met, reason }) => ({ membershipId, met: met ?? undefined, reason }),
+        toInput: ({ met, reason }) => ({ membershipId, met, reason }),
+        check: ({ met }) => ({ met: met === null && t("portions.mark.answerFirst") }),
         schema: portionMarkSchema,
         submit: (mark) => markPortionRequests(groupId, [mark]),
         success: t("portions.mark.saved"),

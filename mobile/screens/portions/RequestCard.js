@@ -28,6 +28,7 @@ export default function RequestCard({ heap, onMark }) {
   const online = useOnline();
   const { request } = heap;
   const { label, ...look } = standing(request);
+  const action = t(request.met === null ? "portions.mark.open" : "portions.mark.change");
 
   return (
     <Card testID={`request-${heap.heap}`}>
@@ -40,8 +41,8 @@ export default function RequestCard({ heap, onMark }) {
         <Button
           compact
           variant={request.met === null ? "secondary" : "quiet"}
-          label={t(request.met === null ? "portions.mark.open" : "portions.mark.change")}
-          accessibilityLabel={t("portions.mark.title", { name: heap.displayName })}
+          label={action}
+          accessibilityLabel={`${action}: ${heap.displayName}`}
           disabled={!online}
           onPress={onMark}
         />

@@ -11,7 +11,8 @@ const curls = (...points) => points.map(([x, y]) => `A17 17 0 0 1 ${x} ${y}`).jo
 
 const SHOULDER_FOOT = "Q106 140 66 128Q78 104";
 
-// `box` is [x, y, width, height] to tap, at least 44 pt on a 320 pt phone; `label` is a centre.
+// `box` is [x, y, width, height] to tap, at least 44 pt on a 320 pt phone; `label` is a centre,
+// and in a `narrow` patch the label is stacked.
 const PATCHES = {
   shoulder: {
     path: `M78 0H138Q146 70 142 132${SHOULDER_FOOT} 76 68z`,
@@ -20,13 +21,14 @@ const PATCHES = {
   },
   brisket: {
     path: "M66 128Q106 140 142 132Q141 160 136 186H50z",
-    box: [66, 132, 74, 54],
+    box: [66, 134, 74, 54],
     label: [107, 155],
   },
   ribs: {
     path: "M138 0H186Q194 70 188 134Q164 135 142 132Q146 70 138 0z",
     box: [138, 44, 54, 90],
-    label: [167, 94],
+    label: [166, 94],
+    narrow: true,
   },
   loin: {
     path: "M186 0H290Q274 50 270 88Q230 94 190.5 90Q190 45 186 0z",
@@ -46,7 +48,8 @@ const PATCHES = {
   leg: {
     path: "M290 0H340V176Q310 184 280 186L268 168Q264 100 276 52z",
     box: [270, 44, 62, 136],
-    label: [298, 108],
+    label: [297, 108],
+    narrow: true,
   },
   bones: {
     path: "M90 186H140V245H90zM280 186Q310 184 340 176V245H280z",
