@@ -58,7 +58,12 @@ test("an order is paid in cash with no reference, and Order detail follows", asy
     id: ORDER_ID,
     groupId: undefined,
     charges: [{ kind: "order", amountCents: 428572 }],
-    payee: { acceptedMethods: ["cash"], receivingAccountName: "", receivingAccounts: {} },
+    payee: {
+      acceptedMethods: ["cash"],
+      formerMethods: [],
+      receivingAccountName: "",
+      receivingAccounts: {},
+    },
   });
   const server = await renderScreen(PayScreen, {
     params: { orderId: ORDER_ID },
