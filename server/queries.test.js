@@ -18,7 +18,8 @@ function wholeTableScans({ sql, parameters }) {
       const steps = (await explain(db, "explain query plan")).rows.map(({ detail }) => detail);
       // Walking an index in order stops at the page's limit.
       const walksPage = (step) => /USING (COVERING )?INDEX/.test(step) && / limit /.test(sql);
-      return steps.filter((step) => /^SCAN (?!.*CONSTANT ROW)/.test(step) && !walksPage(step));
+      // "agg" is Kysely's name for the rows that a subquery has already chosen.
+      return steps.filter((step) => /^SCAN (?!agg$|.*CONSTANT ROW)/.test(step) && !walksPage(step));
     }
     // On small tables the planner prefers a scan, so ask whether it could do without one.
     await db.executeQuery(CompiledQuery.raw("set local enable_seqscan = off"));

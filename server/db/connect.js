@@ -24,5 +24,5 @@ export async function openDatabase({ databaseUrl, dataDir, log, upTo } = {}) {
   return db;
 }
 
-export const isUniqueViolation = (error) =>
-  error.code === "23505" || error.code === "SQLITE_CONSTRAINT_UNIQUE";
+export const isUniqueViolation = ({ code }) =>
+  ["23505", "SQLITE_CONSTRAINT_UNIQUE", "SQLITE_CONSTRAINT_PRIMARYKEY"].includes(code);

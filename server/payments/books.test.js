@@ -17,7 +17,7 @@ import { resubmitContribution, retractContribution, submitContribution } from ".
 import { confirmContribution, rejectContribution, reverseContribution } from "./decisions.js";
 import { recordRefund, voidRefund } from "./refunds.js";
 
-const SEQUENCES = process.env.TEST_DATABASE_URL ? 100 : 2000;
+const SEQUENCES = process.env.TEST_DATABASE_URL ? 300 : 2000;
 const REASON = { reason: "Sample reason" };
 const server = useServer();
 
