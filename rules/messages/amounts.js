@@ -1,7 +1,17 @@
 // Finds every sum of money in a message, says what each is, and works out the transfer from them.
 
 import { parseBirr, sum } from "../money.js";
-import { BALANCE, CURRENCY, DEBITED, FEE, INCLUDING, RECEIVED, SENT, TOTAL } from "./words.js";
+import {
+  BALANCE,
+  CURRENCY,
+  DEBITED,
+  FEE,
+  FEES_INCLUDED,
+  INCLUDING,
+  RECEIVED,
+  SENT,
+  TOTAL,
+} from "./words.js";
 
 // Dashen leaves out the zero of a sum under one birr: "ETB .45".
 const NUMBER = /(?<= )\.\d\d?(?![\d,]|\.\d)|\d(?:[\d,.]{0,30}\d)?/g;
@@ -14,8 +24,10 @@ const PART_OF_SOMETHING = /^(?: ?%|[/*]|[:-]\d|[a-z])/i;
 const SPACED_THOUSANDS = /^(?: \d{3}){1,2}(?:[.,]\d\d?)?(?![\d/:*-])/;
 const NAMES_A_SUM = /\b(?:amount|transfer of|sent|transferr?ed|received|with)[ :]{1,3}$/i;
 const JOINS_LABEL = /^(?: ?\(\d\d?%\))?(?: (?:of|is|now)){0,2}[ :-]{0,3}$/i;
-const PURPOSE = /^[ .]{0,2}(?:for |as |in )?(?:an? |the |\d\d?% )?(?:service |transaction )?/i;
-export const SENTENCE_END = /[!።]|፡፡|\n\n|(?<!\b(?:S|bal|avail|acc|no|incl))\. (?=[^\d])/i;
+const PURPOSE = /^[ .]{0,2}(?:for |as |is |in )?(?:an? |the |\d\d?% )?(?:service |transaction )?/i;
+const ONLY_CURRENCY = new RegExp(`^ ?${CURRENCY} ?$`, "i");
+const NEXT_IN_LIST = new RegExp(`(?:,| and) (?:${CURRENCY} ?)?$`, "i");
+export const SENTENCE_END = /[!።]|፡፡|\n\n|(?<!\b(?:S|bal|avail|acc|no|incl))\. (?!\d|$|to:|from:)/i;
 
 const LABELS = [
   ["balance", BALANCE],
@@ -36,12 +48,11 @@ function nearestLabel(before) {
       if (end > nearest.end) nearest = { role, end };
     }
   }
-  // "Your balance after this fee is …" is still the balance.
-  const role = nearest.role && nearest.role !== "main" && isBalance(clause) ? "balance" : null;
-  return { role: role ?? nearest.role, rest: clause.slice(nearest.end) };
+  // "Your balance after this fee is …" is still the balance, and likewise for the total.
+  const subject = /\b(balance|total) (?:after|including|before)\b/i.exec(clause)?.[1];
+  const role = subject && nearest.role !== "main" ? subject.toLowerCase() : nearest.role;
+  return { role, rest: clause.slice(nearest.end) };
 }
-
-const isBalance = (clause) => /\bbalance (?:after|including|before)\b/i.test(clause);
 
 function currencyAround(before, after) {
   if (CURRENCY_BEFORE.test(before) && !CLOSES_A_SUM.test(before)) return "before";
@@ -90,8 +101,9 @@ function isFeeByWhatFollows(flat, figure, next) {
   const purpose = PURPOSE.exec(after)[0];
   const rest = after.slice(purpose.length);
   if (rest.search(FEE) !== 0) return false;
-  if (/for|as/i.test(purpose)) return true;
-  const isNextLabelled = next?.role === "fee" && next.start - figure.end < 45;
+  if (/for|as|is/i.test(purpose)) return true;
+  const between = flat.slice(figure.end, next?.start);
+  const isNextLabelled = next?.role === "fee" && between.length < 45 && !NEXT_IN_LIST.test(between);
   return !purpose.includes(".") && !isNextLabelled;
 }
 
@@ -112,7 +124,8 @@ export function findAmounts(text) {
   return figures.map((figure, index) => {
     const previous = figures[index - 1];
     // CBE prints two charges with nothing between them: "Service charge ETB3.50ETB0.18".
-    const continuesFee = previous?.role === "fee" && figure.start - previous.end <= 5;
+    const continuesFee =
+      previous?.role === "fee" && ONLY_CURRENCY.test(flat.slice(previous.end, figure.start));
     const isOpen = figure.role === null || figure.role === "main";
     const isFee = isOpen && (continuesFee || isFeeByWhatFollows(flat, figure, figures[index + 1]));
     return { ...figure, role: isFee ? "fee" : (figure.role ?? "main") };
@@ -121,35 +134,38 @@ export function findAmounts(text) {
 
 const isRound = (cents) => cents % 500 === 0;
 
-function lessFees(gross, fees) {
-  const feeCents = sum(fees, (fee) => fee.cents);
-  return { amountCents: gross - feeCents, mayIncludeFees: feeCents === 0 };
+/** Whether `gross` could be `net` with its fees, taken as at most 50 birr or a twentieth. */
+export const couldBeWithFees = (gross, net) =>
+  gross >= net && gross - net <= Math.max(5000, net / 20);
+
+/** Counts no fee twice: a list may give its own sum, or the tax inside a fee. */
+function addFees(text, fees) {
+  const all = sum(fees, (fee) => fee.cents);
+  if (fees.length < 2) return all;
+  const largest = Math.max(...fees.map((fee) => fee.cents));
+  const isSummed = fees.length > 2 && largest * 2 === all;
+  return isSummed || INCLUDING.test(text.slice(fees[0].end, fees[1].start)) ? largest : all;
 }
 
-function sentAmount(text, { main, total, fees }, isDebit) {
-  const feeCents = sum(fees, (fee) => fee.cents);
-  if (!main) {
-    return { ...lessFees(total.cents, fees), mayIncludeFees: fees.length === 0 };
-  }
+function sentAmount(text, { main, total, fees, feeCents }, isDebit) {
+  if (!main) return { amountCents: total.cents - feeCents, mayIncludeFees: fees.length === 0 };
+  const net = main.cents - feeCents;
   if (total) {
-    if (total.cents < main.cents) return null;
-    return { amountCents: total.cents === main.cents ? main.cents - feeCents : main.cents };
+    if (!couldBeWithFees(total.cents, main.cents)) return null;
+    return { amountCents: total.cents === main.cents ? net : main.cents };
   }
-  const afterMain = text.slice(main.end, fees[0]?.start ?? main.end + 40);
-  const including = afterMain.search(INCLUDING);
+  const including = text.slice(0, fees[0]?.start ?? main.end + 40).search(INCLUDING);
   // In "the fee (including VAT) is …" it is the fee that includes something.
-  if (including >= 0 && afterMain.search(FEE) > including) {
-    const net = lessFees(main.cents, fees);
+  if (including >= 0 && text.search(FEE) > including) {
     // A fee named without its figure, or a list that is cut short, leaves some fee inside.
     const rest = fees.length > 0 ? text.slice(fees.at(-1).end) : "";
     const isWholeList = /[.።]/.test(rest) && !/^ (?:and|&) /.test(rest);
-    return { ...net, mayIncludeFees: net.mayIncludeFees || !isWholeList };
+    return { amountCents: net, mayIncludeFees: feeCents === 0 || !isWholeList };
   }
   if (!isDebit || (fees.length > 0 && feeCents === 0)) return { amountCents: main.cents };
   if (fees.length === 0) return { amountCents: main.cents, mayIncludeFees: true };
   // Dashen words a debit the same with its fees inside it or beside it. People send round sums
   // and fees are not round, so a round reading decides; without one the member is warned.
-  const net = main.cents - feeCents;
   if (isRound(net) && !isRound(main.cents)) return { amountCents: net };
   return { amountCents: main.cents, mayIncludeFees: isRound(net) || !isRound(main.cents) };
 }
@@ -161,12 +177,10 @@ export function transferAmount(text, amounts, kind) {
   // Only the transfer's own sentence can cast doubt; later ones hold fees and balances by any name.
   const others = later.filter((other) => !SENTENCE_END.test(text.slice(main.end, other.start)));
   const fees = withRole("fee");
-  const feeCents = sum(fees, (fee) => fee.cents);
+  const feeCents = addFees(text, fees);
   // A second figure is fine as a repeat or as the debit with its fees, and a puzzle otherwise.
-  const isExplained = (other) =>
-    other.cents === main.cents ||
-    (kind !== "received" && other.cents > main.cents && other.cents <= main.cents * 1.05) ||
-    (kind !== "received" && other.cents === main.cents + feeCents);
+  const isExplained = ({ cents }) =>
+    kind === "received" ? cents === main.cents : couldBeWithFees(cents, main.cents);
   const [total] = withRole("total");
   const first = main ?? total;
   if (!first?.cents || !others.every(isExplained)) return null;
@@ -174,7 +188,8 @@ export function transferAmount(text, amounts, kind) {
   if (kind === "received") return main || fees.length === 0 ? { amountCents: first.cents } : null;
   const dependsOnFees = !main || kind === "debited" || INCLUDING.test(text);
   if (dependsOnFees && [...fees, total].some((amount) => amount?.cents === null)) return null;
-  const figures = { main, total: total?.cents ? total : undefined, fees };
-  const result = sentAmount(text, figures, kind === "debited" && others.length === 0);
+  const figures = { main, total: total?.cents ? total : undefined, fees, feeCents };
+  const isDebit = kind === "debited" || FEES_INCLUDED.test(text);
+  const result = sentAmount(text, figures, isDebit && others.length === 0);
   return result?.amountCents > 0 ? result : null;
 }

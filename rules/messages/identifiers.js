@@ -51,6 +51,8 @@ function writtenReferences(passage, method) {
   return isClear ? bare : labelled;
 }
 
+export const holdsReference = (passage) => writtenReferences(passage, null).length > 0;
+
 function linkedReference(message, method) {
   const link = (message.match(LINK) ?? []).map(readReceiptLink).find(Boolean);
   if (link?.method !== method) return null;

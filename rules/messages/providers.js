@@ -30,7 +30,7 @@ const SIGNS = [
   ...perProvider((name) => `${name} (?:account |wallet )?(?:balance|ቀሪ)`),
   ...OWN_WORDING,
   ...perProvider((name) => `(?:your ${name} |${name} (?:[ሂሒ]ሳብ|አካውንት|ቁጥር)ዎ)`),
-  ...perProvider((name) => `^${name}:`),
+  ...perProvider((name) => `(?:^${name}:|${name} will never)`),
 ];
 const SIGNATURES = perProvider(
   (name) =>

@@ -64,6 +64,27 @@ test("a message with no greeting takes nothing from the one before it", () => {
   }
 });
 
+test("messages with no greeting never swap references", () => {
+  const texts = [
+    "You have sent ETB 700.00 to Abel. Txn ID EA11AAAAA1. Service fee ETB 6.00.",
+    "Your account was credited with ETB 800.00. Your balance is ETB 900.00.",
+    "1,200.00 Birr was sent from your account to Saba. Txn ID EA11AAAAA2.",
+    "On 06/01/2027 ETB 3,000.00 was debited from your account. Ref FT27006AAAA3.",
+    "A total of ETB 506.00 was debited, including a fee of ETB 6.00. Ref FT27006AAAA4.",
+    "Transaction ID: EA11AAAAA5. You have sent ETB 950.00 to Kuma. Your balance is ETB 5.00.",
+  ];
+  for (const pair of texts.flatMap((first) => texts.map((second) => [first, second]))) {
+    const alone = pair.flatMap(readPaymentMessages);
+    for (const text of [" ", "\n", "\n\n"].map((gap) => pair.join(gap))) {
+      const together = readPaymentMessages(text).map((payment, index) => ({
+        ...payment,
+        reference: payment.reference ?? alone[index].reference,
+      }));
+      assert.deepEqual(together, alone, text);
+    }
+  }
+});
+
 const RESPELLINGS = {
   "no-break spaces": (text) => text.replace(/ /g, "\u00a0"),
   "direction marks": (text) => text.replace(/\d+/g, "\u200e$&\u200f"),

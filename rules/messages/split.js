@@ -2,7 +2,8 @@
 // and two can share a line. So a message starts at a greeting, or at a second sum of its own.
 
 import { plainLine } from "../text.js";
-import { findAmounts } from "./amounts.js";
+import { couldBeWithFees, findAmounts } from "./amounts.js";
+import { holdsReference } from "./identifiers.js";
 import { DEBITED, FOOTER, GREETING, MOVED, PAID, RECEIVED, SENT, TRANSFER } from "./words.js";
 
 /** No bank's message is this long, and the bound keeps the work on any text linear. */
@@ -20,17 +21,17 @@ const MESSAGE_START = new RegExp(`${GREETING.source}|${CHAT_HEADER.source}`, "gm
 const SENTENCE_START = new RegExp(
   [
     "\\n",
-    "(?:[።!]|፡፡) ?",
-    "(?<!\\b(?:Mrs?|Dr|No|Ref))\\. (?=[A-Zሀ-ፚ])",
+    "(?:[።!]|፡፡|::) ?",
+    "(?<!\\b(?:Mrs?|Dr|No|Ref|ETB)|Br)\\. ",
+    "Br\\. (?=[A-Zሀ-ፚ])|\\dBr\\. (?=\\d)",
     "https?://[^ \\n]{1,200} ",
     "[Tt]elecom ",
     " (?=You have|Your [Aa]ccount)",
   ].join("|"),
   "g",
 );
-// Only English messages go on to repeat a transfer as a debit.
-const ENGLISH_TRANSFER = /\b(?:transferr?ed|sent)\b/i;
 const VERBS = [SENT, RECEIVED, DEBITED, MOVED, PAID, TRANSFER];
+const hasVerb = (words) => VERBS.some((verb) => verb.test(words));
 
 /** Plain characters and single spaces, with at most one blank line in a row and no quote marks. */
 export function tidy(text) {
@@ -48,37 +49,66 @@ function cutAt(text, positions) {
   return [0, ...positions].map((from, index) => text.slice(from, positions[index]));
 }
 
+/** Each sentence with its place, and in `sums` its first amount of each role. */
 function sentencesOf(text) {
   const starts = [...text.matchAll(SENTENCE_START)].map((match) => match.index + match[0].length);
   const amounts = findAmounts(text);
-  let start = 0;
+  let end = 0;
   let next = 0;
-  return cutAt(text, starts).map((words) => {
-    const sentence = { start, words, roles: [] };
-    start += words.length;
-    while (amounts[next]?.start < start) sentence.roles.push(amounts[next++].role);
-    return sentence;
+  return cutAt(text, starts).map((whole) => {
+    const start = end;
+    const words = whole.slice(0, LONGEST_MESSAGE);
+    const sums = {};
+    end += whole.length;
+    for (; amounts[next]?.start < end; next += 1) sums[amounts[next].role] ??= amounts[next];
+    return { start, end, words, sums, opensLine: text[start - 1] === "\n" };
   });
+}
+
+/** Whether a sentence opens a new message. `first` is the sentence with the current one's sum. */
+function opensMessage({ first, isClosed }, { words, sums, opensLine }) {
+  const sum = sums.main ?? sums.total;
+  if (!sum) return isClosed && sums.fee && hasVerb(words);
+  if (!first) return isClosed;
+  // A message may give its transfer twice: alone, and with its fees as a total or as the debit.
+  const isDebit =
+    DEBITED.test(words) && ![DEBITED, RECEIVED].some((verb) => verb.test(first.words));
+  const isRepeat = first.sums.main
+    ? (!sums.main || (isDebit && !isClosed)) && couldBeWithFees(sum.cents, first.sums.main.cents)
+    : !isClosed && couldBeWithFees(first.sums.total.cents, sums.main?.cents);
+  return !isRepeat && (isClosed || opensLine || hasVerb(words));
+}
+
+/**
+ * Where to cut between a message and the next one's sum, at `start`. A reference just before that
+ * sum may close the one or open the other, and when in doubt it is cut off from both.
+ */
+function cutsBetween({ gap, isClosed, first, references }, start) {
+  const last = references.at(-1);
+  if (gap || last?.end !== start || last === first) return [gap ?? start];
+  const isSecond = references.length > 1;
+  const isLate = isClosed || isSecond;
+  if (last.words.endsWith("\n")) return last.opensLine && isLate ? [last.start, start] : [start];
+  if (last.opensLine && isSecond) return [last.start];
+  return last.opensLine || isLate ? [last.start, start] : [start];
 }
 
 /** Where further messages begin in a run of text that has at most one greeting. */
 function ungreetedStarts(text) {
   const starts = [];
-  let current = {};
-  for (const { start, words, roles } of sentencesOf(text)) {
+  let current = { references: [] };
+  for (const sentence of sentencesOf(text)) {
+    const { start, words, sums, opensLine } = sentence;
     // After the balance or the footer, a blank line may be the top of the next message.
-    if (current.isClosed && words === "\n") current.gap = start;
-    if (roles.includes("main") || (roles.includes("total") && !current.hasSum)) {
-      const isDebitOfTransfer = current.isTransfer && DEBITED.test(words);
-      const isSecond = current.hasSum && !isDebitOfTransfer && VERBS.some((v) => v.test(words));
-      if (current.isClosed || isSecond) {
-        starts.push(current.gap ?? start);
-        current = {};
-      }
-      if (!current.hasSum) current = { hasSum: true, isTransfer: ENGLISH_TRANSFER.test(words) };
+    if (current.isClosed && opensLine && words === "\n") current.gap = start;
+    if (opensMessage(current, sentence)) {
+      starts.push(...cutsBetween(current, start));
+      current = { references: [] };
     }
+    if (sums.main || sums.total) current.first ??= sentence;
+    if (holdsReference(words)) current.references.push(sentence);
     current.hasBegun ||= /\d/.test(words);
-    if (current.hasBegun && (roles.includes("balance") || FOOTER.test(words))) {
+    if (current.hasBegun && (sums.balance || FOOTER.test(words))) {
       current.isClosed = true;
       current.gap = undefined;
     }

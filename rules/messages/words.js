@@ -10,7 +10,7 @@ export const CURRENCY = "(?:etb|birr|br|qarshii|qar|ብር|ቅርሺ)";
 export const GREETING = new RegExp(
   [
     "Dear[ ,\\n]",
-    "\\b(?:dear|DEAR|Kabajam[aotu]{2,4}|Gacaliye|Macmiil[a-z]{0,3})[ ,\\n]",
+    "\\b(?:dear|DEAR|Hello|Hi|Kabajam[aotu]{2,4}|Gacaliye|Macmiil[a-z]{0,3})[ ,\\n]",
     "(?<![ሀ-ፚ])(?:ውድ|[ዝየ]ተ?[ኸከ]በር[ሀ-ፚ]{1,3})[ \\n]",
     // These are also titles before a name in mid-sentence.
     "(?<=^|[.።!] )(?:Mudane|ክቡር|ክብርት) ",
@@ -26,7 +26,8 @@ export const BALANCE = words(
 
 export const FEE = words(
   [
-    "fees?|charges?|charged(?= a)|commission|vat|tax|levy|duty|cost|disaster|drrf|edrrf",
+    "fees?|charges?|charged(?= a)|commission|vat|tax|levy|duty|cost|e?drrf",
+    "disaster(?: recovery| risk| response| fund){0,3}",
     "tajaajil[a-z]{0,4}|gibira|khidmad[a-z]{0,4}|adeeg[a-z]{0,4}|ca[n]?shuur[a-z]{0,3}",
   ],
   ["[አኣ]ገልግሎት", "ግልጋሎት", "ታክስ", "ቫት", "ተ\\.እ\\.ታ", "ኮሚሽን", "የአደጋ"],
@@ -37,25 +38,28 @@ export const TOTAL = words(
   ["ጠቅላላ", "ድምር", "አጠቃላይ"],
 );
 
-export const INCLUDING = words(["includ(?:ing|es)|inclusive|incl"], ["ጨምሮ"]);
+export const INCLUDING = words(["(?<!not )incl(?:uding|udes|usive)?|of which"], ["ጨምሮ"]);
+export const FEES_INCLUDED = words(["(?<!(?:not|vat|tax) )included"]);
 
 export const RECEIVED = words(
   [
     "(?:you|you've|have|has been|was|successfully|payment|money) rec(?:ei|ie)ved",
     "rec(?:ei|ie)ved(?= (?:etb|birr|from|\\d))",
     "(?:is|was|been|account|a/c \\S{1,20}) credited(?! to (?!your))",
-    "credited(?= (?:with|by|to your))",
-    "credit (?:transaction|of)|deposit of|sent you",
-    "deposited(?=.{0,30} (?:in)?to your)|deposited in your",
+    "credited(?= (?:with|by|to your|etb|birr))",
+    "credit (?:transaction|of|alert|advice)|deposit of|incoming (?:transfer|payment)",
+    "(?:sent|paid) you|(?:you|you've|have) got(?=.{1,24} from)",
+    "(?:deposited|added)(?=.{0,30} (?:in)?to your)|deposited in your",
     "(?:fudhat|argat)t?an[a-z]{0,7}|isinii?f? (?:ergam|gal)[a-z]{1,7}|galii ta'[a-z]{1,6}",
-    "heshay|heshey|hesheen|(?:laguu|kuu) soo [a-z]{3,12}",
+    "heshay|heshey|hesheen|(?:laguu|lagaaga|kuu) soo [a-z]{3,12}",
   ],
   ["ተቀብለዋል", "ተቀብለው", "ገቢ (?:ተደር|ሆ|ኮይ|ተገይ)", "ደርሶዎ", "ተልኮል", "ተ[ቐቀ]ቢል", "[ኣአ]ትዩ"],
 );
 
 export const SENT = words(
   [
-    "(?:you|you've|have|successfully) (?:sent|transferr?ed|made a transfer)",
+    "(?:you|you've|have|(?<!(?:has|been|was) )successfully) (?:sent|transferr?ed|made a transfer)",
+    "debited(?=.{1,60}transfer of)|has received(?=.{1,24} from you\\b)",
     "erg(?:i|at)tan[a-z]{0,7}|ergitan[a-z]{0,7}|da[bd]{1,2}a?[bd]?arsitan[a-z]{0,7}",
     "dirtay|dirtey|dirteen|wareejis[a-z]{2,4}|xawishay",
   ],
@@ -64,7 +68,7 @@ export const SENT = words(
 
 /** Money left the account, but the figure may be the transfer or the transfer with its fees. */
 export const DEBITED = words(
-  ["debited|deducted|debit (?:transaction|of)|hir'ifam[a-z]{1,6}"],
+  ["debited|deducted|debit (?:transaction|of|alert|advice)|hir'ifam[a-z]{1,6}"],
   ["ወጪ (?:ተደር|ሆ)", "ተቀንሷል", "ተቀናሽ", "ወ[ፃጻ]ኢ"],
 );
 
@@ -83,11 +87,11 @@ export const PAID = words(["paid|payment of|kaffaltan[a-z]{0,7}|bixisay"], ["ከ
 export const PASSED_ON = /ተላልፏል|ተላልፎ/;
 
 export const TO_READER = words(
-  ["(?:in)?to your", "gara (?:[^ ]{1,20} ){1,3}keessan[a-z]{0,4}"],
+  ["(?:in)?to your?", "gara (?:[^ ]{1,20} ){1,3}keessan[a-z]{0,4}"],
   ["(?:ወደ|ናብ) ?(?:[^ ከ]{1,20} ){0,3}(?:[ሂሒ]ሳብ|[አኣ]ካውንት|ቁጥር|ሕሳብ)(?:ዎ|ኩም|ካ)"],
 );
 export const FROM_READER = words(
-  ["from your"],
+  ["from your?"],
   ["(?:ከ|ካብ) ?(?:[^ ወ]{1,20} ){0,2}(?:[ሂሒ]ሳብ|[አኣ]ካውንት|ቁጥር|ሕሳብ)(?:ዎ|ኩም|ካ)"],
 );
 export const TO = words(["to|gara|for(?= \\+?\\d{9})"], ["ወደ", "ናብ "]);
@@ -99,7 +103,7 @@ export const NOT_DONE = words(
     "fail(?:ed|s|ure)?|unsuccessful(?:ly)?|declined|rejected|cancell?ed|insufficient|unable",
     "(?:is|was|were|has|have|did|will)(?: not|n't)|not (?:successful|completed?|sent)",
     "cannot|can't|couldn't|could not|timed out|expire[sd]?|on hold|sorry",
-    "pending|awaiting|under review|in progress|being processed|processing|initiated|scheduled|about to",
+    "pending|a?waiting|under review|in progress|being processed|processing|initiated|scheduled|about to",
     "will be (?:sent|transferr?ed|credited|debited|deducted|processed)",
     "revers(?:ed|al)|refund(?:ed)?|returned|credited back|beware",
     "otp|one[- ]time|(?:secret|verification|confirmation) code|voucher|to (?:confirm|approve|complete|authori[sz]e)",
@@ -115,8 +119,8 @@ export const NOT_DONE = words(
 );
 
 /** Said of a transfer whatever became of it, so it counts only with a word of success. */
-export const UNDER_WAY = words(["request(?:s|ed|ing)?|your transfer"], ["ጥያቄ", "ጠይቀዋል"]);
-export const SUCCESS = words(["success(?:ful|fully)?|completed"], ["በተሳካ", "ተሳክቷል"]);
+export const UNDER_WAY = words(["request(?:s|ed|ing)?|(?<!for )your transfer"], ["ጥያቄ", "ጠይቀዋል"]);
+export const SUCCESS = words(["success(?:ful|fully)?|completed?|processed"], ["በተሳካ", "ተሳክቷል"]);
 
 /** The other side is a shop, a biller, a cash point or the provider itself. */
 export const NOT_A_PERSON = words(
@@ -159,8 +163,8 @@ export const REFERENCE_LABEL = new RegExp(
     `\\bref(?:erence)?\\.?(?: ?${NUMBER_WORD})?`,
     "(?:እንቅስቃሴ|ዝውውር|ግብይት|ማጣቀሻ|ማመሳከሪያ|ደረሰኝ)[ሀ-ፚ]{0,2}(?: መለያ)?(?: ቁጥር[ሀ-ፚ]{0,2})?",
     "ዝተንቀሳቀሰ",
-    "sochii maallaqaa(?: keessanii?| keessan)?",
-    "hawu?lgalka[a-z]{0,8}",
+    "sochii(?: maallaqaa)?(?: keessani{0,2})?",
+    "(?:hawu?lgal|macaamil|dhaqdhaqaaq)[a-z]{0,10}",
   ].join("|")})(?: is| waa)?[ .:#'"፡፦-]{0,4}$`,
   "i",
 );
