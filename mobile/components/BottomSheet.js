@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useEntered } from "../hooks/useEntered";
 import { colors, MAX_WIDTH, radius, space } from "../theme";
 import IconButton from "./IconButton";
 import { FadeIn } from "./motion";
@@ -8,18 +9,14 @@ import Row from "./Row";
 import Stack from "./Stack";
 import Text from "./Text";
 
-export default function BottomSheet({
-  visible,
-  onClose,
-  title,
-  children,
-  footer,
-  scroll = true,
-  testID,
-}) {
+export default function BottomSheet({ visible, ...sheet }) {
+  return visible ? <OpenSheet {...sheet} /> : null;
+}
+
+function OpenSheet({ onClose, title, children, footer, scroll = true, testID }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  const entered = useEntered();
 
   return (
     <Modal
@@ -34,40 +31,42 @@ export default function BottomSheet({
         behavior="padding"
         style={[styles.holder, { paddingTop: insets.top + space.xxl }]}
       >
-        <FadeIn
-          accessibilityViewIsModal
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
-          testID={testID}
-        >
-          <Row style={styles.header}>
-            <Text variant="heading" style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              label={t("ui.close")}
-              color="textSecondary"
-              onPress={onClose}
-            />
-          </Row>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.shrink]}>{children}</View>
-          )}
-          {footer ? (
-            <Stack gap="sm" style={styles.footer}>
-              {footer}
-            </Stack>
-          ) : null}
-        </FadeIn>
+        {entered && (
+          <FadeIn
+            accessibilityViewIsModal
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom }]}
+            testID={testID}
+          >
+            <Row style={styles.header}>
+              <Text variant="heading" style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label={t("ui.close")}
+                color="textSecondary"
+                onPress={onClose}
+              />
+            </Row>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.shrink]}>{children}</View>
+            )}
+            {footer ? (
+              <Stack gap="sm" style={styles.footer}>
+                {footer}
+              </Stack>
+            ) : null}
+          </FadeIn>
+        )}
       </KeyboardAvoidingView>
       {/* Last in order, so that focus enters the sheet and not the backdrop. */}
       <FadeIn rise={false} style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+        {entered && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />}
       </FadeIn>
     </Modal>
   );

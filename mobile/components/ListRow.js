@@ -20,7 +20,7 @@ export default function ListRow({
   onPress,
   disabled,
   selected,
-  chevron = Boolean(onPress) && selected === undefined,
+  chevron = true,
   style,
   ...props
 }) {
@@ -62,7 +62,9 @@ export default function ListRow({
           color={selected ? "primary" : "borderStrong"}
         />
       ) : null}
-      {chevron ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : null}
+      {chevron && onPress && !isChoice ? (
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      ) : null}
     </Holder>
   );
 }

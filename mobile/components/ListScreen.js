@@ -1,11 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
 
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
-import { space } from "../theme";
 import Button from "./Button";
+import Entrance from "./Entrance";
 import ResourceState from "./ResourceState";
+import RowList from "./RowList";
 import ScreenFrame from "./ScreenFrame";
+import Stack from "./Stack";
+
+const idOf = (item) => item.id;
 
 /**
  * A virtualised page for a usePagedList, or for a useResource with `items` given. `above`, `below`
@@ -14,9 +17,10 @@ import ScreenFrame from "./ScreenFrame";
  */
 export default function ListScreen({
   list,
-  items = list.items,
+  items,
   renderItem,
-  keyOf = (item) => item.id,
+  keyOf = idOf,
+  rowsInView,
   above,
   below,
   empty,
@@ -47,46 +51,33 @@ export default function ListScreen({
 
   return (
     <ScreenFrame {...frame} footer={draw(footer)} headerRight={draw(headerRight)}>
-      <FlatList
-        data={draw(items) ?? []}
-        keyExtractor={(item, index) => String(keyOf(item, index))}
-        renderItem={({ item, index }) => renderItem(item, index)}
-        ListHeaderComponent={
-          stale || head ? (
-            <View style={styles.block}>
-              <ResourceState resource={list} />
-              {head}
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={ready ? draw(empty) : <ResourceState resource={list} />}
-        ListFooterComponent={
-          more || tail ? (
-            <View style={styles.block}>
-              {more}
-              {tail}
-            </View>
-          ) : null
-        }
-        onEndReached={() => !list.moreError && list.loadMore?.()}
-        refreshControl={refreshControl}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={10}
-        windowSize={7}
-        contentContainerStyle={styles.content}
-      />
+      <Entrance key={ready}>
+        <RowList
+          items={draw(items ?? list.items) ?? []}
+          renderItem={renderItem}
+          keyOf={keyOf}
+          rowsInView={rowsInView}
+          ListHeaderComponent={
+            stale || head ? (
+              <Stack gap="lg">
+                <ResourceState resource={list} />
+                {head}
+              </Stack>
+            ) : null
+          }
+          empty={ready ? draw(empty) : <ResourceState resource={list} />}
+          ListFooterComponent={
+            more || tail ? (
+              <Stack gap="lg">
+                {more}
+                {tail}
+              </Stack>
+            ) : null
+          }
+          onEndReached={() => !list.moreError && list.loadMore?.()}
+          refreshControl={refreshControl}
+        />
+      </Entrance>
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: space.page,
-    paddingTop: space.sm,
-    paddingBottom: space.xxl,
-    gap: space.md,
-  },
-  block: { gap: space.lg },
-});

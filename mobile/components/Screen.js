@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { space } from "../theme";
+import Entrance from "./Entrance";
 import ResourceState from "./ResourceState";
 import { ScrollContext } from "./screenContexts";
 import ScreenFrame from "./ScreenFrame";
@@ -20,25 +21,29 @@ export default function Screen({ resource, children, top, footer, headerRight, .
     [],
   );
 
+  const waiting = Boolean(resource) && resource.data === undefined;
+
   function draw(part) {
-    if (resource && resource.data === undefined) return null;
+    if (waiting) return null;
     return typeof part === "function" ? part(resource?.data) : part;
   }
 
   return (
     <ScreenFrame {...frame} top={draw(top)} footer={draw(footer)} headerRight={draw(headerRight)}>
-      <ScrollView
-        ref={scrollRef}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.grow}
-      >
-        <View ref={contentRef} collapsable={false} style={[styles.grow, styles.content]}>
-          {resource && <ResourceState resource={resource} />}
-          <ScrollContext value={scroller}>{draw(children)}</ScrollContext>
-        </View>
-      </ScrollView>
+      <Entrance key={waiting}>
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.grow}
+        >
+          <View ref={contentRef} collapsable={false} style={[styles.grow, styles.content]}>
+            {resource && <ResourceState resource={resource} />}
+            <ScrollContext value={scroller}>{draw(children)}</ScrollContext>
+          </View>
+        </ScrollView>
+      </Entrance>
     </ScreenFrame>
   );
 }

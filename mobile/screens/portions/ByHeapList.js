@@ -14,6 +14,7 @@ export default function ByHeapList({ portions, sheetOf = (data) => data.sheet })
       list={portions}
       items={(data) => heapsOf(sheetOf(data), t)}
       keyOf={keyOfMember}
+      rowsInView={2}
       above={(data) =>
         sheetOf(data).items.length > 0 && (
           <Text variant="small" color="textSecondary">

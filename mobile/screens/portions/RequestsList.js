@@ -26,6 +26,7 @@ export default function RequestsList({ portions }) {
         list={portions}
         items={sheet.items.filter(hasRequest)}
         keyOf={keyOfMember}
+        rowsInView={3}
         renderItem={(heap) => <RequestCard heap={heap} onMark={() => setMarking(heap)} />}
         empty={
           <EmptyState

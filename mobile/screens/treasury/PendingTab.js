@@ -42,6 +42,7 @@ export default function PendingTab({ resource, onOpen, onTab }) {
     <ListScreen
       list={resource}
       items={({ pending }) => pending}
+      rowsInView={3}
       above={waits && match}
       renderItem={(payment) => <ClaimCard book={book} payment={payment} onOpen={onOpen} />}
       empty={empty}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, useTransition } from "react";
 import { useTranslation } from "react-i18next";
 
 import Avatar from "../../../components/Avatar";
@@ -16,6 +16,7 @@ export default function MemberList({ group }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [showsAll, setShowsAll] = useState(false);
+  const [unfolding, unfold] = useTransition();
   const { members } = group;
   const folded = !showsAll && members.length > FIRST_FEW + 1;
 
@@ -56,7 +57,8 @@ export default function MemberList({ group }) {
             compact
             variant="quiet"
             label={t("groups.detail.allMembers", { total: members.length })}
-            onPress={() => setShowsAll(true)}
+            busy={unfolding}
+            onPress={() => unfold(() => setShowsAll(true))}
           />
         )}
       </Card>

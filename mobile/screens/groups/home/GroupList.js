@@ -23,6 +23,7 @@ export default function GroupList({ address, card: Card, emptyAnimal, emptyHint,
       <ListScreen
         {...screen}
         list={list}
+        rowsInView={3}
         renderItem={(group) => <Card group={group} now={now} />}
         below={hasGroups && <View style={styles.clearOfButton} />}
         empty={
