@@ -110,6 +110,16 @@ test("losing the connection shows the banner, and regaining it reloads the scree
   expect(server.sent("GET /groups")).toHaveLength(loads + 1);
 });
 
+test("a network that Android distrusts counts as online while the server answers", async () => {
+  await signIn();
+  const server = await launch(null);
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  report({ isConnected: true, isInternetReachable: false });
+  await settle();
+  expect(server.sent("HEAD /health")).toHaveLength(1);
+  expect(screen.queryByText("Offline — showing saved data")).toBeNull();
+});
+
 test("text is shared through the phone's share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
   await shareText("የገና ቅርጫ");

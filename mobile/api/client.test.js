@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
+import * as SecureStore from "expo-secure-store";
 
 import { useConnection } from "../store/connection";
 import { readCredential } from "../store/credential";
@@ -122,4 +123,21 @@ test("a late reply replaces neither a newer one nor another user's data", async 
   outlived.give({ n: 1 });
   await loads[1];
   expect(cache.get("/b")).toBeUndefined();
+});
+
+test("a phone whose keystore fails stays signed in until it is closed", async () => {
+  await SecureStore.deleteItemAsync("kircha.refreshToken");
+  SecureStore.setItemAsync.mockRejectedValueOnce(new Error("Could not encrypt the value"));
+  await signIn();
+  const server = answerRequests({
+    "POST /auth/refresh": RENEWED,
+    "GET /a": ({ headers }) => (headers.Authorization === "Bearer bearer-2" ? {} : SIGNED_OUT),
+  });
+  await get("/a");
+  expect(server.sent("POST /auth/refresh")).toEqual([{ refreshToken: "refresh-1" }]);
+  expect(server.requests.map(({ config }) => config.withCredentials)).toEqual([
+    false,
+    false,
+    false,
+  ]);
 });

@@ -35,8 +35,10 @@ export function watchConnection() {
     reachabilityTest: async (response) => response.status === 204,
     useNativeReachability: false,
   });
-  const unsubscribe = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (typeof isInternetReachable === "boolean") setOnline(isInternetReachable);
+  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // Android also reports its own verdict on the internet, which says nothing of our server.
+    if (isConnected && isInternetReachable === false) checkReachable();
+    else if (typeof isInternetReachable === "boolean") setOnline(isInternetReachable);
   });
   return () => {
     unsubscribe();

@@ -63,7 +63,8 @@ export default function CodeField({
           onChangeText={change}
           keypad="number"
           autoComplete="one-time-code"
-          caretHidden
+          // Not `caretHidden`, with which Android offers no Paste.
+          cursorColor={colors.transparent}
           selectionColor={colors.transparent}
           readOnly={disabled}
           style={styles.input}

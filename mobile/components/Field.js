@@ -53,7 +53,7 @@ export default function Field({
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
-          accessibilityHint={error || hint}
+          accessibilityHint={error || hint || undefined}
           value={value}
           multiline={multiline}
           readOnly={disabled}

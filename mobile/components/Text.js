@@ -30,6 +30,8 @@ export default function Text({
     <NativeText
       role={level && "heading"}
       aria-level={level}
+      // On a phone, Text takes only the older name of `aria-live`.
+      accessibilityLiveRegion={props["aria-live"]}
       maxFontSizeMultiplier={variant === "figure" ? 1.2 : 2}
       style={[styles.base, styles[variant], look, style]}
       {...props}

@@ -2,8 +2,18 @@ import * as SecureStore from "expo-secure-store";
 
 const KEY = "kircha.refreshToken";
 
-export const readCredential = () => SecureStore.getItemAsync(KEY);
+// Some phones' keystores fail. Their owners then sign in at every start, and are not locked out.
+let held = null;
+const ignore = () => null;
 
-export const saveCredential = (refreshToken) => SecureStore.setItemAsync(KEY, refreshToken);
+export const readCredential = async () => held ?? SecureStore.getItemAsync(KEY).catch(ignore);
 
-export const forgetCredential = () => SecureStore.deleteItemAsync(KEY);
+export function saveCredential(refreshToken) {
+  held = refreshToken;
+  return SecureStore.setItemAsync(KEY, refreshToken).catch(ignore);
+}
+
+export function forgetCredential() {
+  held = null;
+  return SecureStore.deleteItemAsync(KEY).catch(ignore);
+}

@@ -26,7 +26,7 @@ jest.mock("expo-secure-store", () => {
   };
   return {
     getItemAsync: async (key) => items.get(checked(key)) ?? null,
-    setItemAsync: async (key, value) => void items.set(checked(key, value), value),
+    setItemAsync: jest.fn(async (key, value) => void items.set(checked(key, value), value)),
     deleteItemAsync: async (key) => void items.delete(checked(key)),
   };
 });

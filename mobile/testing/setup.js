@@ -10,10 +10,11 @@ import { useSettings } from "../store/settings";
 // Modules are compiled when first drawn, which on a cold cache can happen during a wait.
 configure({ asyncUtilTimeout: 40_000 });
 
-// A list redraws on a timer of its own, which no test can wrap in act().
+// These redraw on timers of their own, which no test can wrap in act().
+const SELF_TIMED = ["VirtualizedList", "BottomTabView"];
 const logError = console.error;
 console.error = (message, ...details) => {
-  if (details[0] === "VirtualizedList" && String(message).includes("not wrapped in act")) return;
+  if (SELF_TIMED.includes(details[0]) && String(message).includes("not wrapped in act")) return;
   logError(message, ...details);
 };
 

@@ -1,6 +1,8 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
+import { discardFile } from "./discardFile";
+
 const TARGET_BYTES = 220_000;
 // Small print stays legible at the first size. The second is for grainy photos taken in poor light.
 const LONGEST_SIDES = [1600, 1100];
@@ -27,7 +29,9 @@ async function shrink({ uri, width, height }) {
     const image = await render(uri, Math.max(width, height) > longest && { [side]: longest });
     try {
       for (const compress of QUALITIES) {
-        ({ base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true }));
+        const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+        discardFile(saved.uri);
+        base64 = saved.base64;
         if (base64.length * 0.75 <= TARGET_BYTES) return base64;
       }
     } finally {
@@ -40,10 +44,14 @@ async function shrink({ uri, width, height }) {
 async function prepare(result) {
   if (result?.code) return { problem: "unreadable" };
   if (!result?.assets) return {};
-  return shrink(result.assets[0]).then(
-    (photo) => ({ photo }),
-    () => ({ problem: "unreadable" }),
-  );
+  // The picker's file is its own copy of the photo.
+  const [copy] = result.assets;
+  return shrink(copy)
+    .then(
+      (photo) => ({ photo }),
+      () => ({ problem: "unreadable" }),
+    )
+    .finally(() => discardFile(copy.uri));
 }
 
 /**

@@ -43,3 +43,11 @@ test("a refusal rolls queued writes back", async () => {
   await assert.rejects(refused, /refused/);
   assert.deepEqual(await find(server.db, { name: "refused" }), []);
 });
+
+test("a queued write that cannot even be sent commits nothing around it", async () => {
+  const failing = inTransaction(async (trx) => {
+    for (const name of ["before", { unsendable: 1n }, "after"]) await add(trx, { name });
+  });
+  await assert.rejects(failing);
+  for (const name of ["before", "after"]) assert.deepEqual(await find(server.db, { name }), []);
+});

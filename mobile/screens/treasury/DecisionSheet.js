@@ -31,27 +31,31 @@ export default function DecisionSheet({ book, payment, onReview, form, children,
     },
   ];
 
-  const change = isSettled ? (
-    <Banner
-      tone="info"
-      message={t("treasury.stale.settled", { status: t(`payments.status.${stateOf(latest)}`) })}
-    />
-  ) : (
-    <Banner
-      title={t("treasury.stale.changed", { name })}
-      message={t("treasury.stale.now", {
-        amount: format.birr(latest.amountCents),
-        details: methodAndReference(t, latest),
-      })}
-    >
-      <Button
-        compact
-        variant="secondary"
-        label={t("treasury.stale.review")}
-        onPress={() => onReview(latest)}
+  const change = (live) =>
+    isSettled ? (
+      <Banner
+        tone="info"
+        message={t("treasury.stale.settled", { status: t(`payments.status.${stateOf(latest)}`) })}
       />
-    </Banner>
-  );
+    ) : (
+      <Banner
+        title={t("treasury.stale.changed", { name })}
+        message={t("treasury.stale.now", {
+          amount: format.birr(latest.amountCents),
+          details: methodAndReference(t, latest),
+        })}
+      >
+        <Button
+          compact
+          variant="secondary"
+          label={t("treasury.stale.review")}
+          onPress={() => {
+            live.reset();
+            onReview(latest);
+          }}
+        />
+      </Banner>
+    );
 
   return (
     <ActionSheet
@@ -65,7 +69,7 @@ export default function DecisionSheet({ book, payment, onReview, form, children,
       {(live) =>
         // While the request is out, the change may be this very decision.
         isStale && !live.busy ? (
-          change
+          change(live)
         ) : (
           <>
             <SummaryRows rows={rows} />

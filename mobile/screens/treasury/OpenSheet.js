@@ -26,7 +26,6 @@ export default function OpenSheet({ book, sheet, onChange }) {
   const Sheet = SHEETS[kind];
   return (
     <Sheet
-      key={subject.payment?.version}
       {...subject}
       book={book}
       onClose={() => onChange(null)}

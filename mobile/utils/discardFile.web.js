@@ -1,0 +1,1 @@
+export const discardFile = (uri) => URL.revokeObjectURL(uri);
