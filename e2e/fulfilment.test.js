@@ -80,6 +80,9 @@ e2e("the organizer adds and removes slots in Addis Ababa time", async ({ server,
   await app.testId("day-2027-01-07").click();
   await app.tap(/^From/);
   await app.testId("time-10:00").click();
+  await app.enabled(/^Until: 12:00/);
+  await app.tap(/^Until/);
+  await app.testId("time-09:00").click();
   await app.fill("Places", "4");
   await app.tap("Save slot");
   await app.see("The end must come after the start.");

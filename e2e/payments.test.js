@@ -153,7 +153,7 @@ e2e("the draft survives a restart, and waits while offline", async ({ server, op
   await app.tap(/^Method/);
   await app.tap("CBE");
   await app.fill("Reference", "FT2700");
-  await app.see("Check this: it is usually FT and 10 more characters");
+  await app.see("Check the reference: it is usually FT and 10 more characters");
   await app.fill("Amount", "1,500.5");
 
   await app.goOffline();
@@ -189,8 +189,8 @@ e2e("paying works in Amharic on a 320 pt phone", async ({ server, open }) => {
   await app.see("ቀሪ ክፍያ");
   await app.shot("am-pay");
   await app.setClipboard(MESSAGE);
-  await app.tap("የባንኩን መልእክት ለጥፍ");
-  await app.see("ከመልእክቱ ተሞልቷል");
+  await app.tap("የባንኩን መልዕክት ለጥፍ");
+  await app.see("ከመልዕክቱ ተሞልቷል");
   await app.shot("am-pasted");
   await app.tap("ክፍያውን አሳውቅ");
   await app.tap("አረጋግጥ");

@@ -80,7 +80,7 @@ e2e("twelve members with clashing requests reach marked allocations", async ({ s
   const almaz = await open(organizer, { path: `/app/group/${group.id}/allocation` });
   await almaz.see("11 of 12 members have chosen");
   await almaz.see("Nardos Kebede");
-  await almaz.see("9 asked · first choice of 8");
+  await almaz.see("9 asked · 8 put it first");
   await almaz.shot("portions-demand");
   await almaz.checkAccess();
 
@@ -135,7 +135,7 @@ e2e("twelve members with clashing requests reach marked allocations", async ({ s
   await bekele.see("Choices are locked");
   await bekele.tap("View my allocation");
   await bekele.see("16.10 kg");
-  await bekele.see("9 members asked for tenderloin, so it was divided by shares.");
+  await bekele.see("9 members asked for tenderloin and it ran out.");
   await bekele.see("Many members wanted it");
   await bekele.shot("portions-mine");
   await bekele.checkAccess();

@@ -14,7 +14,7 @@ export function parseCallablePhone(text) {
   return parsePhone(text) ?? (/^\+?\d{9,13}$/.test(digits) ? digits : null);
 }
 
-export function parseEmail(text) {
+function parseEmail(text) {
   const address = plainLine(text)
     .toLowerCase()
     .replace(/^mailto:|^<|>$/g, "");

@@ -20,9 +20,13 @@ export const NOTICE_TYPES = {
   member_withdrew: ["name"],
   member_released: ["reason"],
   payment_submitted: ["name", "amountCents"],
-  payment_confirmed: ["amountCents"],
+  // With what was claimed, if another amount arrived.
+  payment_confirmed: ["amountCents", "claimedCents?", "reason?"],
   payment_rejected: ["amountCents", "reason"],
   payment_reversed: ["amountCents", "reason"],
+  // The member's part of the difference between the share money and what was spent.
+  shortfall_shared: ["amountCents"],
+  surplus_shared: ["amountCents"],
   refund_recorded: ["amountCents"],
   refund_voided: ["amountCents", "reason"],
   portions_reminder: [],

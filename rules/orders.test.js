@@ -23,3 +23,8 @@ test("a line is rounded half up, exactly", () => {
   );
   fc.assert(property, { seed: 4, numRuns: 2000 });
 });
+
+test("1,250 kg of dried meat is a slip, not an order", () => {
+  assert.equal(quantityProblem("kg", 125_000), "number_too_large");
+  assert.equal(quantityProblem("kg", 50_000), null);
+});

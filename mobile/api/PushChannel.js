@@ -44,14 +44,12 @@ async function listen(handler, signal) {
     }
     if (signal.aborted || userId !== currentUserId()) return;
     retryMs = FIRST_RETRY_MS;
-    if (page.marker !== marker) {
-      primeResource(noticesUrl(), page);
-      handler({ notices: takeUnseen(page), catchingUp: marker === undefined });
-      marker = page.marker;
-    } else {
-      // A server that is shutting down answers at once; do not hammer it.
-      await pause(FIRST_RETRY_MS, signal);
-    }
+    const isNews = page.marker !== marker;
+    if (isNews) primeResource(noticesUrl(), page);
+    handler({ notices: isNews ? takeUnseen(page) : [], catchingUp: marker === undefined });
+    marker = page.marker;
+    // A server that is shutting down answers at once; do not hammer it.
+    if (!isNews) await pause(FIRST_RETRY_MS, signal);
   }
 }
 
@@ -68,7 +66,7 @@ export const PushChannel = {
 
   /**
    * Calls `handler({notices, catchingUp})` once with what was missed, and then whenever something
-   * happens. Returns the function that stops it.
+   * happens or a wait ends with no notice. Returns the function that stops it.
    */
   onMessage(handler) {
     const controller = new AbortController();

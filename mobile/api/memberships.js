@@ -1,7 +1,7 @@
 import { patch, post, url } from "./client";
 import { primeResource } from "./resources";
 
-export const membershipUrl = (id) => url("/memberships/:id", { id });
+const membershipUrl = (id) => url("/memberships/:id", { id });
 
 // Each of these answers with the whole membership, so Pay opens on the new balance.
 function keep(membership) {

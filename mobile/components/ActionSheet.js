@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useForm } from "../hooks/useForm";
 import { useOnline } from "../hooks/useOnline";
+import { refreshVisible } from "../store/visible";
 import ConfirmSheet from "./ConfirmSheet";
 import { ScrollContext } from "./screenContexts";
 
@@ -27,6 +28,14 @@ export default function ActionSheet({
     },
   });
   const draw = (part) => (typeof part === "function" ? part(form) : part);
+  const failure =
+    form.retry && options.creates ? `${form.error} ${t("common.retryIsSafe")}` : form.error;
+
+  function close() {
+    // The server may have saved what it could not answer.
+    if (form.retry) refreshVisible();
+    onClose();
+  }
 
   return (
     <ConfirmSheet
@@ -34,11 +43,11 @@ export default function ActionSheet({
       visible
       rows={draw(rows)}
       confirmLabel={form.retry ? t("ui.retry") : sheet.confirmLabel}
-      error={online ? form.error : t("common.needsConnection")}
+      error={online ? failure : t("common.needsConnection")}
       busy={form.busy}
       disabled={disabled || !online}
       onConfirm={() => form.submit()}
-      onClose={onClose}
+      onClose={close}
     >
       <ScrollContext value={null}>{draw(children)}</ScrollContext>
     </ConfirmSheet>

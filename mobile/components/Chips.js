@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space } from "../theme";
 import Chip from "./Chip";
 import FieldFrame from "./FieldFrame";
@@ -10,7 +10,6 @@ export default function Chips({
   multiple,
   label,
   accessibilityLabel = label,
-  scroll,
   columns,
   ...props
 }) {
@@ -22,48 +21,33 @@ export default function Chips({
     return onChange(isChosen(option) ? others : [...others, option.value]);
   }
 
-  const chips = (
-    <View
-      role={multiple ? "group" : "radiogroup"}
-      aria-label={accessibilityLabel}
-      style={[styles.chips, !scroll && styles.wrapped]}
-    >
-      {options.map((option) => (
-        <Chip
-          key={`${option.value} ${option.label}`}
-          role={multiple ? "checkbox" : "radio"}
-          aria-checked={isChosen(option)}
-          label={option.label}
-          aria-label={option.accessibilityLabel ?? option.label}
-          style={columns && { flexGrow: 1, flexBasis: `${100 / (columns + 1)}%` }}
-          icon={multiple && isChosen(option) ? "checkmark" : option.icon}
-          selected={isChosen(option)}
-          disabled={option.disabled}
-          onPress={() => choose(option)}
-          testID={option.testID}
-        />
-      ))}
-    </View>
-  );
-
   return (
     <FieldFrame label={label} {...props}>
-      {scroll ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      <View
+        role={multiple ? "group" : "radiogroup"}
+        aria-label={accessibilityLabel}
+        style={styles.chips}
+      >
+        {options.map((option) => (
+          <Chip
+            key={`${option.value} ${option.label}`}
+            role={multiple ? "checkbox" : "radio"}
+            aria-checked={isChosen(option)}
+            label={option.label}
+            aria-label={option.accessibilityLabel ?? option.label}
+            style={columns && { flexGrow: 1, flexBasis: `${100 / (columns + 1)}%` }}
+            icon={multiple && isChosen(option) ? "checkmark" : option.icon}
+            selected={isChosen(option)}
+            disabled={option.disabled}
+            onPress={() => choose(option)}
+            testID={option.testID}
+          />
+        ))}
+      </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", columnGap: space.sm, rowGap: 2 },
-  wrapped: { flexWrap: "wrap" },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm, rowGap: 2 },
 });

@@ -12,10 +12,9 @@ const ICONS = { copy: "copy-outline", copied: "checkmark", copyFailed: "alert-ci
 
 /** Groups a number for reading aloud: phones as they are printed, accounts in fours. */
 function spaceOut(value) {
-  const phone = /^(\+251|0)(\d{2})(\d{3})(\d{4})$/.exec(value);
-  if (!phone) return value.replace(/(\S{4})(?=\S{2})/g, "$1 ");
-  const [, prefix, ...groups] = phone;
-  return `${prefix === "0" ? prefix : `${prefix} `}${groups.join(" ")}`;
+  if (!/^\+?\d+$/.test(value)) return value;
+  const phone = /^(\+251)?(0?\d{3})(\d{3})(\d{3})$/.exec(value);
+  return phone ? phone.slice(1).join(" ").trim() : value.replace(/(\S{4})(?=\S{2})/g, "$1 ");
 }
 
 export default function CopyRow({ label, value, spaced, onDark, ...props }) {

@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "./EmptyState";
 
-export default function ErrorState({ title, onRetry, ...props }) {
+export default function ErrorState({ onRetry, ...props }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       role="alert"
       icon="cloud-offline-outline"
       tone="error"
-      title={title ?? t("ui.errorTitle")}
-      actionLabel={onRetry && t("ui.retry")}
+      title={t("ui.errorTitle")}
+      actionLabel={t("ui.retry")}
       actionIcon="refresh"
       onAction={() => onRetry()}
       {...props}

@@ -11,6 +11,7 @@ export default function Field({
   label,
   value,
   hint,
+  warning,
   error,
   optional,
   multiline,
@@ -41,6 +42,7 @@ export default function Field({
       label={label}
       optional={optional}
       hint={hint}
+      warning={warning}
       error={error}
       aside={count}
       style={style}
@@ -53,7 +55,7 @@ export default function Field({
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
-          accessibilityHint={error || hint || undefined}
+          accessibilityHint={error || warning || hint || undefined}
           value={value}
           multiline={multiline}
           readOnly={disabled}

@@ -11,8 +11,17 @@ export function boxStyle({ focused, error, disabled }) {
   return [styles.box, focused && styles.focused, error && styles.wrong, disabled && styles.off];
 }
 
-/** The label above an input, and its hint or error below. */
-export default function FieldFrame({ label, optional, hint, error, aside, children, ...props }) {
+/** The label above an input, and its hint, warning or error below. */
+export default function FieldFrame({
+  label,
+  optional,
+  hint,
+  warning,
+  error,
+  aside,
+  children,
+  ...props
+}) {
   const { t } = useTranslation();
   return (
     <Stack gap={6} {...props}>
@@ -27,7 +36,7 @@ export default function FieldFrame({ label, optional, hint, error, aside, childr
         </Row>
       ) : null}
       {children}
-      {error || hint || aside ? (
+      {error || warning || hint || aside ? (
         <Row gap="xs" align="flex-start">
           {error ? (
             <Icon name="alert-circle" size={16} color="errorText" style={styles.mark} />
@@ -43,8 +52,12 @@ export default function FieldFrame({ label, optional, hint, error, aside, childr
               {error}
             </Text>
           ) : (
-            <Text variant="caption" color="textSecondary" style={styles.note}>
-              {hint}
+            <Text
+              variant="caption"
+              color={warning ? "warningText" : "textSecondary"}
+              style={styles.note}
+            >
+              {warning ?? hint}
             </Text>
           )}
           {aside}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useOnline } from "../hooks/useOnline";
 import ActionError from "./ActionError";
@@ -11,6 +12,7 @@ import Screen from "./Screen";
  * summary to show first. `footer` is drawn above the button.
  */
 export default function FormScreen({ form, submitLabel, disabled, review, footer, ...screen }) {
+  const { t } = useTranslation();
   const online = useOnline();
   const [summary, setSummary] = useState(null);
   const [reviewing, setReviewing] = useState(false);
@@ -35,12 +37,12 @@ export default function FormScreen({ form, submitLabel, disabled, review, footer
         footer={(data) => (
           <>
             {typeof footer === "function" ? footer(data) : footer}
-            <ActionError action={form} />
+            <ActionError action={{ error: form.error }} />
             <Button
-              label={submitLabel}
+              label={form.retry ? t("ui.retry") : submitLabel}
               busy={form.busy}
               disabled={disabled || !online}
-              onPress={review ? openReview : () => form.submit()}
+              onPress={review && !form.retry ? openReview : () => form.submit()}
             />
           </>
         )}

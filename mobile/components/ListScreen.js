@@ -51,7 +51,7 @@ export default function ListScreen({
 
   return (
     <ScreenFrame {...frame} footer={draw(footer)} headerRight={draw(headerRight)}>
-      <Entrance key={ready}>
+      <Entrance key={ready} testID={ready ? "page-content" : undefined}>
         <RowList
           items={draw(items ?? list.items) ?? []}
           renderItem={renderItem}

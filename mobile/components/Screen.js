@@ -30,7 +30,7 @@ export default function Screen({ resource, children, top, footer, headerRight, .
 
   return (
     <ScreenFrame {...frame} top={draw(top)} footer={draw(footer)} headerRight={draw(headerRight)}>
-      <Entrance key={waiting}>
+      <Entrance key={waiting} testID={waiting ? undefined : "page-content"}>
         <ScrollView
           ref={scrollRef}
           tabIndex={0}

@@ -4,7 +4,6 @@ import { Pressable } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
-  withDelay,
   withSpring,
   withTiming,
 } from "react-native-reanimated";
@@ -12,11 +11,11 @@ import Animated, {
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { damping: 18, stiffness: 320, mass: 0.6 };
 
-export function FadeIn({ delay = 0, rise = true, style, ...props }) {
+export function FadeIn({ rise = true, style, ...props }) {
   const shown = useSharedValue(0);
   useEffect(() => {
-    shown.set(withDelay(delay, withTiming(1, { duration: 220 })));
-  }, [delay, shown]);
+    shown.set(withTiming(1, { duration: 220 }));
+  }, [shown]);
   const entrance = useAnimatedStyle(() => ({
     opacity: shown.get(),
     transform: [{ translateY: rise ? 12 * (1 - shown.get()) : 0 }],

@@ -3,12 +3,8 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 const reducedMotion = window.matchMedia("(prefers-reduced-motion: reduce)");
 
-export function FadeIn({ delay = 0, rise = true, style, ...props }) {
-  const entrance = [
-    styles.entrance,
-    rise ? styles.rise : styles.fade,
-    { animationDelay: `${delay}ms` },
-  ];
+export function FadeIn({ rise = true, style, ...props }) {
+  const entrance = [styles.entrance, rise ? styles.rise : styles.fade];
   return <View style={[style, !reducedMotion.matches && entrance]} {...props} />;
 }
 

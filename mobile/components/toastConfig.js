@@ -16,7 +16,7 @@ function toast(tone, icon) {
             <Stack gap={0} flex>
               <Text variant="label">{text1}</Text>
               {text2 ? (
-                <Text variant="small" color="textSecondary" numberOfLines={3}>
+                <Text variant="small" color="textSecondary" numberOfLines={2}>
                   {text2}
                 </Text>
               ) : null}

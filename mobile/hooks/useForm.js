@@ -89,7 +89,8 @@ export function useForm(options) {
       const kept = Object.entries(old).filter(([path]) => !changed.some((n) => within(path, n)));
       return kept.length === Object.keys(old).length ? old : Object.fromEntries(kept);
     });
-    if (!action.failure?.retryable) action.clearError();
+    // What was changed is a new request, to be reviewed and not just retried.
+    action.clearError();
   }
 
   const say = (problem) => (typeof problem === "string" ? problem : errorText(t, problem));

@@ -15,7 +15,10 @@ function onAppStateChange(listener) {
 
 const inForeground = () => AppState.currentState !== "background";
 
-/** Keeps the visible screen current: on a notice, on return to the app and on reconnecting. */
+/**
+ * Keeps the visible screen current: on a notice, on return to the app, on reconnecting and, since
+ * not every change has a notice, after each quiet wait for one.
+ */
 export function useLiveUpdates() {
   const online = useOnline();
   const active = useSyncExternalStore(onAppStateChange, inForeground);

@@ -33,12 +33,17 @@ function nearReference(claim, message) {
     );
 }
 
+const checksum = (text) =>
+  [...text].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) >>> 0, 0).toString(36);
+
+/** `key` names a message again in a later paste, and gives none of its words away. */
 function distinctMessages(transfers) {
   const seen = new Map();
-  for (const { payment, fingerprint } of transfers) {
-    const key = `${payment.reference ?? fingerprint} ${payment.amountCents}`;
+  for (const { payment, excerpt, fingerprint } of transfers) {
+    const key = payment.reference ?? `#${checksum(excerpt)}`;
+    const identity = `${payment.reference ?? fingerprint} ${payment.amountCents}`;
     // Of two copies, one may have lost the footer that names the provider.
-    if (!seen.get(key)?.method) seen.set(key, payment);
+    if (!seen.get(identity)?.method) seen.set(identity, { ...payment, excerpt, key });
   }
   return [...seen.values()];
 }
@@ -71,6 +76,7 @@ const all =
 function pairClaims(messages, { pending, confirmed, rejected }) {
   const { free, pairs, pairUp } = createPairing(messages);
   // Confirmed claims choose first, so that money already counted is not offered again.
+  pairUp(confirmed, "reference", (claim, message) => claim.messageKey === message.key);
   for (const claims of [confirmed, pending]) {
     pairUp(claims, "reference", all(sameReference, sameMethod, sameAmount));
     pairUp(claims, "reference", all(sameReference, sameMethod));
@@ -133,6 +139,7 @@ function findProblem(text, transfers, messages) {
  * Marks each pending contribution `exact`, `amount_differs`, `likely` or `not_found` against the
  * received messages in `text`. Every distinct received message lands in exactly one place: with
  * one claim, in `alreadyConfirmed` or in `unclaimed`. Only `exact` is safe to confirm unread.
+ * A confirmed contribution's `messageKey` is the `key` of the message that it was confirmed against.
  */
 export function matchClaims(text, contributions) {
   const pasted = String(text ?? "");
@@ -140,11 +147,20 @@ export function matchClaims(text, contributions) {
   const received = transfers.filter(({ payment }) => payment.direction === "received");
   const messages = distinctMessages(received);
 
-  const claims = contributions.map(({ id, status, method, amountCents, ...rest }) => {
+  const claims = contributions.map(({ id, status, method, amountCents, messageKey, ...rest }) => {
     // A cash reference is made up, so it must never meet a bank's.
     const reference = method === "cash" ? "" : normalizeReference(method, rest.reference);
     const receivedCents = status === "confirmed" ? rest.receivedCents : null;
-    return { id, status, method, amountCents, receivedCents, reference, blurred: blur(reference) };
+    return {
+      id,
+      status,
+      method,
+      amountCents,
+      receivedCents,
+      messageKey,
+      reference,
+      blurred: blur(reference),
+    };
   });
   const [pending, confirmed, rejected] = ["pending", "confirmed", "rejected"].map((status) =>
     claims.filter((claim) => claim.status === status && claim.method !== "cash"),

@@ -153,3 +153,26 @@ test("each message lands in one place, and exact means beyond doubt", () => {
     { seed: 2019, numRuns: 400 },
   );
 });
+
+test("a message that a likely match was confirmed against covers no later claim", () => {
+  for (const text of [message("EA00000001"), message(null)]) {
+    const [first] = match([text], [claim("a", REF)]).claims;
+    const decided = { status: "confirmed", receivedCents: 500000, messageKey: first.message.key };
+    const later = match([text], [claim("a", REF, decided), claim("b", "EB11111112")]);
+    assert.deepEqual([first.result, later.claims[0].result], ["likely", "not_found"]);
+    assert.deepEqual(
+      later.alreadyConfirmed.map(({ id }) => id),
+      ["a"],
+    );
+  }
+});
+
+test("a message is shown by its sender and date, without its owner's balance", () => {
+  const told =
+    "your Account 1**2338 has been Credited with ETB 8,750.00 from Sample Payer, on 24/03/2026";
+  const [{ message }] = match(
+    [`Dear Lomitu ${told} Your Current Balance is ETB 63,410.27.`],
+    [],
+  ).unclaimed;
+  assert.equal(message.excerpt, told);
+});

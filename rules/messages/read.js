@@ -14,6 +14,8 @@ const MASKED_PHONE = /\(\+?\d{2,6}\*{2,6}\d{2,5}\)/;
 const NAMES =
   /^(?:Dear|ውድ) [^ \d]{1,20}|(?:\b(?:to|from|gara) |ወደ|ናብ|ካብ| ከ)[^\d().]{1,50}(?=\(\+?\d{2,6}\*)/gi;
 
+const GREETED = /^(?:Dear|ውድ) [^ \d]{1,20} /i;
+
 const oneSpace = (text) => text.replace(/ {2}/g, " ");
 
 function movedKind(account) {
@@ -54,6 +56,15 @@ function isTransferBetweenPeople(account, body) {
   return !words.UNDER_WAY.test(account) || words.SUCCESS.test(account);
 }
 
+/** The words about the transfer itself, such as who sent it and when: no greeting, no balance. */
+function excerptOf(opening) {
+  const [told] = opening.replace(GREETED, "").split(words.BALANCE);
+  return told
+    .replace(/ (?:your|available)(?: [a-z-]{1,12}){0,3} $/i, "")
+    .trim()
+    .slice(0, 200);
+}
+
 function readMessage(lines) {
   const text = lines.replace(words.NOTE, (note) => (/\d/.test(note) ? note : ""));
   const amounts = findAmounts(text);
@@ -88,13 +99,14 @@ function readMessage(lines) {
     },
     otherMethod: findOtherProvider(account, method),
     otherAccounts: findOtherAccounts(account),
+    excerpt: excerptOf(opening),
     fingerprint: flat.slice(first.start, balance?.end ?? body.length).replace(/\s/g, ""),
   };
 }
 
 /**
  * Each transfer in `text` with what else its message tells: the provider and numbers on the other
- * side, and a fingerprint by which a repeat of a message without a reference is known.
+ * side, an excerpt, and a fingerprint by which a repeat of a message without a reference is known.
  */
 export function readTransfers(text) {
   return splitMessages(tidy(text)).map(readMessage).filter(Boolean);

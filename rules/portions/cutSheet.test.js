@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { cutWeights } from "./cuts.js";
 import { cutSheet } from "./cutSheet.js";
-import { compareWithEqual, countWishes, explainWishes, suggestMet } from "./explain.js";
+import { compareWithEqual, explainWishes, suggestMet } from "./explain.js";
 
 function share(cuts, wishLists) {
   const weight = cuts.reduce((total, cut) => total + cut.weight, 0) / wishLists.length;
@@ -10,13 +10,9 @@ function share(cuts, wishLists) {
     cuts,
     wishLists.map((wishes, index) => ({ id: `m${index}`, weight, wishes })),
   );
-  const counts = countWishes(
-    cuts.map((cut) => cut.id),
-    wishLists,
-  );
   return sheet.map((heap) => ({
     ...heap,
-    reasons: explainWishes(heap, counts).map((wish) => wish.reason),
+    reasons: explainWishes(heap, wishLists).map((wish) => wish.reason),
   }));
 }
 
@@ -68,6 +64,15 @@ test("a second choice that others put first is gone by its turn", () => {
 test("a second choice shares what the first choosers left", () => {
   const [heap] = share(ox(), [["tenderloin", "ribs"], ...others(11, ["ribs"])]);
   assert.deepEqual(heap.reasons, ["topped_up", "remainder"]);
+});
+
+test("a first choice is not called divided by shares when others ranked it lower", () => {
+  const [first, lower] = share(ox(), [
+    ...others(8, ["ribs"]),
+    ...others(4, ["hump", "ribs"]),
+  ]).slice(7);
+  assert.ok(first.cuts.ribs > lower.cuts.ribs);
+  assert.deepEqual(first.reasons, ["by_rank"]);
 });
 
 test("a lone wish for loin shares it with those who asked for nothing", () => {

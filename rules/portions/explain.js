@@ -18,28 +18,35 @@ export function countWishes(cutIds, wishLists) {
 }
 
 /**
- * Why a heap of the cut sheet holds what it does of each cut that it asked for. `counts` comes
- * from countWishes over the whole group. The reasons are:
+ * Why a heap of the cut sheet holds what it does of each cut that it asked for. `wishLists` are
+ * the whole group's. The reasons are:
  *
  * - absent: the animal gave none of this cut
  * - capped: the heap reached twice its equal amount
  * - topped_up: the same, and more of the cut came when the rest of the heap was filled
- * - divided: a first choice that others wanted too, and that ran out
+ * - divided: a first choice that ran out, and that all who wanted it put first
+ * - by_rank: the same, but some put it lower, and drew on it later or not at all
  * - remainder: a lower choice that others wanted too; the heap shared what was left of it
  * - spread: nobody else asked, but heaps with no wish left drew on it until it ran out
  * - gone: it ran out while the heap was drawing on higher choices
  * - filled: the heap drew on it until the heap was full
  * - no_room: higher choices filled the heap
  */
-export function explainWishes(heap, counts) {
+export function explainWishes(heap, wishLists) {
   return heap.wishes.map((cut, rank) => {
-    const askers = counts[cut];
+    const asking = wishLists.filter((wishes) => wishes.includes(cut));
+    const askers = asking.length;
     const outcome = heap.outcomes[rank];
     const overCap = compareWithEqual(heap.cuts[cut], CAP * heap.equal[cut]) === "more";
     if (outcome === "capped" && overCap) return { cut, askers, reason: "topped_up" };
     if (outcome !== "ran_out") return { cut, askers, reason: outcome };
     if (askers === 1) return { cut, askers, reason: "spread" };
-    return { cut, askers, reason: rank === 0 ? "divided" : "remainder" };
+    if (rank > 0) return { cut, askers, reason: "remainder" };
+    return {
+      cut,
+      askers,
+      reason: asking.every(([first]) => first === cut) ? "divided" : "by_rank",
+    };
   });
 }
 

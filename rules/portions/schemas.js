@@ -3,7 +3,7 @@ import * as field from "../schemas/fields.js";
 import { MAX_SHARES } from "../shares.js";
 import { CUT_IDS, MAX_PORTION_NOTE, MAX_REQUESTED_CUTS } from "./cuts.js";
 
-export const MAX_MARK_REASON = 200;
+const MAX_MARK_REASON = 200;
 
 /** Cuts in order of preference. Whether this animal has them is for the command to say. */
 export const portionRequestSchema = v.strictObject({

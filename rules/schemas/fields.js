@@ -109,7 +109,7 @@ export const cityField = v.pipe(lineField(2, 60), v.transform(canonicalCity));
 export const phoneField = parsedField(parseCallablePhone, "bad_phone");
 export const codeField = parsedField(parseCode, "bad_code");
 export const flagField = v.picklist(["true", "false"]);
-export const cursorField = v.pipe(v.string(), v.regex(/^\d{1,15}(_[\da-f-]{36})?$/));
+const cursorField = v.pipe(v.string(), v.regex(/^\d{1,15}(_[\da-f-]{36})?$/));
 
 /** The query of a paged list. */
 export const pageFields = {

@@ -63,6 +63,8 @@ export const resubmitSchema = v.strictObject({
 export const confirmSchema = v.strictObject({
   receivedCents: v.optional(field.centsField),
   note: v.optional(field.lineField(0, 200)),
+  // Names the confirmer's own bank message, so that it is not matched to another claim.
+  messageKey: v.optional(field.lineField(1, 60)),
   version,
 });
 

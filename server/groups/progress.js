@@ -61,6 +61,18 @@ async function settle(tx, group) {
     .execute();
 }
 
+/** Tells each member of their top-up or credit. */
+async function announceSettlement(tx, group) {
+  for (const membership of await activeMembersOf(tx.db, group.id)) {
+    const cents = membership.settlementCents;
+    if (cents === 0) continue;
+    const type = cents > 0 ? "shortfall_shared" : "surplus_shared";
+    tellAboutMember(tx, membership.userId, { group, membership }, type, {
+      amountCents: Math.abs(cents),
+    });
+  }
+}
+
 async function saveFigures(tx, group, changes) {
   await saveGroup(tx, group, changes);
   if (touches(changes, PURCHASE)) await settle(tx, group);
@@ -113,6 +125,7 @@ export const advanceGroup = (ctx, id, body) =>
     record(tx, { groupId: id }, `group_${to}`, figuresView(group));
     await tellGroup(tx, group, `group_${to}`);
     await ON_REACHING[to]?.(tx, group);
+    if (touches(figures, PURCHASE)) await announceSettlement(tx, group);
   });
 
 /** Corrects the prices and weights of a locked group, until the first handover. */
@@ -127,6 +140,7 @@ export async function correctFigures(tx, group, body) {
   await saveFigures(tx, group, changes);
   record(tx, { groupId: group.id }, "group_corrected", { from, to: figuresView(group) });
   await tellGroup(tx, group, "group_corrected");
+  if (touches(changes, ["actualPriceCents", "costs"])) await announceSettlement(tx, group);
 }
 
 export const cancelGroup = (ctx, id, { reason }) =>

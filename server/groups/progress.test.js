@@ -80,3 +80,16 @@ test("from Butchered on only an operator cancels, and nobody once Completed", as
   has((await cancel(operator, scene)).body, { status: "cancelled", cancelledBy: "operator" });
   await refused(cancel(operator, await server.groupAt("completed")), 409, "wrong_stage");
 });
+
+test("a member is told of their top-up, and of the credit that a correction turns it into", async () => {
+  const { group, organizer, members } = await server.groupAt("purchased", {
+    purchase: { actualPriceCents: 3_000_300 },
+  });
+  async function newest() {
+    const [{ type, data }] = (await members[1].get("/notices")).items;
+    return [type, data.amountCents];
+  }
+  assert.deepEqual(await newest(), ["shortfall_shared", 100]);
+  await organizer.patch(`/groups/${group.id}`, { actualPriceCents: 2_999_400 });
+  assert.deepEqual(await newest(), ["surplus_shared", 200]);
+});

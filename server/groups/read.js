@@ -107,12 +107,28 @@ const selectDetail = prepare((db, $, { jsonArrayFrom }) => {
     .where("groups.id", "=", $.id);
 });
 
+const agreementText = async (db, groupId, hash) =>
+  (
+    await db
+      .selectFrom("agreements")
+      .select("text")
+      .where("groupId", "=", groupId)
+      .where("hash", "=", hash)
+      .executeTakeFirstOrThrow()
+  ).text;
+
 export async function groupDetail(ctx, id) {
   const [row] = await selectDetail(ctx.db, { id, userId: ctx.userId });
   const group = await currentGroup(ctx, row ?? notFound());
   const members = JSON.parse(row.members);
 
   const own = ownPart(ctx, group, members);
+  if (own.membership?.mustAcceptAgreement)
+    own.membership.acceptedText = await agreementText(
+      ctx.db,
+      id,
+      own.membership.agreementVersionHash,
+    );
   const insider = isInsider(ctx, group, members);
   if (!insider && !own.membership && group.status !== "open") await requireOperator(ctx);
   const listed = members.filter(isActive).map((member) => {
@@ -181,7 +197,7 @@ export async function listGroups(ctx, query) {
     .execute();
   const items = groups.map((group) => ({
     ...groupSummary(group),
-    organizerName: group.organizerName,
+    ...expose(group, ["organizerName", "completedAt", "cancelledAt"]),
     ...ownPart(
       ctx,
       group,

@@ -36,6 +36,8 @@ export async function saveContribution(tx, account, payment, changes) {
 }
 
 async function checkMethod(account, method) {
+  // An organizer's own share may never pass through a bank.
+  if (method === "cash" && (await account.isConfirmer())) return;
   const { acceptedMethods, formerMethods } = await account.payee();
   if (![...acceptedMethods, ...formerMethods].includes(method))
     refuseField("method", "method_not_accepted");
@@ -86,6 +88,7 @@ const UNDECIDED = {
   status: "pending",
   receivedCents: null,
   note: null,
+  messageKey: null,
   rejectReason: null,
   decidedBy: null,
   decidedAt: null,

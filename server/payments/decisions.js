@@ -25,11 +25,18 @@ export const confirmContribution = (ctx, id, body) =>
     const note = body.note || null;
     const details = { data: { selfConfirmed: isPayer(tx, account) }, words: { note } };
     recordPayment(tx, account, "payment_confirmed", { ...payment, receivedCents }, details);
-    await account.tellPayer("payment_confirmed", { amountCents: receivedCents });
+    await account.tellPayer("payment_confirmed", {
+      amountCents: receivedCents,
+      ...(receivedCents !== payment.amountCents && {
+        claimedCents: payment.amountCents,
+        reason: note,
+      }),
+    });
     await saveContribution(tx, account, payment, {
       ...decidedNow(tx, "confirmed"),
       receivedCents,
       note,
+      messageKey: body.messageKey,
     });
   });
 

@@ -308,3 +308,25 @@ test("the export keeps Amharic, and names and references stay text", async () =>
     "",
   ]);
 });
+
+test("a payer is told when another amount arrived, and only the confirmer sees the message's key", async () => {
+  const { organizer, members, memberships } = await server.groupAt("open");
+  const claim = await server.pay(members[1], memberships[1], { amountCents: 500_000 });
+  const decision = { receivedCents: 498_500, note: "A fee", messageKey: "EA00000001" };
+  assert.equal((await server.confirm(organizer, claim, decision)).messageKey, "EA00000001");
+  assert.equal((await members[1].get(`/contributions/${claim.id}`)).messageKey, undefined);
+  const [{ data }] = (await members[1].get("/notices")).items;
+  assert.deepEqual([data.amountCents, data.claimedCents, data.reason], [498_500, 500_000, "A fee"]);
+});
+
+test("only the organizer may report cash where none is accepted", async () => {
+  const { members, memberships } = await server.groupAt("open", {
+    terms: { acceptedMethods: ["telebirr"] },
+  });
+  const inCash = (seat) =>
+    members[seat].try.post(
+      "/contributions",
+      server.paymentFor(memberships[seat], { method: "cash" }),
+    );
+  assert.deepEqual([(await inCash(0)).status, (await inCash(1)).status], [201, 400]);
+});

@@ -38,6 +38,7 @@ export const contributionView = (payment, beingRefunded = false) => ({
   refundDue: payment.status === "confirmed" && beingRefunded,
   // Only the confirmer's query selects these.
   ...("underOtherMethod" in payment && {
+    messageKey: payment.messageKey,
     flags: [payment.underOtherMethod && "other_method", payment.usedBefore && "reused"].filter(
       Boolean,
     ),

@@ -41,9 +41,10 @@ export function sheetView(ctx, group, members) {
     ...members.map(({ id, wishes }, index) => ({ id, weight: weights[index], wishes })),
     { id: "leftover", weight: leftover, wishes: [] },
   ]);
+  const wishLists = members.map((member) => member.wishes);
   const counts = countWishes(
     cuts.map((cut) => cut.id),
-    members.map((member) => member.wishes),
+    wishLists,
   );
 
   const heapView = (heap) => ({
@@ -54,7 +55,7 @@ export function sheetView(ctx, group, members) {
   const requestView = (member, heap) =>
     member.request && {
       ...member.request,
-      outcomes: explainWishes(heap, counts),
+      outcomes: explainWishes(heap, wishLists),
       ...(isOrganizer(ctx, group) && { suggestedMet: suggestMet(heap) }),
     };
 

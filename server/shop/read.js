@@ -1,6 +1,6 @@
 import { orderCharges } from "#rules";
 import { requireOperator } from "../auth/operators.js";
-import { expose, readPage } from "../db/rows.js";
+import { expose, iso, readPage } from "../db/rows.js";
 import { slotsOf } from "../fulfilment/slots.js";
 import { fulfilmentOf, fulfilmentView } from "../fulfilment/store.js";
 import { requireParty } from "../payments/accounts.js";
@@ -54,14 +54,21 @@ export async function orderDetail(ctx, id) {
 export async function listOrders(ctx, { queue, status, ...page }) {
   if (queue) await requireOperator(ctx);
   const orders = selectOrders(ctx.db)
+    .leftJoin("fulfilments", "fulfilments.orderId", "orders.id")
+    .leftJoin("slots", "slots.id", "fulfilments.slotId")
+    .select(["slots.kind", "slots.start", "slots.end"])
     .$if(!queue, (query) => query.where("userId", "=", ctx.userId))
     .$if(queue === "open", (query) => query.where("needsOperator", "=", 1))
-    .$if(Boolean(status), (query) => query.where("status", "=", status));
+    .$if(Boolean(status), (query) => query.where("orders.status", "=", status));
   const order = {
     by: "orders.createdAt",
     id: "orders.id",
     direction: queue === "open" ? "asc" : "desc",
   };
   const { rows, nextCursor } = await readPage(orders, order, page);
-  return { items: rows.map(orderSummary), nextCursor };
+  const items = rows.map(({ kind, start, end, ...row }) => ({
+    ...orderSummary(row),
+    booking: kind && { kind, start: iso(start), end: iso(end) },
+  }));
+  return { items, nextCursor, ...(queue && { shop: await shopDetail(ctx) }) };
 }

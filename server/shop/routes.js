@@ -46,7 +46,10 @@ export const shopRoutes = {
     body: shopSchema,
     async run(ctx, { body }) {
       await requireOperator(ctx);
-      const acceptedMethods = [...new Set([...body.acceptedMethods, "cash"])];
+      const acceptedMethods = [
+        ...body.acceptedMethods.filter((method) => method !== "cash"),
+        "cash",
+      ];
       await saveShopSettings(ctx.db, {
         ...checkedPayee({ ...body, acceptedMethods }),
         formerMethods: formerMethodsAfter(await shopSettings(ctx.db), { acceptedMethods }),

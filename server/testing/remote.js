@@ -3,7 +3,7 @@ import { createClient } from "./client.js";
 import { createScenes } from "./scenes.js";
 
 /** Stands where the test client expects an app, and sends its requests to a server's `url`. */
-export function overHttp(server) {
+function overHttp(server) {
   return {
     async inject({ method, url, payload, headers }) {
       const isJson = payload !== undefined && !Buffer.isBuffer(payload);

@@ -4,7 +4,7 @@ import { buildApp } from "../app.js";
 import { openDatabase } from "../db/connect.js";
 import { createScenes } from "./scenes.js";
 
-export const START_TIME = Date.parse("2027-01-04T06:00:00Z");
+const START_TIME = Date.parse("2027-01-04T06:00:00Z");
 
 async function onCluster(clusterUrl, statement) {
   const client = new pg.Client(clusterUrl);

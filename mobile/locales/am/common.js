@@ -11,4 +11,5 @@ export default {
   language: "ቋንቋ",
   copiedToShare: "ተቀድቷል። ማጋራት በሚፈልጉበት ቦታ ይለጥፉት።",
   shareFailed: "ይህን ማጋራት አልተቻለም።",
+  retryIsSafe: "ገንዘቡን ደግመው አይላኩ። እንደገና መሞከር ሁለት ጊዜ አያስመዘግብም።",
 };

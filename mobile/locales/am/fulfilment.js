@@ -1,8 +1,8 @@
 export default {
   title: "መውሰድ ወይም ማድረስ",
   question: "ሥጋዎን እንዴት ይረከባሉ?",
-  kind: { pickup: "መጥቶ መውሰድ", delivery: "ማድረስ" },
-  status: { handed_over: "ተረክበዋል", missed: "ቀርተዋል" },
+  kind: { pickup: "መውሰድ", delivery: "ማድረስ" },
+  status: { handed_over: "ተረክበዋል", missed: "አልመጡም" },
   pickupAt: "መረከቢያ ቦታ፦ {{place}}",
   time: "ሰዓት",
   chooseTime: "ሰዓት ይምረጡ።",
@@ -11,7 +11,7 @@ export default {
   noPlaces: "የቀረ ቦታ የለም",
   yourSlot: "አሁን የያዙት",
   none: { pickup: "ክፍት የመውሰጃ ሰዓት የለም", delivery: "ክፍት የማድረሻ ሰዓት የለም" },
-  askOrganizer: "አዘጋጁ ሰዓት እንዲጨምር ይጠይቁ። ኮድዎ ያለ ቀጠሮም ይሠራል።",
+  askOrganizer: "አዘጋጁ ሰዓት እንዲጨምሩ ይጠይቁ። ኮድዎ ያለ ቀጠሮም ይሠራል።",
   address: "የማድረሻ አድራሻ",
   addressHint: "ሰፈር፣ የቤት ቁጥር እና የሚታወቅ ምልክት",
   phone: "ስልክ",
@@ -67,9 +67,9 @@ export default {
     owes: "{{amount}} ይቀርባቸዋል",
     guide: {
       early: "እንስሳው ከታረደ በኋላ አባላት ቀጠሮ መያዝ ይችላሉ።",
-      butchered: "አባላት አሁን ቀጠሮ መያዝ ይችላሉ። ርክክብ የሚጀመረው ሥጋው ዝግጁ ነው ሲሉ ነው።",
+      butchered: "አባላት በሚጨምሩት ሰዓት ቀጠሮ መያዝ ይችላሉ። ርክክብ የሚጀመረው ሥጋው ዝግጁ ነው ሲሉ ነው።",
       ready: "ኮዳቸውን ለማስገባት የአባሉን ስም ይንኩ።",
-      completed: "ርክክቡ ተጠናቋል። የቀሩ አባላት አሁንም መውሰድ ይችላሉ።",
+      completed: "ርክክቡ ተጠናቋል። ያልመጡ አባላት አሁንም መውሰድ ይችላሉ።",
       cancelled: "የሚረከብ ነገር የለም።",
     },
   },
@@ -83,5 +83,6 @@ export default {
     missedTitle: "{{name}} እንደቀሩ ይመዝገብ?",
     missedMessage: "ማሳወቂያ ይደርሳቸዋል፤ በኋላም በኮዳቸው መውሰድ ይችላሉ።",
     markMissed: "እንደቀሩ መዝግብ",
+    bookedFor: "የያዙት ቀጠሮ",
   },
 };

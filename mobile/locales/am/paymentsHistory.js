@@ -58,9 +58,9 @@ export default {
   note: "ማስታወሻ፦ {{note}}",
   change: "{{field}}፦ ከ{{before}} ወደ {{after}}",
   field: {
-    title: "ርዕስ",
+    title: "የቡድኑ ስም",
     animal: "እንስሳ",
-    targetPriceCents: "የታቀደ ዋጋ",
+    targetPriceCents: "የታሰበው ዋጋ",
     shareCount: "ድርሻዎች",
     deliveryFeeCents: "የማድረሻ ክፍያ",
     city: "ከተማ",

@@ -15,7 +15,7 @@ export default {
     paid: "ተከፍሏል",
     preparing: "እየተዘጋጀ ነው",
     ready: "ዝግጁ ነው",
-    delivered: "ደርሷል",
+    delivered: "ርክክብ ተፈጽሟል",
     cancelled: "ተሰርዟል",
   },
   money: {
@@ -24,7 +24,7 @@ export default {
     refund: "{{amount}} ተመላሽ ይደረጋል",
   },
   checkout: {
-    title: "ማዘዣ",
+    title: "ትዕዛዝ መስጫ",
     quantity: { head: "የእንስሳት ብዛት", kg: "መጠን በኪሎ" },
     steps: "ከ0.5 ኪሎ ጀምሮ፣ በ0.25 ኪሎ እየጨመረ",
     bookLater: "አሁን አዝዘው ቀጠሮውን በኋላ ከትዕዛዝዎ ገጽ መያዝ ይችላሉ።",

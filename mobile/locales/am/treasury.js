@@ -3,7 +3,7 @@ export default {
   tabs: { pending: "የሚጠብቁ", members: "አባላት", refunds: "ተመላሽ", decided: "የተወሰኑ" },
   figures: {
     collected: "የተሰበሰበ",
-    pending: "የሚጠብቅ",
+    pending: "ያልተረጋገጠ",
     owed: "ቀሪ",
     toRefund: "የሚመለስ",
     total: "ጠቅላላ",
@@ -183,6 +183,8 @@ export default {
     done: "ተመላሹ ተመዝግቧል",
     empty: "የሚመለስ ገንዘብ የለም",
     emptyHint: "ትርፍ ሲከፈል፣ አባል ሲወጣ፣ ቡድኑ ሲሰረዝ ወይም ገንዘብ ሲተርፍ እዚህ ይታያል።",
+    askWhere: "{{amount}} መመለስ አለበት። የት እንደሚላክ ጠይቀው ይላኩ፤ ከዚያ እዚህ ይመዝግቡ።",
+    own: "{{amount}} ለእርስዎ ይመለሳል። ከቡድኑ ገንዘብ ወስደው እዚህ ይመዝግቡ።",
   },
   void: {
     open: "ይህን ተመላሽ ሰርዝ",

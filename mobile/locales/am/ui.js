@@ -7,7 +7,7 @@ export default {
   save: "አስቀምጥ",
   retry: "እንደገና ሞክር",
   loading: "በመጫን ላይ…",
-  optional: "አማራጭ",
+  optional: "ግዴታ አይደለም",
   choose: "ይምረጡ",
   copy: "ቅዳ",
   copied: "ተቀድቷል",

@@ -11,4 +11,5 @@ export default {
   language: "Language",
   copiedToShare: "Copied. Paste it where you want to share it.",
   shareFailed: "This could not be shared.",
+  retryIsSafe: "Retrying is safe. Do not send the money again.",
 };

@@ -67,7 +67,8 @@ export default {
     owes: "Still owes {{amount}}",
     guide: {
       early: "Members can book once the animal is butchered.",
-      butchered: "Members can book now. Handover starts when you mark the meat ready.",
+      butchered:
+        "Members can book any slot that you add. Handover starts when you mark the meat ready.",
       ready: "Tap a member to enter their code.",
       completed: "Every share is settled. Anyone who missed can still collect.",
       cancelled: "There is nothing to hand over.",
@@ -83,5 +84,6 @@ export default {
     missedTitle: "Mark {{name}} as missed?",
     missedMessage: "They are told, and can still collect later with their code.",
     markMissed: "Mark as missed",
+    bookedFor: "Booked for",
   },
 };

@@ -139,6 +139,8 @@ export default {
       "Its one extension is used. It is cancelled on {{when}}, and payments are then due back.",
     withdrew: "You withdrew from this group",
     released: "The organizer released your shares",
+    cutSheet: "The cut sheet is ready",
+    cutSheetHint: "What goes on each heap. It opens offline too.",
   },
   console: {
     title: "Organizer console",
@@ -187,6 +189,8 @@ export default {
     otherBank: "Other bank's name and account number",
     name: "Account holder's name",
     nameHint: "As the bank shows it, so that payers can check.",
+    oddAccount: "Check this: it is usually {{digits}} digits.",
+    oddPhone: "Check this: it is usually a mobile number of 10 digits.",
   },
   template: {
     language: "Template",
@@ -229,6 +233,8 @@ export default {
     acceptNew: "Accept the new version",
     accepted: "Agreement accepted",
     acceptedOn: "You accepted this on {{date}}.",
+    added: "New in this version",
+    removed: "No longer in it",
   },
   collection: {
     title: "Pickup or delivery",
@@ -330,7 +336,8 @@ export default {
     perShare: "For each share",
     overLiveWeight: "This is more than the live weight of {{kg}}. Check both figures.",
     butcheringNote: "This locks the members' preferences and shows each their heap.",
-    meatCorrectionNote: "Every heap is worked out again, and members are told.",
+    meatCorrectionNote:
+      "Every heap is worked out again, and members are told. Check any requests that you have marked.",
     slotsTitle: "Add times for pickup and delivery",
     slotsHint: "Members can book as soon as there are slots.",
     readyTitle: "Is the meat ready?",

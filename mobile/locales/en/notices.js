@@ -38,6 +38,8 @@ export default {
     handed_over: "Your meat was handed over",
     handover_missed: "You missed your handover. You can still collect",
     order_placed: "{{name}} placed an order",
+    shortfall_shared: "The purchase cost more than was collected. Your top-up is {{amount}}",
+    surplus_shared: "Money was left over. Your part of it is {{amount}}",
   },
   portions: {
     met: "Your request for cuts was met",
@@ -51,4 +53,5 @@ export default {
     delivered: "Your order was delivered",
     cancelled: "Your order was cancelled",
   },
+  otherAmount: "{{amount}} was confirmed, not the {{claimed}} that you reported",
 };

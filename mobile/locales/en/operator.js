@@ -58,6 +58,8 @@ export default {
     accepted: "Accepted",
     notSet: "Not set",
     saved: "Shop details saved",
+    unfinished: "Buyers cannot collect yet",
+    unfinishedHint: "Give the shop its accounts, a pickup point and at least one coming slot.",
   },
   reference: {
     hint: "When a payer is told that their own reference was already submitted, find who holds it.",

@@ -30,7 +30,7 @@ export default {
     refundDue: "Refund due to you",
     paidInFull: "Paid in full",
     nothingOwed: "Nothing to pay",
-    owed: "Owed",
+    owed: "Total owed",
     paid: "Paid",
     pending: "Pending",
   },
@@ -72,12 +72,13 @@ export default {
     sent: "Payment submitted",
     sentNext: "The organizer will confirm it. Do not pay it again.",
     sentNext_shop: "The shop will confirm it. Do not pay it again.",
-    retryIsSafe: "Retrying is safe. Do not send the money again.",
     recovered: "Your payment of {{amount}} was saved",
     recoveredWhy: "Only the reply was lost. You need not submit it again.",
     agreementChanged: "The agreement has changed",
     agreementFirst: "Read and accept the new version before your next payment.",
     readAgreement: "Read the new agreement",
+    ownShare:
+      "This is your own share. If you only set the money aside, report it as cash. Then confirm it in Payments.",
   },
   quick: { all: "All", half: "Half", quarter: "Quarter" },
   outcome: {
@@ -92,7 +93,7 @@ export default {
     cash: "Cash needs no reference. The organizer confirms it once it is in hand.",
     cash_shop: "Cash needs no reference. The shop confirms it once it is in hand.",
     own: "You have reported this one before ({{status}}).",
-    odd: "Check this: it is usually {{shape}}. You can still submit it.",
+    odd: "Check the reference: it is usually {{shape}}. You can still submit it.",
     shape: {
       telebirr: "10 letters and digits",
       cbe: "FT and 10 more characters, or a receipt link",
@@ -227,6 +228,7 @@ export default {
     owes: "Owes",
     getsBack: "Refund due",
     settled: "Settled",
+    toReturn: "The organizer has to return",
   },
   history,
 };

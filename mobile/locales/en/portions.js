@@ -58,6 +58,7 @@ export default {
     },
     nothingAsked: "You asked for no particular cut.",
     viewAllocation: "View my allocation",
+    unsaved: "Not saved yet",
   },
 
   preview: {
@@ -110,6 +111,8 @@ export default {
     gone: "It ran out while your higher choices were served, so you keep the half set aside for you.",
     filled: "It filled all the room that was left in your heap.",
     no_room: "Your higher choices filled your heap, so you keep the half set aside for you.",
+    by_rank:
+      "{{askers}} members asked for {{cut}} and it ran out. Those who put it first were served first.",
   },
 
   fair: {
@@ -157,12 +160,12 @@ export default {
     chosen: "{{chosen}} of {{members}} members have chosen",
     opensLater: "The cut sheet appears here once you record the butchering.",
     title: "Demand",
-    hint: "What a cut would have to weigh to give everyone who asked a double amount.",
+    hint: "A request can bring up to twice the equal amount, and less when many want the cut.",
     askers: "{{askers}} asked",
-    firstChoices: "first choice of {{first}}",
-    need: "Needs {{needed}} · typically {{typical}}",
-    short: "Short",
-    enough: "Enough",
+    firstChoices: "{{first}} put it first",
+    need: "Doubling every request takes {{needed}} in all. The animal gives about {{typical}}.",
+    short: "High demand",
+    enough: "Low demand",
     unasked: "Nobody asked for",
     waiting: "Not chosen yet",
     requests: "Requests",
@@ -195,4 +198,5 @@ export default {
     title: "Weights of cuts",
     hint: "Optional. Fill in any that you weighed. The grey figures are estimates that share the rest.",
   },
+  aboutLess: "≈ {{kg}}, less than equal. Move it up for more.",
 };

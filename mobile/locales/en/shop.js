@@ -30,7 +30,7 @@ export default {
     bookLater: "You can order now, and book a time from your order later.",
     later: "To be booked later",
     payment: "Payment",
-    paymentHint: "You pay in the next step, and the shop confirms it.",
+    paymentHint: "You pay once the order is placed, and the shop confirms it.",
     payBy: "Pay by",
     next: "Review order",
     review: "Your order",

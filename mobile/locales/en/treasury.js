@@ -183,6 +183,8 @@ export default {
     done: "Refund recorded",
     empty: "No refunds due",
     emptyHint: "An overpayment, a withdrawal, a cancellation or a surplus will show here.",
+    askWhere: "{{amount}} is due. Ask them where to send it, send it, then record it here.",
+    own: "{{amount}} is due to you. Take it from the group's money, then record it here.",
   },
   void: {
     open: "Void this refund",

@@ -3,5 +3,5 @@ import SlotForm from "./SlotForm";
 
 export default function AddSlotScreen({ route }) {
   const { groupId } = route.params;
-  return <OrganizerOnly groupId={groupId}>{() => <SlotForm groupId={groupId} />}</OrganizerOnly>;
+  return <OrganizerOnly groupId={groupId}>{({ data }) => <SlotForm group={data} />}</OrganizerOnly>;
 }

@@ -53,6 +53,8 @@ export default function BookingFields({
             name={`${prefix}address`}
             label={t("fulfilment.address")}
             hint={t("fulfilment.addressHint")}
+            multiline
+            rows={2}
             autoComplete="street-address"
           />
           <FormField

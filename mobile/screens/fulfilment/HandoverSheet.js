@@ -2,23 +2,26 @@ import { handoverSchema } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { handOver, markMissed } from "../../api/fulfilment";
+import { fulfilmentUrl, handOver, markMissed } from "../../api/fulfilment";
 import ActionSheet from "../../components/ActionSheet";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import CodeField from "../../components/CodeField";
 import CopyRow from "../../components/CopyRow";
 import FormField from "../../components/FormField";
+import { useResource } from "../../hooks/useResource";
 import { useFormat } from "../../utils/format";
 import { heapText } from "./heapWords";
 
 /** Takes a member's code, or marks them missed. It is one sheet, as iOS cannot swap two at once. */
-export default function HandoverSheet({ member, onClose }) {
+export default function HandoverSheet({ member, onTakeCash, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [missing, setMissing] = useState(false);
   const name = member.displayName;
-  const { status, phone } = member.fulfilment ?? {};
+  const { status, phone, start, end } = member.fulfilment ?? {};
+  // The organizer's own code is on this very phone.
+  const own = useResource(member.isOrganizer ? fulfilmentUrl(member.id) : null).data;
 
   if (missing) {
     return (
@@ -26,6 +29,9 @@ export default function HandoverSheet({ member, onClose }) {
         danger
         title={t("fulfilment.handover.missedTitle", { name })}
         message={t("fulfilment.handover.missedMessage")}
+        rows={[
+          start && { label: t("fulfilment.handover.bookedFor"), value: format.window(start, end) },
+        ]}
         confirmLabel={t("fulfilment.handover.markMissed")}
         onClose={onClose}
         form={{ submit: () => markMissed(member.id) }}
@@ -40,7 +46,7 @@ export default function HandoverSheet({ member, onClose }) {
       confirmLabel={t("fulfilment.handover.confirm")}
       onClose={onClose}
       form={{
-        initial: { code: "" },
+        initial: { code: own?.confirmationCode ?? "" },
         schema: handoverSchema,
         submit: (input) => handOver(member, input),
         success: t("fulfilment.handover.done", { name }),
@@ -52,7 +58,14 @@ export default function HandoverSheet({ member, onClose }) {
             <Banner
               title={t("fulfilment.roster.owes", { amount: format.birr(member.remainingCents) })}
               message={t("fulfilment.handover.stillOwed")}
-            />
+            >
+              <Button
+                compact
+                variant="secondary"
+                label={t("treasury.cash.action")}
+                onPress={onTakeCash}
+              />
+            </Banner>
           )}
           <FormField
             form={form}

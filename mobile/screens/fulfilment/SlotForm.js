@@ -1,4 +1,12 @@
-import { addDays, addisDay, addisInstant, readCount, slotSchema } from "@kircha/rules";
+import {
+  addDays,
+  addisClock,
+  addisDay,
+  addisInstant,
+  hasReached,
+  readCount,
+  slotSchema,
+} from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
@@ -14,18 +22,29 @@ import KindChoice from "./KindChoice";
 
 const instantOf = (day, time) => addisInstant(day, ...time.split(":").map(Number));
 
-/** Adds a window to a group, or with no `groupId` to the shop. */
-export default function SlotForm({ groupId }) {
+const onTheHour = (hour) => `${String(hour).padStart(2, "0")}:00`;
+const twoHoursAfter = (time) => onTheHour(Math.min(23, parseInt(time, 10) + 2));
+
+/** Tomorrow morning; but meat has no cooling, so once it is cut, later today if that is daylight. */
+function firstWindow(group, now) {
+  const nextHour = Math.max(7, addisClock(now).hour + 1);
+  const isToday = hasReached(group?.status, "butchered") && nextHour <= 18;
+  const start = onTheHour(isToday ? nextHour : 7);
+  return { day: addDays(addisDay(now), isToday ? 0 : 1), start, end: twoHoursAfter(start) };
+}
+
+/** Adds a window to a group, or with no `group` to the shop. */
+export default function SlotForm({ group }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = addisDay(useNow());
+  const now = useNow();
+  const today = addisDay(now);
+  const groupId = group?.id;
   const form = useForm({
     draft: `slot:${groupId ?? "shop"}`,
     initial: {
       kind: "pickup",
-      day: addDays(today, 1),
-      start: "07:00",
-      end: "09:00",
+      ...firstWindow(group, now),
       capacity: "10",
     },
     read: { capacity: readCount },
@@ -49,12 +68,14 @@ export default function SlotForm({ groupId }) {
     label: t(`fulfilment.slot.${name}`),
     onChange: (value) => form.update({ end: form.values.end, [name]: value }),
   });
+  const moveStart = (start) =>
+    form.update({ start, end: form.values.end > start ? form.values.end : twoHoursAfter(start) });
 
   return (
     <FormScreen form={form} submitLabel={t("fulfilment.slot.save")}>
       <FormChoice form={form} name="kind" as={KindChoice} />
       <FormChoice {...timed("day")} as={DateField} min={today} />
-      <FormChoice {...timed("start")} as={TimeField} />
+      <FormChoice {...timed("start")} as={TimeField} onChange={moveStart} />
       <FormChoice {...timed("end")} as={TimeField} />
       <FormChoice
         form={form}

@@ -38,6 +38,11 @@ export default function SlotsScreen({ route, navigation }) {
       ));
   const unbooked = hasReached(group?.status, "butchered") ? rowsOf(null) : [];
 
+  function takeCash() {
+    setOpenId(null);
+    navigation.navigate("MemberPayments", { groupId, membershipId: openId });
+  }
+
   return (
     <>
       <ListScreen
@@ -79,7 +84,9 @@ export default function SlotsScreen({ route, navigation }) {
           )
         }
       />
-      {opened && <HandoverSheet member={opened} onClose={() => setOpenId(null)} />}
+      {opened && (
+        <HandoverSheet member={opened} onTakeCash={takeCash} onClose={() => setOpenId(null)} />
+      )}
     </>
   );
 }

@@ -3,6 +3,8 @@
 export const KINDS = ["pickup", "delivery"];
 export const KIND_ICONS = { pickup: "walk-outline", delivery: "bicycle-outline" };
 
+export const bookingDraftKey = (owner) => `booking:${owner.membershipId ?? owner.orderId}`;
+
 export const placesLeft = (slot) => slot.capacity - slot.booked;
 
 export const slotsOfKind = (slots, kind) => slots.filter((slot) => slot.kind === kind);

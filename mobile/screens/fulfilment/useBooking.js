@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { bookFulfilment } from "../../api/fulfilment";
 import { useForm } from "../../hooks/useForm";
 import { useUser } from "../../hooks/useUser";
-import { bookingInput, bookingValues, canBook, chosenSlot } from "./booking";
+import { bookingDraftKey, bookingInput, bookingValues, canBook, chosenSlot } from "./booking";
 
 /**
  * The form that books, or changes the `fulfilment` of, `{ membershipId }` or `{ orderId }`. It needs
@@ -14,7 +14,7 @@ export function useBooking({ owner, fulfilment, kind, slots, onDone }) {
   const { t } = useTranslation();
   const user = useUser();
   const form = useForm({
-    draft: `booking:${owner.membershipId ?? owner.orderId}`,
+    draft: bookingDraftKey(owner),
     initial: bookingValues({ kind, ...fulfilment, phone: fulfilment?.phone ?? user.phone }),
     toInput: (values) => ({ ...owner, ...bookingInput(values, slots) }),
     schema: fulfilmentSchema,

@@ -2,9 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { groupUrl } from "../../api/groups";
+import { groupCopies } from "../../api/offline";
 import EmptyState from "../../components/EmptyState";
 import IconButton from "../../components/IconButton";
 import Screen from "../../components/Screen";
+import { useOfflineCopies } from "../../hooks/useOfflineCopies";
 import { useResource } from "../../hooks/useResource";
 import { useFormat } from "../../utils/format";
 import { groupLink } from "../../utils/links";
@@ -45,6 +47,7 @@ export default function GroupDetailScreen({ route, navigation }) {
   const resource = useResource(groupUrl(route.params.groupId));
   const [sheet, setSheet] = useState(null);
   const group = resource.data;
+  useOfflineCopies(group ? [group] : [], groupCopies);
 
   if (!group && [403, 404].includes(resource.error?.status)) {
     return (
@@ -105,8 +108,8 @@ export default function GroupDetailScreen({ route, navigation }) {
         <GroupBanners {...parts} />
         <ReceiptUpload />
         <GroupHero {...parts} />
-        <MyMoney {...parts} />
         {organizes(group) && <OrganizerConsole {...parts} />}
+        <MyMoney {...parts} />
         <MemberActions {...parts} />
         {!involved && <GroupFacts group={group} />}
         <MemberList group={group} />

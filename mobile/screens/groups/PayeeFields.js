@@ -1,4 +1,4 @@
-import { METHODS, WALLETS } from "@kircha/rules";
+import { ACCOUNT_DIGITS, accountLooksRight, METHODS, WALLETS } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import Chips from "../../components/Chips";
@@ -17,6 +17,14 @@ function accountKind(method) {
 export default function PayeeFields({ form }) {
   const { t } = useTranslation();
   const nameOf = (method) => t(`payments.method.${method}`);
+
+  function doubt(method) {
+    const typed = form.values[accountField(method)];
+    if (!typed || accountLooksRight(method, typed)) return undefined;
+    const digits = ACCOUNT_DIGITS[method]?.join("–");
+    return t(digits ? "groups.payee.oddAccount" : "groups.payee.oddPhone", { digits });
+  }
+
   return (
     <Stack gap="lg">
       <FormChoice
@@ -33,6 +41,7 @@ export default function PayeeFields({ form }) {
           form={form}
           name={accountField(method)}
           label={t(accountKind(method).label, { method: nameOf(method) })}
+          warning={doubt(method)}
           keypad={accountKind(method).keypad}
         />
       ))}

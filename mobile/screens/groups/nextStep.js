@@ -16,7 +16,7 @@ const ORGANIZER_STEPS = {
   ready: "handOver",
 };
 
-// The candidates, most pressing first. Money that others wait on leads.
+// The candidates, most pressing first. A deadline leads, then money that others wait on.
 function candidates(group, now) {
   const { status, tasks, membership } = group;
   const own = activeMembership(group);
@@ -26,8 +26,9 @@ function candidates(group, now) {
   const stalled = isPastClosing(group, now) && sharesLeft(group) > 0;
 
   return [
-    tasks?.pendingCount > 0 && "reviewPayments",
     organizer && stalled && extensionLimit(group, now) !== null && "extend",
+    tasks?.pendingCount > 0 && "reviewPayments",
+    own?.fulfilmentStatus === "missed" && !cancelled && "collect",
     own?.mustAcceptAgreement && "acceptAgreement",
     owes && own.rejectedCount > 0 && "fixPayment",
     owes && isCollecting(status) && "pay",
@@ -35,12 +36,10 @@ function candidates(group, now) {
     tasks?.refundsDueCount > 0 && "recordRefunds",
     // An organizer need not hold a share, so is asked only until others start joining.
     canJoin(group, now) && !(organizer && group.sharesTaken > 0) && "join",
-    own && !cancelled && !hasReached(status, "butchered") && !own.requestedCuts && "setPreferences",
     own && status === "ready" && !own.fulfilmentStatus && "book",
     owes && "pay",
-    ["scheduled", "missed"].includes(own?.fulfilmentStatus) &&
-      hasReached(status, "ready") &&
-      "collect",
+    own && !cancelled && !hasReached(status, "butchered") && !own.requestedCuts && "setPreferences",
+    own?.fulfilmentStatus === "scheduled" && status === "ready" && "collect",
     status === "completed" && membership?.refundDueCents > 0 && "awaitRefund",
     own && hasReached(status, "butchered") && "viewAllocation",
     membership?.refundDueCents > 0 && "awaitRefund",

@@ -38,13 +38,17 @@ test.each([
   ["a former member who is owed", member({ ...left, refundDueCents: 5 }), "awaitRefund"],
   ["a paid member with shares still free", paid("open"), "invite"],
   ["a paid member of a funded group", paid("funded"), null],
-  ["a member who owes a top-up", paid("purchased", { remainingCents: 5 }), "pay"],
+  [
+    "a member who owes a top-up",
+    paid("purchased", { remainingCents: 5, requestedCuts: null }),
+    "pay",
+  ],
   ["a member at Butchered", paid("butchered", { requestedCuts: null }), "viewAllocation"],
   ["a member at Ready", paid("ready"), "book"],
   ["a member who has booked", paid("ready", { fulfilmentStatus: "scheduled" }), "collect"],
   [
     "a member who missed the handover",
-    paid("completed", { fulfilmentStatus: "missed" }),
+    paid("completed", { fulfilmentStatus: "missed", remainingCents: 5 }),
     "collect",
   ],
   [
@@ -60,7 +64,11 @@ test.each([
     { ...organizer("open", { pendingCount: 1 }), ...member() },
     "reviewPayments",
   ],
-  ["an organizer after closing", { ...organizer("open"), ...closed }, "extend"],
+  [
+    "an organizer after closing",
+    { ...organizer("open", { pendingCount: 1 }), ...closed },
+    "extend",
+  ],
   [
     "the same, once extended",
     { ...organizer("open"), ...closed, extendedAt: closed.closesAt },

@@ -26,6 +26,8 @@ const KINDS = {
   payment_confirmed: ["cash-outline", "success", PAYMENTS],
   payment_rejected: ["alert-circle-outline", "error", PAYMENTS],
   payment_reversed: ["alert-circle-outline", "error", PAYMENTS],
+  shortfall_shared: ["wallet-outline", "warning", PAYMENTS],
+  surplus_shared: ["wallet-outline", "success", PAYMENTS],
   refund_recorded: ["arrow-undo-outline", "success", PAYMENTS],
   refund_voided: ["arrow-undo-outline", "warning", PAYMENTS],
   portions_reminder: ["restaurant-outline", "warning", membership("Portions")],
@@ -38,6 +40,7 @@ const KINDS = {
 
 function headlineKey({ type, data }) {
   if (type === "order_updated") return `notices.order.${data.status}`;
+  if (data.claimedCents) return "notices.otherAmount";
   if (type === "portions_marked" && typeof data.met === "boolean")
     return data.met ? "notices.portions.met" : "notices.portions.unmet";
   return `notices.type.${type}`;
@@ -56,11 +59,12 @@ export function describeNotice(notice, t, format) {
     KINDS[type] ?? [];
   return {
     icon,
-    tone,
+    tone: data.claimedCents ? "warning" : tone,
     headline: t([headlineKey(notice), "notices.other"], {
       name: data.name,
       shares: data.shares,
       amount: data.amountCents === undefined ? undefined : format.birr(data.amountCents),
+      claimed: data.claimedCents && format.birr(data.claimedCents),
       date: data.closesAt && format.date(data.closesAt),
     }),
     subject: orderId ? t("notices.shopOrder") : data.title,

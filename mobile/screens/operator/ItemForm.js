@@ -54,7 +54,7 @@ export default function ItemForm({ resource }) {
             columns={3}
             options={options(ANIMALS, "ui.animal")}
           />
-          <FormField {...field("weightRange")} optional hint={t("operator.item.weightHint")} />
+          <FormField {...field("weightRange")} hint={t("operator.item.weightHint")} />
         </>
       )}
       <FormField

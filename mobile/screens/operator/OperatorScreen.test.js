@@ -20,9 +20,10 @@ test("an unknown tab opens the order queue", async () => {
   await renderScreen(OperatorScreen, {
     user,
     params: { tab: "nothing" },
-    replies: { "GET /orders": { items: [], nextCursor: null } },
+    replies: { "GET /orders": { items: [], shop: { pickupPoint: "", slots: [] } } },
   });
   expect(await screen.findByText("Nothing is waiting")).toBeTruthy();
+  expect(screen.getByText("Buyers cannot collect yet")).toBeTruthy();
 });
 
 test("freeing a confirmed claim says that its payment stands", async () => {

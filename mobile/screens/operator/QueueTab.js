@@ -2,11 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { orderQueueUrl } from "../../api/orders";
+import Banner from "../../components/Banner";
 import Chips from "../../components/Chips";
 import EmptyState from "../../components/EmptyState";
 import ListScreen from "../../components/ListScreen";
 import { usePagedList } from "../../hooks/usePagedList";
 import OrderCard from "../shop/OrderCard";
+
+const needsSetup = ({ pickupPoint, slots }) => !pickupPoint || slots.length === 0;
 
 export default function QueueTab({ navigation }) {
   const { t } = useTranslation();
@@ -22,6 +25,15 @@ export default function QueueTab({ navigation }) {
           value={queue}
           onChange={setQueue}
         />
+      }
+      above={({ shop }) =>
+        needsSetup(shop) && (
+          <Banner
+            title={t("operator.setup.unfinished")}
+            message={t("operator.setup.unfinishedHint")}
+            onPress={() => navigation.setParams({ tab: "setup" })}
+          />
+        )
       }
       renderItem={(order) => (
         <OrderCard

@@ -10,6 +10,8 @@ import { useTranslation } from "react-i18next";
 import { addItem, editItem } from "../../api/shop";
 import { useForm } from "../../hooks/useForm";
 
+const REQUIRED = { code: "required" };
+
 /** The form that edits `item`, or with none adds one. A category is fixed once it is saved. */
 export function useItemForm(item, onSuccess) {
   const { t } = useTranslation();
@@ -17,7 +19,7 @@ export function useItemForm(item, onSuccess) {
     draft: `item:${item?.id ?? "new"}`,
     initial: {
       category: item?.category ?? "livestock",
-      animal: item?.animal ?? "ox",
+      animal: item?.animal ?? null,
       name: item?.name ?? "",
       weightRange: item?.weightRange ?? "",
       priceCents: item ? toDecimal(item.priceCents) : "",
@@ -30,6 +32,10 @@ export function useItemForm(item, onSuccess) {
       ...(!item && { category, unit: UNITS[category] }),
     }),
     schema: item ? editCatalogItemSchema : catalogItemSchema,
+    check: ({ category, animal, weightRange }) =>
+      category === "livestock"
+        ? { animal: !animal && REQUIRED, weightRange: !weightRange.trim() && REQUIRED }
+        : {},
     creates: !item,
     submit: (input) => (item ? editItem(item.id, input) : addItem(input)),
     success: t("operator.item.saved"),

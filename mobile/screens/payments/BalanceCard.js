@@ -12,7 +12,7 @@ function headline(account) {
   if (amountToPay(account) > 0) {
     return [pendingCents > 0 ? "afterPending" : "remaining", amountToPay(account)];
   }
-  if (remainingCents > 0) return ["waiting", pendingCents];
+  if (remainingCents > 0 || (owedCents === 0 && pendingCents > 0)) return ["waiting", pendingCents];
   return owedCents > 0 ? ["paidInFull", paidCents] : ["nothingOwed", 0];
 }
 
@@ -25,7 +25,7 @@ export default function BalanceCard({ account, children }) {
     t(`payments.charge.${charge}`, {
       count: account.shares,
       // A sum never parts from its unit at the end of a line.
-      amount: f.birr(Math.abs(amountCents)).replace(" ", "\u00a0"),
+      amount: f.birr(amountCents).replace(" ", "\u00a0"),
     }),
   );
 

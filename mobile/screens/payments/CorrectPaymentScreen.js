@@ -64,8 +64,8 @@ function Correction({ resource, payment, onDone }) {
       <Text variant="small" color="textSecondary">
         {t("payments.correct.explain")}
       </Text>
-      <PasteMessage {...paste} />
-      <TransferFields form={form} account={account} corrected={payment} />
+      <PasteMessage form={form} paste={paste} />
+      <TransferFields form={form} paste={paste} account={account} corrected={payment} />
       <ReceiptField {...receipt} />
     </FormScreen>
   );

@@ -15,10 +15,8 @@ import { useFormat } from "../../utils/format";
 import WithdrawSheet from "../groups/WithdrawSheet";
 import BalanceCard from "./BalanceCard";
 import PaymentRecords from "./PaymentRecords";
+import { leadsToPay } from "./paymentState";
 import StandingBanners from "./StandingBanners";
-
-// A rejected payment is usually a slip in its report, so correcting it comes before paying again.
-const leadsToPay = (account) => amountToPay(account) > 0 && account.rejectedCount === 0;
 
 export default function MyPaymentsScreen({ route, navigation }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { paymentFromMessage, toDecimal } from "@kircha/rules";
 import * as Clipboard from "expo-clipboard";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,47 +10,32 @@ import FormControl from "../../components/FormControl";
 import Stack from "../../components/Stack";
 import { pasteCautions, pasteProblemText } from "./pasteWords";
 
-/**
- * Fills `form` from the bank's message. The message shows its owner's balance, so its text lives
- * only in this component's memory, and only what was read from it is kept.
- */
-export default function PasteMessage({ form, payee, reading, onRead }) {
+/** The button of a usePaste, and a field to paste into where the clipboard cannot be read. */
+export default function PasteMessage({ form, paste }) {
   const { t } = useTranslation();
   const [byHand, setByHand] = useState(null);
-
-  function fill(next) {
-    const { method, reference, amountCents } = next;
-    const changes = {};
-    if (amountCents !== null) changes.amountCents = toDecimal(amountCents);
-    // An earlier message's reference, or a preset method, must not pass for this message's.
-    if (reference !== null) changes.reference = reference;
-    else if (form.values.reference === reading?.reference) changes.reference = "";
-    changes.method = method;
-    form.update(changes);
-  }
+  const { reading } = paste;
 
   function show(next) {
-    if (!next.problem) fill(next);
     setByHand(null);
-    onRead(next);
-    form.controls.get("message")?.reveal();
+    paste.show(next);
   }
 
-  async function paste() {
+  async function readClipboard() {
     const text = await Clipboard.getStringAsync().catch(() => "");
-    const next = paymentFromMessage(text, payee);
+    const next = paste.read(text);
     if (next.problem === "empty") setByHand({ text: "" });
     else show(next);
   }
 
   function readByHand() {
-    const next = paymentFromMessage(byHand.text, payee);
+    const next = paste.read(byHand.text);
     if (next.problem) setByHand({ ...byHand, error: pasteProblemText(next, t) });
     else show(next);
   }
 
   const filled = reading && !reading.problem;
-  const cautions = filled ? pasteCautions(reading, form.values, t) : [];
+  const cautions = filled ? pasteCautions(form.values, t) : [];
   return (
     <FormControl form={form} name="message">
       <Stack gap="sm">
@@ -59,7 +43,7 @@ export default function PasteMessage({ form, payee, reading, onRead }) {
           variant="secondary"
           icon="clipboard-outline"
           label={t("payments.paste.action")}
-          onPress={paste}
+          onPress={readClipboard}
         />
         {reading?.problem && <Banner aria-live="polite" message={pasteProblemText(reading, t)} />}
         {filled && (

@@ -55,7 +55,6 @@ export default function PayForm({ resource }) {
     paused: form.busy,
     onFound(payment) {
       form.reset();
-      paste.onRead(null);
       setAnother(false);
       setRecovered(payment);
     },
@@ -111,14 +110,17 @@ export default function PayForm({ resource }) {
   return (
     <FormScreen {...screen} resource={resource} submitLabel={t("payments.pay.submit")}>
       {standing}
+      {sends && account.isOrganizer && <Banner tone="info" message={t("payments.pay.ownShare")} />}
       {sends && (
         <Section title={t("payments.pay.send")} subtitle={name && t("payments.pay.to", { name })}>
           <PayeeAccounts account={account} />
         </Section>
       )}
       <Section gap="lg" title={t(sends ? "payments.pay.report" : "payments.pay.reportEarlier")}>
-        {payee.acceptedMethods.some((method) => method !== "cash") && <PasteMessage {...paste} />}
-        <TransferFields form={form} account={account} />
+        {payee.acceptedMethods.some((method) => method !== "cash") && (
+          <PasteMessage form={form} paste={paste} />
+        )}
+        <TransferFields form={form} paste={paste} account={account} />
         <ReceiptField {...receipt} />
       </Section>
     </FormScreen>

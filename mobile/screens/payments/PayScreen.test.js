@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 
+import { drafts } from "../../store/userData";
 import { currentRoute, goOffline, refusal, renderScreen, settle } from "../../testing";
 import PayScreen from "./PayScreen";
 import { ACCOUNT_ROUTE, MEMBERSHIP_ID, ORDER_ID, sampleMembership } from "./samples";
@@ -150,4 +151,24 @@ test("submitting is disabled offline", async () => {
   await waitFor(() =>
     expect(screen.getByRole("button", { name: "Submit payment" })).toBeDisabled(),
   );
+});
+
+test("a whole message pasted into Reference is read, and its text is not saved", async () => {
+  await open();
+  fireEvent.changeText(await screen.findByLabelText("Reference"), DEBITED);
+  expect(screen.getByLabelText("Reference")).toHaveDisplayValue("FT27004DVCLV");
+  expect(screen.getByLabelText("Amount")).toHaveDisplayValue("4297.22");
+  expect(screen.getByRole("button", { name: "Method: CBE" })).toBeTruthy();
+  expect(JSON.stringify(drafts.get(`pay:${MEMBERSHIP_ID}`))).not.toContain("900.00");
+
+  screen.unmount();
+  await open();
+  expect(await screen.findByText(/may include bank fees/)).toBeTruthy();
+});
+
+test("a message about a method that has since been dropped still fills the form", async () => {
+  const { payee } = sampleMembership();
+  await open({ payee: { ...payee, acceptedMethods: ["cbe"], formerMethods: ["telebirr"] } });
+  await paste(SENT);
+  expect(screen.getByRole("button", { name: "Method: telebirr" })).toBeTruthy();
 });

@@ -1,3 +1,4 @@
+import { plainAccount } from "@kircha/rules";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,10 +19,9 @@ export default function PayeeAccounts({ account }) {
         <Fragment key={method}>
           {index > 0 && <Divider />}
           <CopyRow
-            // Another bank's account is free text that also names the bank.
-            spaced={/^\+?\d+$/.test(receivingAccounts[method])}
+            spaced
             label={t(`payments.method.${method}`)}
-            value={receivingAccounts[method]}
+            value={plainAccount(receivingAccounts[method])}
           />
         </Fragment>
       ))}

@@ -24,12 +24,14 @@ export default function StatementFigures({ statement: { group, totals, settlemen
     ["pending", totals.pendingCents],
     ["refundsDue", totals.refundDueCents],
   ].filter(([, cents]) => cents > 0);
+  // A cancellation voids the purchase, though the money may have been spent.
+  const held = group.status === "cancelled" ? "toReturn" : "held";
   const kind = settlement && differenceKind(settlement.differenceCents);
 
   return (
     <>
       <MoneyCard
-        label={say(totals.heldCents < 0 ? "advanced" : "held")}
+        label={say(totals.heldCents < 0 ? "advanced" : held)}
         amount={f.birr(Math.abs(totals.heldCents))}
         caption={group.title}
         figures={[

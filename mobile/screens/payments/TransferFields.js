@@ -1,4 +1,4 @@
-import { normalizeReference, parseBirr, referenceLooksRight, toDecimal } from "@kircha/rules";
+import { normalizeReference, parseBirr, toDecimal } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import AmountField from "../../components/AmountField";
@@ -9,7 +9,7 @@ import Stack from "../../components/Stack";
 import { useFormat } from "../../utils/format";
 import MethodField from "./MethodField";
 import { stateOf, wordingFor } from "./paymentState";
-import { isSameTransfer, openCents, outcomeOf } from "./transfer";
+import { isSameTransfer, oddReference, openCents, outcomeOf } from "./transfer";
 
 const BIRR = 100;
 
@@ -29,12 +29,13 @@ function referenceHint({ method, reference }, others, t) {
   if (!method || stored === "") return t("payments.reference.where");
   const twin = others.find((other) => isSameTransfer(other, { method, reference }));
   if (twin) return t("payments.reference.own", { status: t(`payments.status.${stateOf(twin)}`) });
-  if (referenceLooksRight(method, stored)) return undefined;
-  return t("payments.reference.odd", { shape: t(`payments.reference.shape.${method}`) });
+  return oddReference({ method, reference }, t);
 }
 
+const isWholeMessage = (text) => text.length > 40 && text.trim().split(/\s+/).length > 4;
+
 /** Method, reference and amount, for a new payment or for the one being `corrected`. */
-export default function TransferFields({ form, account, corrected }) {
+export default function TransferFields({ form, paste, account, corrected }) {
   const { t } = useTranslation();
   const f = useFormat();
   const { values } = form;
@@ -43,7 +44,14 @@ export default function TransferFields({ form, account, corrected }) {
     ({ id, retractedAt }) => id !== corrected?.id && !retractedAt,
   );
   const { acceptedMethods, formerMethods } = account.payee;
-  const methods = new Set([...acceptedMethods, ...formerMethods, corrected?.method, values.method]);
+  const own = account.isOrganizer && "cash";
+  const methods = new Set([
+    ...acceptedMethods,
+    ...formerMethods,
+    own,
+    corrected?.method,
+    values.method,
+  ]);
   const inCash = values.method === "cash";
 
   return (
@@ -62,6 +70,9 @@ export default function TransferFields({ form, account, corrected }) {
           form={form}
           name="reference"
           label={t("payments.field.reference")}
+          onChangeText={(text) =>
+            isWholeMessage(text) ? paste.show(paste.read(text)) : form.set("reference", text)
+          }
           hint={referenceHint(values, others, t)}
           autoCapitalize="none"
           autoCorrect={false}

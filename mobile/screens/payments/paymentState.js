@@ -1,3 +1,5 @@
+import { amountToPay } from "@kircha/rules";
+
 export const STATE_TONES = {
   pending: "warning",
   confirmed: "success",
@@ -24,3 +26,6 @@ export const wordingFor = ({ groupId }) => ({ context: groupId ? undefined : "sh
 
 /** Whether the payer has left, or the group or order is cancelled, so that nothing is owed. */
 export const isClosed = ({ charges }) => charges.length === 0;
+
+/** A rejected payment is usually a slip in its report, so correcting it comes before paying again. */
+export const leadsToPay = (account) => amountToPay(account) > 0 && account.rejectedCount === 0;

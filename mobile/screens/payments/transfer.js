@@ -1,4 +1,4 @@
-import { normalizeReference, readBirr, transferSchema } from "@kircha/rules";
+import { normalizeReference, readBirr, referenceLooksRight, transferSchema } from "@kircha/rules";
 
 import { isClosed, payerOf, shownReference, wordingFor } from "./paymentState";
 
@@ -27,6 +27,12 @@ export function usualMethod({ contributions, payee: { acceptedMethods } }) {
 export const isSameTransfer = (payment, { method, reference }) =>
   payment.method === method &&
   (method === "cash" || payment.reference === normalizeReference(method, reference));
+
+/** A hint about a reference that lacks its provider's usual shape. */
+export function oddReference({ method, reference }, t) {
+  if (referenceLooksRight(method, normalizeReference(method, reference))) return undefined;
+  return t("payments.reference.odd", { shape: t(`payments.reference.shape.${method}`) });
+}
 
 /** What is still unpaid once every other waiting claim is confirmed. */
 export function openCents({ remainingCents, pendingCents }, corrected) {

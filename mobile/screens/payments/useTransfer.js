@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Banner from "../../components/Banner";
@@ -9,17 +8,17 @@ import { useFormat } from "../../utils/format";
 import { showToast } from "../../utils/toast";
 import { pasteDoubts } from "./pasteWords";
 import { wordingFor } from "./paymentState";
-import { outcomeOf, transferForm, transferRows } from "./transfer";
+import { oddReference, outcomeOf, transferForm, transferRows } from "./transfer";
+import { usePaste } from "./usePaste";
 import { usePhotoPicker } from "./usePhotoPicker";
 
 /**
  * The form that reports a transfer or corrects one, with its pasted message and its photo. Gives
- * the `form`, and the props of its FormScreen, PasteMessage and ReceiptField.
+ * the `form`, its `paste`, and the props of its FormScreen and ReceiptField.
  */
 export function useTransfer(account, { corrected, onDone, ...options }) {
   const { t } = useTranslation();
   const f = useFormat();
-  const [reading, setReading] = useState(null);
   const photo = usePhoto(options.draft);
   const picker = usePhotoPicker(options.draft, (picked) => keepPhoto(options.draft, picked));
 
@@ -38,7 +37,10 @@ export function useTransfer(account, { corrected, onDone, ...options }) {
     },
   });
 
+  const paste = usePaste(form, account.payee);
+
   function review(input) {
+    const doubts = [...pasteDoubts(form.values, t), oddReference(input, t)].filter(Boolean);
     const name = account.payee.receivingAccountName;
     return {
       title: t("payments.review.title"),
@@ -49,7 +51,7 @@ export function useTransfer(account, { corrected, onDone, ...options }) {
       ],
       children: (
         <>
-          {pasteDoubts(reading, form.values, t).map((doubt) => (
+          {doubts.map((doubt) => (
             <Banner key={doubt} message={doubt} />
           ))}
           <Banner {...outcomeOf(account, input.amountCents, corrected, t, f)} />
@@ -65,11 +67,11 @@ export function useTransfer(account, { corrected, onDone, ...options }) {
       review,
       footer: form.retry && (
         <Text variant="caption" color="textSecondary" align="center">
-          {t("payments.pay.retryIsSafe")}
+          {t("common.retryIsSafe")}
         </Text>
       ),
     },
-    paste: { form, payee: account.payee, reading, onRead: setReading },
+    paste,
     receipt: { draftKey: options.draft, picker, replaces: Boolean(corrected?.receiptUrl) },
   };
 }

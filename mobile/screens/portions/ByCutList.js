@@ -36,7 +36,7 @@ export default function ByCutList({ portions }) {
     const pill = <StatusPill tone={tone} icon={icon} label={t(`portions.compared.${compared}`)} />;
     return (
       <Card style={styles.line}>
-        <HeapLine heap={heap} kg={heap.cuts[cut.id]} detail={pill} />
+        <HeapLine heap={heap} kg={heap.cuts[cut.id]} mark={pill} />
       </Card>
     );
   }

@@ -41,6 +41,8 @@ export default function MarkSheet({ groupId, heap, onClose }) {
             columns={2}
             label={t("portions.mark.question")}
             options={options}
+            // A reason given for one answer is wrong for the other.
+            onChange={(met) => met !== form.values.met && form.update({ met, reason: "" })}
           />
           <ReasonField form={form} optional reasons={form.values.met === false ? reasons : []} />
         </>

@@ -33,7 +33,7 @@ export default function PortionsForm({ form, group: { animal, shareCount }, shar
           {form.errorFor("cuts") ? <Banner tone="error" message={form.errorFor("cuts")} /> : null}
           <CutPicker animal={animal} counts={demand.counts} value={wishes} onChange={setWishes} />
           {wishes.length > 0 ? (
-            <RankedChoices value={wishes} estimates={heap.cuts} onChange={setWishes} />
+            <RankedChoices value={wishes} preview={heap} onChange={setWishes} />
           ) : (
             <Banner tone="neutral" message={t("portions.choose.none")} />
           )}

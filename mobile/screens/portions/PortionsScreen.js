@@ -22,9 +22,10 @@ export default function PortionsScreen({ route, navigation }) {
   const { membershipId } = route.params;
   const portions = useResource(portionRequestUrl(membershipId));
   const { group, request, lockedBy } = portions.data ?? {};
+  const saved = { cuts: request?.cuts ?? NO_CUTS, note: request?.note ?? "" };
   const form = useForm({
     draft: `portions:${membershipId}`,
-    initial: { cuts: request?.cuts ?? NO_CUTS, note: request?.note ?? "" },
+    initial: saved,
     schema: portionRequestSchema,
     submit: (input) => savePortionRequest(membershipId, input),
     success: t("portions.choose.saved"),
@@ -56,8 +57,18 @@ export default function PortionsScreen({ route, navigation }) {
     );
   }
 
+  const unsaved = JSON.stringify(form.values) !== JSON.stringify(saved) && (
+    <Text variant="label" color="warningText" align="center">
+      {t("portions.choose.unsaved")}
+    </Text>
+  );
   return (
-    <FormScreen form={form} resource={portions} submitLabel={t("portions.choose.save")}>
+    <FormScreen
+      form={form}
+      footer={unsaved}
+      resource={portions}
+      submitLabel={t("portions.choose.save")}
+    >
       {({ shares, demand }) => (
         <>
           <Text variant="small" color="textSecondary">

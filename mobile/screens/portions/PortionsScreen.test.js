@@ -71,7 +71,7 @@ test("a failed save keeps the choices, and offline nothing can be saved", async 
   await screen.findByRole("button", { name: "Retry" });
   expect(screen.getByTestId("choice-1")).toHaveTextContent(/Ribs/);
   await goOffline();
-  expect(screen.getByRole("button", { name: "Save preferences" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Retry" })).toBeDisabled();
 });
 
 test("from Butchered on the choices can only be read", async () => {

@@ -7,14 +7,13 @@ import Row from "../../components/Row";
 import Stack from "../../components/Stack";
 import Text from "../../components/Text";
 import { space } from "../../theme";
-import { useFormat } from "../../utils/format";
+import CutEstimate from "./CutEstimate";
 import NumberDisc from "./NumberDisc";
 import { useCutNames } from "./useCutNames";
 
 /** The chosen cuts in order. With `onChange` they can be moved and removed. */
-export default function RankedChoices({ value, estimates, onChange }) {
+export default function RankedChoices({ value, preview, onChange }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { name, otherName } = useCutNames();
   const without = (id) => value.filter((chosen) => chosen !== id);
 
@@ -35,11 +34,7 @@ export default function RankedChoices({ value, estimates, onChange }) {
               <Text variant="caption" color="textSecondary">
                 {otherName(id)}
               </Text>
-              {estimates ? (
-                <Text variant="caption" weight="semibold" color="primary">
-                  {t("portions.about", { kg: format.kg(estimates[id]) })}
-                </Text>
-              ) : null}
+              {preview ? <CutEstimate heap={preview} cut={id} /> : null}
             </Row>
           </Stack>
           {onChange ? (

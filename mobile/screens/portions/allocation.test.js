@@ -74,7 +74,7 @@ test("before butchering the organizer sees the demand and who has not chosen", a
   });
   expect(screen.getByText("1 of 2 members have chosen")).toBeTruthy();
   expect(screen.getByText("Bekele")).toBeTruthy();
-  expect(screen.getByText("Needs 3.75 kg · typically 3.00 kg")).toBeTruthy();
+  expect(screen.getByText(/takes 3.75 kg in all. The animal gives about 3.00 kg/)).toBeTruthy();
 });
 
 test("the leftover has its own line, and the sheet goes out as text without notes", async () => {

@@ -8,23 +8,16 @@ import Icon from "../../components/Icon";
 import ListScreen from "../../components/ListScreen";
 import Row from "../../components/Row";
 import Stack from "../../components/Stack";
-import StatusPill from "../../components/StatusPill";
 import Text from "../../components/Text";
 import { usePagedList } from "../../hooks/usePagedList";
 import { useFormat } from "../../utils/format";
-
-const OUTCOMES = {
-  completed: { text: "profile.completed", tone: "success" },
-  cancelled: { text: "profile.cancelled", tone: "error" },
-};
-const LEFT = { text: "profile.ended", tone: "neutral" };
+import GroupStatusPill from "../groups/GroupStatusPill";
 
 export default function PastGroupsScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
 
   function renderGroup(group) {
-    const { text, tone } = OUTCOMES[group.status] ?? LEFT;
     return (
       <Card onPress={() => navigation.navigate("GroupDetail", { groupId: group.id })}>
         <Row gap="md">
@@ -32,9 +25,9 @@ export default function PastGroupsScreen({ navigation }) {
           <Stack gap="xs" align="flex-start" flex>
             <Text variant="strong">{group.title}</Text>
             <Text variant="small" color="textSecondary">
-              {format.date(group.closesAt)}
+              {format.date(group.completedAt ?? group.cancelledAt)}
             </Text>
-            <StatusPill label={t(text)} tone={tone} />
+            <GroupStatusPill status={group.status} />
           </Stack>
           <Icon name="chevron-forward" color="textSecondary" />
         </Row>

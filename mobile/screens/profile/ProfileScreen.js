@@ -47,11 +47,13 @@ export default function ProfileScreen({ navigation }) {
           <Avatar name={user.displayName} size={64} />
           <Stack gap={2} flex>
             <Text variant="heading">{user.displayName}</Text>
-            {[user.city && format.city(user.city), user.phone].filter(Boolean).map((line) => (
-              <Text key={line} variant="small" color="textSecondary">
-                {line}
-              </Text>
-            ))}
+            {[...new Set([format.city(user.city), user.authId, user.phone])]
+              .filter(Boolean)
+              .map((line) => (
+                <Text key={line} variant="small" color="textSecondary">
+                  {line}
+                </Text>
+              ))}
           </Stack>
         </Row>
       </Card>

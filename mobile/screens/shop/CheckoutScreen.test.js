@@ -40,7 +40,9 @@ test.each([
   ["kg", "Quantity in kg", "0.3", "Order at least 0.5 kg, in steps of 0.25 kg."],
   ["kg", "Quantity in kg", "0", "Order at least 0.5 kg, in steps of 0.25 kg."],
   ["head", "Number of animals", "0", "Order whole animals, at least 1."],
-  ["head", "Number of animals", "1.5", "Enter a whole number."],
+  ["head", "Number of animals", "1.5", "Order whole animals, at least 1."],
+  ["kg", "Quantity in kg", "1/2", "Order at least 0.5 kg, in steps of 0.25 kg."],
+  ["kg", "Quantity in kg", "1,250", "This number is too large."],
 ])("by the %s, %s of %s is refused", async (unit, label, typed, message) => {
   await open({ unit });
   fireEvent.changeText(await screen.findByLabelText(label), typed);
@@ -49,14 +51,16 @@ test.each([
   expect(screen.queryByText("Place order")).toBeNull();
 });
 
-test("with no slot the order goes unbooked, at the total shown, and leads to Pay", async () => {
+test("with no slot a cash order goes unbooked, at the total shown, and asks for no report yet", async () => {
   const server = await open();
   fireEvent.changeText(await screen.findByLabelText("Quantity in kg"), "0,5");
   await press(/^Pay by/);
   fireEvent.press(await screen.findByRole("radio", { name: /Cash/ }));
   await press("Review order");
   await press("Place order");
-  await waitFor(() => expect(currentRoute()).toEqual({ name: "Pay", params: { orderId: "o1" } }));
+  await waitFor(() =>
+    expect(currentRoute()).toEqual({ name: "OrderDetail", params: { orderId: "o1" } }),
+  );
   expect(server.sent("POST /orders")).toEqual([
     { id: expect.any(String), items: [{ itemId: ITEM.id, qty: 0.5 }], expectedTotalCents: 120001 },
   ]);

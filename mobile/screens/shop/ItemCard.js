@@ -10,7 +10,8 @@ import ItemArt from "./ItemArt";
 export default function ItemCard({ item, artSize = 88, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const facts = [item.animal && t(`ui.animal.${item.animal}`), item.weightRange].filter(Boolean);
+  const weight = item.weightRange?.replace(/\d$/, (digit) => `${digit} ${format.words.kg}`);
+  const facts = [item.animal && t(`ui.animal.${item.animal}`), weight].filter(Boolean);
   return (
     <Card onPress={onPress}>
       <Row gap="lg">

@@ -33,6 +33,12 @@ export default function OrderCard({ order, showBuyer, onPress }) {
           </Text>
         </Stack>
       </Row>
+      {order.booking && (
+        <Text
+          variant="small"
+          color="textSecondary"
+        >{`${t(`fulfilment.kind.${order.booking.kind}`)} · ${format.window(order.booking.start, order.booking.end)}`}</Text>
+      )}
       <Row between wrap>
         <OrderStatusPill status={order.status} />
         <Text weight="bold">{format.birr(order.totalCents)}</Text>

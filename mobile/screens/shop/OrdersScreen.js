@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
 
+import { orderCopies } from "../../api/offline";
 import { myOrdersUrl } from "../../api/orders";
 import EmptyState from "../../components/EmptyState";
 import ListScreen from "../../components/ListScreen";
+import { useOfflineCopies } from "../../hooks/useOfflineCopies";
 import { usePagedList } from "../../hooks/usePagedList";
 import MeatArt from "./MeatArt";
 import OrderCard from "./OrderCard";
@@ -10,6 +12,7 @@ import OrderCard from "./OrderCard";
 export default function OrdersScreen({ navigation }) {
   const { t } = useTranslation();
   const list = usePagedList(myOrdersUrl());
+  useOfflineCopies(list.items, orderCopies);
   return (
     <ListScreen
       title={t("common.tabs.orders")}

@@ -11,6 +11,7 @@ import { useFormat } from "../../utils/format";
 import BookingCard from "../fulfilment/BookingCard";
 import BalanceCard from "../payments/BalanceCard";
 import PaymentRecords from "../payments/PaymentRecords";
+import { leadsToPay } from "../payments/paymentState";
 import StandingBanners from "../payments/StandingBanners";
 import CancelOrder from "./CancelOrder";
 import OrderItems from "./OrderItems";
@@ -28,16 +29,20 @@ export default function OwnOrder({ resource }) {
   const toPay = amountToPay(order);
   const pay = { disabled: !online, onPress: () => navigation.navigate("Pay", { orderId }) };
   const book = isFinished(order) ? null : () => navigation.navigate("OrderBooking", { orderId });
+  const records = <PaymentRecords account={order} />;
 
   return (
     <Screen
       resource={resource}
       footer={
-        toPay > 0 && <Button {...pay} label={t("shop.order.pay", { amount: format.birr(toPay) })} />
+        leadsToPay(order) && (
+          <Button {...pay} label={t("shop.order.pay", { amount: format.birr(toPay) })} />
+        )
       }
     >
       <OrderItems order={order} />
       <StandingBanners account={order} />
+      {order.rejectedCount > 0 && records}
       {fulfilment && (
         <Section title={t("fulfilment.yourBooking")}>
           <BookingCard fulfilment={fulfilment} pickupPoint={order.pickupPoint} onChange={book} />
@@ -52,9 +57,9 @@ export default function OwnOrder({ resource }) {
         />
       )}
       <BalanceCard account={order} />
-      <PaymentRecords account={order} />
+      {order.rejectedCount === 0 && records}
       <OrderTimeline order={order} />
-      {toPay === 0 && order.status !== "delivered" && (
+      {!leadsToPay(order) && (toPay > 0 || order.status !== "delivered") && (
         <Button {...pay} variant="quiet" label={t("shop.order.report")} />
       )}
       {order.status === "placed" && <CancelOrder order={order} by="buyer" />}

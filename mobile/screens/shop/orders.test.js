@@ -18,6 +18,7 @@ const ORDER = {
   owedCents: 900000,
   paidCents: 0,
   pendingCents: 0,
+  rejectedCount: 0,
   remainingCents: 900000,
   refundDueCents: 0,
   charges: [{ kind: "order", amountCents: 900000 }],

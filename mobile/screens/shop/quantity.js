@@ -7,7 +7,9 @@ export const STEPPERS = { head: { min: 1, step: 1 }, kg: { min: 0.5, step: 0.25 
 /** Typed text as `{ value }`, a quantity that can be ordered in `unit`, or as `{ error }`. */
 export function readQuantity(unit, text) {
   const read = unit === "kg" ? readApiKg(text) : readCount(text);
-  const error = read.error ?? quantityProblem(unit, toHundredths(read.value));
+  if (read.error === "required" || read.error === "number_too_large") return read;
+  // Text such as "1/2" or "500g" gets the rule, which shows what to type.
+  const error = quantityProblem(unit, toHundredths(read.value ?? 0));
   return error ? { error } : read;
 }
 

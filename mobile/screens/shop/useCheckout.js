@@ -6,7 +6,13 @@ import { placeOrder } from "../../api/orders";
 import { useForm } from "../../hooks/useForm";
 import { useUser } from "../../hooks/useUser";
 import { drafts } from "../../store/userData";
-import { bookingInput, bookingValues, canBook, chosenSlot } from "../fulfilment/booking";
+import {
+  bookingDraftKey,
+  bookingInput,
+  bookingValues,
+  canBook,
+  chosenSlot,
+} from "../fulfilment/booking";
 import { payDraftKey } from "../payments/transfer";
 import { readQuantity, totalFor } from "./quantity";
 
@@ -45,10 +51,14 @@ export function useCheckout(item) {
     submit: placeOrder,
     success: t("shop.checkout.placed"),
     onSuccess(order) {
-      // An order holds no method: the choice is handed to Pay as the start of its draft.
-      drafts.set(payDraftKey(order), { edits: { method: form.values.method } });
-      navigation.replace("OrderDetail", { orderId: order.id });
-      navigation.navigate("Pay", { orderId: order.id });
+      const orderId = order.id;
+      const { method, [`${BOOKING}kind`]: kind } = form.values;
+      // Choices that an order does not hold start the drafts of the forms that come next.
+      drafts.set(payDraftKey(order), { edits: { method } });
+      if (!order.fulfilment) drafts.set(bookingDraftKey({ orderId }), { edits: { kind } });
+      navigation.replace("OrderDetail", { orderId });
+      // Cash is reported once it has changed hands.
+      if (method !== "cash") navigation.navigate("Pay", { orderId });
     },
   });
   return form;

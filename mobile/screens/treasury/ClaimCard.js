@@ -15,6 +15,7 @@ import ReceiptThumb from "../payments/ReceiptThumb";
 import ClaimFlags from "./ClaimFlags";
 import { describeConfirming } from "./effects";
 import { describeVerdict } from "./matching";
+import MessageExcerpt from "./MessageExcerpt";
 import Remark from "./Remark";
 import { useWords } from "./useWords";
 
@@ -50,6 +51,7 @@ export default function ClaimCard({ book, payment, verdict, onOpen }) {
       </Row>
       <Stack gap={6}>
         {verdict ? <Remark {...describeVerdict(words, verdict, payment)} /> : null}
+        <MessageExcerpt message={verdict?.message} />
         <ClaimFlags payment={payment} />
         {account.userId === user.id && <Remark tone="neutral" text={t("treasury.claim.own")} />}
         {verdict?.result !== "not_found" && (

@@ -11,6 +11,7 @@ import ClaimFlags from "./ClaimFlags";
 import DecisionSheet from "./DecisionSheet";
 import { describeConfirming } from "./effects";
 import { describeVerdict } from "./matching";
+import MessageExcerpt from "./MessageExcerpt";
 import Remark from "./Remark";
 import { useWords } from "./useWords";
 
@@ -41,7 +42,8 @@ export default function ConfirmClaimSheet({ verdict, ...decision }) {
       };
     },
     schema: confirmSchema,
-    submit: (input) => confirmContribution(payment.id, input),
+    submit: (input) =>
+      confirmContribution(payment.id, { ...input, messageKey: verdict?.message?.key }),
     success: t("treasury.confirm.done"),
   };
 
@@ -62,6 +64,7 @@ export default function ConfirmClaimSheet({ verdict, ...decision }) {
       {(live) => (
         <>
           {verdict ? <Remark {...describeVerdict(words, verdict, payment)} /> : null}
+          <MessageExcerpt message={verdict?.message} />
           <ClaimFlags payment={payment} />
           {!live.values.differs && effect(live.values)}
           <FormChoice

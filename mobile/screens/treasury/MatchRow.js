@@ -7,6 +7,7 @@ import { space } from "../../theme";
 import BookRow from "./BookRow";
 import ClaimCard from "./ClaimCard";
 import ClaimFlags from "./ClaimFlags";
+import MessageExcerpt from "./MessageExcerpt";
 import Remark from "./Remark";
 import { useWords } from "./useWords";
 
@@ -30,6 +31,7 @@ export default function MatchRow({ book, row, onOpen }) {
     return (
       <Card gap="xs" style={styles.line}>
         {line("help-circle", "warningText", t("treasury.match.unknownSender"), item.message)}
+        <MessageExcerpt message={item.message} />
         {item.rejectedId ? (
           <Remark
             tone="warning"

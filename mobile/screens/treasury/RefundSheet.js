@@ -17,6 +17,8 @@ export default function RefundSheet({ book, account, onClose }) {
   const [refundCount] = useState(() => recordsOf(account, book.refunds).length);
   const due = account.refundDueCents;
   const lastPaid = recordsOf(account, book.decided).find(({ status }) => status === "confirmed");
+  const toOthers = account.phone ? "sendFirst" : "askWhere";
+  const [advice, method] = account.isOrganizer ? ["own", "cash"] : [toOthers, lastPaid?.method];
 
   function afterwards({ amountCents }) {
     const { value } = readBirr(amountCents);
@@ -28,13 +30,13 @@ export default function RefundSheet({ book, account, onClose }) {
   return (
     <ActionSheet
       title={t("treasury.refund.title", { name: account.displayName })}
-      message={t("treasury.refund.sendFirst", { amount: format.birr(due) })}
+      message={t(`treasury.refund.${advice}`, { amount: format.birr(due) })}
       confirmLabel={t("treasury.refund.action")}
       onClose={onClose}
       form={{
         // With the count in its key, the id of a refund whose reply was lost never serves the next.
         draft: `refund:${account.id}:${refundCount}`,
-        initial: { amountCents: toDecimal(due), method: lastPaid?.method, reference: "" },
+        initial: { amountCents: toDecimal(due), method, reference: "" },
         read: { amountCents: readBirr },
         toInput: ({ reference, ...values }) => ({
           ...values,
@@ -55,7 +57,7 @@ export default function RefundSheet({ book, account, onClose }) {
     >
       {(form) => (
         <>
-          {account.phone ? (
+          {advice === "sendFirst" ? (
             <CopyRow spaced label={t("treasury.member.phone")} value={account.phone} />
           ) : null}
           <FormField

@@ -139,6 +139,7 @@ const tables = ({ key, integer, serial, bytes }) => {
       reference: `${key} not null`,
       status: text,
       note: "text",
+      messageKey: "text",
       rejectReason: "text",
       decidedBy: key,
       createdAt: int,

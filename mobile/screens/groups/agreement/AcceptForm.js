@@ -7,6 +7,7 @@ import Banner from "../../../components/Banner";
 import FormScreen from "../../../components/FormScreen";
 import { useForm } from "../../../hooks/useForm";
 import AcceptanceBox, { isAccepted } from "./AcceptanceBox";
+import AgreementChanges from "./AgreementChanges";
 import AgreementText from "./AgreementText";
 
 export default function AcceptForm({ resource }) {
@@ -29,6 +30,7 @@ export default function AcceptForm({ resource }) {
       disabled={!isAccepted(form, group)}
     >
       <Banner title={t("groups.agreement.changed")} message={t(`groups.agreement.${hint}`)} />
+      <AgreementChanges accepted={group.membership.acceptedText} current={group.agreementText} />
       <AgreementText group={group} />
       <AcceptanceBox form={form} group={group} />
     </FormScreen>

@@ -46,13 +46,21 @@ function departure({ membership, status }, t) {
 }
 
 /** What the viewer must know before anything else. */
-export default function GroupBanners({ group, now }) {
+export default function GroupBanners({ group, now, act }) {
   const { t } = useTranslation();
   const format = useFormat();
   const banners = [
     group.status === "cancelled" && cancellation(group, t),
     deadline(group, now, t, format),
     departure(group, t),
+    organizes(group) &&
+      group.status === "butchered" && {
+        tone: "success",
+        icon: "pie-chart-outline",
+        title: t("groups.banner.cutSheet"),
+        message: t("groups.banner.cutSheetHint"),
+        onPress: () => act("divideMeat"),
+      },
   ];
   return banners.filter(Boolean).map((banner) => <Banner key={banner.title} {...banner} />);
 }

@@ -8,6 +8,7 @@ import AnimalArt from "../../../components/AnimalArt";
 import CityField from "../../../components/CityField";
 import Row from "../../../components/Row";
 import SelectField from "../../../components/SelectField";
+import { usePagedList } from "../../../hooks/usePagedList";
 import { useUser } from "../../../hooks/useUser";
 import { space } from "../../../theme";
 import { useFormat } from "../../../utils/format";
@@ -21,6 +22,7 @@ export default function DiscoverScreen() {
   const [chosenCity, setCity] = useState(null);
   const [animal, setAnimal] = useState("");
   const city = chosenCity ?? homeCity;
+  const list = usePagedList(discoverUrl(city, animal));
 
   const filters = (
     <Row wrap style={styles.filters}>
@@ -50,7 +52,7 @@ export default function DiscoverScreen() {
 
   return (
     <GroupList
-      address={discoverUrl(city, animal)}
+      list={list}
       card={OpenGroupCard}
       top={filters}
       emptyAnimal={animal || "sheep"}

@@ -5,15 +5,13 @@ import { StyleSheet, View } from "react-native";
 import Button from "../../../components/Button";
 import EmptyState from "../../../components/EmptyState";
 import ListScreen from "../../../components/ListScreen";
-import { usePagedList } from "../../../hooks/usePagedList";
 import { radius, shadow, space, TOUCH } from "../../../theme";
 import { useNow } from "../useNow";
 
 /** A Home tab. Create is in the empty state, or floats over the cards when there are some. */
-export default function GroupList({ address, card: Card, emptyAnimal, emptyHint, ...screen }) {
+export default function GroupList({ list, card: Card, emptyAnimal, emptyHint, ...screen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const list = usePagedList(address);
   const now = useNow();
   const hasGroups = list.items.length > 0;
   const create = () => navigation.navigate("CreateGroup");

@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { myGroupsUrl } from "../../../api/groups";
+import { groupCopies } from "../../../api/offline";
 import { useNoticeChoice } from "../../../hooks/useNoticeChoice";
+import { useOfflineCopies } from "../../../hooks/useOfflineCopies";
+import { usePagedList } from "../../../hooks/usePagedList";
 import NoticesPrompt from "../../notices/NoticesPrompt";
 import GroupList from "./GroupList";
 import MyGroupCard from "./MyGroupCard";
@@ -9,9 +12,11 @@ import MyGroupCard from "./MyGroupCard";
 export default function MyGroupsScreen() {
   const { t } = useTranslation();
   const { answered } = useNoticeChoice();
+  const list = usePagedList(myGroupsUrl());
+  useOfflineCopies(list.items, groupCopies);
   return (
     <GroupList
-      address={myGroupsUrl()}
+      list={list}
       card={MyGroupCard}
       above={!answered && <NoticesPrompt />}
       emptyAnimal="ox"

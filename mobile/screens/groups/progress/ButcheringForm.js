@@ -37,7 +37,7 @@ export default function ButcheringForm({ resource, correcting }) {
   const meat = readKg(form.values.meatKg).value;
   const perShare = (weight) => format.kg(Math.floor(weight / group.shareCount));
   const label = t(correcting ? "groups.progress.saveCorrection" : "groups.step.recordButchering");
-  const review = ({ meatKg }) => ({
+  const review = ({ meatKg, cutWeights: weighed }) => ({
     title: label,
     message: t(
       correcting ? "groups.progress.meatCorrectionNote" : "groups.progress.butcheringNote",
@@ -45,6 +45,10 @@ export default function ButcheringForm({ resource, correcting }) {
     rows: [
       { label: t("groups.progress.meat"), value: format.apiKg(meatKg) },
       { label: t("groups.progress.perShare"), value: perShare(toHundredths(meatKg)) },
+      ...Object.entries(weighed).map(([id, kg]) => ({
+        label: t(`portions.cut.${id}`),
+        value: format.apiKg(kg),
+      })),
     ],
   });
 

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { advanceGroup, editGroup } from "../../../api/groups";
+import { groupCopies, saveCopies } from "../../../api/offline";
 import { useForm } from "../../../hooks/useForm";
 
 /** A form that takes the group to `stage`, or with `correcting` mends what was recorded there. */
@@ -28,7 +29,11 @@ export function useStageForm(
     schema: editGroupSchema,
     submit: (input) => editGroup(group.id, input),
     success: t("groups.progress.corrected"),
-    onSuccess: () => navigation.goBack(),
+    onSuccess(corrected) {
+      // The status stays, so nothing else would renew the saved cut sheet.
+      saveCopies(groupCopies(corrected));
+      navigation.goBack();
+    },
   };
   return useForm({ ...options, ...(correcting ? correction : recording) });
 }

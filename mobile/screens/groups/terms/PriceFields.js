@@ -20,7 +20,7 @@ import { useFormat } from "../../../utils/format";
 export default function PriceFields({ form }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const target = readBirr(form.values.targetPriceCents).value;
+  const { value: target, error } = readBirr(form.values.targetPriceCents);
   const count = readCount(form.values.shareCount).value;
   const known = target > 0 && count >= MIN_SHARES && count <= MAX_SHARES;
 
@@ -38,6 +38,7 @@ export default function PriceFields({ form }) {
         name="targetPriceCents"
         as={AmountField}
         label={t("groups.form.target")}
+        warning={error === "ambiguous_number" ? t("errors.ambiguous_number") : undefined}
       />
       <FormChoice
         form={form}

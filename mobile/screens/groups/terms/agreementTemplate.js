@@ -1,6 +1,6 @@
 import { i18n } from "../../../locales";
 
-export const TEMPLATE_LANGUAGES = { en: ["en"], am: ["am"], both: ["am", "en"] };
+const TEMPLATE_LANGUAGES = { en: ["en"], am: ["am"], both: ["am", "en"] };
 export const RITES = ["christian", "muslim", "unstated"];
 
 const riteLine = (lng, rite) => i18n.t(`groups.template.rite.${rite}`, { lng });

@@ -2,7 +2,7 @@ import { balanceOf, membershipCharges, totalsOf } from "@kircha/rules";
 
 const uuid = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, "0")}`;
 
-export const GROUP = {
+const GROUP = {
   id: "g1",
   title: "የገና ox",
   status: "open",
