@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { e2e } from "./support/index.js";
-import { openGroup, paymentsPath, receivedMessage } from "./treasury.scenes.js";
+import { openGroup, paymentsPath, receivedMessage } from "./support/treasury.js";
 
 e2e("ten claims are matched and confirmed in three taps", async ({ server, open }) => {
   const { group, organizer, members, memberships } = await openGroup(server, 10);

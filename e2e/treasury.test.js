@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { e2e } from "./support/index.js";
-import { openGroup, paymentsPath } from "./treasury.scenes.js";
+import { openGroup, paymentsPath } from "./support/treasury.js";
 
 const balance = (client, { id }) => client.get(`/memberships/${id}`);
 

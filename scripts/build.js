@@ -15,6 +15,8 @@ const COMPRESSIBLE = /\.(js|css|html|json|ttf|ico)$/;
 function exportApp(platform, outDir) {
   const cli = createRequire(path.join(MOBILE, "package.json")).resolve("expo/bin/cli");
   const args = [cli, "export", "--platform", platform, "--output-dir", outDir];
+  // As in a release build, this moves Hermes' debugging data out of the bundle.
+  if (platform !== "web") args.push("--source-maps");
   // Hermes' compiler has no build for Arm Linux.
   if (process.platform === "linux" && process.arch !== "x64") args.push("--no-bytecode");
   const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };

@@ -21,8 +21,8 @@ export function createDriver(page, server) {
     CONTROLS.map((kind) => role(kind, name, options)).reduce((all, one) => all.or(one));
   const field = (label) => role("textbox", label);
   // A hidden tab or a dismissed toast stays in the page, marked aria-hidden.
-  const text = (content) =>
-    page.getByText(content).and(page.locator(':not([aria-hidden="true"] *)')).filter(VISIBLE);
+  const inUse = page.locator(':not([aria-hidden="true"] *)');
+  const text = (content) => page.getByText(content).and(inUse).filter(VISIBLE);
 
   const refuseApi = (route) =>
     ["xhr", "fetch"].includes(route.request().resourceType())
@@ -48,6 +48,8 @@ export function createDriver(page, server) {
     fill: (label, value) => field(label).fill(value),
     see: (content) => text(content).first().waitFor(),
     gone: (content) => text(content).first().waitFor({ state: "detached" }),
+    /** Waits until the open screen shows its data. */
+    loaded: () => page.getByTestId("page-content").and(inUse).filter(VISIBLE).waitFor(),
     disabled: (name) => control(name, { disabled: true }).first().waitFor(),
     enabled: (name) => control(name, { disabled: false }).first().waitFor(),
 

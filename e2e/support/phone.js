@@ -1,5 +1,3 @@
-import { sharedBrowser } from "./browser.js";
-
 const WAIT_MS = 20_000;
 
 const saved = (name, record) => ({ name, value: JSON.stringify({ version: 1, ...record }) });
@@ -27,20 +25,18 @@ function storageFor(origin, client, { language, notices }) {
   return { cookies, origins: [{ origin, localStorage }] };
 }
 
-/** A browser context the size of a small phone, whose clock starts at the server's time. */
-export async function createPhone(server, client, options) {
+/** A browser context the size of a small phone. */
+export async function createPhone(browser, server, client, options = {}) {
   const { language = "en", notices = true, width = 360, height = 740 } = options;
-  const browser = await sharedBrowser();
   const context = await browser.newContext({
     baseURL: server.url,
     viewport: { width, height },
     deviceScaleFactor: process.env.E2E_SHOTS ? 2 : 1,
     timezoneId: options.timezoneId ?? "Africa/Addis_Ababa",
-    reducedMotion: "reduce",
+    reducedMotion: options.motion ? "no-preference" : "reduce",
     permissions: ["clipboard-read", "clipboard-write"],
     storageState: storageFor(server.url, client, { language, notices }),
   });
   context.setDefaultTimeout(WAIT_MS);
-  await context.clock.setSystemTime(server.clock.now());
   return context;
 }

@@ -1,7 +1,18 @@
+import { chromium } from "playwright-core";
 import { findOrInstall, findProgram } from "./programs.js";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome", "Google Chrome"];
 const MACOS_PLACES = ["/Applications/Google Chrome.app/Contents/MacOS"];
+
+// The browser talks to the server under test and to nothing else.
+const FLAGS = [
+  "--disable-gpu",
+  "--disable-quic",
+  "--no-first-run",
+  "--disable-background-networking",
+  "--disable-component-update",
+  "--disable-sync",
+];
 
 /** The path of the browser that the end-to-end tests drive. */
 export function ensureChromium() {
@@ -14,3 +25,6 @@ export function ensureChromium() {
     otherwise: "install Chromium or Chrome and set CHROMIUM_PATH",
   });
 }
+
+export const launchChromium = () =>
+  chromium.launch({ executablePath: ensureChromium(), args: FLAGS });
