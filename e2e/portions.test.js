@@ -144,7 +144,7 @@ e2e("twelve members with clashing requests reach marked allocations", async ({ s
   await bekele.gone("kitfo");
 
   await chaltu.goto(`/app/group/${group.id}/my-allocation`);
-  await chaltu.see("9 አባላት ጭቅና ስለጠየቁ በድርሻ ልክ ተከፋፍሏል።");
+  await chaltu.see("9 አባላት ጭቅና ስለጠየቁ አልቋል።");
   await chaltu.see("አዘጋጁ ምርጫዎ መሟላቱን አመልክተዋል");
 });
 

@@ -1,6 +1,6 @@
 import { createSavedStore } from "./savedStore";
 
-// Raise a version when the saved shape changes; older records are then dropped.
+// Raising a version drops the older records. Only the cache can be fetched again.
 
 /** Server replies by address, as `{data, etag}`. Sized to fit Android's 6 MB and the web's 5 MB. */
 export const cache = createSavedStore({
