@@ -23,10 +23,11 @@ test("a waiting request is answered by the next notice", async () => {
   has(await members[1].get(`/notices?after=${marker}`), { unreadCount: 0 });
 });
 
-test("closing the server answers those who wait", async () => {
+test("closing the server answers those who wait, and repeats no notice", async () => {
   const own = await startTestServer();
-  const member = await own.signIn();
-  const { marker } = await member.get("/notices");
+  const { organizer: member } = await own.groupAt("open");
+  const { marker, items } = await member.get("/notices");
+  assert.ok(items.length > 0);
   const waiting = member.get(`/notices?after=${marker}`);
   await member.get("/notices");
   await own.close();

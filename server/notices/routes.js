@@ -2,9 +2,6 @@ import { hash } from "node:crypto";
 import { noticesQuery } from "#rules";
 import { expose, readPage } from "../db/rows.js";
 
-// Under the 30 to 60 seconds after which carriers and proxies drop a silent connection.
-const LONGEST_WAIT = 25_000;
-
 async function listNotices({ db, userId }, query) {
   const notices = db
     .selectFrom("notices")
@@ -24,19 +21,11 @@ async function listNotices({ db, userId }, query) {
 }
 
 async function waitForNotices(ctx, query, reply) {
-  const stop = new AbortController();
-  const timer = setTimeout(() => stop.abort(), LONGEST_WAIT);
-  reply.raw.once("close", () => stop.abort());
-  try {
-    return await ctx.noticeWatcher.readUntil({
-      userId: ctx.userId,
-      read: () => listNotices(ctx, query),
-      isNews: ({ marker }) => marker !== query.after,
-      signal: stop.signal,
-    });
-  } finally {
-    clearTimeout(timer);
-  }
+  const news = await ctx.noticeWatcher.waitForNews(ctx.userId, reply.raw, async () => {
+    const page = await listNotices(ctx, query);
+    return page.marker === query.after ? null : page;
+  });
+  return news ?? { items: [], nextCursor: null, marker: query.after };
 }
 
 export const noticeRoutes = {

@@ -1,3 +1,5 @@
+// Under the 30 to 60 seconds after which carriers and proxies drop a silent connection.
+const LONGEST_WAIT = 25_000;
 const TICK = 1000;
 // PostgreSQL can commit a lower id after a higher one, so each look overlaps the last few.
 const OVERLAP_TICKS = 3;
@@ -50,24 +52,31 @@ export function createNoticeWatcher(db) {
 
   return {
     /**
-     * Calls `read` now and whenever the user may have a new notice, until `isNews` holds for its
-     * result, `signal` aborts or the server closes. Returns the last result.
+     * Calls `readNews` now and whenever the user may have a new notice, and returns the first news
+     * that it finds. Gives null if the wait runs out, or `response` or the server closes, first.
      */
-    async readUntil({ userId, read, isNews, signal }) {
+    async waitForNews(userId, response, readNews) {
       let resume;
+      let over = false;
       const listener = () => resume();
+      function giveUp() {
+        over = true;
+        resume();
+      }
       const listeners = waiting.get(userId) ?? new Set();
       waiting.set(userId, listeners.add(listener));
-      signal.addEventListener("abort", listener);
+      const timeout = setTimeout(giveUp, LONGEST_WAIT);
+      response.on("close", giveUp);
       try {
         for (;;) {
           // Made before reading, so that a notice written during the read is not missed.
           const change = new Promise((resolve) => (resume = resolve));
-          const result = await read();
-          if (!isNews(result) && !closed && !signal.aborted) await change;
-          if (isNews(result) || closed || signal.aborted) return result;
+          const news = await readNews();
+          if (!news && !closed && !over) await change;
+          if (news || closed || over) return news;
         }
       } finally {
+        clearTimeout(timeout);
         listeners.delete(listener);
         if (listeners.size === 0) waiting.delete(userId);
       }
