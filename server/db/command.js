@@ -43,7 +43,7 @@ export function record(tx, about, type, data = {}, privateData = null) {
   if (!HISTORY_TYPES.includes(type)) throw new Error(`Unlisted history type: ${type}`);
   const { groupId = null, orderId = null, userId: subjectId = null } = about;
   const entry = { groupId, orderId, actorId: tx.userId, subjectId, type, data, privateData };
-  tx.history.push(encode({ ...entry, createdAt: tx.now }));
+  tx.history.push(encode({ createdAt: tx.now, ...entry }));
 }
 
 export function notify(tx, userIds, { groupId = null, orderId = null }, type, data) {
@@ -66,8 +66,9 @@ export async function createOnce(ctx, table, request, work) {
   const insert =
     (tx) =>
     async (values, conflictCode = "id_reused") =>
-      (await insertUnlessTaken(tx.db, table, encode({ ...values, id, fingerprint })))[0] ??
-      conflict(conflictCode);
+      (
+        await insertUnlessTaken(tx.db, table, Object.assign(encode(values), { id, fingerprint }))
+      )[0] ?? conflict(conflictCode);
 
   try {
     return await command(ctx, (tx) => work(tx, insert(tx)));

@@ -12,35 +12,56 @@ class Slot {
 }
 const SLOTS = new Proxy({}, { get: (_, name) => new Slot(name) });
 
-function compileOnce(build, suffix) {
-  const byHelpers = new Map();
-  return async (db, values) => {
-    const helpers =
-      db.getExecutor().adapter instanceof PostgresAdapter ? postgresHelpers : sqliteHelpers;
-    if (!byHelpers.has(helpers)) {
-      const compiled = build(db, SLOTS, helpers).compile();
-      byHelpers.set(helpers, { ...compiled, sql: compiled.sql + suffix });
+const SQLITE = {
+  helpers: sqliteHelpers,
+  wrap: (sql) => sql,
+  unwrap(row, nested) {
+    for (const column of nested) row[column] = JSON.parse(row[column]);
+    return row;
+  },
+};
+
+// A row comes as one JSON value, because pg is slow to take in the descriptions of many columns.
+const POSTGRES = {
+  helpers: postgresHelpers,
+  wrap: (sql) => `with found as (${sql}) select to_json(found) as found from found`,
+  unwrap: ({ found }) => found,
+};
+
+const dialectOf = (db) => (db.getExecutor().adapter instanceof PostgresAdapter ? POSTGRES : SQLITE);
+
+function compileOnce(build, finish) {
+  const byDialect = new Map();
+  return (db, values) => {
+    const dialect = dialectOf(db);
+    if (!byDialect.has(dialect)) {
+      const compiled = build(db, SLOTS, dialect.helpers).compile();
+      byDialect.set(dialect, { ...compiled, sql: finish(compiled.sql, dialect) });
     }
-    const compiled = byHelpers.get(helpers);
-    const parameters = compiled.parameters.map((slot) =>
-      slot instanceof Slot ? values[slot.name] : slot,
-    );
-    return (await db.executeQuery({ ...compiled, parameters })).rows;
+    const { sql, query, queryId, parameters: slots } = byDialect.get(dialect);
+    const parameters = slots.map((slot) => (slot instanceof Slot ? values[slot.name] : slot));
+    return db.executeQuery({ sql, query, queryId, parameters });
   };
 }
 
 /**
  * A query that is built once, since building costs more than running. `build(db, $, helpers)`
- * writes `$.name` for a value and has Kysely's JSON helpers for the database in use. Gives
- * `(db, values) => rows`.
+ * writes `$.name` for a value and has Kysely's JSON helpers for the database in use; `nested` names
+ * the columns made with them. It cannot select bytes. Gives `(db, values) => rows`.
  */
-export const prepare = (build) => compileOnce(build, "");
+export function prepare(build, { nested = [] } = {}) {
+  const run = compileOnce(build, (sql, dialect) => dialect.wrap(sql));
+  return async (db, values) => {
+    const { unwrap } = dialectOf(db);
+    return (await run(db, values)).rows.map((row) => unwrap(row, nested));
+  };
+}
 
 /**
  * The same for a write that returns nothing. Inside a transaction it costs no round trip of its
  * own, and a failure surfaces at the next query or at the commit.
  */
-export const prepareWrite = (build) => compileOnce(build, QUEUED);
+export const prepareWrite = (build) => compileOnce(build, (sql) => sql + QUEUED);
 
 const MAX_SHAPES = 200;
 
@@ -59,6 +80,6 @@ export function prepareByShape(prepareOne, build) {
       run = prepareOne((builder, $) => build(builder, $, table, slots));
       if (shapes.size < MAX_SHAPES) shapes.set(shape, run);
     }
-    return run(db, more ? { ...row, ...more } : row);
+    return run(db, more ? Object.assign(more, row) : row);
   };
 }

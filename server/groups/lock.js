@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { command } from "../db/command.js";
-import { prepare } from "../db/prepare.js";
+import { prepare, prepareWrite } from "../db/prepare.js";
 import { findRow } from "../db/rows.js";
 import { notFound } from "../http/refusal.js";
 import { cancelLockedGroup } from "./cancel.js";
@@ -8,21 +8,32 @@ import { decodeGroup, selectMembers } from "./store.js";
 
 const isOverdue = (group, now) => group.expiresAt !== null && group.expiresAt <= now;
 
-const locking = (idOf) =>
-  prepare((db, $) =>
-    db
-      .updateTable("groups")
-      .set({ version: sql`version + 1` })
-      .where("id", "=", idOf(db, $))
-      .returningAll(),
-  );
-const lockById = locking((db, $) => $.id);
-const lockByMembership = locking((db, $) =>
-  db.selectFrom("memberships").select("groupId").where("id", "=", $.id),
-);
-const selectMembership = prepare((db, $) => selectMembers(db).where("memberships.id", "=", $.id));
+const groupIdOf = (db, membershipId) =>
+  db.selectFrom("memberships").select("groupId").where("id", "=", membershipId);
+const locking = (db, id) =>
+  db
+    .updateTable("groups")
+    .set({ version: sql`version + 1` })
+    .where("id", "=", id);
 
-const findMembership = async (db, id) => (await selectMembership(db, { id }))[0] ?? notFound();
+const lockById = prepare((db, $) => locking(db, $.id).returningAll());
+const lockByMembership = prepareWrite((db, $) => locking(db, groupIdOf(db, $.id)));
+const selectHeld = prepare(
+  (db, $, { jsonObjectFrom }) =>
+    db
+      .selectFrom("groups")
+      .selectAll()
+      .select(jsonObjectFrom(selectMembers(db).where("memberships.id", "=", $.id)).as("held"))
+      .where("id", "=", groupIdOf(db, $.id)),
+  { nested: ["held"] },
+);
+
+async function findHeld(db, id) {
+  const [row] = await selectHeld(db, { id });
+  const membership = row?.held ?? notFound();
+  delete row.held;
+  return [row, membership];
+}
 
 // A group past its deadline is cancelled here, so that no command can act on it in the moments
 // before housekeeping comes by.
@@ -35,10 +46,11 @@ async function lockedGroup(tx, [row]) {
 /** Takes the group's row lock, which every command on a group does first. */
 export const lockGroup = async (tx, id) => lockedGroup(tx, await lockById(tx.db, { id }));
 
-/** Locks a membership's group, and only then reads the membership. */
+/** Locks a membership's group, and only then reads both. */
 export async function lockMembership(tx, id) {
-  const group = await lockedGroup(tx, await lockByMembership(tx.db, { id }));
-  return { group, membership: await findMembership(tx.db, id) };
+  await lockByMembership(tx.db, { id });
+  const [row, membership] = await findHeld(tx.db, id);
+  return { group: await lockedGroup(tx, [row]), membership };
 }
 
 /** A group's row as a reader must see it: cancelled, if its deadline has passed. */
@@ -52,8 +64,8 @@ export const readGroup = async (ctx, id) => currentGroup(ctx, await findRow(ctx.
 
 /** For reading, outside a command. */
 export async function readMembership(ctx, id) {
-  const membership = await findMembership(ctx.db, id);
-  return { group: await readGroup(ctx, membership.groupId), membership };
+  const [row, membership] = await findHeld(ctx.db, id);
+  return { group: await currentGroup(ctx, row), membership };
 }
 
 export async function expireOverdueGroups(ctx) {

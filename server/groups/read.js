@@ -69,43 +69,24 @@ const selectGroups = (db) =>
     .selectAll("groups")
     .select("users.displayName as organizerName");
 
-// JSON cannot be built from "*".
-const MEMBER_COLUMNS = [
-  "id",
-  "groupId",
-  "userId",
-  "shares",
-  "status",
-  "collection",
-  "requiredFeeCents",
-  "settlementCents",
-  "confirmedCents",
-  "pendingCents",
-  "refundedCents",
-  "pendingCount",
-  "rejectedCount",
-  "agreementAcceptedAt",
-  "agreementVersionHash",
-  "leftAt",
-  "releaseReason",
-].map((column) => `memberships.${column}`);
-
 // One query, so that the group and its members are of the same moment.
-const selectDetail = prepare((db, $, { jsonArrayFrom }) => {
-  const members = selectMembers(db)
-    .clearSelect()
-    .select([...MEMBER_COLUMNS, "users.displayName", ...nextStepColumns($.userId)])
-    .where("groupId", "=", $.id)
-    .orderBy("position");
-  return selectGroups(db)
-    .innerJoin("agreements", (join) =>
-      join
-        .onRef("agreements.groupId", "=", "groups.id")
-        .onRef("agreements.version", "=", "groups.agreementVersion"),
-    )
-    .select(["agreements.text as agreementText", jsonArrayFrom(members).as("members")])
-    .where("groups.id", "=", $.id);
-});
+const selectDetail = prepare(
+  (db, $, { jsonArrayFrom }) => {
+    const members = selectMembers(db)
+      .select(nextStepColumns($.userId))
+      .where("groupId", "=", $.id)
+      .orderBy("position");
+    return selectGroups(db)
+      .innerJoin("agreements", (join) =>
+        join
+          .onRef("agreements.groupId", "=", "groups.id")
+          .onRef("agreements.version", "=", "groups.agreementVersion"),
+      )
+      .select(["agreements.text as agreementText", jsonArrayFrom(members).as("members")])
+      .where("groups.id", "=", $.id);
+  },
+  { nested: ["members"] },
+);
 
 const agreementText = async (db, groupId, hash) =>
   (
@@ -120,7 +101,7 @@ const agreementText = async (db, groupId, hash) =>
 export async function groupDetail(ctx, id) {
   const [row] = await selectDetail(ctx.db, { id, userId: ctx.userId });
   const group = await currentGroup(ctx, row ?? notFound());
-  const members = JSON.parse(row.members);
+  const { members } = row;
 
   const own = ownPart(ctx, group, members);
   if (own.membership?.mustAcceptAgreement)

@@ -21,13 +21,35 @@ export function decodeGroup(row) {
 export const saveGroup = (tx, group, changes) =>
   updateRow(tx.db, "groups", group, { ...changes, expiresAt: expiryOf({ ...group, ...changes }) });
 
+// JSON cannot be built from "*".
+const MEMBER_COLUMNS = [
+  "id",
+  "groupId",
+  "userId",
+  "position",
+  "shares",
+  "covered",
+  "status",
+  "collection",
+  "requiredFeeCents",
+  "settlementCents",
+  "confirmedCents",
+  "pendingCents",
+  "refundedCents",
+  "pendingCount",
+  "rejectedCount",
+  "agreementAcceptedAt",
+  "agreementVersionHash",
+  "leftAt",
+  "releaseReason",
+].map((column) => `memberships.${column}`);
+
 /** Memberships with their holders' names. */
 export const selectMembers = (db) =>
   db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
-    .selectAll("memberships")
-    .select("users.displayName");
+    .select([...MEMBER_COLUMNS, "users.displayName"]);
 
 const selectMembersOf = prepare((db, $) =>
   selectMembers(db).where("groupId", "=", $.groupId).orderBy("position"),
@@ -66,5 +88,5 @@ export async function tellGroup(tx, group, type, data = {}) {
 /** Sends `userId` a notice about one membership, unless they caused it. */
 export function tellAboutMember(tx, userId, { group, membership }, type, data = {}) {
   const about = { title: group.title, membershipId: membership.id, name: membership.displayName };
-  notify(tx, others(tx, [userId]), { groupId: group.id }, type, { ...about, ...data });
+  notify(tx, others(tx, [userId]), { groupId: group.id }, type, Object.assign(about, data));
 }

@@ -43,7 +43,7 @@ export function addRoutes(app, services, routes) {
           request,
           reply,
         };
-        const ctx = { ...services, now: services.clock(), userId: request.userId };
+        const ctx = { now: services.clock(), userId: request.userId, ...services };
         const result = await route.run(ctx, input);
         // The app keeps its own copy and clears it at sign-out, which a browser's cache would not.
         reply.code(route.status ?? 200).header("cache-control", "no-store");

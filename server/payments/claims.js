@@ -58,13 +58,13 @@ export function submitContribution(ctx, body) {
     const reference = referenceOf(method, body.reference);
     const payment = await insert(
       {
-        ...account.keys,
-        ...decision,
         amountCents,
         method,
         reference,
         createdBy: tx.userId,
         createdAt: tx.now,
+        ...account.keys,
+        ...decision,
       },
       "duplicate_reference",
     );

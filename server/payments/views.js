@@ -28,7 +28,6 @@ export const isBeingRefunded = (charges, totals) =>
 
 /** A contribution as its payer and its confirmer see it. */
 export const contributionView = (payment, beingRefunded = false) => ({
-  ...expose(payment, CONTRIBUTION),
   // The time makes a replaced photo a new address, for image caches.
   receiptUrl: payment.receiptAt
     ? `/contributions/${payment.id}/receipt?at=${payment.receiptAt}`
@@ -36,6 +35,7 @@ export const contributionView = (payment, beingRefunded = false) => ({
   recordedByConfirmer: payment.createdBy !== payment.userId,
   selfConfirmed: payment.status === "confirmed" && payment.decidedBy === payment.userId,
   refundDue: payment.status === "confirmed" && beingRefunded,
+  ...expose(payment, CONTRIBUTION),
   // Only the confirmer's query selects these.
   ...("underOtherMethod" in payment && {
     messageKey: payment.messageKey,
