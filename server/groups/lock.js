@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { command } from "../db/command.js";
 import { prepare, prepareWrite } from "../db/prepare.js";
@@ -17,7 +18,9 @@ const locking = (db, id) =>
     .where("id", "=", id);
 
 const lockById = prepare((db, $) => locking(db, $.id).returningAll());
-const lockByMembership = prepareWrite((db, $) => locking(db, groupIdOf(db, $.id)));
+const lockByMembership = prepareWrite((db, $) =>
+  locking(db, groupIdOf(db, $.id)).set({ lockStamp: $.stamp }),
+);
 const selectHeld = prepare(
   (db, $, { jsonObjectFrom }) =>
     db
@@ -48,8 +51,11 @@ export const lockGroup = async (tx, id) => lockedGroup(tx, await lockById(tx.db,
 
 /** Locks a membership's group, and only then reads both. */
 export async function lockMembership(tx, id) {
-  await lockByMembership(tx.db, { id });
+  const stamp = randomUUID();
+  await lockByMembership(tx.db, { id, stamp });
   const [row, membership] = await findHeld(tx.db, id);
+  // The lock's answer is not waited for, and it took nothing if the membership was made after it.
+  if (row.lockStamp !== stamp) notFound();
   return { group: await lockedGroup(tx, [row]), membership };
 }
 

@@ -42,6 +42,7 @@ const tables = ({ key, integer, serial, bytes }) => {
       id,
       fingerprint: text,
       version: zero,
+      lockStamp: "text",
       organizerId: one("users"),
       title: text,
       animal: text,
