@@ -4,7 +4,6 @@ import cors from "@fastify/cors";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
-import helmet from "helmet";
 import { authRoutes } from "./auth/routes.js";
 import { createTokens } from "./auth/tokens.js";
 import { fulfilmentRoutes } from "./fulfilment/routes.js";
@@ -40,20 +39,11 @@ export const ROUTES = {
 };
 
 async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
-  // Not its Fastify plugin, which works the headers out again for every request.
-  const setSafetyHeaders = helmet({
-    contentSecurityPolicy: {
-      directives: {
-        // Picked and downloaded receipts are blobs, and a server on a home network has no TLS.
-        "img-src": ["'self'", "blob:", "data:"],
-        "connect-src": ["'self'", "blob:", "data:"],
-        "upgrade-insecure-requests": null,
-      },
-    },
+  // Data is never a page, so it needs few headers, and they outweigh most replies on a metered link.
+  app.addHook("onRequest", (request, reply, done) => {
+    reply.header("x-content-type-options", "nosniff");
+    done();
   });
-  app.addHook("onRequest", (request, reply, done) =>
-    setSafetyHeaders(request.raw, reply.raw, done),
-  );
   if (corsOrigins.length > 0) {
     await app.register(cors, {
       origin: corsOrigins,
@@ -62,7 +52,14 @@ async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
       exposedHeaders: ["etag"],
     });
   }
-  await app.register(rateLimit, { global: false });
+  await app.register(rateLimit, {
+    global: false,
+    addHeadersOnExceeding: {
+      "x-ratelimit-limit": false,
+      "x-ratelimit-remaining": false,
+      "x-ratelimit-reset": false,
+    },
+  });
   app.addHook("onRequest", app.rateLimit({ max: rateLimitPerMinute, timeWindow: 60_000 }));
   // Replies are small, and a compression stream costs more to set up than to run.
   await app.register(compress, {
@@ -108,7 +105,7 @@ export async function buildApp({
   const tokens = await createTokens(db, clock);
   const noticeWatcher = createNoticeWatcher(db);
   addRoutes(app, { db, clock, tokens, senders, codesPerHour, noticeWatcher }, ROUTES);
-  if (webDir) await serveWebBuild(app, webDir);
+  if (webDir) await app.register(serveWebBuild, { webDir });
 
   const stopHousekeeping = await startHousekeeping({ db, clock, log: app.log });
   app.addHook("preClose", async () => {
