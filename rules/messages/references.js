@@ -46,6 +46,7 @@ function foldCase(reference) {
 
 /** The provider and reference of the receipt link in `text`, or null when it holds none. */
 export function readReceiptLink(text) {
+  if (!text.includes(".")) return null;
   for (const [method, pattern] of RECEIPT_LINKS) {
     const token = pattern.exec(text)?.[1];
     if (!token) continue;

@@ -1,6 +1,8 @@
 import { PostgresAdapter } from "kysely";
 import * as postgresHelpers from "kysely/helpers/postgres";
 import * as sqliteHelpers from "kysely/helpers/sqlite";
+import { Batch } from "./batch.js";
+import { rememberByList } from "./remember.js";
 
 /** Ends a statement that the PostgreSQL client may send along with the next one. */
 export const QUEUED = " -- queued";
@@ -28,7 +30,8 @@ const POSTGRES = {
   unwrap: ({ found }) => found,
 };
 
-const dialectOf = (db) => (db.getExecutor().adapter instanceof PostgresAdapter ? POSTGRES : SQLITE);
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+const dialectOf = (db) => (isPostgres(db) ? POSTGRES : SQLITE);
 
 function compileOnce(build, finish) {
   const byDialect = new Map();
@@ -40,7 +43,7 @@ function compileOnce(build, finish) {
     }
     const { sql, query, queryId, parameters: slots } = byDialect.get(dialect);
     const parameters = slots.map((slot) => (slot instanceof Slot ? values[slot.name] : slot));
-    return db.executeQuery({ sql, query, queryId, parameters });
+    return { sql, query, queryId, parameters };
   };
 }
 
@@ -50,10 +53,10 @@ function compileOnce(build, finish) {
  * the columns made with them. It cannot select bytes. Gives `(db, values) => rows`.
  */
 export function prepare(build, { nested = [] } = {}) {
-  const run = compileOnce(build, (sql, dialect) => dialect.wrap(sql));
+  const bind = compileOnce(build, (sql, dialect) => dialect.wrap(sql));
   return async (db, values) => {
     const { unwrap } = dialectOf(db);
-    return (await run(db, values)).rows.map((row) => unwrap(row, nested));
+    return (await db.executeQuery(bind(db, values))).rows.map((row) => unwrap(row, nested));
   };
 }
 
@@ -61,25 +64,26 @@ export function prepare(build, { nested = [] } = {}) {
  * The same for a write that returns nothing. Inside a transaction it costs no round trip of its
  * own, and a failure surfaces at the next query or at the commit.
  */
-export const prepareWrite = (build) => compileOnce(build, (sql) => sql + QUEUED);
-
-const MAX_SHAPES = 200;
+export function prepareWrite(build) {
+  const bind = compileOnce(build, (sql) => sql + QUEUED);
+  return (db, values) =>
+    db instanceof Batch
+      ? db.writes.push(bind(db.outside, values))
+      : db.executeQuery(bind(db, values));
+}
 
 /**
  * Prepares `build(db, $, table, slots)` for each table and set of columns that it meets, where
  * `slots` maps those columns to their values. Gives `(db, table, row, more) => rows`.
  */
 export function prepareByShape(prepareOne, build) {
-  const shapes = new Map();
+  const prepareShape = rememberByList(([table, ...columns]) => {
+    const slots = Object.fromEntries(columns.map((column) => [column, new Slot(column)]));
+    return prepareOne((builder, $) => build(builder, $, table, slots));
+  });
   return (db, table, row, more) => {
-    const columns = Object.keys(row).filter((column) => row[column] !== undefined);
-    const shape = `${table} ${columns}`;
-    let run = shapes.get(shape);
-    if (!run) {
-      const slots = Object.fromEntries(columns.map((column) => [column, new Slot(column)]));
-      run = prepareOne((builder, $) => build(builder, $, table, slots));
-      if (shapes.size < MAX_SHAPES) shapes.set(shape, run);
-    }
-    return run(db, more ? Object.assign(more, row) : row);
+    const shape = [table];
+    for (const column in row) if (row[column] !== undefined) shape.push(column);
+    return prepareShape(shape)(db, more ? Object.assign(more, row) : row);
   };
 }

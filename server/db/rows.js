@@ -23,9 +23,10 @@ export async function updateRow(db, table, row, changes) {
 }
 
 export function encode(values) {
-  const encoded = {};
-  for (const [column, value] of Object.entries(values)) {
-    encoded[column] = value !== null && typeof value === "object" ? JSON.stringify(value) : value;
+  const encoded = Object.assign({}, values);
+  for (const column in values) {
+    const value = values[column];
+    if (value !== null && typeof value === "object") encoded[column] = JSON.stringify(value);
   }
   return encoded;
 }
@@ -43,11 +44,13 @@ export function changedFrom(row, values) {
 
 export const iso = (time) => (time === null ? null : new Date(time).toISOString());
 
-/** The named columns of a row for a response, with times as ISO 8601. */
-export function expose(row, columns) {
+/** The named columns for a response, with times as ISO 8601 and `absent` for any it lacks. */
+export function expose(row, columns, { absent } = {}) {
   const shown = {};
-  for (const column of columns)
-    shown[column] = column.endsWith("At") ? iso(row[column]) : row[column];
+  for (const column of columns) {
+    const value = row[column] === undefined ? absent : row[column];
+    shown[column] = typeof value === "number" && column.endsWith("At") ? iso(value) : value;
+  }
   return shown;
 }
 

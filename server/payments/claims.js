@@ -43,10 +43,22 @@ async function checkMethod(account, method) {
     refuseField("method", "method_not_accepted");
 }
 
+const UNDECIDED = {
+  status: "pending",
+  receivedCents: null,
+  note: null,
+  messageKey: null,
+  rejectReason: null,
+  decidedBy: null,
+  decidedAt: null,
+  reversedAt: null,
+  freedAt: null,
+};
+
 /** The payer's claim, which waits; or cash that the confirmer records, which counts at once. */
 export function submitContribution(ctx, body) {
   const { amountCents, method } = body;
-  return createOnce(ctx, "contributions", body, async (tx, insert) => {
+  async function submit(tx, insert) {
     const account = await lockAccount(tx, body);
     await requireParty(tx, account);
     const recorded = !isPayer(tx, account);
@@ -61,6 +73,7 @@ export function submitContribution(ctx, body) {
         amountCents,
         method,
         reference,
+        version: 1,
         createdBy: tx.userId,
         createdAt: tx.now,
         ...account.keys,
@@ -81,20 +94,11 @@ export function submitContribution(ctx, body) {
     }
     await rebalance(account, {}, { contributions: [payment] });
     return payment;
-  });
+  }
+  // Cash that the organizer records can fund the group, which reads its members.
+  const fitsBatch = Boolean(body.membershipId) && method !== "cash";
+  return createOnce(ctx, "contributions", body, submit, { fitsBatch });
 }
-
-const UNDECIDED = {
-  status: "pending",
-  receivedCents: null,
-  note: null,
-  messageKey: null,
-  rejectReason: null,
-  decidedBy: null,
-  decidedAt: null,
-  reversedAt: null,
-  freedAt: null,
-};
 
 /** Corrects a rejected claim, or one that still waits, on the same record. */
 export const resubmitContribution = (ctx, id, body) =>

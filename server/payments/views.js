@@ -35,7 +35,7 @@ export const contributionView = (payment, beingRefunded = false) => ({
   recordedByConfirmer: payment.createdBy !== payment.userId,
   selfConfirmed: payment.status === "confirmed" && payment.decidedBy === payment.userId,
   refundDue: payment.status === "confirmed" && beingRefunded,
-  ...expose(payment, CONTRIBUTION),
+  ...expose(payment, CONTRIBUTION, { absent: null }),
   // Only the confirmer's query selects these.
   ...("underOtherMethod" in payment && {
     messageKey: payment.messageKey,
