@@ -7,6 +7,9 @@ import { rememberByList } from "./remember.js";
 /** Ends a statement that the PostgreSQL client may send along with the next one. */
 export const QUEUED = " -- queued";
 
+/** Starts a prepared read on PostgreSQL. */
+export const PREPARED_READ = "with found as (select ";
+
 class Slot {
   constructor(name) {
     this.name = name;
