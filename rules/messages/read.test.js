@@ -14,6 +14,7 @@ const load = (name) =>
 
 const formats = load("formats");
 const samples = [...formats, ...load("wordings"), ...load("variations")];
+const greeted = samples.filter(({ text }) => /^(?:dear|ውድ|Kabajam|ዝኸበር)/i.test(text));
 const expected = (list) => list.map((sample) => sample.expect).filter(Boolean);
 const seeded = { seed: 2019, numRuns: 150 };
 
@@ -37,7 +38,6 @@ const JOINS = {
 
 for (const [name, join] of Object.entries(JOINS)) {
   test(`messages are read right in any order, joined by ${name}`, () => {
-    const greeted = samples.filter(({ text }) => /^(?:dear|ውድ|Kabajam|ዝኸበር)/i.test(text));
     const orders = fc.oneof(
       fc.shuffledSubarray(formats, { minLength: formats.length }),
       fc.shuffledSubarray(greeted, { minLength: 20, maxLength: 30 }),
@@ -81,6 +81,26 @@ test("messages with no greeting never swap references", () => {
         reference: payment.reference ?? alone[index].reference,
       }));
       assert.deepEqual(together, alone, text);
+    }
+  }
+});
+
+test("no text, followed by a message with no greeting, makes up a payment", () => {
+  const followers = [
+    ...samples.filter((sample) => !greeted.includes(sample)).map(({ text }) => text),
+    "Credit alert\nRef: FT27006AAAA6\nAmount: ETB 1,111.00\nFrom: SAMPLE PAYER",
+  ];
+  for (const second of followers) {
+    for (const { text: first, expect } of samples) {
+      const real = [expect ?? [], readPaymentMessages(second)].flat();
+      for (const text of [`${first} ${second}`, `${first}\n${second}`]) {
+        for (const { amountCents, reference } of readPaymentMessages(text)) {
+          const isIt = (one) =>
+            one.amountCents === amountCents &&
+            [null, one.reference, one.altReference].includes(reference);
+          assert.ok(real.some(isIt), text);
+        }
+      }
     }
   }
 });

@@ -32,6 +32,7 @@ const SENTENCE_START = new RegExp(
 );
 const VERBS = [SENT, RECEIVED, DEBITED, MOVED, PAID, TRANSFER];
 const hasVerb = (words) => VERBS.some((verb) => verb.test(words));
+const isHeading = ({ words, sums }) => Object.keys(sums).length === 0 && hasVerb(words);
 
 /** Plain characters and single spaces, with at most one blank line in a row and no quote marks. */
 export function tidy(text) {
@@ -80,11 +81,14 @@ function opensMessage({ first, isClosed }, { words, sums, opensLine }) {
 }
 
 /**
- * Where to cut between a message and the next one's sum, at `start`. A reference just before that
- * sum may close the one or open the other, and when in doubt it is cut off from both.
+ * Where to cut between a message and the sentence with the next one's sum. A reference just before
+ * that sum may close the one or open the other, and when in doubt it is cut off from both.
  */
-function cutsBetween({ gap, isClosed, first, references }, start) {
+function cutsBetween({ gap, isClosed, first, references, heading }, { start, words }) {
   const last = references.at(-1);
+  // A message of labelled lines has its verb in a heading above the sum: "Credit alert".
+  if (!gap && heading && !hasVerb(words))
+    return last?.start > heading.start ? [heading.start, start] : [heading.start];
   if (gap || last?.end !== start || last === first) return [gap ?? start];
   const isSecond = references.length > 1;
   const isLate = isClosed || isSecond;
@@ -102,15 +106,16 @@ function ungreetedStarts(text) {
     // After the balance or the footer, a blank line may be the top of the next message.
     if (current.isClosed && opensLine && words === "\n") current.gap = start;
     if (opensMessage(current, sentence)) {
-      starts.push(...cutsBetween(current, start));
+      starts.push(...cutsBetween(current, sentence));
       current = { references: [] };
     }
     if (sums.main || sums.total) current.first ??= sentence;
     if (holdsReference(words)) current.references.push(sentence);
+    else if (current.first && isHeading(sentence)) current.heading = sentence;
     current.hasBegun ||= /\d/.test(words);
     if (current.hasBegun && (sums.balance || FOOTER.test(words))) {
       current.isClosed = true;
-      current.gap = undefined;
+      current.gap = current.heading = undefined;
     }
   }
   return starts;
