@@ -1,5 +1,5 @@
 import { MAX_PORTION_NOTE, previewHeap, TYPICAL_MEAT } from "@kircha/rules";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Banner from "../../components/Banner";
@@ -24,6 +24,8 @@ export default function PortionsForm({ form, group: { animal, shareCount }, shar
     () => previewHeap({ animal, shareCount, shares, wishes, demand }),
     [animal, shareCount, shares, wishes, demand],
   );
+  // The table is redrawn just after the tap is answered.
+  const compared = useDeferredValue(heap);
   const basis = t("portions.preview.basis", { meat: format.kg(TYPICAL_MEAT[animal]) });
 
   return (
@@ -52,7 +54,7 @@ export default function PortionsForm({ form, group: { animal, shareCount }, shar
           </Stack>
           <StatusPill label={t("portions.preview.estimate")} />
         </Row>
-        <HeapComparison cuts={heap.cuts} equal={heap.equal} />
+        <HeapComparison cuts={compared.cuts} equal={compared.equal} />
         <Text variant="caption" color="textSecondary">
           {`${t("portions.preview.tradeOff")} ${basis}`}
         </Text>

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import ScreenFrame from "../../components/ScreenFrame";
 import UnderlineTabs from "../../components/UnderlineTabs";
+import { useEntered } from "../../hooks/useEntered";
 import { space } from "../../theme";
 import DecidedTab from "./DecidedTab";
 import ExportButton from "./ExportButton";
@@ -21,6 +22,7 @@ export default function PaymentsScreen({ route, navigation }) {
   const { t } = useTranslation();
   const resource = useGroupBook(route.params.groupId);
   const [sheet, setSheet] = useState(null);
+  const entered = useEntered();
   const book = resource.data;
 
   const badges = { pending: book?.pending.length, refunds: book?.refundsDue.length };
@@ -35,7 +37,7 @@ export default function PaymentsScreen({ route, navigation }) {
     setSheet(next);
   }
 
-  const top = book && (
+  const top = entered && book && (
     <>
       <Totals book={book} />
       <UnderlineTabs
