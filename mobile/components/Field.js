@@ -1,5 +1,5 @@
 import { countLetters } from "@kircha/rules";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, type } from "../theme";
 import FieldFrame, { boxStyle } from "./FieldFrame";
@@ -7,7 +7,7 @@ import Icon from "./Icon";
 import Input from "./Input";
 import Text from "./Text";
 
-export default function Field({
+function Field({
   label,
   value,
   hint,
@@ -80,6 +80,8 @@ export default function Field({
     </FieldFrame>
   );
 }
+
+export default memo(Field);
 
 const styles = StyleSheet.create({
   multiline: {
