@@ -51,10 +51,13 @@ function writtenReferences(passage, method) {
   return isClear ? bare : labelled;
 }
 
-export const holdsReference = (passage) => writtenReferences(passage, null).length > 0;
+export const referencesIn = (passage) => writtenReferences(passage, null);
+
+export const receiptLinkIn = (passage) =>
+  (passage.match(LINK) ?? []).map(readReceiptLink).find(Boolean);
 
 function linkedReference(message, method) {
-  const link = (message.match(LINK) ?? []).map(readReceiptLink).find(Boolean);
+  const link = receiptLinkIn(message);
   if (link?.method !== method) return null;
   const isWhole =
     referenceLooksRight(method, link.reference) ||

@@ -94,14 +94,46 @@ test("no text, followed by a message with no greeting, makes up a payment", () =
     for (const { text: first, expect } of samples) {
       const real = [expect ?? [], readPaymentMessages(second)].flat();
       for (const text of [`${first} ${second}`, `${first}\n${second}`]) {
-        for (const { amountCents, reference } of readPaymentMessages(text)) {
+        for (const { amountCents, method, reference } of readPaymentMessages(text)) {
           const isIt = (one) =>
             one.amountCents === amountCents &&
-            [null, one.reference, one.altReference].includes(reference);
+            [null, one.method].includes(method) &&
+            [null, one.reference].includes(reference);
           assert.ok(real.some(isIt), text);
         }
       }
     }
+  }
+});
+
+test("a debit of a little more is the same transfer, unless it has a reference of its own", () => {
+  const transfer =
+    "You have transferred ETB 500.00 to Sample Payee (2519****1234) on 06/01/2027. Your telebirr transaction number is EA61ABCDEF.";
+  const debit = "Your account 1000****5678 has been debited with ETB 502.30";
+  const alone = readPaymentMessages(transfer);
+  for (const gap of ["\n\n", "\n", " "]) {
+    for (const ending of [". Ref FT27006ABC12.", " with Ref No FT27006ABC12."]) {
+      const other = `${debit}${ending} Thank you for Banking with CBE!`;
+      assert.deepEqual(
+        readPaymentMessages(transfer + gap + other).map((p) => [
+          p.method,
+          p.reference,
+          p.amountCents,
+        ]),
+        [
+          ["telebirr", "EA61ABCDEF", 50000],
+          ["cbe", "FT27006ABC12", 50230],
+        ],
+      );
+    }
+    for (const ending of [".", ". Ref EA61ABCDEF."])
+      assert.deepEqual(readPaymentMessages(transfer + gap + debit + ending), alone);
+    assert.deepEqual(
+      readPaymentMessages(
+        `${transfer}${gap}${debit}. Your bank transaction number is FT27006ABC12.`,
+      ),
+      [{ ...alone[0], altReference: "FT27006ABC12" }],
+    );
   }
 });
 

@@ -3,7 +3,7 @@
 
 import { plainLine } from "../text.js";
 import { couldBeWithFees, findAmounts } from "./amounts.js";
-import { holdsReference } from "./identifiers.js";
+import { receiptLinkIn, referencesIn } from "./identifiers.js";
 import { DEBITED, FOOTER, GREETING, MOVED, PAID, RECEIVED, SENT, TRANSFER } from "./words.js";
 
 /** No bank's message is this long, and the bound keeps the work on any text linear. */
@@ -25,7 +25,8 @@ const SENTENCE_START = new RegExp(
     "(?<!\\b(?:Mrs?|Dr|No|Ref|ETB)|Br)\\. ",
     "Br\\. (?=[A-Zሀ-ፚ])|\\dBr\\. (?=\\d)",
     "https?://[^ \\n]{1,200} ",
-    "[Tt]elecom ",
+    // Footers that end without a full stop.
+    "(?:[Tt]elecom|ቴሌኮም|እናመሰግናለን|for using (?:telebirr|M-PESA|CBE ?Birr)) ",
     " (?=You have|Your [Aa]ccount)",
   ].join("|"),
   "g",
@@ -66,14 +67,31 @@ function sentencesOf(text) {
   });
 }
 
-/** Whether a sentence opens a new message. `first` is the sentence with the current one's sum. */
-function opensMessage({ first, isClosed }, { words, sums, opensLine }) {
+/** Whether a sentence has a new reference, other than a wallet's "bank transaction number". */
+function hasOwnReference([sentence, ...following], earlier) {
+  const end = following.findIndex(({ sums }) => sums.main);
+  const passage = [sentence, ...(end < 0 ? following : following.slice(0, end))]
+    .map(({ words }) => words)
+    .join("");
+  const known = earlier.flatMap(({ words }) => referencesIn(words));
+  if (known.length === 0 || /\bbank (?:trans|ref)/i.test(passage)) return false;
+  // CBE's "v2-" links name the same transfer by another code.
+  return [...referencesIn(passage), receiptLinkIn(passage)?.reference].some(
+    (reference) => reference && !reference.startsWith("v2-") && !known.includes(reference),
+  );
+}
+
+/** Whether the first sentence `ahead` opens a new message. `first` holds the current one's sum. */
+function opensMessage({ first, isClosed, references }, ahead) {
+  const [{ words, sums, opensLine }] = ahead;
   const sum = sums.main ?? sums.total;
   if (!sum) return isClosed && sums.fee && hasVerb(words);
   if (!first) return isClosed;
   // A message may give its transfer twice: alone, and with its fees as a total or as the debit.
   const isDebit =
-    DEBITED.test(words) && ![DEBITED, RECEIVED].some((verb) => verb.test(first.words));
+    DEBITED.test(words) &&
+    ![DEBITED, RECEIVED].some((verb) => verb.test(first.words)) &&
+    !hasOwnReference(ahead, references.slice(0, 2));
   const isRepeat = first.sums.main
     ? (!sums.main || (isDebit && !isClosed)) && couldBeWithFees(sum.cents, first.sums.main.cents)
     : !isClosed && couldBeWithFees(first.sums.total.cents, sums.main?.cents);
@@ -101,16 +119,17 @@ function cutsBetween({ gap, isClosed, first, references, heading }, { start, wor
 function ungreetedStarts(text) {
   const starts = [];
   let current = { references: [] };
-  for (const sentence of sentencesOf(text)) {
+  const sentences = sentencesOf(text);
+  for (const [index, sentence] of sentences.entries()) {
     const { start, words, sums, opensLine } = sentence;
     // After the balance or the footer, a blank line may be the top of the next message.
     if (current.isClosed && opensLine && words === "\n") current.gap = start;
-    if (opensMessage(current, sentence)) {
+    if (opensMessage(current, sentences.slice(index, index + 4))) {
       starts.push(...cutsBetween(current, sentence));
       current = { references: [] };
     }
     if (sums.main || sums.total) current.first ??= sentence;
-    if (holdsReference(words)) current.references.push(sentence);
+    if (referencesIn(words).length > 0) current.references.push(sentence);
     else if (current.first && isHeading(sentence)) current.heading = sentence;
     current.hasBegun ||= /\d/.test(words);
     if (current.hasBegun && (sums.balance || FOOTER.test(words))) {
