@@ -3,6 +3,51 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 
+// A feature may import only those before it, so no two import each other.
+const SERVER_FEATURES = [
+  "auth",
+  "history",
+  "groups",
+  "orders",
+  "payments",
+  "portions",
+  "fulfilment",
+  "members",
+  "organizing",
+  "shop",
+  "notices",
+];
+const APP_FEATURES = [
+  "notices",
+  "members",
+  "payments",
+  "portions",
+  "fulfilment",
+  "groups",
+  "shop",
+  "operator",
+  "profile",
+  "auth",
+];
+const BELOW_SCREENS = ["api", "components", "hooks", "locales", "store", "utils"];
+
+const forbidImports = (files, regex, message) => ({
+  files,
+  ignores: ["**/*.test.js"],
+  rules: { "no-restricted-imports": ["error", { patterns: [{ regex, message }] }] },
+});
+
+const inOrder = (folder, features) =>
+  features
+    .slice(0, -1)
+    .map((feature, at) =>
+      forbidImports(
+        [`${folder}/${feature}/**/*.js`],
+        `^(\\.\\./)+(screens/)?(${features.slice(at + 1).join("|")})/`,
+        `${feature} may import only the features before it in eslint.config.js.`,
+      ),
+    );
+
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "data/", "bench/.cache/"]),
   {
@@ -49,4 +94,11 @@ export default defineConfig([
     ],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
+  ...inOrder("server", SERVER_FEATURES),
+  ...inOrder("mobile/screens", APP_FEATURES),
+  forbidImports(
+    BELOW_SCREENS.map((folder) => `mobile/${folder}/**/*.js`),
+    "/screens/",
+    "Nothing below screens/ imports from it.",
+  ),
 ]);

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { watchConnection } from "./api/reachability";
-import ToastHost from "./components/ToastHost";
+import ToastHost from "./components/feedback/ToastHost";
 import AppNavigator from "./navigation/AppNavigator";
 import AuthNavigator from "./navigation/AuthNavigator";
 import { holdLinks } from "./navigation/linking";

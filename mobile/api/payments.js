@@ -2,7 +2,7 @@ import { download, post, upload, url } from "./client";
 import { withReceiptPart } from "./receiptPart";
 
 /** The balance, payee and records of a payer: `{ membershipId }` or `{ orderId }`. */
-export const accountUrl = ({ membershipId, orderId }) =>
+export const billUrl = ({ membershipId, orderId }) =>
   membershipId
     ? url("/memberships/:id", { id: membershipId })
     : url("/orders/:id", { id: orderId });

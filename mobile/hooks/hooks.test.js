@@ -3,10 +3,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ScrollView, View } from "react-native";
 
 import { post } from "../api/client";
-import FormField from "../components/FormField";
-import FormScreen from "../components/FormScreen";
-import ListScreen from "../components/ListScreen";
-import Text from "../components/Text";
+import FormField from "../components/fields/FormField";
+import FormScreen from "../components/pages/FormScreen";
+import ListScreen from "../components/pages/ListScreen";
+import Text from "../components/display/Text";
 import { refreshVisible } from "../store/visible";
 import { NO_REPLY, refusal, renderScreen, settle } from "../testing";
 import { useForm } from "./useForm";

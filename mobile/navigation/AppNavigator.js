@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useLiveUpdates } from "../hooks/useLiveUpdates";
+import { useLiveUpdates } from "../screens/notices/useLiveUpdates";
 import { useOnline } from "../hooks/useOnline";
 import { startReceiptUploads } from "../store/receipts";
 import { navigationTheme } from "../theme";

@@ -1,6 +1,6 @@
 import { Component } from "react";
 
-import Screen from "../components/Screen";
+import Screen from "../components/pages/Screen";
 
 /** Keeps a screen that fails to draw from taking the app with it: Back and Retry still work. */
 export default class ScreenBoundary extends Component {

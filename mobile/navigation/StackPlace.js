@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { PlaceContext } from "../components/screenContexts";
+import { PlaceContext } from "../components/pages/screenContexts";
 import ScreenBoundary from "./ScreenBoundary";
 
 /** Tells a stack screen's frame to draw a back button and this title. */

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
-import TabBar from "../components/TabBar";
+import TabBar from "../components/tabs/TabBar";
 import HomeScreen from "../screens/groups/HomeScreen";
 import { lazyScreen } from "./lazyScreen";
 import ScreenBoundary from "./ScreenBoundary";

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import Screen from "../components/Screen";
+import Screen from "../components/pages/Screen";
 
 const prefetchers = [];
 

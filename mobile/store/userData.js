@@ -5,7 +5,7 @@ import { createSavedStore } from "./savedStore";
 /** Server replies by address, as `{data, etag}`. Sized to fit Android's 6 MB and the web's 5 MB. */
 export const cache = createSavedStore({
   name: "cache",
-  version: 1,
+  version: 2,
   maxEntries: 150,
   maxChars: 1_500_000,
 });

@@ -6,7 +6,7 @@ import { act, render } from "@testing-library/react-native";
 import Toast from "react-native-toast-message";
 
 import { keepTokens } from "../api/client";
-import { PlaceContext } from "../components/screenContexts";
+import { PlaceContext } from "../components/pages/screenContexts";
 import { navigationRef } from "../navigation/navigationRef";
 import { ROUTES } from "../navigation/routes";
 import { setOnline } from "../store/connection";

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Logo from "../../components/Logo";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
+import Logo from "../../components/art/Logo";
+import Row from "../../components/layout/Row";
+import Text from "../../components/display/Text";
 import { space } from "../../theme";
 import LanguageSwitch from "../profile/LanguageSwitch";
 

@@ -2,16 +2,16 @@ import { verifySchema } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { requestCode, verifyCode } from "../../api/auth";
-import ActionError from "../../components/ActionError";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import CodeField from "../../components/CodeField";
-import FormField from "../../components/FormField";
-import FormScreen from "../../components/FormScreen";
-import IconTile from "../../components/IconTile";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import ActionError from "../../components/feedback/ActionError";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import CodeField from "../../components/fields/CodeField";
+import FormField from "../../components/fields/FormField";
+import FormScreen from "../../components/pages/FormScreen";
+import IconTile from "../../components/art/IconTile";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { useAction } from "../../hooks/useAction";
 import { useForm } from "../../hooks/useForm";
 

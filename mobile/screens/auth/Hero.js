@@ -2,9 +2,9 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import AnimalArt from "../../components/AnimalArt";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
+import AnimalArt from "../../components/art/AnimalArt";
+import Row from "../../components/layout/Row";
+import Text from "../../components/display/Text";
 import { colors, radius, space } from "../../theme";
 
 export default function Hero() {

@@ -3,10 +3,10 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getSignInOptions, requestCode } from "../../api/auth";
-import Banner from "../../components/Banner";
-import FormField from "../../components/FormField";
-import FormScreen from "../../components/FormScreen";
-import PillSwitch from "../../components/PillSwitch";
+import Banner from "../../components/feedback/Banner";
+import FormField from "../../components/fields/FormField";
+import FormScreen from "../../components/pages/FormScreen";
+import PillSwitch from "../../components/tabs/PillSwitch";
 import { useForm } from "../../hooks/useForm";
 import { useOnline } from "../../hooks/useOnline";
 import { useSession } from "../../store/session";

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { signOut } from "../../api/auth";
 import { updateMe } from "../../api/users";
-import Button from "../../components/Button";
-import FormScreen from "../../components/FormScreen";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import Button from "../../components/buttons/Button";
+import FormScreen from "../../components/pages/FormScreen";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { useForm } from "../../hooks/useForm";
 import NameAndCityFields from "../profile/NameAndCityFields";
 import BrandBar from "./BrandBar";

@@ -1,7 +1,11 @@
-import OrganizerOnly from "../groups/OrganizerOnly";
+import Permitted from "../../components/pages/Permitted";
 import SlotForm from "./SlotForm";
 
 export default function AddSlotScreen({ route }) {
   const { groupId } = route.params;
-  return <OrganizerOnly groupId={groupId}>{({ data }) => <SlotForm group={data} />}</OrganizerOnly>;
+  return (
+    <Permitted action="runGroup" groupId={groupId}>
+      {({ data }) => <SlotForm group={data} />}
+    </Permitted>
+  );
 }

@@ -2,7 +2,7 @@ import { amountToPay } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../components/Banner";
+import Banner from "../../components/feedback/Banner";
 import { useFormat } from "../../utils/format";
 
 /** What a member still owes or is owed, leading to their payments. */

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import ListRow from "../../components/ListRow";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import ListRow from "../../components/layout/ListRow";
 import { useOnline } from "../../hooks/useOnline";
 import { useFormat } from "../../utils/format";
 import { KIND_ICONS } from "./booking";

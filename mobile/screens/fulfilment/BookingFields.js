@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../components/Banner";
-import FormChoice from "../../components/FormChoice";
-import FormField from "../../components/FormField";
-import Stack from "../../components/Stack";
+import Banner from "../../components/feedback/Banner";
+import FormChoice from "../../components/fields/FormChoice";
+import FormField from "../../components/fields/FormField";
+import Stack from "../../components/layout/Stack";
 import { canBook, slotsOfKind } from "./booking";
 import KindChoice from "./KindChoice";
 import SlotPicker from "./SlotPicker";

@@ -2,8 +2,8 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Row from "../../components/Row";
-import Text from "../../components/Text";
+import Row from "../../components/layout/Row";
+import Text from "../../components/display/Text";
 import { colors, gradients, radius, space } from "../../theme";
 
 export default function CodeCard({ code, caption }) {

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { fulfilmentUrl } from "../../api/fulfilment";
-import Banner from "../../components/Banner";
-import EmptyState from "../../components/EmptyState";
-import Screen from "../../components/Screen";
-import Section from "../../components/Section";
+import Banner from "../../components/feedback/Banner";
+import EmptyState from "../../components/feedback/EmptyState";
+import Screen from "../../components/pages/Screen";
+import Section from "../../components/layout/Section";
 import { useResource } from "../../hooks/useResource";
 import { useFormat } from "../../utils/format";
 import BalanceBanner from "./BalanceBanner";

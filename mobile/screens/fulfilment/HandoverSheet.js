@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { fulfilmentUrl, handOver, markMissed } from "../../api/fulfilment";
-import ActionSheet from "../../components/ActionSheet";
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
-import CodeField from "../../components/CodeField";
-import CopyRow from "../../components/CopyRow";
-import FormField from "../../components/FormField";
+import ActionSheet from "../../components/sheets/ActionSheet";
+import Banner from "../../components/feedback/Banner";
+import Button from "../../components/buttons/Button";
+import CodeField from "../../components/fields/CodeField";
+import CopyRow from "../../components/buttons/CopyRow";
+import FormField from "../../components/fields/FormField";
 import { useResource } from "../../hooks/useResource";
 import { useFormat } from "../../utils/format";
 import { heapText } from "./heapWords";
@@ -62,7 +62,7 @@ export default function HandoverSheet({ member, onTakeCash, onClose }) {
               <Button
                 compact
                 variant="secondary"
-                label={t("treasury.cash.action")}
+                label={t("ledger.cash.action")}
                 onPress={onTakeCash}
               />
             </Banner>

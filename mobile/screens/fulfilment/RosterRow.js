@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import Divider from "../../components/Divider";
-import ListRow from "../../components/ListRow";
-import Stack from "../../components/Stack";
-import StatusPill from "../../components/StatusPill";
-import Text from "../../components/Text";
+import Divider from "../../components/layout/Divider";
+import ListRow from "../../components/layout/ListRow";
+import Stack from "../../components/layout/Stack";
+import StatusPill from "../../components/display/StatusPill";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import { heapText } from "./heapWords";
 

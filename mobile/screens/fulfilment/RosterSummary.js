@@ -1,12 +1,12 @@
 import { hasReached } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import Figures from "../../components/Figures";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
-import GroupStatusPill from "../groups/GroupStatusPill";
+import Card from "../../components/layout/Card";
+import Figures from "../../components/display/Figures";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
+import GroupStatusPill from "../../components/display/GroupStatusPill";
 
 const GUIDED_STAGES = ["butchered", "ready", "completed", "cancelled"];
 

@@ -1,10 +1,10 @@
 import { deliveryFeeFor } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
-import FormScreen from "../../components/FormScreen";
-import Section from "../../components/Section";
+import Banner from "../../components/feedback/Banner";
+import Button from "../../components/buttons/Button";
+import FormScreen from "../../components/pages/FormScreen";
+import Section from "../../components/layout/Section";
 import { useFormat } from "../../utils/format";
 import { chosenSlot } from "./booking";
 import BookingFields from "./BookingFields";

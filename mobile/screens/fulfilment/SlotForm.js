@@ -11,13 +11,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { addSlot } from "../../api/fulfilment";
-import DateField from "../../components/DateField";
-import FormChoice from "../../components/FormChoice";
-import FormScreen from "../../components/FormScreen";
-import Stepper from "../../components/Stepper";
-import TimeField from "../../components/TimeField";
+import DateField from "../../components/fields/DateField";
+import FormChoice from "../../components/fields/FormChoice";
+import FormScreen from "../../components/pages/FormScreen";
+import Stepper from "../../components/fields/Stepper";
+import TimeField from "../../components/fields/TimeField";
 import { useForm } from "../../hooks/useForm";
-import { useNow } from "../groups/useNow";
+import { useNow } from "../../hooks/useNow";
 import KindChoice from "./KindChoice";
 
 const instantOf = (day, time) => addisInstant(day, ...time.split(":").map(Number));

@@ -1,11 +1,11 @@
 import { addisDay } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import FieldFrame from "../../components/FieldFrame";
-import ListRow from "../../components/ListRow";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import FieldFrame from "../../components/fields/FieldFrame";
+import ListRow from "../../components/layout/ListRow";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import { placesLeft } from "./booking";
 import { hoursOf } from "./slotWords";

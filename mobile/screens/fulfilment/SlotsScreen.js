@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { rosterUrl } from "../../api/fulfilment";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
-import Text from "../../components/Text";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListScreen from "../../components/pages/ListScreen";
+import Text from "../../components/display/Text";
 import { useOnline } from "../../hooks/useOnline";
 import { useResource } from "../../hooks/useResource";
 import HandoverSheet from "./HandoverSheet";

@@ -2,10 +2,10 @@ import { reasonSchema, sum } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { cancelGroup } from "../../api/groups";
-import ActionSheet from "../../components/ActionSheet";
-import ReasonField from "../../components/ReasonField";
+import ActionSheet from "../../components/sheets/ActionSheet";
+import ReasonField from "../../components/fields/ReasonField";
 import { useFormat } from "../../utils/format";
-import { organizes } from "./standing";
+import { organizes } from "../members/standing";
 
 const REASONS = { organizer: ["tooFew", "price", "animal"], operator: ["rules"] };
 
@@ -20,7 +20,7 @@ export default function CancelGroupSheet({ group, onClose }) {
       danger
       title={t("groups.cancel.title", { title: group.title })}
       message={t("groups.cancel.message")}
-      rows={[paid > 0 && { label: t("treasury.figures.toRefund"), value: format.birr(paid) }]}
+      rows={[paid > 0 && { label: t("ledger.figures.toRefund"), value: format.birr(paid) }]}
       confirmLabel={t("groups.cancel.action")}
       cancelLabel={t("groups.cancel.keep")}
       onClose={onClose}

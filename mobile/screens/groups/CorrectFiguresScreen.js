@@ -1,9 +1,9 @@
 import { hasReached } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import EmptyState from "../../components/EmptyState";
-import Screen from "../../components/Screen";
-import OrganizerOnly from "./OrganizerOnly";
+import EmptyState from "../../components/feedback/EmptyState";
+import Screen from "../../components/pages/Screen";
+import Permitted from "../../components/pages/Permitted";
 import ButcheringForm from "./progress/ButcheringForm";
 import PurchaseForm from "./progress/PurchaseForm";
 
@@ -28,5 +28,9 @@ export default function CorrectFiguresScreen({ route }) {
     );
   }
 
-  return <OrganizerOnly groupId={route.params.groupId}>{draw}</OrganizerOnly>;
+  return (
+    <Permitted action="runGroup" groupId={route.params.groupId}>
+      {draw}
+    </Permitted>
+  );
 }

@@ -2,13 +2,13 @@ import { createGroupSchema } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { createGroup } from "../../api/groups";
-import FormScreen from "../../components/FormScreen";
+import FormScreen from "../../components/pages/FormScreen";
 import { useForm } from "../../hooks/useForm";
 import { useUser } from "../../hooks/useUser";
-import { payeeProblems } from "./payeeForm";
+import { payeeProblems } from "../payments/payee/payeeForm";
 import TermsFields from "./terms/TermsFields";
 import { TERMS_READERS, newTerms, newTermsInput } from "./terms/termsForm";
-import { useNow } from "./useNow";
+import { useNow } from "../../hooks/useNow";
 
 export default function CreateGroupScreen({ navigation }) {
   const { t, i18n } = useTranslation();

@@ -1,10 +1,10 @@
-import OrganizerOnly from "./OrganizerOnly";
+import Permitted from "../../components/pages/Permitted";
 import EditForm from "./terms/EditForm";
 
 export default function EditGroupScreen({ route }) {
   return (
-    <OrganizerOnly groupId={route.params.groupId}>
+    <Permitted action="editTerms" groupId={route.params.groupId}>
       {(resource) => <EditForm resource={resource} />}
-    </OrganizerOnly>
+    </Permitted>
   );
 }

@@ -3,9 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { editGroup } from "../../api/groups";
-import ActionSheet from "../../components/ActionSheet";
-import DateField from "../../components/DateField";
-import FormChoice from "../../components/FormChoice";
+import ActionSheet from "../../components/sheets/ActionSheet";
+import DateField from "../../components/fields/DateField";
+import FormChoice from "../../components/fields/FormChoice";
 import { useFormat } from "../../utils/format";
 import { closingDateLines, closingInstant, extensionDays } from "./closing";
 

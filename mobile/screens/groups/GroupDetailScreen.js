@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 
 import { groupUrl } from "../../api/groups";
 import { groupCopies } from "../../api/offline";
-import EmptyState from "../../components/EmptyState";
-import IconButton from "../../components/IconButton";
-import Screen from "../../components/Screen";
+import EmptyState from "../../components/feedback/EmptyState";
+import IconButton from "../../components/buttons/IconButton";
+import Screen from "../../components/pages/Screen";
 import { useOfflineCopies } from "../../hooks/useOfflineCopies";
 import { useResource } from "../../hooks/useResource";
 import { useFormat } from "../../utils/format";
 import { groupLink } from "../../utils/links";
 import { shareText } from "../../utils/share";
-import ReceiptUpload from "../payments/ReceiptUpload";
+import ReceiptUpload from "../payments/receipts/ReceiptUpload";
 import CancelGroupSheet from "./CancelGroupSheet";
-import AddSharesSheet from "./detail/AddSharesSheet";
-import CollectionSheet from "./detail/CollectionSheet";
+import AddSharesSheet from "../members/AddSharesSheet";
+import CollectionSheet from "../members/CollectionSheet";
 import GroupBanners from "./detail/GroupBanners";
 import GroupFacts from "./detail/GroupFacts";
 import GroupHero from "./detail/GroupHero";
@@ -22,15 +22,15 @@ import GroupTimeline from "./detail/GroupTimeline";
 import LeaveActions from "./detail/LeaveActions";
 import MainAction from "./detail/MainAction";
 import MemberActions from "./detail/MemberActions";
-import MemberList from "./detail/MemberList";
+import MemberList from "../members/MemberList";
 import MyMoney from "./detail/MyMoney";
 import OrganizerConsole from "./detail/OrganizerConsole";
 import ExtendSheet from "./ExtendSheet";
 import { nextStep } from "./nextStep";
-import { organizes, takesMembers } from "./standing";
+import { organizes, takesMembers } from "../members/standing";
 import { STEPS, waitingText } from "./steps";
-import { useNow } from "./useNow";
-import WithdrawSheet from "./WithdrawSheet";
+import { useNow } from "../../hooks/useNow";
+import WithdrawSheet from "../members/WithdrawSheet";
 
 const SHEETS = {
   addShares: AddSharesSheet,

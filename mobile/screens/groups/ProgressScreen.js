@@ -1,4 +1,4 @@
-import OrganizerOnly from "./OrganizerOnly";
+import Permitted from "../../components/pages/Permitted";
 import ButcheringForm from "./progress/ButcheringForm";
 import NothingToRecord from "./progress/NothingToRecord";
 import PurchaseForm from "./progress/PurchaseForm";
@@ -8,11 +8,11 @@ const NEXT_FORM = { funded: PurchaseForm, purchased: ButcheringForm, butchered: 
 
 export default function ProgressScreen({ route }) {
   return (
-    <OrganizerOnly groupId={route.params.groupId}>
+    <Permitted action="runGroup" groupId={route.params.groupId}>
       {(resource) => {
         const Form = NEXT_FORM[resource.data.status] ?? NothingToRecord;
         return <Form resource={resource} />;
       }}
-    </OrganizerOnly>
+    </Permitted>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import ProgressBar from "../../components/ProgressBar";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import ProgressBar from "../../components/display/ProgressBar";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 
 /** Paid shares, with those taken but unpaid in a lighter green. `aside` stands at the right. */
 export default function SharesBar({ group, aside, asideColor = "textSecondary" }) {

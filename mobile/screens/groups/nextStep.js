@@ -7,7 +7,7 @@ import {
   organizes,
   sharesLeft,
   takesMembers,
-} from "./standing";
+} from "../members/standing";
 
 const ORGANIZER_STEPS = {
   funded: "recordPurchase",

@@ -12,12 +12,6 @@ export default [
     load: () => import("./GroupDetailScreen"),
   },
   {
-    name: "Agreement",
-    path: "group/:groupId/agreement",
-    title: "groups.agreement.title",
-    load: () => import("./AgreementScreen"),
-  },
-  {
     name: "EditGroup",
     path: "group/:groupId/edit",
     title: "groups.edit.title",

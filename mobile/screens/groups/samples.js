@@ -60,6 +60,7 @@ export const sampleGroup = (changes) => ({
   ],
   membership: null,
   tasks: null,
+  coOrganizerIds: [],
   costs: [],
   cutWeights: {},
   settlement: null,

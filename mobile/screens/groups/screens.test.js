@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 
 import { NO_REPLY, currentRoute, goOffline, refusal, renderScreen, settle } from "../../testing";
-import AgreementScreen from "./AgreementScreen";
+import AgreementScreen from "../members/join/AgreementScreen";
 import CreateGroupScreen from "./CreateGroupScreen";
 import EditGroupScreen from "./EditGroupScreen";
 import GroupDetailScreen from "./GroupDetailScreen";

@@ -1,6 +1,6 @@
 import { amountToPay } from "@kircha/rules";
 
-import { activeMembership, isPastClosing, sharesLeft } from "./standing";
+import { activeMembership, isPastClosing, sharesLeft } from "../members/standing";
 
 const ofGroup = (screen) => (group) => [screen, { groupId: group.id }];
 const ofMembership = (screen) => (group) => [screen, { membershipId: group.membership.id }];

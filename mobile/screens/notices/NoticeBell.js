@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { noticesUrl } from "../../api/notices";
-import IconButton from "../../components/IconButton";
+import IconButton from "../../components/buttons/IconButton";
 import { cache } from "../../store/userData";
 
 /** Makes no request: PushChannel keeps the saved notices current. */

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import IconTile from "../../components/IconTile";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import StatusPill from "../../components/StatusPill";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import IconTile from "../../components/art/IconTile";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import StatusPill from "../../components/display/StatusPill";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import { describeNotice } from "./describeNotice";
 

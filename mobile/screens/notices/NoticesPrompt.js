@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
-import Row from "../../components/Row";
-import { useNoticeChoice } from "../../hooks/useNoticeChoice";
+import Banner from "../../components/feedback/Banner";
+import Button from "../../components/buttons/Button";
+import Row from "../../components/layout/Row";
+import { useNoticeChoice } from "./useNoticeChoice";
 
 /** Asks once whether to show notices. With no push vendor there is no system prompt to do it. */
 export default function NoticesPrompt() {

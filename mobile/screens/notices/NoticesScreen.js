@@ -3,8 +3,8 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { markNoticesRead, noticesUrl } from "../../api/notices";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListScreen from "../../components/pages/ListScreen";
 import { useOnline } from "../../hooks/useOnline";
 import { usePagedList } from "../../hooks/usePagedList";
 import { refreshVisible } from "../../store/visible";

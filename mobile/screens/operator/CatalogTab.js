@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { archivedItemsUrl, catalogUrl } from "../../api/shop";
-import Button from "../../components/Button";
-import Chips from "../../components/Chips";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
+import Button from "../../components/buttons/Button";
+import Chips from "../../components/buttons/Chips";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListScreen from "../../components/pages/ListScreen";
 import { usePagedList } from "../../hooks/usePagedList";
 import ItemCard from "../shop/ItemCard";
 

@@ -2,8 +2,8 @@ import { reasonSchema } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { freeReference } from "../../api/payments";
-import ActionSheet from "../../components/ActionSheet";
-import ReasonField from "../../components/ReasonField";
+import ActionSheet from "../../components/sheets/ActionSheet";
+import ReasonField from "../../components/fields/ReasonField";
 import { useFormat } from "../../utils/format";
 
 export default function FreeReferenceSheet({ claim, onClose }) {

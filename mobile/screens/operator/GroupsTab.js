@@ -3,18 +3,18 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { allGroupsUrl } from "../../api/operator";
-import AnimalArt from "../../components/AnimalArt";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import EmptyState from "../../components/EmptyState";
-import ListRow from "../../components/ListRow";
-import ListScreen from "../../components/ListScreen";
-import Row from "../../components/Row";
+import AnimalArt from "../../components/art/AnimalArt";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListRow from "../../components/layout/ListRow";
+import ListScreen from "../../components/pages/ListScreen";
+import Row from "../../components/layout/Row";
 import { useOnline } from "../../hooks/useOnline";
 import { usePagedList } from "../../hooks/usePagedList";
 import { useFormat } from "../../utils/format";
 import CancelGroupSheet from "../groups/CancelGroupSheet";
-import GroupStatusPill from "../groups/GroupStatusPill";
+import GroupStatusPill from "../../components/display/GroupStatusPill";
 
 export default function GroupsTab({ navigation }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import EmptyState from "../../components/EmptyState";
-import Screen from "../../components/Screen";
+import EmptyState from "../../components/feedback/EmptyState";
+import Screen from "../../components/pages/Screen";
 import { useUser } from "../../hooks/useUser";
 
 /** A link can bring anyone here. The server refuses them too; this says why, and asks nothing. */

@@ -1,6 +1,6 @@
 import { orderUrl } from "../../api/orders";
 import { useResource } from "../../hooks/useResource";
-import ManagedOrder from "./ManagedOrder";
+import ManagedOrder from "../shop/ManagedOrder";
 import OperatorOnly from "./OperatorOnly";
 
 export default function OperatorOrderScreen({ route }) {

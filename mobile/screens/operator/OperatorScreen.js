@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import ScreenFrame from "../../components/ScreenFrame";
-import UnderlineTabs from "../../components/UnderlineTabs";
+import ScreenFrame from "../../components/pages/ScreenFrame";
+import UnderlineTabs from "../../components/tabs/UnderlineTabs";
 import CatalogTab from "./CatalogTab";
 import GroupsTab from "./GroupsTab";
 import OperatorOnly from "./OperatorOnly";

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { orderQueueUrl } from "../../api/orders";
-import Banner from "../../components/Banner";
-import Chips from "../../components/Chips";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
+import Banner from "../../components/feedback/Banner";
+import Chips from "../../components/buttons/Chips";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListScreen from "../../components/pages/ListScreen";
 import { usePagedList } from "../../hooks/usePagedList";
 import OrderCard from "../shop/OrderCard";
 

@@ -2,14 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { referencesUrl } from "../../api/payments";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import EmptyState from "../../components/EmptyState";
-import ResourceState from "../../components/ResourceState";
-import SummaryRows from "../../components/SummaryRows";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import EmptyState from "../../components/feedback/EmptyState";
+import ResourceState from "../../components/pages/ResourceState";
+import SummaryRows from "../../components/display/SummaryRows";
 import { useOnline } from "../../hooks/useOnline";
 import { useResource } from "../../hooks/useResource";
-import PaymentRow from "../payments/PaymentRow";
+import PaymentRow from "../payments/track/PaymentRow";
 import FreeReferenceSheet from "./FreeReferenceSheet";
 
 /** The claims that hold a reference: at most one for each method. */

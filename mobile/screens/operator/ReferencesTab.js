@@ -2,9 +2,9 @@ import { referenceQuery } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Button from "../../components/Button";
-import FormField from "../../components/FormField";
-import Screen from "../../components/Screen";
+import Button from "../../components/buttons/Button";
+import FormField from "../../components/fields/FormField";
+import Screen from "../../components/pages/Screen";
 import { useForm } from "../../hooks/useForm";
 import { useOnline } from "../../hooks/useOnline";
 import ReferenceClaims from "./ReferenceClaims";

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import { shopUrl } from "../../api/shop";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
-import Section from "../../components/Section";
-import SummaryRows from "../../components/SummaryRows";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListScreen from "../../components/pages/ListScreen";
+import Section from "../../components/layout/Section";
+import SummaryRows from "../../components/display/SummaryRows";
 import { useResource } from "../../hooks/useResource";
 import SlotCard from "../fulfilment/SlotCard";
 

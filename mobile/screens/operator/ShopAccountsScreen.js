@@ -2,13 +2,13 @@ import { shopSchema } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { saveShop, shopUrl } from "../../api/shop";
-import FormField from "../../components/FormField";
-import FormScreen from "../../components/FormScreen";
-import Text from "../../components/Text";
+import FormField from "../../components/fields/FormField";
+import FormScreen from "../../components/pages/FormScreen";
+import Text from "../../components/display/Text";
 import { useForm } from "../../hooks/useForm";
 import { useResource } from "../../hooks/useResource";
-import PayeeFields from "../groups/PayeeFields";
-import { payeeInput, payeeProblems, payeeValues } from "../groups/payeeForm";
+import PayeeFields from "../payments/payee/PayeeFields";
+import { payeeInput, payeeProblems, payeeValues } from "../payments/payee/payeeForm";
 import OperatorOnly from "./OperatorOnly";
 
 export default function ShopAccountsScreen({ navigation }) {

@@ -1,21 +1,39 @@
 export default [
-  { name: "Pay", path: "pay", title: "payments.pay.title", load: () => import("./PayScreen") },
+  { name: "Pay", path: "pay", title: "payments.pay.title", load: () => import("./pay/PayScreen") },
   {
     name: "CorrectPayment",
     path: "payment/:paymentId/correct",
     title: "payments.correct.title",
-    load: () => import("./CorrectPaymentScreen"),
+    load: () => import("./pay/CorrectPaymentScreen"),
   },
   {
     name: "MyPayments",
     path: "membership/:membershipId/payments",
     title: "payments.mine.title",
-    load: () => import("./MyPaymentsScreen"),
+    load: () => import("./track/MyPaymentsScreen"),
   },
   {
     name: "Statement",
     path: "group/:groupId/statement",
     title: "payments.statement.title",
-    load: () => import("./StatementScreen"),
+    load: () => import("./statement/StatementScreen"),
+  },
+  {
+    name: "Payments",
+    path: "group/:groupId/payments",
+    title: "ledger.title",
+    load: () => import("./manage/PaymentsScreen"),
+  },
+  {
+    name: "MatchMessages",
+    path: "group/:groupId/payments/match",
+    title: "match.title",
+    load: () => import("./match/MatchMessagesScreen"),
+  },
+  {
+    name: "MemberPayments",
+    path: "group/:groupId/payments/member/:membershipId",
+    title: "ledger.title",
+    load: () => import("./collect/MemberPaymentsScreen"),
   },
 ];

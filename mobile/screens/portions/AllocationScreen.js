@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { groupPortionsUrl } from "../../api/portions";
-import IconButton from "../../components/IconButton";
-import Screen from "../../components/Screen";
-import ScreenFrame from "../../components/ScreenFrame";
-import UnderlineTabs from "../../components/UnderlineTabs";
+import IconButton from "../../components/buttons/IconButton";
+import Screen from "../../components/pages/Screen";
+import ScreenFrame from "../../components/pages/ScreenFrame";
+import UnderlineTabs from "../../components/tabs/UnderlineTabs";
 import { useResource } from "../../hooks/useResource";
 import { useFormat } from "../../utils/format";
 import { shareText } from "../../utils/share";

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Card from "../../components/Card";
-import ListScreen from "../../components/ListScreen";
-import MoneyCard from "../../components/MoneyCard";
+import Card from "../../components/layout/Card";
+import ListScreen from "../../components/pages/ListScreen";
+import MoneyCard from "../../components/display/MoneyCard";
 import { space } from "../../theme";
 import { useFormat } from "../../utils/format";
 import HeapLine from "./HeapLine";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import ListScreen from "../../components/ListScreen";
-import Text from "../../components/Text";
+import ListScreen from "../../components/pages/ListScreen";
+import Text from "../../components/display/Text";
 import HeapCard from "./HeapCard";
 import NoSheet from "./NoSheet";
 import { heapsOf, keyOfMember } from "./sheetRows";

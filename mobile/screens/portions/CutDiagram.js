@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { ClipPath, Defs, Ellipse, G, Path } from "react-native-svg";
 
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import Touchable from "../../components/Touchable";
+import Icon from "../../components/art/Icon";
+import Row from "../../components/layout/Row";
+import Text from "../../components/display/Text";
+import Touchable from "../../components/buttons/Touchable";
 import { animalColors, colors, gradeColors, radius } from "../../theme";
 import { BONE_LEADERS, DIAGRAMS, HEIGHT, WIDTH } from "./diagramShapes";
 

@@ -1,7 +1,7 @@
 import { compareWithEqual } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Text from "../../components/Text";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import { COMPARED } from "./comparison";
 

@@ -2,11 +2,11 @@ import { cutsOf } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
-import Touchable from "../../components/Touchable";
+import Icon from "../../components/art/Icon";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
+import Touchable from "../../components/buttons/Touchable";
 import { colors, space, TOUCH } from "../../theme";
 import NumberDisc from "./NumberDisc";
 import { useCutNames } from "./useCutNames";

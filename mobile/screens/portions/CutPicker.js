@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import Icon from "../../components/art/Icon";
+import Row from "../../components/layout/Row";
+import Text from "../../components/display/Text";
 import { gradeColors, space } from "../../theme";
 import { showToast } from "../../utils/toast";
 import CutDiagram from "./CutDiagram";

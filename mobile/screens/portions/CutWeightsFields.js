@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
-import Field from "../../components/Field";
-import Row from "../../components/Row";
-import Section from "../../components/Section";
+import Banner from "../../components/feedback/Banner";
+import Button from "../../components/buttons/Button";
+import Field from "../../components/fields/Field";
+import Row from "../../components/layout/Row";
+import Section from "../../components/layout/Section";
 import { errorText } from "../../utils/errorText";
 import { readTypedWeights } from "./cutWeightsText";
 

@@ -1,13 +1,13 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import Divider from "../../components/Divider";
-import ProgressBar from "../../components/ProgressBar";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import StatusPill from "../../components/StatusPill";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import Divider from "../../components/layout/Divider";
+import ProgressBar from "../../components/display/ProgressBar";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import StatusPill from "../../components/display/StatusPill";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 
 /** The requested cuts against a typical animal's, the most wanted first. */

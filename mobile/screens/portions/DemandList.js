@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import Avatar from "../../components/Avatar";
-import Card from "../../components/Card";
-import EmptyState from "../../components/EmptyState";
-import ListRow from "../../components/ListRow";
-import ListScreen from "../../components/ListScreen";
-import ProgressBar from "../../components/ProgressBar";
-import Section from "../../components/Section";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import Avatar from "../../components/art/Avatar";
+import Card from "../../components/layout/Card";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListRow from "../../components/layout/ListRow";
+import ListScreen from "../../components/pages/ListScreen";
+import ProgressBar from "../../components/display/ProgressBar";
+import Section from "../../components/layout/Section";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import DemandCard from "./DemandCard";
 import Note from "./Note";
 import { keyOfMember } from "./sheetRows";

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Card from "../../components/Card";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Section from "../../components/Section";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import Icon from "../../components/art/Icon";
+import Row from "../../components/layout/Row";
+import Section from "../../components/layout/Section";
+import Text from "../../components/display/Text";
 
 const GUARANTEES = ["weight", "half", "first", "bone", "prime", "same"];
 

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Card from "../../components/Card";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import Icon from "../../components/art/Icon";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import { compareCut, COMPARED } from "./comparison";
 import CutDot from "./CutDot";

@@ -2,9 +2,9 @@ import { compareWithEqual, formatKg } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { colors, space } from "../../theme";
 import { useFormat } from "../../utils/format";
 import { COMPARED } from "./comparison";

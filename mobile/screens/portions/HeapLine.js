@@ -2,10 +2,10 @@ import { formatKg, toHundredths } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import IconTile from "../../components/IconTile";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import IconTile from "../../components/art/IconTile";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { space, type } from "../../theme";
 import NumberDisc from "./NumberDisc";
 

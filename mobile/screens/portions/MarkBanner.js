@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../components/Banner";
+import Banner from "../../components/feedback/Banner";
 
 /** The organizer's mark and reason, as the member sees them. */
 export default function MarkBanner({ request }) {

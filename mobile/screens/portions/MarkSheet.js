@@ -2,10 +2,10 @@ import { portionMarkSchema } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { markPortionRequests } from "../../api/portions";
-import ActionSheet from "../../components/ActionSheet";
-import Chips from "../../components/Chips";
-import FormChoice from "../../components/FormChoice";
-import ReasonField from "../../components/ReasonField";
+import ActionSheet from "../../components/sheets/ActionSheet";
+import Chips from "../../components/buttons/Chips";
+import FormChoice from "../../components/fields/FormChoice";
+import ReasonField from "../../components/fields/ReasonField";
 
 export default function MarkSheet({ groupId, heap, onClose }) {
   const { t } = useTranslation();

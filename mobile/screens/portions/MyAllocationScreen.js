@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import { allocationsUrl } from "../../api/portions";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import EmptyState from "../../components/EmptyState";
-import ListRow from "../../components/ListRow";
-import Screen from "../../components/Screen";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListRow from "../../components/layout/ListRow";
+import Screen from "../../components/pages/Screen";
 import { useResource } from "../../hooks/useResource";
 import FairnessCard from "./FairnessCard";
 import MyHeap from "./MyHeap";

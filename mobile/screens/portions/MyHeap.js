@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import MoneyCard from "../../components/MoneyCard";
-import Section from "../../components/Section";
-import StatusPill from "../../components/StatusPill";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import MoneyCard from "../../components/display/MoneyCard";
+import Section from "../../components/layout/Section";
+import StatusPill from "../../components/display/StatusPill";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import { inHundredths } from "./comparison";
 import HeapComparison from "./HeapComparison";

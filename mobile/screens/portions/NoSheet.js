@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import EmptyState from "../../components/EmptyState";
+import EmptyState from "../../components/feedback/EmptyState";
 
 /** Stands in for the cut sheet of a group that is not butchered yet, or never will be. */
 export default function NoSheet({ group, onSetPreferences }) {

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
+import Icon from "../../components/art/Icon";
+import Row from "../../components/layout/Row";
+import Text from "../../components/display/Text";
 import { colors, radius, space } from "../../theme";
 
 export default function Note({ text }) {

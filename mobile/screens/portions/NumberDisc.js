@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import Text from "../../components/Text";
+import Text from "../../components/display/Text";
 import { colors, radius } from "../../theme";
 
 /** A choice's rank or, with `heap`, the number that is chalked beside a heap. */

@@ -2,12 +2,12 @@ import { portionRequestSchema } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { portionRequestUrl, savePortionRequest } from "../../api/portions";
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
-import FormScreen from "../../components/FormScreen";
-import Screen from "../../components/Screen";
-import Section from "../../components/Section";
-import Text from "../../components/Text";
+import Banner from "../../components/feedback/Banner";
+import Button from "../../components/buttons/Button";
+import FormScreen from "../../components/pages/FormScreen";
+import Screen from "../../components/pages/Screen";
+import Section from "../../components/layout/Section";
+import Text from "../../components/display/Text";
 import { useForm } from "../../hooks/useForm";
 import { useResource } from "../../hooks/useResource";
 import MarkBanner from "./MarkBanner";

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Card from "../../components/Card";
-import IconButton from "../../components/IconButton";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import IconButton from "../../components/buttons/IconButton";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { space } from "../../theme";
 import CutEstimate from "./CutEstimate";
 import NumberDisc from "./NumberDisc";

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import StatusPill from "../../components/StatusPill";
-import Text from "../../components/Text";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import Icon from "../../components/art/Icon";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import StatusPill from "../../components/display/StatusPill";
+import Text from "../../components/display/Text";
 import { useOnline } from "../../hooks/useOnline";
 import { useFormat } from "../../utils/format";
 import { compareCut, COMPARED } from "./comparison";

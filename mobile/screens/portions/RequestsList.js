@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { markPortionRequests } from "../../api/portions";
-import ActionSheet from "../../components/ActionSheet";
-import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
+import ActionSheet from "../../components/sheets/ActionSheet";
+import Button from "../../components/buttons/Button";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListScreen from "../../components/pages/ListScreen";
 import { useOnline } from "../../hooks/useOnline";
 import MarkSheet from "./MarkSheet";
 import RequestCard from "./RequestCard";

@@ -1,11 +1,11 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import Divider from "../../components/Divider";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import Divider from "../../components/layout/Divider";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import { compareCut, COMPARED } from "./comparison";
 import NumberDisc from "./NumberDisc";

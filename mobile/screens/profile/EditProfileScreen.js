@@ -2,8 +2,8 @@ import { profileSchema } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { updateMe } from "../../api/users";
-import FormField from "../../components/FormField";
-import FormScreen from "../../components/FormScreen";
+import FormField from "../../components/fields/FormField";
+import FormScreen from "../../components/pages/FormScreen";
 import { useForm } from "../../hooks/useForm";
 import { useUser } from "../../hooks/useUser";
 import NameAndCityFields from "./NameAndCityFields";

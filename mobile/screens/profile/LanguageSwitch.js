@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import Chips from "../../components/Chips";
+import Chips from "../../components/buttons/Chips";
 import { LANGUAGES } from "../../locales";
 import { setLanguage } from "../../store/settings";
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import CityField from "../../components/CityField";
-import FormChoice from "../../components/FormChoice";
-import FormField from "../../components/FormField";
+import CityField from "../../components/fields/CityField";
+import FormChoice from "../../components/fields/FormChoice";
+import FormField from "../../components/fields/FormField";
 
 export default function NameAndCityFields({ form }) {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 
 import { pastGroupsUrl } from "../../api/users";
-import AnimalArt from "../../components/AnimalArt";
-import Card from "../../components/Card";
-import EmptyState from "../../components/EmptyState";
-import Icon from "../../components/Icon";
-import ListScreen from "../../components/ListScreen";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import AnimalArt from "../../components/art/AnimalArt";
+import Card from "../../components/layout/Card";
+import EmptyState from "../../components/feedback/EmptyState";
+import Icon from "../../components/art/Icon";
+import ListScreen from "../../components/pages/ListScreen";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { usePagedList } from "../../hooks/usePagedList";
 import { useFormat } from "../../utils/format";
-import GroupStatusPill from "../groups/GroupStatusPill";
+import GroupStatusPill from "../../components/display/GroupStatusPill";
 
 export default function PastGroupsScreen({ navigation }) {
   const { t } = useTranslation();

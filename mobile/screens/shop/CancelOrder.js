@@ -3,9 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { cancelOrder } from "../../api/orders";
-import ActionSheet from "../../components/ActionSheet";
-import Button from "../../components/Button";
-import ReasonField from "../../components/ReasonField";
+import ActionSheet from "../../components/sheets/ActionSheet";
+import Button from "../../components/buttons/Button";
+import ReasonField from "../../components/fields/ReasonField";
 import { useOnline } from "../../hooks/useOnline";
 import { useFormat } from "../../utils/format";
 

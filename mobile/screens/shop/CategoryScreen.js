@@ -2,8 +2,8 @@ import { UNITS } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { catalogUrl } from "../../api/shop";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListScreen from "../../components/pages/ListScreen";
 import { usePagedList } from "../../hooks/usePagedList";
 import ItemArt from "./ItemArt";
 import ItemCard from "./ItemCard";

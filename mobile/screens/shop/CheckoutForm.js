@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 
-import FormChoice from "../../components/FormChoice";
-import FormScreen from "../../components/FormScreen";
-import Section from "../../components/Section";
-import Stepper from "../../components/Stepper";
-import SummaryRows from "../../components/SummaryRows";
+import FormChoice from "../../components/fields/FormChoice";
+import FormScreen from "../../components/pages/FormScreen";
+import Section from "../../components/layout/Section";
+import Stepper from "../../components/fields/Stepper";
+import SummaryRows from "../../components/display/SummaryRows";
 import { errorText } from "../../utils/errorText";
 import { useFormat } from "../../utils/format";
 import { chosenSlot } from "../fulfilment/booking";
 import BookingFields from "../fulfilment/BookingFields";
-import MethodField from "../payments/MethodField";
+import MethodField from "../payments/pay/MethodField";
 import ItemCard from "./ItemCard";
 import { quantityText, readQuantity, STEPPERS, totalFor } from "./quantity";
 import { BOOKING, QUANTITY, useCheckout } from "./useCheckout";

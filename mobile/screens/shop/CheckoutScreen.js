@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { itemUrl } from "../../api/shop";
-import EmptyState from "../../components/EmptyState";
-import Screen from "../../components/Screen";
+import EmptyState from "../../components/feedback/EmptyState";
+import Screen from "../../components/pages/Screen";
 import { useResource } from "../../hooks/useResource";
 import CheckoutForm from "./CheckoutForm";
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { drafts } from "../../store/userData";
 import { currentRoute, goOffline, renderScreen, settle } from "../../testing";
-import { payDraftKey } from "../payments/transfer";
+import { payDraftKey } from "../payments/pay/transfer";
 import CheckoutScreen from "./CheckoutScreen";
 
 const ITEM = {

@@ -1,5 +1,5 @@
-import AnimalArt from "../../components/AnimalArt";
-import IconTile from "../../components/IconTile";
+import AnimalArt from "../../components/art/AnimalArt";
+import IconTile from "../../components/art/IconTile";
 import MeatArt from "./MeatArt";
 
 /** The picture of a catalogue item or of an order's line. */

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import Row from "../../components/Row";
-import Stack from "../../components/Stack";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import ItemArt from "./ItemArt";
 

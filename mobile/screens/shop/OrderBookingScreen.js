@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { orderUrl } from "../../api/orders";
-import FormScreen from "../../components/FormScreen";
+import FormScreen from "../../components/pages/FormScreen";
 import { useResource } from "../../hooks/useResource";
 import BookingFields from "../fulfilment/BookingFields";
 import { useBooking } from "../fulfilment/useBooking";

@@ -1,8 +1,8 @@
 import { orderUrl } from "../../api/orders";
-import Screen from "../../components/Screen";
+import Screen from "../../components/pages/Screen";
 import { useResource } from "../../hooks/useResource";
 import { useUser } from "../../hooks/useUser";
-import ManagedOrder from "../operator/ManagedOrder";
+import ManagedOrder from "./ManagedOrder";
 import OwnOrder from "./OwnOrder";
 
 export default function OrderDetailScreen({ route }) {

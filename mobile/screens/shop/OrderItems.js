@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import Divider from "../../components/Divider";
-import ListRow from "../../components/ListRow";
-import Row from "../../components/Row";
-import SummaryRows from "../../components/SummaryRows";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import Divider from "../../components/layout/Divider";
+import ListRow from "../../components/layout/ListRow";
+import Row from "../../components/layout/Row";
+import SummaryRows from "../../components/display/SummaryRows";
+import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import ItemArt from "./ItemArt";
 import { orderNumber } from "./orderState";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import StatusPill from "../../components/StatusPill";
+import StatusPill from "../../components/display/StatusPill";
 
 const TONES = { placed: "warning", ready: "success", delivered: "neutral", cancelled: "error" };
 

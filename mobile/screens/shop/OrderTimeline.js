@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "../../components/Card";
-import Section from "../../components/Section";
-import Timeline from "../../components/Timeline";
+import Card from "../../components/layout/Card";
+import Section from "../../components/layout/Section";
+import Timeline from "../../components/display/Timeline";
 import { useFormat } from "../../utils/format";
 import { orderSteps } from "./orderState";
 

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { orderCopies } from "../../api/offline";
 import { myOrdersUrl } from "../../api/orders";
-import EmptyState from "../../components/EmptyState";
-import ListScreen from "../../components/ListScreen";
+import EmptyState from "../../components/feedback/EmptyState";
+import ListScreen from "../../components/pages/ListScreen";
 import { useOfflineCopies } from "../../hooks/useOfflineCopies";
 import { usePagedList } from "../../hooks/usePagedList";
 import MeatArt from "./MeatArt";

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
-import PillTabBar from "../../components/PillTabBar";
-import ScreenFrame from "../../components/ScreenFrame";
+import PillTabBar from "../../components/tabs/PillTabBar";
+import ScreenFrame from "../../components/pages/ScreenFrame";
 import CategoryScreen from "./CategoryScreen";
 
 const Tab = createBottomTabNavigator();

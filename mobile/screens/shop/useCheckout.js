@@ -13,7 +13,7 @@ import {
   canBook,
   chosenSlot,
 } from "../fulfilment/booking";
-import { payDraftKey } from "../payments/transfer";
+import { payDraftKey } from "../payments/pay/transfer";
 import { readQuantity, totalFor } from "./quantity";
 
 // Fields are named by their paths in the request, so that the server's errors land beside them.

@@ -1,8 +1,8 @@
 import { Fragment } from "react";
 
-import Card from "../../../components/Card";
-import Divider from "../../../components/Divider";
-import ListRow from "../../../components/ListRow";
+import Card from "../../../components/layout/Card";
+import Divider from "../../../components/layout/Divider";
+import ListRow from "../../../components/layout/ListRow";
 
 /** A card of ListRows from their props; a falsy entry is left out. */
 export default function ActionRows({ rows }) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import Badge from "../../../components/Badge";
-import Card from "../../../components/Card";
-import IconTile from "../../../components/IconTile";
-import Stack from "../../../components/Stack";
-import Text from "../../../components/Text";
+import Badge from "../../../components/display/Badge";
+import Card from "../../../components/layout/Card";
+import IconTile from "../../../components/art/IconTile";
+import Stack from "../../../components/layout/Stack";
+import Text from "../../../components/display/Text";
 import { space } from "../../../theme";
 
 export default function ConsoleTile({ icon, title, note, count = 0, onPress }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../../components/Banner";
+import Banner from "../../../components/feedback/Banner";
 import { useFormat } from "../../../utils/format";
 import { closingText, daysToClosing } from "../closing";
-import { isPastClosing, organizes, takesMembers } from "../standing";
+import { isPastClosing, organizes, takesMembers } from "../../members/standing";
 
 function cancellation(group, t) {
   const { cancelledBy, cancelReason } = group;

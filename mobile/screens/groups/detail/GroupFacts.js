@@ -2,13 +2,13 @@ import { roundingSurplus } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Card from "../../../components/Card";
-import Section from "../../../components/Section";
-import SummaryRows from "../../../components/SummaryRows";
+import Card from "../../../components/layout/Card";
+import Section from "../../../components/layout/Section";
+import SummaryRows from "../../../components/display/SummaryRows";
 import { useFormat } from "../../../utils/format";
 import { closingDateLines } from "../closing";
 import { differenceRow } from "../progress/figures";
-import { activeMembership, organizes } from "../standing";
+import { activeMembership, organizes } from "../../members/standing";
 import ActionRows from "./ActionRows";
 
 export default function GroupFacts({ group }) {
@@ -47,8 +47,8 @@ export default function GroupFacts({ group }) {
         rows={[
           {
             icon: "document-text-outline",
-            title: t("groups.agreement.title"),
-            subtitle: t("groups.agreement.version", { version: group.agreementVersion }),
+            title: t("members.agreement.title"),
+            subtitle: t("members.agreement.version", { version: group.agreementVersion }),
             onPress: open("Agreement"),
           },
           (activeMembership(group) || organizes(group)) && {

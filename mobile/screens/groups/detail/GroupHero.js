@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import AnimalArt from "../../../components/AnimalArt";
-import Card from "../../../components/Card";
-import Divider from "../../../components/Divider";
-import Figures from "../../../components/Figures";
-import Row from "../../../components/Row";
-import Stack from "../../../components/Stack";
-import Text from "../../../components/Text";
+import AnimalArt from "../../../components/art/AnimalArt";
+import Card from "../../../components/layout/Card";
+import Divider from "../../../components/layout/Divider";
+import Figures from "../../../components/display/Figures";
+import Row from "../../../components/layout/Row";
+import Stack from "../../../components/layout/Stack";
+import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
 import { closingText } from "../closing";
-import GroupStatusPill from "../GroupStatusPill";
-import SharePrice from "../SharePrice";
+import GroupStatusPill from "../../../components/display/GroupStatusPill";
+import SharePrice from "../../../components/display/SharePrice";
 import SharesBar from "../SharesBar";
 
 export default function GroupHero({ group, now }) {

@@ -1,9 +1,9 @@
 import { STAGES } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Card from "../../../components/Card";
-import Section from "../../../components/Section";
-import Timeline from "../../../components/Timeline";
+import Card from "../../../components/layout/Card";
+import Section from "../../../components/layout/Section";
+import Timeline from "../../../components/display/Timeline";
 import { useFormat } from "../../../utils/format";
 
 const reachedAt = (group, stage) => (stage === "open" ? group.createdAt : group[`${stage}At`]);

@@ -1,18 +1,14 @@
-import { isOver, organizerCanCancel } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Button from "../../../components/Button";
-import Stack from "../../../components/Stack";
-import { useUser } from "../../../hooks/useUser";
-import { activeMembership, organizes } from "../standing";
+import Button from "../../../components/buttons/Button";
+import Stack from "../../../components/layout/Stack";
+import { usePermissions } from "../../../hooks/usePermissions";
 
 export default function LeaveActions({ group, act }) {
   const { t } = useTranslation();
-  const isOperator = useUser()?.role === "operator";
-  const canWithdraw = group.status === "open" && activeMembership(group);
-  const canCancel = isOperator
-    ? !isOver(group.status)
-    : organizes(group) && organizerCanCancel(group.status);
+  const { can } = usePermissions(group);
+  const canWithdraw = can("withdraw");
+  const canCancel = can("cancel");
   if (!canWithdraw && !canCancel) return null;
   return (
     <Stack gap={0}>
@@ -20,7 +16,7 @@ export default function LeaveActions({ group, act }) {
         <Button
           compact
           variant="dangerQuiet"
-          label={t("groups.withdraw.action")}
+          label={t("members.withdraw.action")}
           onPress={() => act("withdraw")}
         />
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "../../../components/Button";
-import Text from "../../../components/Text";
+import Button from "../../../components/buttons/Button";
+import Text from "../../../components/display/Text";
 import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
 import { STEPS, stepWords, waitingText } from "../steps";

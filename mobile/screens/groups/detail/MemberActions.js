@@ -2,10 +2,10 @@ import { hasReached, isOver } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Section from "../../../components/Section";
+import Section from "../../../components/layout/Section";
 import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
-import { activeMembership, canAddShares, canJoin } from "../standing";
+import { activeMembership, canAddShares, canJoin } from "../../members/standing";
 import { STEPS, stepWords } from "../steps";
 import ActionRows from "./ActionRows";
 
@@ -47,16 +47,16 @@ export default function MemberActions({ group, now, step, act }) {
     },
     canAddShares(group, now) && {
       icon: "add-circle-outline",
-      title: t("groups.addShares.title"),
-      subtitle: t("groups.addShares.held", { count: own.shares }),
+      title: t("members.addShares.title"),
+      subtitle: t("members.addShares.held", { count: own.shares }),
       onPress: () => act("addShares"),
     },
     own &&
       beforeButchering &&
       group.deliveryFeeCents > 0 && {
         icon: "bicycle-outline",
-        title: t("groups.collection.title"),
-        subtitle: t(`groups.collection.${own.collection ?? "delivery"}`),
+        title: t("members.collection.title"),
+        subtitle: t(`members.collection.${own.collection ?? "delivery"}`),
         onPress: () => act("collection"),
       },
   ].filter(Boolean);

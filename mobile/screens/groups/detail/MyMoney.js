@@ -1,12 +1,12 @@
 import { amountToPay } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Button from "../../../components/Button";
-import Row from "../../../components/Row";
-import Stack from "../../../components/Stack";
-import Text from "../../../components/Text";
+import Button from "../../../components/buttons/Button";
+import Row from "../../../components/layout/Row";
+import Stack from "../../../components/layout/Stack";
+import Text from "../../../components/display/Text";
 import { useOnline } from "../../../hooks/useOnline";
-import BalanceCard from "../../payments/BalanceCard";
+import BalanceCard from "../../payments/track/BalanceCard";
 
 /** The viewer's balance, with Pay on it whenever something remains and Pay is not the main action. */
 export default function MyMoney({ group: { membership }, step, act }) {

@@ -2,8 +2,8 @@ import { closingIsFree, isOver } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Row from "../../../components/Row";
-import Section from "../../../components/Section";
+import Row from "../../../components/layout/Row";
+import Section from "../../../components/layout/Section";
 import { extensionDays } from "../closing";
 import ActionRows from "./ActionRows";
 import ConsoleTile from "./ConsoleTile";

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { discoverUrl } from "../../../api/groups";
-import AnimalArt from "../../../components/AnimalArt";
-import CityField from "../../../components/CityField";
-import Row from "../../../components/Row";
-import SelectField from "../../../components/SelectField";
+import AnimalArt from "../../../components/art/AnimalArt";
+import CityField from "../../../components/fields/CityField";
+import Row from "../../../components/layout/Row";
+import SelectField from "../../../components/fields/SelectField";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { useUser } from "../../../hooks/useUser";
 import { space } from "../../../theme";

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import AnimalArt from "../../../components/AnimalArt";
-import Card from "../../../components/Card";
-import Row from "../../../components/Row";
-import Stack from "../../../components/Stack";
-import Text from "../../../components/Text";
+import AnimalArt from "../../../components/art/AnimalArt";
+import Card from "../../../components/layout/Card";
+import Row from "../../../components/layout/Row";
+import Stack from "../../../components/layout/Stack";
+import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
 import { closingText, daysToClosing } from "../closing";
 import SharesBar from "../SharesBar";

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Button from "../../../components/Button";
-import EmptyState from "../../../components/EmptyState";
-import ListScreen from "../../../components/ListScreen";
+import Button from "../../../components/buttons/Button";
+import EmptyState from "../../../components/feedback/EmptyState";
+import ListScreen from "../../../components/pages/ListScreen";
 import { radius, shadow, space, TOUCH } from "../../../theme";
-import { useNow } from "../useNow";
+import { useNow } from "../../../hooks/useNow";
 
 /** A Home tab. Create is in the empty state, or floats over the cards when there are some. */
 export default function GroupList({ list, card: Card, emptyAnimal, emptyHint, ...screen }) {

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import Avatar from "../../../components/Avatar";
-import Stack from "../../../components/Stack";
-import Text from "../../../components/Text";
+import Avatar from "../../../components/art/Avatar";
+import Stack from "../../../components/layout/Stack";
+import Text from "../../../components/display/Text";
 import { useUser } from "../../../hooks/useUser";
 import { gradients, space, TOUCH } from "../../../theme";
 import NoticeBell from "../../notices/NoticeBell";

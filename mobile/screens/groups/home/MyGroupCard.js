@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Icon from "../../../components/Icon";
-import Row from "../../../components/Row";
-import Stack from "../../../components/Stack";
-import StatusPill from "../../../components/StatusPill";
-import Text from "../../../components/Text";
+import Icon from "../../../components/art/Icon";
+import Row from "../../../components/layout/Row";
+import Stack from "../../../components/layout/Stack";
+import StatusPill from "../../../components/display/StatusPill";
+import Text from "../../../components/display/Text";
 import { radius, space, tones } from "../../../theme";
 import { useFormat } from "../../../utils/format";
 import GroupCard from "./GroupCard";
-import GroupStatusPill from "../GroupStatusPill";
+import GroupStatusPill from "../../../components/display/GroupStatusPill";
 import { nextStep } from "../nextStep";
-import { organizes } from "../standing";
+import { organizes } from "../../members/standing";
 import { STEPS, stepWords, waitingText } from "../steps";
 
 export default function MyGroupCard({ group, now }) {

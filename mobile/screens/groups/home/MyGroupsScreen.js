@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { myGroupsUrl } from "../../../api/groups";
 import { groupCopies } from "../../../api/offline";
-import { useNoticeChoice } from "../../../hooks/useNoticeChoice";
+import { useNoticeChoice } from "../../notices/useNoticeChoice";
 import { useOfflineCopies } from "../../../hooks/useOfflineCopies";
 import { usePagedList } from "../../../hooks/usePagedList";
 import NoticesPrompt from "../../notices/NoticesPrompt";

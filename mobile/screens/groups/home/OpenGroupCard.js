@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Divider from "../../../components/Divider";
-import Row from "../../../components/Row";
-import StatusPill from "../../../components/StatusPill";
-import Text from "../../../components/Text";
+import Divider from "../../../components/layout/Divider";
+import Row from "../../../components/layout/Row";
+import StatusPill from "../../../components/display/StatusPill";
+import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
 import GroupCard from "./GroupCard";
-import SharePrice from "../SharePrice";
-import { activeMembership, sharesLeft } from "../standing";
+import SharePrice from "../../../components/display/SharePrice";
+import { activeMembership, sharesLeft } from "../../members/standing";
 
 function availability(group, t) {
   if (activeMembership(group)) return { label: t("groups.discover.joined"), tone: "info" };

@@ -1,11 +1,11 @@
 import { cutWeights, readKg, toHundredths } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import AmountField from "../../../components/AmountField";
-import Banner from "../../../components/Banner";
-import FormControl from "../../../components/FormControl";
-import FormField from "../../../components/FormField";
-import FormScreen from "../../../components/FormScreen";
+import AmountField from "../../../components/fields/AmountField";
+import Banner from "../../../components/feedback/Banner";
+import FormControl from "../../../components/fields/FormControl";
+import FormField from "../../../components/fields/FormField";
+import FormScreen from "../../../components/pages/FormScreen";
 import { useFormat } from "../../../utils/format";
 import { readApiKg } from "../../../utils/readers";
 import CutWeightsFields from "../../portions/CutWeightsFields";

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import Card from "../../../components/Card";
-import Chip from "../../../components/Chip";
-import Field from "../../../components/Field";
-import FormControl from "../../../components/FormControl";
-import IconButton from "../../../components/IconButton";
-import Row from "../../../components/Row";
-import Section from "../../../components/Section";
+import Card from "../../../components/layout/Card";
+import Chip from "../../../components/buttons/Chip";
+import Field from "../../../components/fields/Field";
+import FormControl from "../../../components/fields/FormControl";
+import IconButton from "../../../components/buttons/IconButton";
+import Row from "../../../components/layout/Row";
+import Section from "../../../components/layout/Section";
 import { useFormat } from "../../../utils/format";
 
 const COMMON = ["butcher", "transport"];

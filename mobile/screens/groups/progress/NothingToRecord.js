@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../../components/Banner";
-import Card from "../../../components/Card";
-import EmptyState from "../../../components/EmptyState";
-import Screen from "../../../components/Screen";
+import Banner from "../../../components/feedback/Banner";
+import Card from "../../../components/layout/Card";
+import EmptyState from "../../../components/feedback/EmptyState";
+import Screen from "../../../components/pages/Screen";
 import SharesBar from "../SharesBar";
 import RecordedFigures from "./RecordedFigures";
 import StageSteps from "./StageSteps";

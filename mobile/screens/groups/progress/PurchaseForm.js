@@ -1,12 +1,12 @@
 import { readBirr, settlementOf } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import AmountField from "../../../components/AmountField";
-import Card from "../../../components/Card";
-import FormField from "../../../components/FormField";
-import FormScreen from "../../../components/FormScreen";
-import SummaryRows from "../../../components/SummaryRows";
-import Text from "../../../components/Text";
+import AmountField from "../../../components/fields/AmountField";
+import Card from "../../../components/layout/Card";
+import FormField from "../../../components/fields/FormField";
+import FormScreen from "../../../components/pages/FormScreen";
+import SummaryRows from "../../../components/display/SummaryRows";
+import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
 import { readApiKg } from "../../../utils/readers";
 import CostFields from "./CostFields";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../../components/Banner";
-import FormScreen from "../../../components/FormScreen";
+import Banner from "../../../components/feedback/Banner";
+import FormScreen from "../../../components/pages/FormScreen";
 import RecordedFigures from "./RecordedFigures";
 import StageSteps from "./StageSteps";
 import { useStageForm } from "./useStageForm";

@@ -2,10 +2,10 @@ import { hasReached } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../../components/Banner";
-import Card from "../../../components/Card";
-import Section from "../../../components/Section";
-import SummaryRows from "../../../components/SummaryRows";
+import Banner from "../../../components/feedback/Banner";
+import Card from "../../../components/layout/Card";
+import Section from "../../../components/layout/Section";
+import SummaryRows from "../../../components/display/SummaryRows";
 import { useFormat } from "../../../utils/format";
 import { settlementRows } from "./figures";
 

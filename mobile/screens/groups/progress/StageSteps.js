@@ -2,10 +2,10 @@ import { STAGES, hasReached } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import ProgressBar from "../../../components/ProgressBar";
-import Row from "../../../components/Row";
-import Stack from "../../../components/Stack";
-import Text from "../../../components/Text";
+import ProgressBar from "../../../components/display/ProgressBar";
+import Row from "../../../components/layout/Row";
+import Stack from "../../../components/layout/Stack";
+import Text from "../../../components/display/Text";
 
 const RECORDED = ["purchased", "butchered", "ready"];
 

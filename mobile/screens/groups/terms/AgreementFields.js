@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Chips from "../../../components/Chips";
-import ConfirmSheet from "../../../components/ConfirmSheet";
-import FormField from "../../../components/FormField";
-import Stack from "../../../components/Stack";
+import Chips from "../../../components/buttons/Chips";
+import ConfirmSheet from "../../../components/sheets/ConfirmSheet";
+import FormField from "../../../components/fields/FormField";
+import Stack from "../../../components/layout/Stack";
 import { LANGUAGES } from "../../../locales";
 import {
   RITES,

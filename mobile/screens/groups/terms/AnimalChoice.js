@@ -2,11 +2,11 @@ import { ANIMALS } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import AnimalArt from "../../../components/AnimalArt";
-import Card from "../../../components/Card";
-import FieldFrame from "../../../components/FieldFrame";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import AnimalArt from "../../../components/art/AnimalArt";
+import Card from "../../../components/layout/Card";
+import FieldFrame from "../../../components/fields/FieldFrame";
+import Row from "../../../components/layout/Row";
+import Text from "../../../components/display/Text";
 import { radius, space } from "../../../theme";
 
 export default function AnimalChoice({ label, value, onChange, error }) {

@@ -4,16 +4,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { editGroup } from "../../../api/groups";
-import Button from "../../../components/Button";
-import Card from "../../../components/Card";
-import FormScreen from "../../../components/FormScreen";
-import ListRow from "../../../components/ListRow";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import FormScreen from "../../../components/pages/FormScreen";
+import ListRow from "../../../components/layout/ListRow";
 import { useForm } from "../../../hooks/useForm";
 import { useFormat } from "../../../utils/format";
 import { extensionDays } from "../closing";
 import ExtendSheet from "../ExtendSheet";
-import { payeeProblems } from "../payeeForm";
-import { useNow } from "../useNow";
+import { payeeProblems } from "../../payments/payee/payeeForm";
+import { useNow } from "../../../hooks/useNow";
 import TermsFields from "./TermsFields";
 import { TERMS_READERS, editedTermsInput, termsOf } from "./termsForm";
 

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "../../../components/Card";
-import Divider from "../../../components/Divider";
-import Icon from "../../../components/Icon";
-import Row from "../../../components/Row";
-import Stack from "../../../components/Stack";
-import SummaryRows from "../../../components/SummaryRows";
-import Text from "../../../components/Text";
+import Card from "../../../components/layout/Card";
+import Divider from "../../../components/layout/Divider";
+import Icon from "../../../components/art/Icon";
+import Row from "../../../components/layout/Row";
+import Stack from "../../../components/layout/Stack";
+import SummaryRows from "../../../components/display/SummaryRows";
+import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
 
 export default function FrozenTerms({ group }) {

@@ -8,12 +8,12 @@ import {
 } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import AmountField from "../../../components/AmountField";
-import FormChoice from "../../../components/FormChoice";
-import FormField from "../../../components/FormField";
-import MoneyCard from "../../../components/MoneyCard";
-import Stack from "../../../components/Stack";
-import Stepper from "../../../components/Stepper";
+import AmountField from "../../../components/fields/AmountField";
+import FormChoice from "../../../components/fields/FormChoice";
+import FormField from "../../../components/fields/FormField";
+import MoneyCard from "../../../components/display/MoneyCard";
+import Stack from "../../../components/layout/Stack";
+import Stepper from "../../../components/fields/Stepper";
 import { useFormat } from "../../../utils/format";
 
 /** The terms that freeze at the first join, but for the animal, with the share price they give. */

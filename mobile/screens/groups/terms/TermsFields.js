@@ -1,14 +1,14 @@
 import { addisDay } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Banner from "../../../components/Banner";
-import CityField from "../../../components/CityField";
-import DateField from "../../../components/DateField";
-import FormChoice from "../../../components/FormChoice";
-import FormField from "../../../components/FormField";
-import Section from "../../../components/Section";
-import Stack from "../../../components/Stack";
-import PayeeFields from "../PayeeFields";
+import Banner from "../../../components/feedback/Banner";
+import CityField from "../../../components/fields/CityField";
+import DateField from "../../../components/fields/DateField";
+import FormChoice from "../../../components/fields/FormChoice";
+import FormField from "../../../components/fields/FormField";
+import Section from "../../../components/layout/Section";
+import Stack from "../../../components/layout/Stack";
+import PayeeFields from "../../payments/payee/PayeeFields";
 import AgreementFields from "./AgreementFields";
 import AnimalChoice from "./AnimalChoice";
 import FrozenTerms from "./FrozenTerms";
@@ -72,7 +72,7 @@ export default function TermsFields({ form, now, group, closing }) {
         <PayeeFields form={form} />
       </Section>
 
-      <Section title={t("groups.agreement.title")} subtitle={!agreementFrozen && t(agreementHint)}>
+      <Section title={t("members.agreement.title")} subtitle={!agreementFrozen && t(agreementHint)}>
         {agreementFrozen ? (
           <Banner
             tone="neutral"

@@ -2,7 +2,7 @@ import { addisDay, readBirr, readCount, toDecimal } from "@kircha/rules";
 
 import { optional } from "../../../utils/readers";
 import { closingInstant } from "../closing";
-import { payeeInput, payeeValues } from "../payeeForm";
+import { payeeInput, payeeValues } from "../../payments/payee/payeeForm";
 import { agreementTemplate } from "./agreementTemplate";
 
 export const TERMS_READERS = {

@@ -1,0 +1,50 @@
+import { memo, useDeferredValue } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { space } from "../../theme";
+
+// Not a `gap`: when the edge of its window falls between two rows, FlatList draws every row.
+const Separator = () => <View style={styles.spaced} />;
+
+const Cell = memo(function Cell({ renderItem, item, index }) {
+  return renderItem(item, index);
+});
+
+/**
+ * The FlatList of a ListScreen. Its rows are redrawn after whatever else a tap or a keystroke
+ * changes, and `rowsInView` at a time, so that a long list never holds up the answer.
+ */
+export default function RowList({ items, renderItem, keyOf, empty, rowsInView = 6, ...list }) {
+  const rows = useDeferredValue({ items, renderItem, keyOf, empty });
+  return (
+    <FlatList
+      {...list}
+      data={rows.items}
+      keyExtractor={(item, index) => String(rows.keyOf(item, index))}
+      renderItem={({ item, index }) => (
+        <Cell renderItem={rows.renderItem} item={item} index={index} />
+      )}
+      ListEmptyComponent={rows.empty}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponentStyle={styles.spaced}
+      ListFooterComponentStyle={styles.footer}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={rowsInView}
+      maxToRenderPerBatch={rowsInView}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: space.page,
+    paddingTop: space.sm,
+    paddingBottom: space.xxl,
+  },
+  spaced: { paddingBottom: space.md },
+  footer: { paddingTop: space.md },
+});

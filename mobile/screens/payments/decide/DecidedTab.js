@@ -1,0 +1,52 @@
+import { useDeferredValue, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import EmptyState from "../../../components/feedback/EmptyState";
+import Field from "../../../components/fields/Field";
+import ListScreen from "../../../components/pages/ListScreen";
+import { searchPayments } from "../manage/ledger";
+import DecidedCard from "./DecidedCard";
+
+// Fewer than this are found faster by eye.
+const WORTH_SEARCHING = 6;
+
+export default function DecidedTab({ resource, onOpen }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState("");
+  const search = useDeferredValue(typed);
+  const book = resource.data;
+  const found = useMemo(() => (book ? searchPayments(book, search) : []), [book, search]);
+
+  return (
+    <ListScreen
+      list={resource}
+      items={found}
+      above={({ decided }) =>
+        (decided.length >= WORTH_SEARCHING || typed !== "") && (
+          <Field
+            icon="search"
+            label={t("ledger.decided.search")}
+            value={typed}
+            onChangeText={setTyped}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )
+      }
+      renderItem={(payment) => (
+        <DecidedCard
+          payment={payment}
+          title={book.accountOf(payment).displayName}
+          onOpen={onOpen}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon={search ? "search" : "receipt-outline"}
+          title={t(search ? "ledger.decided.noMatch" : "ledger.decided.empty")}
+          message={t(search ? "ledger.decided.noMatchHint" : "ledger.decided.emptyHint")}
+        />
+      }
+    />
+  );
+}

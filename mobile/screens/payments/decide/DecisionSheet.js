@@ -1,0 +1,82 @@
+import ActionSheet from "../../../components/sheets/ActionSheet";
+import Banner from "../../../components/feedback/Banner";
+import Button from "../../../components/buttons/Button";
+import SummaryRows from "../../../components/display/SummaryRows";
+import { shownReference, stateOf } from "../paymentState";
+import { useWords } from "../manage/useWords";
+
+const methodAndReference = (t, record) =>
+  [t(`payments.method.${record.method}`), shownReference(record)].filter(Boolean).join(" · ");
+
+/**
+ * A sheet that decides on `payment` as it was when the sheet opened. If the payment changes
+ * meanwhile, the decision waits until the confirmer has looked at the new one.
+ */
+export default function DecisionSheet({ book, payment, onReview, form, children, ...sheet }) {
+  const { t, format } = useWords();
+  const latest = book.payment(payment.id) ?? payment;
+  const isSettled = latest.status !== payment.status;
+  const isStale = isSettled || latest.version !== payment.version;
+  const name = book.accountOf(payment).displayName;
+  const reference = shownReference(payment);
+
+  const rows = [
+    { label: t("ledger.claim.from"), value: name },
+    { label: t("payments.field.method"), value: t(`payments.method.${payment.method}`) },
+    reference && { label: t("payments.field.reference"), value: reference },
+    {
+      label: t(`ledger.claim.${payment.status === "pending" ? "claimed" : "received"}`),
+      value: format.birr(payment.receivedCents ?? payment.amountCents),
+      strong: true,
+    },
+  ];
+
+  const change = (live) =>
+    isSettled ? (
+      <Banner
+        tone="info"
+        message={t("ledger.stale.settled", { status: t(`payments.status.${stateOf(latest)}`) })}
+      />
+    ) : (
+      <Banner
+        title={t("ledger.stale.changed", { name })}
+        message={t("ledger.stale.now", {
+          amount: format.birr(latest.amountCents),
+          details: methodAndReference(t, latest),
+        })}
+      >
+        <Button
+          compact
+          variant="secondary"
+          label={t("ledger.stale.review")}
+          onPress={() => {
+            live.reset();
+            onReview(latest);
+          }}
+        />
+      </Banner>
+    );
+
+  return (
+    <ActionSheet
+      {...sheet}
+      disabled={isStale}
+      form={{
+        ...form,
+        toInput: (values) => ({ ...(form.toInput?.(values) ?? values), version: payment.version }),
+      }}
+    >
+      {(live) =>
+        // While the request is out, the change may be this very decision.
+        isStale && !live.busy ? (
+          change(live)
+        ) : (
+          <>
+            <SummaryRows rows={rows} />
+            {children(live)}
+          </>
+        )
+      }
+    </ActionSheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { StyleSheet } from "react-native";
+
+import Avatar from "../../../components/art/Avatar";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import ListRow from "../../../components/layout/ListRow";
+import Row from "../../../components/layout/Row";
+import Stack from "../../../components/layout/Stack";
+import Text from "../../../components/display/Text";
+import { useOnline } from "../../../hooks/useOnline";
+import { useUser } from "../../../hooks/useUser";
+import { colors, radius, space } from "../../../theme";
+import { shownReference } from "../paymentState";
+import ReceiptThumb from "../receipts/ReceiptThumb";
+import PaymentFlags from "./PaymentFlags";
+import { describeConfirming } from "./effects";
+import { describeVerdict } from "../match/matching";
+import MessageExcerpt from "../match/MessageExcerpt";
+import Remark from "./Remark";
+import { useWords } from "../manage/useWords";
+
+/** A pending claim with what confirming will do. `verdict` is its mark against pasted messages. */
+export default function PendingCard({ book, payment, verdict, onOpen }) {
+  const words = useWords();
+  const { t, format } = words;
+  const online = useOnline();
+  const user = useUser();
+  const account = book.accountOf(payment);
+  const reference = shownReference(payment);
+  const receivedCents = verdict?.message?.amountCents ?? payment.amountCents;
+  const effect = describeConfirming(words, account, receivedCents, book.group);
+  const open = (kind) => onOpen({ kind, payment, verdict });
+
+  return (
+    <Card testID={`claim-${payment.id}`}>
+      <ListRow
+        left={<Avatar name={account.displayName} />}
+        title={account.displayName}
+        subtitle={format.dateTime(payment.createdAt)}
+      />
+      <Row gap="md" style={styles.slip}>
+        <Stack gap={2} flex>
+          <Text variant="heading" role={undefined} weight="bold">
+            {format.birr(payment.amountCents)}
+          </Text>
+          <Text variant="small" color="textSecondary" selectable>
+            {[t(`payments.method.${payment.method}`), reference].filter(Boolean).join(" · ")}
+          </Text>
+        </Stack>
+        {payment.receiptUrl ? <ReceiptThumb url={payment.receiptUrl} size={48} /> : null}
+      </Row>
+      <Stack gap={6}>
+        {verdict ? <Remark {...describeVerdict(words, verdict, payment)} /> : null}
+        <MessageExcerpt message={verdict?.message} />
+        <PaymentFlags payment={payment} />
+        {account.userId === user.id && <Remark tone="neutral" text={t("ledger.claim.own")} />}
+        {verdict?.result !== "not_found" && (
+          <Remark
+            tone={effect.tone}
+            icon="arrow-forward"
+            text={t("ledger.effect.ifConfirmed", { effect: effect.text })}
+          />
+        )}
+      </Stack>
+      <Row>
+        <Button
+          compact
+          variant="dangerQuiet"
+          label={t("ledger.claim.reject")}
+          disabled={!online}
+          onPress={() => open("reject")}
+          style={styles.lesser}
+        />
+        <Button
+          compact
+          variant={verdict ? "secondary" : "primary"}
+          label={t("ledger.claim.confirm")}
+          disabled={!online}
+          onPress={() => open("confirm")}
+          style={styles.main}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  slip: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.page },
+  lesser: { flex: 2 },
+  main: { flex: 3 },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet } from "react-native";
+
+import Section from "../../../components/layout/Section";
+import { space } from "../../../theme";
+import PendingCard from "../decide/PendingCard";
+import DecidedCard from "../decide/DecidedCard";
+import RefundDueCard from "../refund/RefundDueCard";
+import RefundMadeCard from "../refund/RefundMadeCard";
+
+/** Draws one of the rows that rows.js makes. `named` titles a record with its payer's name. */
+export default function LedgerRow({ book, row, named, onOpen }) {
+  const { kind, item } = row;
+  if (kind === "heading") {
+    return <Section title={row.title} subtitle={row.subtitle} style={styles.heading} />;
+  }
+  if (kind === "claim") return <PendingCard book={book} payment={item} onOpen={onOpen} />;
+  if (kind === "refundDue") return <RefundDueCard book={book} account={item} onOpen={onOpen} />;
+  const title = named ? book.accountOf(item).displayName : undefined;
+  if (kind === "refund") return <RefundMadeCard refund={item} title={title} onOpen={onOpen} />;
+  return <DecidedCard payment={item} title={title} onOpen={onOpen} />;
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.sm },
+});

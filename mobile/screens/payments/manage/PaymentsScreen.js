@@ -1,0 +1,71 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import ScreenFrame from "../../../components/pages/ScreenFrame";
+import UnderlineTabs from "../../../components/tabs/UnderlineTabs";
+import { useEntered } from "../../../hooks/useEntered";
+import { space } from "../../../theme";
+import DecidedTab from "../decide/DecidedTab";
+import ExportButton from "../statement/ExportButton";
+import MembersTab from "../collect/MembersTab";
+import OpenSheet from "./OpenSheet";
+import PendingTab from "../decide/PendingTab";
+import RefundsTab from "../refund/RefundsTab";
+import Totals from "./Totals";
+import { useGroupLedger } from "./useGroupLedger";
+
+const TABS = { pending: PendingTab, members: MembersTab, refunds: RefundsTab, decided: DecidedTab };
+const NAMES = Object.keys(TABS);
+
+export default function PaymentsScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const resource = useGroupLedger(route.params.groupId);
+  const [sheet, setSheet] = useState(null);
+  const entered = useEntered();
+  const book = resource.data;
+
+  const badges = { pending: book?.pending.length, refunds: book?.refundsDue.length };
+  const mostUrgent = !badges.pending && badges.refunds ? "refunds" : "pending";
+  const tab = NAMES.find((name) => name === route.params.tab) ?? mostUrgent;
+  const Tab = TABS[tab];
+  const showTab = (name) => navigation.setParams({ tab: name });
+
+  function open(next) {
+    // Once work has begun on a tab, finishing it must not switch to another.
+    showTab(tab);
+    setSheet(next);
+  }
+
+  const top = entered && book && (
+    <>
+      <Totals book={book} />
+      <UnderlineTabs
+        style={styles.tabs}
+        value={tab}
+        onChange={showTab}
+        options={NAMES.map((value) => ({
+          value,
+          label: t(`ledger.tabs.${value}`),
+          badge: badges[value],
+        }))}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      title={t("ledger.title")}
+      top={top}
+      headerRight={book && <ExportButton group={book.group} />}
+    >
+      <Tab resource={resource} onOpen={open} onTab={showTab} />
+      <OpenSheet book={book} sheet={sheet} onChange={setSheet} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Edge to edge, so that four tabs with badges fit and the list slides under their rule.
+  tabs: { marginHorizontal: -space.page, marginTop: -space.sm, marginBottom: -space.sm },
+});

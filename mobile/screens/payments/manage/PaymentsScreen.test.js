@@ -1,0 +1,148 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+import { goOffline, refusal, renderScreen, settle, toasts } from "../../../testing";
+import BillPayments from "./BillPayments";
+import MemberPaymentsScreen from "../collect/MemberPaymentsScreen";
+import PaymentsScreen from "./PaymentsScreen";
+import { BEKELE, CHALTU, claim, confirmed, paymentsReply } from "./samples";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-file-system", () => ({
+  Paths: { cache: "file:///cache" },
+  File: jest.fn(function (folder, name) {
+    Object.assign(this, { uri: `${folder}/${name}`, write: jest.fn() });
+  }),
+}));
+
+const PAYMENTS = "GET /groups/g1/payments";
+const button = (name) => screen.getAllByRole("button", { name }).at(-1);
+
+async function press(name) {
+  fireEvent.press(button(name));
+  await settle();
+}
+
+const show = (items, { replies, params, Screen = PaymentsScreen } = {}) =>
+  renderScreen(Screen, {
+    params: { groupId: "g1", ...params },
+    replies: { [PAYMENTS]: paymentsReply(items), ...replies },
+  });
+
+test("a decision names the version that was seen, until the new claim is reviewed", async () => {
+  const CONFIRM = "POST /contributions/c1/confirm";
+  const server = await show([claim(1, BEKELE, { flags: ["reused"] })]);
+  expect(screen.getByText(/stood on an earlier claim/)).toBeTruthy();
+  await press("Confirm");
+  server.reply({
+    [PAYMENTS]: paymentsReply([claim(1, BEKELE, { version: 2, amountCents: 100 })]),
+    [CONFIRM]: ({ body }) => (body.version === 2 ? {} : refusal(409, "claim_changed")),
+  });
+  await press("Confirm payment");
+  expect(await screen.findByText("Sample Bekele has changed this claim")).toBeTruthy();
+  expect(button("Confirm payment")).toBeDisabled();
+  await press("Review the new claim");
+  await press("Confirm payment");
+  expect(server.sent(CONFIRM)).toEqual([{ version: 1 }, { version: 2 }]);
+});
+
+test("rejecting needs a reason", async () => {
+  const REJECT = "POST /contributions/c1/reject";
+  const server = await show([claim(1, BEKELE)], { replies: { [REJECT]: {} } });
+  await press("Reject");
+  await press("Reject payment");
+  expect(screen.getByText("Fill this in.")).toBeTruthy();
+  fireEvent.press(screen.getByRole("radio", { name: "Wrong reference" }));
+  await press("Reject payment");
+  expect(server.sent(REJECT)).toEqual([{ reason: "Wrong reference", version: 1 }]);
+});
+
+test("offline, the queue is shown and nothing can be decided", async () => {
+  await show([claim(1, BEKELE)]);
+  await goOffline();
+  for (const name of ["Confirm", "Reject", "Export CSV"]) expect(button(name)).toBeDisabled();
+});
+
+test("with nothing pending it opens on the refunds that are due", async () => {
+  const server = await show([confirmed(1, BEKELE, 550_000)], { replies: { "POST /refunds": {} } });
+  await press("Record refund");
+  fireEvent.changeText(screen.getByLabelText("Reference"), "RFD0000001");
+  await press("Mark as refunded");
+  expect(server.sent("POST /refunds")).toEqual([
+    {
+      id: expect.any(String),
+      membershipId: BEKELE.id,
+      amountCents: 50_000,
+      method: "telebirr",
+      reference: "RFD0000001",
+    },
+  ]);
+});
+
+test("the reminder goes to the share sheet and leaves out those whose money is pending", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  await show([claim(1, BEKELE)], { params: { tab: "members" } });
+  await press("Remind 1 member who owes");
+  const [{ message }] = share.mock.lastCall;
+  expect(message).toMatch(/Sample Chaltu[^]*telebirr: 0900000000[^]*\/app\/group\/g1$/);
+  expect(message).not.toMatch("Bekele");
+});
+
+test("a member with a pending claim cannot be released", async () => {
+  const params = { membershipId: CHALTU.id };
+  await show([claim(1, CHALTU)], { Screen: MemberPaymentsScreen, params });
+  expect(button("Confirm")).toBeEnabled();
+  expect(screen.queryByText("Release from the group")).toBeNull();
+});
+
+test("only a screenful of a thousand payments is drawn", async () => {
+  const items = Array.from({ length: 1000 }, (_, n) => confirmed(n, BEKELE, 100));
+  await show(items, { params: { tab: "decided" } });
+  expect(screen.getAllByText("Sample Bekele").length).toBeLessThan(50);
+});
+
+test("the export reaches the share sheet byte for byte", async () => {
+  const bytes = Uint8Array.from([0xef, 0xbb, 0xbf, 0x61]);
+  await show([], { replies: { "GET /groups/g1/ledger.csv": () => bytes.buffer } });
+  await press("Export CSV");
+  expect(File.mock.instances.at(-1).write).toHaveBeenCalledWith(bytes);
+  expect(shareAsync).toHaveBeenCalledWith(
+    "file:///cache/kircha-የገና-ox.csv",
+    expect.objectContaining({ mimeType: "text/csv" }),
+  );
+});
+
+test("a failed export says so", async () => {
+  await show([], { replies: { "GET /groups/g1/ledger.csv": refusal(500, "server_error") } });
+  await press("Export CSV");
+  await waitFor(() => expect(toasts()).toContain("The export failed"));
+});
+
+test("an order's claim is confirmed, and its cash recorded, with the same sheets", async () => {
+  const payment = claim(1, {}, { orderId: BEKELE.id, amountCents: 200_000 });
+  const order = {
+    ...BEKELE,
+    status: "placed",
+    owedCents: 500_000,
+    paidCents: 0,
+    pendingCents: 200_000,
+    remainingCents: 500_000,
+    refundDueCents: 0,
+    charges: [{ kind: "order", amountCents: 500_000 }],
+    contributions: [payment],
+    refunds: [],
+  };
+  const server = await renderScreen(() => <BillPayments account={order} />, {
+    replies: { "POST /contributions": {}, "POST /contributions/c1/confirm": {} },
+  });
+  await press("Confirm");
+  await press("Confirm payment");
+  await press("Record cash");
+  await press("Record cash");
+  expect(server.sent("POST /contributions/c1/confirm")).toEqual([{ version: 1 }]);
+  expect(server.sent("POST /contributions")).toEqual([
+    { id: expect.any(String), orderId: order.id, amountCents: 300_000, method: "cash" },
+  ]);
+});

@@ -1,0 +1,31 @@
+import { useEffect, useMemo } from "react";
+
+import { groupPaymentsUrl } from "../../../api/payments";
+import { usePagedList } from "../../../hooks/usePagedList";
+import { openBook } from "./ledger";
+
+/**
+ * A group's book as a resource. Searching and matching need every payment, so the rare group that
+ * has more than one page loads the rest at once.
+ */
+export function useGroupLedger(groupId) {
+  const list = usePagedList(groupPaymentsUrl(groupId));
+  const { data, items, hasMore, moreError, loadMore } = list;
+
+  useEffect(() => {
+    if (hasMore && !moreError) loadMore();
+  }, [hasMore, moreError, loadMore]);
+
+  const book = useMemo(
+    () =>
+      data &&
+      openBook({
+        group: data.group,
+        accounts: data.members,
+        payments: items,
+        refunds: data.refunds,
+      }),
+    [data, items],
+  );
+  return { ...list, data: book };
+}

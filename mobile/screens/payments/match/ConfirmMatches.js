@@ -1,0 +1,37 @@
+import { sum } from "@kircha/rules";
+
+import ActionError from "../../../components/feedback/ActionError";
+import Button from "../../../components/buttons/Button";
+import Text from "../../../components/display/Text";
+import { useOnline } from "../../../hooks/useOnline";
+import { bulkEffect } from "../decide/effects";
+import { useWords } from "../manage/useWords";
+
+/** The one button for all exact matches, under what it will do. */
+export default function ConfirmMatches({ book, claims, action }) {
+  const { t, format } = useWords();
+  const online = useOnline();
+  const { paidCount, fundsGroup, refundDueCents } = bulkEffect(book, claims);
+  const parts = [
+    format.birr(sum(claims, (claim) => claim.amountCents)),
+    paidCount > 0 && t("match.paidCount", { count: paidCount }),
+    fundsGroup && t("ledger.effect.funds"),
+    refundDueCents > 0 && t("ledger.effect.over", { amount: format.birr(refundDueCents) }),
+  ];
+  return (
+    <>
+      {/* The button is the retry: it sends the claims that are on the list now. */}
+      <ActionError action={{ error: action.error }} />
+      <Text variant="small" color="textSecondary" align="center">
+        {parts.filter(Boolean).join(" · ")}
+      </Text>
+      <Button
+        icon="checkmark-done"
+        label={t("match.confirmAll", { count: claims.length })}
+        busy={action.busy}
+        disabled={!online}
+        onPress={() => action.run(claims)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import BottomSheet from "../../../components/sheets/BottomSheet";
+import Button from "../../../components/buttons/Button";
+import Field from "../../../components/fields/Field";
+
+/** Pasting by hand, for when the clipboard is refused. */
+export default function PasteSheet({ messages, onClose }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState("");
+  const { problem } = messages;
+
+  function change(typed) {
+    setText(typed);
+    if (problem) messages.clearProblem();
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={t("match.byHand")}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t("match.run")}
+          disabled={text.trim() === ""}
+          onPress={() => messages.add(text) && onClose()}
+        />
+      }
+    >
+      <Field
+        multiline
+        rows={6}
+        label={t("match.field")}
+        hint={t("match.fieldHint")}
+        error={problem && t(`match.problem.${problem}`)}
+        value={text}
+        onChangeText={change}
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+      />
+    </BottomSheet>
+  );
+}

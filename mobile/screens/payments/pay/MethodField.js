@@ -1,0 +1,27 @@
+import { METHODS, WALLETS } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import SelectField from "../../../components/fields/SelectField";
+import { METHOD_INITIALS } from "../methods";
+
+function iconOf(method) {
+  if (method === "cash") return "cash-outline";
+  return WALLETS.includes(method) ? "phone-portrait-outline" : "business-outline";
+}
+
+export default function MethodField({ methods = METHODS, label, ...props }) {
+  const { t } = useTranslation();
+  const options = methods.map((method) => ({
+    value: method,
+    label: t(`payments.method.${method}`),
+    initials: METHOD_INITIALS[method],
+  }));
+  return (
+    <SelectField
+      label={label ?? t("payments.field.method")}
+      options={options}
+      icon={props.value ? iconOf(props.value) : undefined}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import { amountToPay, toDecimal } from "@kircha/rules";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { submitContribution } from "../../../api/payments";
+import Banner from "../../../components/feedback/Banner";
+import Button from "../../../components/buttons/Button";
+import FormScreen from "../../../components/pages/FormScreen";
+import Screen from "../../../components/pages/Screen";
+import Section from "../../../components/layout/Section";
+import { useFormat } from "../../../utils/format";
+import BalanceCard from "../track/BalanceCard";
+import PasteMessage from "./PasteMessage";
+import PayeeAccounts from "./PayeeAccounts";
+import { isClosed } from "../paymentState";
+import ReceiptField from "../receipts/ReceiptField";
+import StandingBanners from "../track/StandingBanners";
+import { payDraftKey, usualMethod } from "./transfer";
+import TransferFields from "./TransferFields";
+import { useLostReply } from "./useLostReply";
+import { useTransfer } from "./useTransfer";
+
+export default function PayForm({ resource }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const account = resource.data;
+  const { id, groupId, payee } = account;
+  const [another, setAnother] = useState(false);
+  const [recovered, setRecovered] = useState(null);
+  const toPay = amountToPay(account);
+  const closed = isClosed(account);
+
+  const leave = () =>
+    groupId
+      ? navigation.popTo("GroupDetail", { groupId })
+      : navigation.popTo("OrderDetail", { orderId: id });
+  const openRecords = () =>
+    groupId ? navigation.navigate("MyPayments", { membershipId: id }) : leave();
+
+  const { form, screen, paste, receipt } = useTransfer(account, {
+    draft: payDraftKey(account),
+    initial: {
+      amountCents: toPay > 0 ? toDecimal(toPay) : "",
+      method: usualMethod(account),
+      reference: "",
+    },
+    creates: true,
+    submit: submitContribution,
+    onDone: leave,
+  });
+
+  useLostReply(account, {
+    paused: form.busy,
+    onFound(payment) {
+      form.reset();
+      setAnother(false);
+      setRecovered(payment);
+    },
+  });
+
+  const standing = (
+    <>
+      {recovered && (
+        <Banner
+          tone="success"
+          title={t("payments.pay.recovered", { amount: format.birr(recovered.amountCents) })}
+          message={t("payments.pay.recoveredWhy")}
+        />
+      )}
+      <BalanceCard account={account} />
+      <StandingBanners account={account} onOpenRecords={openRecords} />
+    </>
+  );
+
+  if (account.mustAcceptAgreement) {
+    const read = () => navigation.navigate("Agreement", { groupId });
+    return (
+      <Screen
+        resource={resource}
+        footer={<Button label={t("payments.pay.readAgreement")} onPress={read} />}
+      >
+        {standing}
+        <Banner
+          icon="document-text-outline"
+          title={t("payments.pay.agreementChanged")}
+          message={t("payments.pay.agreementFirst")}
+        />
+      </Screen>
+    );
+  }
+
+  // With nothing to pay, an empty form would suggest otherwise.
+  if (toPay === 0 && !closed && !another && !form.dirty && !form.busy) {
+    return (
+      <Screen resource={resource} footer={<Button label={t("ui.done")} onPress={leave} />}>
+        {standing}
+        <Button
+          variant="quiet"
+          label={t("payments.pay.another")}
+          onPress={() => setAnother(true)}
+        />
+      </Screen>
+    );
+  }
+
+  const sends = toPay > 0;
+  const name = payee.receivingAccountName;
+  return (
+    <FormScreen {...screen} resource={resource} submitLabel={t("payments.pay.submit")}>
+      {standing}
+      {sends && account.isOrganizer && <Banner tone="info" message={t("payments.pay.ownShare")} />}
+      {sends && (
+        <Section title={t("payments.pay.send")} subtitle={name && t("payments.pay.to", { name })}>
+          <PayeeAccounts account={account} />
+        </Section>
+      )}
+      <Section gap="lg" title={t(sends ? "payments.pay.report" : "payments.pay.reportEarlier")}>
+        {payee.acceptedMethods.some((method) => method !== "cash") && (
+          <PasteMessage form={form} paste={paste} />
+        )}
+        <TransferFields form={form} paste={paste} account={account} />
+        <ReceiptField {...receipt} />
+      </Section>
+    </FormScreen>
+  );
+}

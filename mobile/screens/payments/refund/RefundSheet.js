@@ -1,0 +1,84 @@
+import { formatBirr, readBirr, toDecimal, transferSchema } from "@kircha/rules";
+import { useState } from "react";
+
+import { recordRefund } from "../../../api/payments";
+import ActionSheet from "../../../components/sheets/ActionSheet";
+import AmountField from "../../../components/fields/AmountField";
+import CopyRow from "../../../components/buttons/CopyRow";
+import FormChoice from "../../../components/fields/FormChoice";
+import FormField from "../../../components/fields/FormField";
+import MethodField from "../pay/MethodField";
+import { payerOf } from "../paymentState";
+import { recordsOf } from "../manage/ledger";
+import { useWords } from "../manage/useWords";
+
+export default function RefundSheet({ book, account, onClose }) {
+  const { t, format } = useWords();
+  const [refundCount] = useState(() => recordsOf(account, book.refunds).length);
+  const due = account.refundDueCents;
+  const lastPaid = recordsOf(account, book.decided).find(({ status }) => status === "confirmed");
+  const toOthers = account.phone ? "sendFirst" : "askWhere";
+  const [advice, method] = account.isOrganizer ? ["own", "cash"] : [toOthers, lastPaid?.method];
+
+  function afterwards({ amountCents }) {
+    const { value } = readBirr(amountCents);
+    if (value === due) return t("ledger.refund.inFull");
+    const isPart = value > 0 && value < due;
+    return isPart ? t("ledger.refund.inPart", { amount: format.birr(due - value) }) : undefined;
+  }
+
+  return (
+    <ActionSheet
+      title={t("ledger.refund.title", { name: account.displayName })}
+      message={t(`ledger.refund.${advice}`, { amount: format.birr(due) })}
+      confirmLabel={t("ledger.refund.action")}
+      onClose={onClose}
+      form={{
+        // With the count in its key, the id of a refund whose reply was lost never serves the next.
+        draft: `refund:${account.id}:${refundCount}`,
+        initial: { amountCents: toDecimal(due), method, reference: "" },
+        read: { amountCents: readBirr },
+        toInput: ({ reference, ...values }) => ({
+          ...values,
+          ...payerOf(account),
+          ...(values.method !== "cash" && { reference }),
+        }),
+        schema: transferSchema,
+        check: ({ amountCents }) => ({
+          amountCents: amountCents > due && {
+            code: "refund_too_large",
+            params: { amount: formatBirr(due) },
+          },
+        }),
+        creates: true,
+        submit: recordRefund,
+        success: t("ledger.refund.done"),
+      }}
+    >
+      {(form) => (
+        <>
+          {advice === "sendFirst" ? (
+            <CopyRow spaced label={t("ledger.member.phone")} value={account.phone} />
+          ) : null}
+          <FormField
+            form={form}
+            name="amountCents"
+            as={AmountField}
+            label={t("payments.field.amount")}
+            hint={afterwards(form.values)}
+          />
+          <FormChoice form={form} name="method" as={MethodField} />
+          {form.values.method !== "cash" && (
+            <FormField
+              form={form}
+              name="reference"
+              label={t("payments.field.reference")}
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          )}
+        </>
+      )}
+    </ActionSheet>
+  );
+}

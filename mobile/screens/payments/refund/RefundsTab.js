@@ -1,0 +1,40 @@
+import EmptyState from "../../../components/feedback/EmptyState";
+import ListScreen from "../../../components/pages/ListScreen";
+import { totalOf } from "../manage/ledger";
+import LedgerRow from "../manage/LedgerRow";
+import { section } from "../manage/rows";
+import StatementCard from "../statement/StatementCard";
+import { useWords } from "../manage/useWords";
+
+export default function RefundsTab({ resource, onOpen }) {
+  const { t, format } = useWords();
+  const rows = ({ refundsDue, refunds }) => [
+    ...section("refundDue", refundsDue, {
+      title: t("ledger.section.refundsDue"),
+      subtitle: t("ledger.refund.dueTotal", {
+        count: refundsDue.length,
+        amount: format.birr(totalOf(refundsDue, "refundDueCents")),
+      }),
+    }),
+    ...section("refund", refunds, {
+      title: t("ledger.section.refundsMade"),
+      subtitle: refundsDue.length === 0 ? t("ledger.refund.allDone") : undefined,
+    }),
+  ];
+  return (
+    <ListScreen
+      list={resource}
+      items={rows}
+      keyOf={(row) => row.key}
+      renderItem={(row) => <LedgerRow named book={resource.data} row={row} onOpen={onOpen} />}
+      empty={
+        <EmptyState
+          icon="return-down-back"
+          title={t("ledger.refund.empty")}
+          message={t("ledger.refund.emptyHint")}
+        />
+      }
+      below={({ group }) => group.settlement && <StatementCard group={group} />}
+    />
+  );
+}

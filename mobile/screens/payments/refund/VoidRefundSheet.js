@@ -1,0 +1,36 @@
+import { reasonSchema } from "@kircha/rules";
+
+import { voidRefund } from "../../../api/payments";
+import ActionSheet from "../../../components/sheets/ActionSheet";
+import ReasonField from "../../../components/fields/ReasonField";
+import { useWords } from "../manage/useWords";
+
+export default function VoidRefundSheet({ book, refund, onClose }) {
+  const { t, format } = useWords();
+  return (
+    <ActionSheet
+      danger
+      title={t("ledger.void.title")}
+      message={t("ledger.void.effect", {
+        name: book.accountOf(refund).displayName,
+        amount: format.birr(refund.amountCents),
+      })}
+      confirmLabel={t("ledger.void.action")}
+      onClose={onClose}
+      form={{
+        draft: `void:${refund.id}`,
+        initial: { reason: "" },
+        schema: reasonSchema,
+        submit: (input) => voidRefund(refund.id, input),
+        success: t("ledger.void.done"),
+      }}
+    >
+      {(form) => (
+        <ReasonField
+          form={form}
+          reasons={["mistake", "failed"].map((key) => t(`ledger.void.reasons.${key}`))}
+        />
+      )}
+    </ActionSheet>
+  );
+}

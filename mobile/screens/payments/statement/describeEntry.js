@@ -1,0 +1,133 @@
+import { sum } from "@kircha/rules";
+
+import { shownReference } from "../paymentState";
+
+const MONEY_IN = { icon: "checkmark", tone: "success" };
+const CLAIM = { icon: "time-outline", tone: "warning" };
+const UNDONE = { icon: "arrow-undo-outline", tone: "error" };
+const PERSON = { icon: "person-outline", tone: "neutral" };
+const STAGE = { icon: "flag-outline", tone: "success" };
+const EDIT = { icon: "create-outline", tone: "neutral" };
+
+const LOOKS = {
+  payment_submitted: CLAIM,
+  payment_resubmitted: CLAIM,
+  payment_confirmed: MONEY_IN,
+  cash_recorded: MONEY_IN,
+  payment_rejected: { icon: "close", tone: "error" },
+  payment_reversed: UNDONE,
+  payment_retracted: { ...UNDONE, tone: "neutral" },
+  receipt_attached: { icon: "receipt-outline", tone: "neutral" },
+  refund_recorded: { icon: "return-down-back-outline", tone: "info" },
+  refund_voided: UNDONE,
+  member_joined: PERSON,
+  member_added: PERSON,
+  shares_added: PERSON,
+  share_passed: PERSON,
+  member_withdrew: PERSON,
+  member_released: PERSON,
+  handed_over: MONEY_IN,
+  handover_missed: CLAIM,
+  group_created: STAGE,
+  group_funded: STAGE,
+  group_reopened: { ...STAGE, tone: "warning" },
+  group_purchased: STAGE,
+  group_butchered: STAGE,
+  group_ready: STAGE,
+  group_completed: STAGE,
+  group_cancelled: { icon: "close", tone: "error" },
+};
+
+const listOrDash = (items) => items.join(", ") || "–";
+
+/** How each field that an entry can report as changed is written. */
+function fieldWriters(t, format) {
+  const method = (id) => t(`payments.method.${id}`);
+  return {
+    title: String,
+    animal: (animal) => t(`ui.animal.${animal}`),
+    targetPriceCents: format.birr,
+    shareCount: String,
+    deliveryFeeCents: format.birr,
+    city: format.city,
+    pickupPoint: String,
+    acceptedMethods: (ids) => listOrDash(ids.map(method)),
+    receivingAccountName: String,
+    receivingAccounts: (accounts) =>
+      listOrDash(Object.entries(accounts).map(([id, number]) => `${method(id)} ${number}`)),
+    actualPriceCents: format.birr,
+    liveWeightKg: format.apiKg,
+    costs: (costs) =>
+      listOrDash(costs.map((cost) => `${cost.label} ${format.birr(cost.amountCents)}`)),
+    meatKg: format.apiKg,
+    cutWeights: (weights) =>
+      listOrDash(
+        Object.entries(weights).map(([id, kg]) => `${t(`portions.cut.${id}`)} ${format.apiKg(kg)}`),
+      ),
+  };
+}
+
+function changesOf({ from, to }, t, format) {
+  if (!to) return [];
+  return Object.entries(fieldWriters(t, format)).flatMap(([name, write]) => {
+    const [before, after] = [from[name], to[name]].map((value) =>
+      value === null || value === undefined ? "–" : write(value),
+    );
+    if (before === after) return [];
+    return t("payments.history.change", {
+      field: t(`payments.history.field.${name}`),
+      before,
+      after,
+    });
+  });
+}
+
+/** i18next's context, for the types that have more than one sentence. */
+function variantOf({ type, data }) {
+  if (type === "payment_confirmed") return data.selfConfirmed ? "own" : undefined;
+  if (type === "group_cancelled") return data.by;
+  if (type === "order_updated") return data.status;
+  return data.collection;
+}
+
+/** A history entry as `{ icon, tone, sentence, details, label }`, in the reader's language. */
+export function describeEntry(entry, t, format) {
+  const { type, data } = entry;
+  const say = (key, more) => t(`payments.history.${key}`, more);
+  const cents =
+    data.receivedCents ?? data.amountCents ?? data.actualPriceCents ?? data.totalCents ?? 0;
+  const shares = data.added ?? data.shares ?? data.shareCount;
+  const costsCents = type === "group_purchased" ? sum(data.costs, (cost) => cost.amountCents) : 0;
+  const reference = data.reference && shownReference(data);
+
+  // A newer server may write a type that this app does not know.
+  const sentence = t([`payments.history.entry.${type}`, "payments.history.unknown"], {
+    context: variantOf(entry),
+    actor: entry.actorName,
+    name: entry.subjectName,
+    newName: data.newName,
+    amount: format.birr(cents),
+    method: data.method && t(`payments.method.${data.method}`),
+    shares: shares && t("payments.history.shares", { count: shares }),
+    version: data.agreementVersion,
+    date: data.closesAt && format.date(data.closesAt),
+    kg: data.meatKg && format.apiKg(data.meatKg),
+  });
+
+  const details = [
+    data.receivedCents &&
+      data.receivedCents !== data.amountCents &&
+      say("claimed", { amount: format.birr(data.amountCents) }),
+    data.feeChangeCents && say("fee", { amount: format.signedBirr(data.feeChangeCents) }),
+    costsCents && say("costs", { amount: format.birr(costsCents) }),
+    reference && say("reference", { reference }),
+    data.reason && say("reason", { reason: data.reason }),
+    data.note && say("note", { note: data.note }),
+    ...changesOf(data, t, format),
+  ].filter(Boolean);
+
+  let label = null;
+  if (data.selfConfirmed) label = say("selfConfirmed");
+  else if (type === "cash_recorded") label = say("recordedCash");
+  return { ...(LOOKS[type] ?? EDIT), sentence, details, label };
+}

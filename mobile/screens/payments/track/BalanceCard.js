@@ -1,0 +1,51 @@
+import { amountToPay } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import MoneyCard from "../../../components/display/MoneyCard";
+import StatusPill from "../../../components/display/StatusPill";
+import { useFormat } from "../../../utils/format";
+
+/** The one figure that matters now. Money that is on its way is never shown as still to send. */
+function headline(account) {
+  const { owedCents, paidCents, pendingCents, remainingCents, refundDueCents } = account;
+  if (refundDueCents > 0) return ["refundDue", refundDueCents];
+  if (amountToPay(account) > 0) {
+    return [pendingCents > 0 ? "afterPending" : "remaining", amountToPay(account)];
+  }
+  if (remainingCents > 0 || (owedCents === 0 && pendingCents > 0)) return ["waiting", pendingCents];
+  return owedCents > 0 ? ["paidInFull", paidCents] : ["nothingOwed", 0];
+}
+
+/** A membership's or an order's balance, and the charges behind it. */
+export default function BalanceCard({ account, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [kind, cents] = headline(account);
+  const why = account.charges.map(({ kind: charge, amountCents }) =>
+    t(`payments.charge.${charge}`, {
+      count: account.shares,
+      // A sum never parts from its unit at the end of a line.
+      amount: format.birr(amountCents).replace(" ", "\u00a0"),
+    }),
+  );
+
+  const badge = kind === "paidInFull" && (
+    <StatusPill tone="success" icon="checkmark" label={t("payments.balance.paid")} />
+  );
+
+  return (
+    <MoneyCard
+      testID="balance"
+      label={t(`payments.balance.${kind}`)}
+      amount={format.birr(cents)}
+      badge={badge}
+      caption={why.join("\n")}
+      figures={["owed", "paid", "pending"].map((name) => ({
+        label: t(`payments.balance.${name}`),
+        value: format.birr(account[`${name}Cents`]),
+      }))}
+    >
+      {children}
+    </MoneyCard>
+  );
+}

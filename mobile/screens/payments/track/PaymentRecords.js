@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+
+import Card from "../../../components/layout/Card";
+import CopyRow from "../../../components/buttons/CopyRow";
+import Section from "../../../components/layout/Section";
+import Text from "../../../components/display/Text";
+import PaymentCard from "./PaymentCard";
+import { shownReference } from "../paymentState";
+import RefundRow from "./RefundRow";
+import { useLostReply } from "../pay/useLostReply";
+
+/** A payer's own payments and refunds, for a membership or an order. */
+export default function PaymentRecords({ account }) {
+  const { t } = useTranslation();
+  const { contributions, refunds } = account;
+  useLostReply(account);
+
+  return (
+    <>
+      {contributions.length > 0 && (
+        <Section title={t("payments.record.payments")}>
+          {contributions.map((payment) => (
+            <PaymentCard key={payment.id} payment={payment} account={account} />
+          ))}
+        </Section>
+      )}
+      {refunds.length > 0 && (
+        <Section title={t("payments.record.refunds")}>
+          {refunds.map((refund) => (
+            <Card key={refund.id}>
+              <RefundRow refund={refund} />
+              {shownReference(refund) && (
+                <CopyRow label={t("payments.field.reference")} value={refund.reference} />
+              )}
+              {refund.voidReason && (
+                <Text variant="small" color="textSecondary">
+                  {t("payments.record.voided", { reason: refund.voidReason })}
+                </Text>
+              )}
+            </Card>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

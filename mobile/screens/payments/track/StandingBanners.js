@@ -1,0 +1,46 @@
+import { amountToPay } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
+
+import Banner from "../../../components/feedback/Banner";
+import { useFormat } from "../../../utils/format";
+import { isClosed, wordingFor } from "../paymentState";
+
+function closedKind({ groupId, leftAt, releaseReason }) {
+  if (!groupId) return "orderCancelled";
+  if (!leftAt) return "groupCancelled";
+  return releaseReason ? "released" : "left";
+}
+
+/** Says whether more money should be sent. `onOpenRecords` leads to the payer's own payments. */
+export default function StandingBanners({ account, onOpenRecords }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const say = (key, more) => t(`payments.standing.${key}`, { ...wordingFor(account), ...more });
+  const closed = isClosed(account);
+  const rest = amountToPay(account);
+
+  return (
+    <>
+      {closed && (
+        <Banner
+          tone="neutral"
+          title={say(closedKind(account), { reason: account.releaseReason })}
+          message={say("sendNoMore")}
+        />
+      )}
+      {account.pendingCents > 0 && (
+        <Banner
+          tone="info"
+          icon="time-outline"
+          title={say("pending", { amount: format.birr(account.pendingCents) })}
+          message={rest > 0 ? say("sendRest", { amount: format.birr(rest) }) : say("sendNothing")}
+          onPress={onOpenRecords}
+        />
+      )}
+      {account.rejectedCount > 0 && rest > 0 && (
+        <Banner title={say("rejected")} message={say("rejectedNext")} onPress={onOpenRecords} />
+      )}
+      {account.refundDueCents > 0 && <Banner tone="info" message={say("refundDue")} />}
+    </>
+  );
+}
