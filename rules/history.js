@@ -1,38 +1,74 @@
-/** Every kind of history entry. The server writes no other, and the app has a sentence for each. */
-export const HISTORY_TYPES = [
-  "group_created",
-  "terms_changed",
-  "accounts_changed",
-  "agreement_changed",
-  "closing_changed",
-  "group_extended",
-  "member_joined",
-  "shares_added",
-  "agreement_accepted",
-  "collection_changed",
-  "member_withdrew",
-  "member_released",
-  "payment_submitted",
-  "payment_resubmitted",
-  "payment_retracted",
-  "receipt_attached",
-  "payment_confirmed",
-  "cash_recorded",
-  "payment_rejected",
-  "payment_reversed",
-  "reference_freed",
-  "refund_recorded",
-  "refund_voided",
-  "group_funded",
-  "group_reopened",
-  "group_purchased",
-  "group_butchered",
-  "group_corrected",
-  "group_ready",
-  "handed_over",
-  "handover_missed",
-  "group_completed",
-  "group_cancelled",
-  "order_placed",
-  "order_updated",
-];
+// Every kind of history entry, and who is told of it. The server writes no other kind, and the app
+// has a sentence for each. A row, or a function from the entry's data to a row, maps audiences to
+// the kind of notice that they get:
+//   group       the organizer and the current members
+//   owed        those who have left and are still owed money
+//   holder      whoever holds the share, or placed the order
+//   confirmers  those who run the group; for an order, the operators
+
+const NOBODY = {};
+
+const WHO_IS_TOLD = {
+  // The group's terms
+  group_created: NOBODY,
+  terms_changed: NOBODY,
+  accounts_changed: { group: "accounts_changed" },
+  agreement_changed: { group: "agreement_changed" },
+  closing_changed: NOBODY,
+  group_extended: { group: "group_extended" },
+
+  // Its stages
+  group_funded: { group: "group_funded" },
+  group_reopened: { group: "group_reopened" },
+  group_purchased: { group: "group_purchased" },
+  group_butchered: { group: "group_butchered" },
+  group_corrected: { group: "group_corrected" },
+  group_ready: { group: "group_ready" },
+  group_completed: { group: "group_completed" },
+  group_cancelled: { group: "group_cancelled", owed: "group_cancelled" },
+
+  // Members
+  member_joined: { confirmers: "member_joined" },
+  member_added: { confirmers: "member_joined" },
+  member_renamed: NOBODY,
+  shares_added: { confirmers: "shares_added" },
+  agreement_accepted: NOBODY,
+  collection_changed: NOBODY,
+  member_withdrew: { confirmers: "member_withdrew" },
+  member_released: { holder: "member_released" },
+  member_readmitted: { holder: "member_readmitted" },
+  share_passed: { holder: "share_passed", confirmers: "share_passed" },
+  co_organizer_appointed: { group: "co_organizer_appointed" },
+  co_organizer_ended: { group: "co_organizer_ended" },
+
+  // Payments
+  payment_submitted: { confirmers: "payment_submitted" },
+  payment_resubmitted: { confirmers: "payment_submitted" },
+  payment_retracted: NOBODY,
+  receipt_attached: NOBODY,
+  payment_confirmed: { holder: "payment_confirmed" },
+  cash_recorded: { holder: "payment_confirmed" },
+  payment_rejected: { holder: "payment_rejected" },
+  payment_reversed: { holder: "payment_reversed" },
+  reference_freed: { holder: "payment_rejected" },
+  refund_recorded: { holder: "refund_recorded" },
+  refund_voided: { holder: "refund_voided" },
+
+  // Collecting
+  handed_over: { holder: "handed_over" },
+  handover_missed: { holder: "handover_missed" },
+
+  // The Shop
+  order_placed: { confirmers: "order_placed" },
+  // Placed and Paid follow from a payment, which has its own notice.
+  order_updated: ({ status }) =>
+    status === "placed" || status === "paid" ? NOBODY : { holder: "order_updated" },
+};
+
+export const HISTORY_TYPES = Object.keys(WHO_IS_TOLD);
+
+export function whoIsTold(type, data) {
+  const row = WHO_IS_TOLD[type];
+  if (!row) throw new Error(`Unlisted history type: ${type}`);
+  return typeof row === "function" ? row(data) : row;
+}

@@ -19,6 +19,11 @@ export const NOTICE_TYPES = {
   member_joined: ["name", "shares"],
   member_withdrew: ["name"],
   member_released: ["reason"],
+  member_readmitted: [],
+  shares_added: ["name", "shares"],
+  share_passed: ["name", "newName"],
+  co_organizer_appointed: ["name"],
+  co_organizer_ended: ["name"],
   payment_submitted: ["name", "amountCents"],
   // With what was claimed, if another amount arrived.
   payment_confirmed: ["amountCents", "claimedCents?", "reason?"],
@@ -36,3 +41,14 @@ export const NOTICE_TYPES = {
   order_placed: ["name"],
   order_updated: ["status", "reason?"],
 };
+
+/**
+ * People need no notice of what they did themselves, except these: the first three are not always
+ * the actor's aim, and a change of accounts may have been made on a lost phone.
+ */
+export const TOLD_TO_THE_ACTOR_TOO = [
+  "group_funded",
+  "group_completed",
+  "group_cancelled",
+  "accounts_changed",
+];

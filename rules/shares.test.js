@@ -17,8 +17,6 @@ const options = { seed: 3, numRuns: 3000 };
 const shareLists = fc
   .array(fc.integer({ min: 1, max: 6 }), { minLength: 2, maxLength: 40 })
   .filter((shares) => sum(shares) <= 40);
-const holders = (shares, organizer) =>
-  shares.map((count, index) => ({ shares: count, isOrganizer: index === organizer }));
 
 test("30,000 birr over 7 shares is 4,285.72 each", () => {
   assert.equal(sharePrice(3_000_000, 7), 428_572);
@@ -51,7 +49,7 @@ test("a member holds at most half, rounded down, of what is left", () => {
 
 test("the rounding remainder goes to the organizer, or is left over", () => {
   const allocate = (organizer) =>
-    allocateMeat({ meat: 10_000, shareCount: 3, members: holders([1, 1, 1], organizer) });
+    allocateMeat({ meat: 10_000, shareCount: 3, shares: [1, 1, 1], remainderTo: organizer });
   assert.deepEqual(allocate(2), { weights: [3333, 3333, 3334], remainder: 1, leftover: 0 });
   assert.deepEqual(allocate(-1), { weights: [3333, 3333, 3333], remainder: 0, leftover: 1 });
 });
@@ -60,7 +58,8 @@ test("193.2 kg over 12 shares is 16.10, where floats give 16.09", () => {
   const { weights } = allocateMeat({
     meat: 19_320,
     shareCount: 12,
-    members: holders(Array(12).fill(1)),
+    shares: Array(12).fill(1),
+    remainderTo: -1,
   });
   assert.deepEqual(weights, Array(12).fill(1610));
 });
@@ -76,7 +75,8 @@ test("allocations follow the formula and use all the meat", () => {
       const { weights, remainder, leftover } = allocateMeat({
         meat,
         shareCount,
-        members: holders(shares, organizer),
+        shares,
+        remainderTo: organizer < shares.length ? organizer : -1,
       });
       assert.equal(sum(weights) + leftover, meat);
       shares.forEach((count, index) => {

@@ -22,9 +22,6 @@ export function joiningProblem({ status, closesAt }, now) {
   return now > time(closesAt) ? "group_closed" : null;
 }
 
-/** An animal can die, so the organizer may cancel until it is butchered. */
-export const organizerCanCancel = (status) => !isOver(status) && !hasReached(status, "butchered");
-
 const graceEnd = ({ closesAt, lastFullAt }) =>
   Math.max(time(closesAt), time(lastFullAt ?? 0)) + GRACE;
 

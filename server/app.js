@@ -4,9 +4,12 @@ import cors from "@fastify/cors";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
+import { LIMITS } from "#rules";
 import { authRoutes } from "./auth/routes.js";
 import { createTokens } from "./auth/tokens.js";
 import { fulfilmentRoutes } from "./fulfilment/routes.js";
+import { organizingRoutes } from "./organizing/routes.js";
+import { memberRoutes } from "./members/routes.js";
 import { groupRoutes } from "./groups/routes.js";
 import { startHousekeeping } from "./housekeeping.js";
 import { handleError } from "./http/errors.js";
@@ -31,6 +34,8 @@ export const ROUTES = {
   },
   ...authRoutes,
   ...groupRoutes,
+  ...organizingRoutes,
+  ...memberRoutes,
   ...paymentRoutes,
   ...portionRoutes,
   ...fulfilmentRoutes,
@@ -84,6 +89,7 @@ export async function buildApp({
   senders,
   rateLimitPerMinute = 12_000,
   codesPerHour = 500,
+  limits = LIMITS,
   trustProxy = false,
   corsOrigins = [],
   webDir,
@@ -104,7 +110,7 @@ export async function buildApp({
 
   const tokens = await createTokens(db, clock);
   const noticeWatcher = createNoticeWatcher(db);
-  addRoutes(app, { db, clock, tokens, senders, codesPerHour, noticeWatcher }, ROUTES);
+  addRoutes(app, { db, clock, limits, tokens, senders, codesPerHour, noticeWatcher }, ROUTES);
   if (webDir) await app.register(serveWebBuild, { webDir });
 
   const stopHousekeeping = await startHousekeeping({ db, clock, log: app.log });

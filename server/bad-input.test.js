@@ -5,10 +5,11 @@ import { ERROR_TEXT } from "#rules";
 import { dumpTables, signInCast } from "./testing/everything.js";
 import { BAD_IDS, BAD_JSON, BAD_QUERY_VALUES, malform } from "./testing/malform.js";
 import { REQUESTS, buildScene, send } from "./testing/requests.js";
+import { ROOMY_LIMITS } from "./testing/server.js";
 import { useServer } from "./testing/suite.js";
 
 const MALFORMED_REQUESTS = 10_000;
-const server = useServer();
+const server = useServer({ limits: ROOMY_LIMITS });
 
 /** The ways to spoil a valid request that its operation in the OpenAPI document offers. */
 function spoilers(operation, valid) {

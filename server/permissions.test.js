@@ -3,9 +3,10 @@ import { before, describe, test } from "node:test";
 import { ROUTES } from "./app.js";
 import { ACCOUNT_NUMBER, PRIVATE, furnishGroup, signInCast } from "./testing/everything.js";
 import { REQUESTS, ROLES, buildScene, send } from "./testing/requests.js";
+import { ROOMY_LIMITS } from "./testing/server.js";
 import { refused, useServer } from "./testing/suite.js";
 
-const server = useServer();
+const server = useServer({ limits: ROOMY_LIMITS });
 
 /** What `role` must never be sent. An operator answers for orders and for who holds a reference. */
 function secretsFrom(role, { route, scene }, made) {
@@ -13,9 +14,10 @@ function secretsFrom(role, { route, scene }, made) {
   const code = made.confirmationCode ? [`"${made.confirmationCode}"`] : [];
   const looksUpClaims = role === "operator" && /references|free/.test(route);
   if (role === "owner") return [];
-  if (role === "organizer" && scene !== "order") return code;
+  if (["organizer", "coOrganizer"].includes(role) && scene !== "order") return code;
   if (role === "operator" && scene === "order") return [ACCOUNT_NUMBER];
-  const isMember = role === "fellow" || role === "organizer" || route.endsWith("/join");
+  const isMember =
+    ["fellow", "formerCoOrganizer", "organizer"].includes(role) || /(join|take)$/.test(route);
   return [
     ...words,
     ...code,

@@ -3,11 +3,12 @@ import { mock, test } from "node:test";
 import { CompiledQuery } from "kysely";
 import { signInCast } from "./testing/everything.js";
 import { REQUESTS, buildScene, send } from "./testing/requests.js";
+import { ROOMY_LIMITS } from "./testing/server.js";
 import { useServer } from "./testing/suite.js";
 
 // Housekeeping would add its queries to whichever request was under way.
 mock.timers.enable({ apis: ["setInterval"] });
-const server = useServer();
+const server = useServer({ limits: ROOMY_LIMITS });
 
 /** The steps of a query's plan that read a whole table. */
 function wholeTableScans({ sql, parameters }) {
@@ -37,7 +38,7 @@ test("no request scans a table, or makes more queries for a large group than a s
 
   async function queriesFor({ route, scene, allowed, make }, size) {
     // An open group keeps room for the shares that its requests take.
-    const crowd = people.slice(0, size - (scene === "open" && size > 3 ? 4 : 2));
+    const crowd = people.slice(0, size - (scene === "open" && size > 4 ? 6 : 4));
     const build = () => buildScene(server, cast, scene, { crowd });
     const made = await (route.startsWith("GET") ? (readScenes[scene + size] ??= build()) : build());
     const request = await make(made, server);
@@ -47,7 +48,7 @@ test("no request scans a table, or makes more queries for a large group than a s
   }
 
   for (const row of REQUESTS) {
-    const small = await queriesFor(row, 3);
+    const small = await queriesFor(row, 4);
     if (row.scene !== "none" && row.scene !== "order") {
       assert.equal((await queriesFor(row, 40)).length, small.length, row.route);
     }

@@ -71,7 +71,12 @@ function buildGroup({ animal, shareCount, meat, organizerJoined, candidates, wei
     entered[id] = Math.floor(((meat - sum(Object.values(entered))) * percent) / 100);
   }
 
-  const { weights, leftover } = allocateMeat({ meat, shareCount, members });
+  const { weights, leftover } = allocateMeat({
+    meat,
+    shareCount,
+    shares: members.map(({ shares }) => shares),
+    remainderTo: members.findIndex(({ isOrganizer }) => isOrganizer),
+  });
   const heaps = members.map(({ wishes }, at) => ({ id: `m${at}`, weight: weights[at], wishes }));
   if (leftover > 0) heaps.push({ id: "leftover", weight: leftover, wishes: [] });
   const { cuts } = cutWeights(animal, meat, entered);

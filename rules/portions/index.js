@@ -2,6 +2,5 @@ export * from "./cuts.js";
 export * from "./cutSheet.js";
 export * from "./demand.js";
 export * from "./explain.js";
-export * from "./lock.js";
 export * from "./preview.js";
 export * from "./schemas.js";

@@ -5,8 +5,6 @@ import { GROUP_STATUSES } from "../stages.js";
 import * as field from "./fields.js";
 
 const animal = v.picklist(ANIMALS);
-const hash = field.lineField(1, 128);
-const shares = field.countField(1, MAX_SHARES);
 
 /** Where money is sent: the same for a group and for the shop. */
 export const payeeFields = {
@@ -87,18 +85,3 @@ export const groupsQuery = v.object({
 });
 
 export const pageQuery = v.object(field.pageFields);
-
-export const joinSchema = v.strictObject({
-  id: v.optional(field.idField),
-  shares,
-  agreementVersionHash: hash,
-  collection: v.optional(field.collectionField),
-});
-
-export const acceptSchema = v.strictObject({ agreementVersionHash: hash });
-
-/** `shares` is the new total, so that a retry adds nothing. */
-export const editMembershipSchema = v.strictObject({
-  shares: v.optional(shares),
-  collection: v.optional(field.collectionField),
-});

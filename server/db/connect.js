@@ -1,8 +1,10 @@
 import { Kysely, Migrator } from "kysely";
-import { firstRelease } from "./migrations/001-first-release.js";
+import { MIGRATIONS } from "./migrations/index.js";
 
 async function migrate(db, columnTypes, upTo) {
-  const migrations = { "001-first-release": { up: (trx) => firstRelease(trx, columnTypes) } };
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (trx) => up(trx, columnTypes) }]),
+  );
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;

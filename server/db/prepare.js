@@ -1,14 +1,20 @@
+// Two things make frequent statements cheap, and this is their whole contract.
+//
+// Prepared: a statement is compiled once, since building it costs more than running it, and
+// PostgreSQL plans it once for each connection. Its shape is fixed; only its values change.
+//
+// Pipelined: inside a transaction on PostgreSQL, `begin` and every `prepareWrite` are held back and
+// travel with the next statement whose answer is needed. They still run in the order written, so a
+// later read sees them. Only their failure comes late: it is thrown by that next statement or by
+// the commit, and nothing is saved. So never catch an error around a single prepared write.
+
 import { PostgresAdapter } from "kysely";
 import * as postgresHelpers from "kysely/helpers/postgres";
 import * as sqliteHelpers from "kysely/helpers/sqlite";
-import { Batch } from "./batch.js";
 import { rememberByList } from "./remember.js";
 
 /** Ends a statement that the PostgreSQL client may send along with the next one. */
 export const QUEUED = " -- queued";
-
-/** Starts a prepared read on PostgreSQL. */
-export const PREPARED_READ = "with found as (select ";
 
 class Slot {
   constructor(name) {
@@ -51,7 +57,7 @@ function compileOnce(build, finish) {
 }
 
 /**
- * A query that is built once, since building costs more than running. `build(db, $, helpers)`
+ * A prepared query. `build(db, $, helpers)`
  * writes `$.name` for a value and has Kysely's JSON helpers for the database in use; `nested` names
  * the columns made with them. It cannot select bytes. Gives `(db, values) => rows`.
  */
@@ -63,16 +69,10 @@ export function prepare(build, { nested = [] } = {}) {
   };
 }
 
-/**
- * The same for a write that returns nothing. Inside a transaction it costs no round trip of its
- * own, and a failure surfaces at the next query or at the commit.
- */
+/** The same for a write that returns nothing, which is pipelined. */
 export function prepareWrite(build) {
   const bind = compileOnce(build, (sql) => sql + QUEUED);
-  return (db, values) =>
-    db instanceof Batch
-      ? db.writes.push(bind(db.outside, values))
-      : db.executeQuery(bind(db, values));
+  return (db, values) => db.executeQuery(bind(db, values));
 }
 
 /**

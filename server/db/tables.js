@@ -9,6 +9,7 @@ export const TABLES = [
   "agreements",
   "memberships",
   "joins",
+  "offers",
   "catalogItems",
   "orders",
   "contributions",

@@ -1,11 +1,10 @@
-import { hasReached } from "#rules";
 import { command } from "../db/command.js";
 import { lockMembership } from "../groups/lock.js";
-import { changeCollection } from "../groups/memberships.js";
-import { isActive, requireOwner } from "../groups/store.js";
-import { conflict } from "../http/refusal.js";
-import { lockOrder } from "../shop/store.js";
-import { movePlace } from "./slots.js";
+import { permit } from "../groups/permit.js";
+import { changeCollection } from "../groups/standing.js";
+import { conflict, forbidden } from "../http/refusal.js";
+import { lockOrder } from "../orders/store.js";
+import { leavePlace, movePlace } from "./slots.js";
 import { fulfilmentOf, fulfilmentView, saveFulfilment } from "./store.js";
 
 /** Books, or changes the booking of, a locked membership or order. */
@@ -21,9 +20,7 @@ export async function book(tx, keys, request, status = "scheduled") {
 async function bookForMember(tx, request) {
   const held = await lockMembership(tx, request.membershipId);
   const { group, membership } = held;
-  requireOwner(tx, membership);
-  if (!isActive(membership)) conflict("not_a_member");
-  if (!hasReached(group.status, "butchered")) conflict("wrong_stage");
+  permit(tx, "book", held);
   // In a completed group only a member who missed is left, and the group stays completed.
   const status = group.status === "completed" ? "missed" : "scheduled";
   await book(tx, { groupId: group.id, membershipId: membership.id }, request, status);
@@ -32,7 +29,7 @@ async function bookForMember(tx, request) {
 
 async function bookForOrder(tx, request) {
   const order = await lockOrder(tx, request.orderId);
-  requireOwner(tx, order);
+  if (order.userId !== tx.userId) forbidden();
   if (order.status === "delivered") conflict("already_handed_over");
   if (order.status === "cancelled") conflict("wrong_stage");
   await book(tx, { orderId: order.id }, request);
@@ -43,3 +40,19 @@ export const bookFulfilment = (ctx, request) =>
     await (request.membershipId ? bookForMember : bookForOrder)(tx, request);
     return fulfilmentView(await fulfilmentOf(tx.db, request));
   });
+
+/** Gives up the booking of a locked membership or order, if it has one. */
+export async function releaseBooking(tx, keys) {
+  const booking = await fulfilmentOf(tx.db, keys);
+  if (!booking) return;
+  await tx.db.deleteFrom("fulfilments").where("id", "=", booking.id).execute();
+  await leavePlace(tx, booking.slotId);
+}
+
+/** An address and a phone are their giver's own, and do not go with the share. */
+export const clearAddress = (tx, membership) =>
+  tx.db
+    .updateTable("fulfilments")
+    .set({ address: null, phone: null })
+    .where("membershipId", "=", membership.id)
+    .execute();

@@ -1,34 +1,18 @@
-import { hasReached } from "#rules";
-import { command, record } from "../db/command.js";
+import { LIMITS } from "#rules";
+import { asSystem, command } from "../db/command.js";
 import { countOf, countUp } from "../db/counters.js";
+import { aboutGroup, aboutShare } from "../groups/about.js";
+import { codeOf } from "../groups/codes.js";
 import { lockMembership } from "../groups/lock.js";
-import {
-  activeMembersOf,
-  isActive,
-  requireOrganizer,
-  saveGroup,
-  tellAboutMember,
-  tellGroup,
-} from "../groups/store.js";
+import { permit } from "../groups/permit.js";
+import { activeMembersOf, saveGroup } from "../groups/store.js";
+import { announce } from "../history/announce.js";
 import { conflict, refuseField } from "../http/refusal.js";
 import { fulfilmentOf, fulfilmentView, saveFulfilment } from "./store.js";
 
-const WRONG_GUESSES_AN_HOUR = 5;
-
-export const codeOf = async (db, membershipId) =>
-  (
-    await db
-      .selectFrom("allocations")
-      .select("confirmationCode")
-      .where("membershipId", "=", membershipId)
-      .executeTakeFirst()
-  )?.confirmationCode ?? null;
-
 async function lockForHandover(tx, membershipId) {
   const held = await lockMembership(tx, membershipId);
-  requireOrganizer(tx, held.group);
-  if (!isActive(held.membership)) conflict("not_a_member");
-  if (!hasReached(held.group.status, "ready")) conflict("wrong_stage");
+  permit(tx, "handOver", held);
   return held;
 }
 
@@ -43,8 +27,7 @@ async function completeIfSettled(tx, group) {
     .execute();
   if (settled.length < members.length) return;
   await saveGroup(tx, group, { status: "completed", completedAt: tx.now });
-  record({ ...tx, userId: null }, { groupId: group.id }, "group_completed");
-  await tellGroup(tx, group, "group_completed");
+  await announce(asSystem(tx), aboutGroup(group), "group_completed");
 }
 
 /** A member who never booked gets a fulfilment with no slot. */
@@ -59,8 +42,7 @@ async function settle(tx, held, status, event) {
   await saveFulfilment(tx, keys, existing, { kind, status, settledAt: tx.now });
   if (status === "handed_over" && !group.firstHandoverAt)
     await saveGroup(tx, group, { firstHandoverAt: tx.now });
-  record(tx, membership, event);
-  tellAboutMember(tx, membership.userId, held, event);
+  await announce(tx, aboutShare(held), event);
   await completeIfSettled(tx, group);
   return fulfilmentView(await fulfilmentOf(tx.db, keys));
 }
@@ -69,7 +51,7 @@ export async function handOver(ctx, membershipId, { code }) {
   const fulfilment = await command(ctx, async (tx) => {
     const held = await lockForHandover(tx, membershipId);
     const guesses = `guesses:${membershipId}`;
-    if ((await countOf(tx, guesses)) >= WRONG_GUESSES_AN_HOUR)
+    if ((await countOf(tx, guesses)) >= LIMITS.wrongHandoverCodesPerHour)
       refuseField("code", "too_many_guesses", undefined, 429);
     if (code === (await codeOf(tx.db, membershipId)))
       return settle(tx, held, "handed_over", "handed_over");

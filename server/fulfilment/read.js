@@ -1,35 +1,30 @@
-import { allocateMeat, hasReached, toKg } from "#rules";
+import { toKg } from "#rules";
+import { codeOf } from "../groups/codes.js";
 import { readGroup, readMembership } from "../groups/lock.js";
-import { activeMembersOf, requireOrganizer, requireOwner } from "../groups/store.js";
+import { permit } from "../groups/permit.js";
+import { activeMembersOf } from "../groups/store.js";
 import { groupSummary, memberBalance, memberSummary } from "../groups/views.js";
-import { codeOf } from "./handover.js";
+import { heapsOf } from "../portions/heaps.js";
 import { slotsOf } from "./slots.js";
 import { fulfilmentOf, fulfilmentView, selectFulfilments } from "./store.js";
 
 /** The active members in heap order, with their kg once it is known and any balance. */
-async function heapsOf(db, group) {
-  const members = await activeMembersOf(db, group.id);
-  const lines = members.map((member, index) => ({
+async function linesOf(db, group) {
+  return heapsOf(group, await activeMembersOf(db, group.id)).heaps.map((member) => ({
     ...memberSummary(group, member),
     ...memberBalance(group, member),
+    userId: member.userId,
     collection: member.collection,
-    heap: index + 1,
-    kg: null,
+    heap: member.heap,
+    kg: member.weight === null ? null : toKg(member.weight),
   }));
-  if (!hasReached(group.status, "butchered")) return lines;
-  const { weights } = allocateMeat({
-    meat: group.meat,
-    shareCount: group.shareCount,
-    members: lines,
-  });
-  return lines.map((line, index) => ({ ...line, kg: toKg(weights[index]) }));
 }
 
 /** A member's own booking, code and choice of slots. */
 export async function memberFulfilment(ctx, membershipId) {
   const { group, membership } = await readMembership(ctx, membershipId);
-  requireOwner(ctx, membership);
-  const own = (await heapsOf(ctx.db, group)).find((line) => line.id === membershipId) ?? null;
+  permit(ctx, "actForShare", { group, membership });
+  const own = (await linesOf(ctx.db, group)).find((line) => line.id === membershipId) ?? null;
   return {
     group: groupSummary(group),
     membership: own,
@@ -42,12 +37,12 @@ export async function memberFulfilment(ctx, membershipId) {
 /** The organizer's slots and handover list. It never holds a code. */
 export async function groupRoster(ctx, groupId) {
   const group = await readGroup(ctx, groupId);
-  requireOrganizer(ctx, group);
+  permit(ctx, "runGroup", { group });
   const booked = await selectFulfilments(ctx.db)
     .where("fulfilments.groupId", "=", groupId)
     .execute();
   const bookingOf = new Map(booked.map((fulfilment) => [fulfilment.membershipId, fulfilment]));
-  const heaps = await heapsOf(ctx.db, group);
+  const heaps = await linesOf(ctx.db, group);
   return {
     group: groupSummary(group),
     slots: await slotsOf(ctx.db, groupId),

@@ -1,13 +1,11 @@
 import { sql } from "kysely";
-import { isOver } from "#rules";
+import { LIMITS } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { command, createOnce } from "../db/command.js";
 import { expose, findRow, iso, selectRow } from "../db/rows.js";
 import { lockGroup } from "../groups/lock.js";
-import { requireOrganizer } from "../groups/store.js";
+import { permit } from "../groups/permit.js";
 import { conflict, refuseField } from "../http/refusal.js";
-
-const MAX_COMING_SLOTS = 200;
 
 export const slotView = (slot) => ({
   ...expose(slot, ["id", "groupId", "kind", "capacity", "booked"]),
@@ -30,9 +28,7 @@ export async function slotsOf(db, groupId, since = 0) {
 
 async function requireSlotKeeper(tx, groupId) {
   if (!groupId) return requireOperator(tx);
-  const group = await lockGroup(tx, groupId);
-  requireOrganizer(tx, group);
-  if (isOver(group.status)) conflict("wrong_stage");
+  permit(tx, "keepSlots", { group: await lockGroup(tx, groupId) });
 }
 
 export const addSlot = (ctx, body) =>
@@ -42,7 +38,7 @@ export const addSlot = (ctx, body) =>
     const [start, end] = [body.start, body.end].map(Date.parse);
     if (end <= tx.now) refuseField("end", "time_in_past");
     const coming = await slotsOf(tx.db, groupId, tx.now);
-    if (coming.length >= MAX_COMING_SLOTS) conflict("limit_reached", { max: MAX_COMING_SLOTS });
+    if (coming.length >= LIMITS.comingSlots) conflict("limit_reached", { max: LIMITS.comingSlots });
     return insert({ groupId, kind, start, end, capacity });
   });
 

@@ -1,11 +1,12 @@
 import { membershipCharges } from "#rules";
 import { conflict } from "../http/refusal.js";
+import { aboutShare } from "./about.js";
+import { may } from "./permit.js";
 import { saveMembership } from "./standing.js";
-import { isOrganizer, tellAboutMember } from "./store.js";
 import { mustAcceptAgreement } from "./views.js";
 
-/** A membership as something to pay towards; see payments/accounts.js. */
-export function membershipAccount(ctx, held) {
+/** A membership as something to pay towards; see payments/bills.js. */
+export function membershipBill(ctx, held) {
   const { group, membership } = held;
   return {
     keys: {
@@ -14,13 +15,12 @@ export function membershipAccount(ctx, held) {
       orderId: null,
       userId: membership.userId,
     },
+    about: aboutShare(held),
     totals: membership,
     charges: () => membershipCharges(group, membership),
-    isConfirmer: () => isOrganizer(ctx, group),
+    isConfirmer: () => may(ctx, "decidePayments", held),
     payee: () => group,
     checkPayable: () => mustAcceptAgreement(group, membership) && conflict("agreement_changed"),
     save: (totals, options) => saveMembership(ctx, held, totals, options),
-    tellPayer: (type, data) => tellAboutMember(ctx, membership.userId, held, type, data),
-    tellConfirmer: (type, data) => tellAboutMember(ctx, group.organizerId, held, type, data),
   };
 }

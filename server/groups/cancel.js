@@ -1,5 +1,6 @@
-import { record } from "../db/command.js";
-import { saveGroup, tellGroup } from "./store.js";
+import { announce } from "../history/announce.js";
+import { aboutGroup } from "./about.js";
+import { saveGroup } from "./store.js";
 
 const DEADLINE_REASON = "The closing date passed before every share was taken.";
 
@@ -14,6 +15,5 @@ export async function cancelLockedGroup(tx, group, by, reason) {
     cancelReason: reason ?? DEADLINE_REASON,
     cancelledAt: tx.now,
   });
-  record(tx, { groupId: group.id }, "group_cancelled", { by, reason });
-  await tellGroup(tx, group, "group_cancelled", { reason });
+  await announce(tx, aboutGroup(group), "group_cancelled", { by, reason });
 }

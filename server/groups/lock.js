@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
-import { Batch } from "../db/batch.js";
-import { command } from "../db/command.js";
+import { asSystem, command } from "../db/command.js";
 import { prepare, prepareWrite } from "../db/prepare.js";
 import { findRow } from "../db/rows.js";
 import { notFound } from "../http/refusal.js";
@@ -22,7 +21,6 @@ const lockById = prepare((db, $) => locking(db, $.id).returningAll());
 const lockByMembership = prepareWrite((db, $) =>
   locking(db, groupIdOf(db, $.id)).set({ lockStamp: $.stamp }),
 );
-const lockUnchanged = prepareWrite((db, $) => locking(db, $.id).where("version", "=", $.version));
 const selectHeld = prepare(
   (db, $, { jsonObjectFrom }) =>
     db
@@ -44,23 +42,15 @@ async function findHeld(db, id) {
 // before housekeeping comes by.
 async function lockedGroup(tx, [row]) {
   const group = decodeGroup(row ?? notFound());
-  if (isOverdue(group, tx.now)) await cancelLockedGroup({ ...tx, userId: null }, group, "deadline");
+  if (isOverdue(group, tx.now)) await cancelLockedGroup(asSystem(tx), group, "deadline");
   return group;
 }
 
 /** Takes the group's row lock, which every command on a group does first. */
 export const lockGroup = async (tx, id) => lockedGroup(tx, await lockById(tx.db, { id }));
 
-// Every command raises the version, so a batch is saved only if none ran since this read.
-async function readForBatch(tx, id) {
-  const held = await readMembership({ db: tx.db.outside, now: tx.now, userId: tx.userId }, id);
-  lockUnchanged(tx.db, held.group);
-  return held;
-}
-
 /** Locks a membership's group, and only then reads both. */
 export async function lockMembership(tx, id) {
-  if (tx.db instanceof Batch) return readForBatch(tx, id);
   const stamp = randomUUID();
   await lockByMembership(tx.db, { id, stamp });
   const [row, membership] = await findHeld(tx.db, id);

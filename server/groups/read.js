@@ -1,12 +1,13 @@
 import { sql } from "kysely";
-import { cityKey } from "#rules";
+import { cityKey, isActive } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { prepare } from "../db/prepare.js";
 import { expose, readPage } from "../db/rows.js";
 import { notFound } from "../http/refusal.js";
-import { PAYEE_FIELDS } from "../payments/payee.js";
+import { PAYEE_FIELDS } from "./payee.js";
 import { currentGroup } from "./lock.js";
-import { isActive, isInsider, isOrganizer, selectMembers } from "./store.js";
+import { may, ownAmong } from "./permit.js";
+import { selectMembers } from "./store.js";
 import {
   figuresView,
   groupSummary,
@@ -48,9 +49,9 @@ function nextStepColumns(userId) {
   ];
 }
 
-/** The caller's own part in a group: their membership and, for the organizer, what waits. */
+/** The caller's own part in a group: their membership and, if they run it, what waits. */
 function ownPart(ctx, group, members) {
-  const own = members.find((member) => member.userId === ctx.userId);
+  const own = ownAmong(ctx, members);
   return {
     membership: own
       ? Object.assign(membershipView(group, own), {
@@ -58,7 +59,7 @@ function ownPart(ctx, group, members) {
           fulfilmentStatus: own.fulfilmentStatus,
         })
       : null,
-    tasks: isOrganizer(ctx, group) ? organizerTasks(group, members) : null,
+    tasks: may(ctx, "runGroup", { group }) ? organizerTasks(group, members) : null,
   };
 }
 
@@ -88,7 +89,7 @@ const selectDetail = prepare(
   { nested: ["members"] },
 );
 
-const agreementText = async (db, groupId, hash) =>
+export const agreementText = async (db, groupId, hash) =>
   (
     await db
       .selectFrom("agreements")
@@ -110,7 +111,7 @@ export async function groupDetail(ctx, id) {
       id,
       own.membership.agreementVersionHash,
     );
-  const insider = isInsider(ctx, group, members);
+  const insider = may(ctx, "seeInside", { group, membership: own.membership });
   if (!insider && !own.membership && group.status !== "open") await requireOperator(ctx);
   const listed = members.filter(isActive).map((member) => {
     const shown = memberSummary(group, member);
@@ -166,7 +167,9 @@ export async function listGroups(ctx, query) {
 
   const groups = await Promise.all(rows.map((row) => currentGroup(ctx, row)));
   const ids = groups.map((group) => group.id);
-  const organized = groups.filter((group) => isOrganizer(ctx, group)).map((group) => group.id);
+  const organized = groups
+    .filter((group) => may(ctx, "runGroup", { group }))
+    .map((group) => group.id);
   const members = await selectMembers(ctx.db)
     .select(nextStepColumns(ctx.userId))
     .where((eb) =>

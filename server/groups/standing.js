@@ -1,7 +1,9 @@
-import { isCollecting, isCovered, membershipStatus } from "#rules";
-import { record } from "../db/command.js";
+import { deliveryFeeFor, isActive, isCollecting, isCovered, membershipStatus } from "#rules";
+import { asSystem } from "../db/command.js";
 import { changedFrom, updateRow } from "../db/rows.js";
-import { isActive, saveGroup, tellGroup } from "./store.js";
+import { announce } from "../history/announce.js";
+import { aboutGroup, aboutShare } from "./about.js";
+import { saveGroup } from "./store.js";
 
 const taken = (membership) => (isActive(membership) ? membership.shares : 0);
 const paid = (membership) => (membership.covered ? membership.shares : 0);
@@ -19,11 +21,8 @@ async function saveShareTotals(tx, group, totals) {
       fundedAt: funded ? tx.now : null,
     });
   await saveGroup(tx, group, changes);
-  if (!flips) return;
-
-  const event = funded ? "group_funded" : "group_reopened";
-  record({ ...tx, userId: null }, { groupId: group.id }, event);
-  await tellGroup(tx, group, event);
+  if (flips)
+    await announce(asSystem(tx), aboutGroup(group), funded ? "group_funded" : "group_reopened");
 }
 
 /**
@@ -42,4 +41,17 @@ export async function saveMembership(tx, { group, membership }, changes, { justR
   const changed = changedFrom(membership, next);
   if (Object.keys(changed).length > 0) await updateRow(tx.db, "memberships", membership, changed);
   if (Object.keys(changedFrom(group, totals)).length > 0) await saveShareTotals(tx, group, totals);
+}
+
+/** While Open the fee counts towards Paid. Later, a change is only a charge or a credit. */
+export async function changeCollection(tx, held, collection) {
+  const { group, membership } = held;
+  if (collection === membership.collection) return;
+  const fee = deliveryFeeFor(group, collection);
+  const feeChangeCents = fee - deliveryFeeFor(group, membership.collection);
+  if (feeChangeCents !== 0)
+    await announce(tx, aboutShare(held), "collection_changed", { collection, feeChangeCents });
+  const requiredFeeCents =
+    group.status === "open" ? fee : Math.min(fee, membership.requiredFeeCents);
+  await saveMembership(tx, held, { collection, requiredFeeCents });
 }

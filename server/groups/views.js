@@ -1,10 +1,19 @@
-import { balanceOf, hasReached, membershipCharges, settlementOf, sum, toKg } from "#rules";
+import {
+  balanceOf,
+  hasReached,
+  isActive,
+  isNamed,
+  membershipCharges,
+  settlementOf,
+  sum,
+  toKg,
+} from "#rules";
 import { expose } from "../db/rows.js";
-import { isActive } from "./store.js";
 
 const SUMMARY = [
   "id",
   "organizerId",
+  "coOrganizerIds",
   "title",
   "animal",
   "status",
@@ -49,6 +58,8 @@ export const memberSummary = (group, membership) => ({
   shares: membership.shares,
   status: membership.status,
   isOrganizer: membership.userId === group.organizerId,
+  isCoOrganizer: isActive(membership) && group.coOrganizerIds.includes(membership.userId),
+  isNamed: isNamed(membership),
 });
 
 const MEMBERSHIP = [
@@ -62,6 +73,7 @@ const MEMBERSHIP = [
   "rejectedCount",
   "leftAt",
   "releaseReason",
+  "barredAt",
 ];
 
 export const mustAcceptAgreement = (group, membership) =>
@@ -69,7 +81,7 @@ export const mustAcceptAgreement = (group, membership) =>
   group.status !== "cancelled" &&
   membership.agreementVersionHash !== group.agreementVersionHash;
 
-/** A membership as its owner and the organizer see it. */
+/** A membership as its holder and those who run the group see it. */
 export const membershipView = (group, membership) =>
   Object.assign(
     memberSummary(group, membership),
@@ -81,7 +93,7 @@ export const membershipView = (group, membership) =>
     },
   );
 
-/** What waits for the organizer. */
+/** What waits for those who run the group. */
 export const organizerTasks = (group, members) => ({
   pendingCount: sum(members, (member) => member.pendingCount),
   refundsDueCount: members.filter((member) => memberBalance(group, member).refundDueCents > 0)

@@ -10,11 +10,12 @@ export async function historyPage({ db, userId }, about, seesAll, query) {
     .leftJoin("users as actor", "actor.id", "history.actorId")
     .leftJoin("users as subject", "subject.id", "history.subjectId")
     .selectAll("history")
-    .select(["actor.displayName as actorName", "subject.displayName as subjectName"])
+    .select(["actor.displayName as actorName", "subject.displayName as subjectUserName"])
     .where((eb) => eb.and(about));
   const { rows, nextCursor } = await readPage(entries, { by: "history.id" }, query);
   const items = rows.map((entry) => ({
-    ...expose(entry, ["id", "type", "actorName", "subjectName", "createdAt"]),
+    ...expose(entry, ["id", "type", "actorName", "createdAt"]),
+    subjectName: entry.subjectName ?? entry.subjectUserName,
     data: {
       ...JSON.parse(entry.data),
       ...((seesAll || entry.subjectId === userId) && JSON.parse(entry.privateData)),

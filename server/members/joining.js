@@ -1,150 +1,112 @@
 import { randomUUID } from "node:crypto";
-import { deliveryFeeFor, joiningProblem, sharesProblem } from "#rules";
-import { command, createOnce, record } from "../db/command.js";
-import { conflict, refuseField } from "../http/refusal.js";
-import { lockGroup, lockMembership } from "./lock.js";
-import { saveMembership } from "./standing.js";
-import {
-  isActive,
-  requireOrganizer,
-  requireOwner,
-  saveGroup,
-  selectMembers,
-  tellAboutMember,
-} from "./store.js";
-import { memberBalance } from "./views.js";
+import { deliveryFeeFor, sharesProblem, whyNot } from "#rules";
+import { createOnce } from "../db/command.js";
+import { countUp } from "../db/counters.js";
+import { aboutShare } from "../groups/about.js";
+import { lockGroup } from "../groups/lock.js";
+import { ownAmong } from "../groups/permit.js";
+import { saveMembership } from "../groups/standing.js";
+import { membersOf, saveGroup, selectMembers } from "../groups/store.js";
+import { memberBalance } from "../groups/views.js";
+import { announce } from "../history/announce.js";
+import { conflict, forbidden, refuse, refuseField } from "../http/refusal.js";
+import { acceptance } from "./store.js";
 
-function checkShares(tx, group, shares, held) {
-  const closed = joiningProblem(group, tx.now);
-  if (closed) conflict(closed);
-  const problem = sharesProblem(group, shares, held);
+/** Refuses an action that would leave someone who holds `held` shares with `shares`. */
+export function permitShares(tx, action, situation, shares, held = 0) {
+  const code = whyNot(action, { userId: tx.userId, now: tx.now, ...situation });
+  if (code === "forbidden") forbidden();
+  // A full group is told beside the field, as any other lack of shares is.
+  if (code && code !== "group_full") conflict(code);
+  const problem = sharesProblem(situation.group, shares, held);
   // The cap is known from the terms; what is left depends on who came first.
-  if (problem)
-    refuseField(
-      "shares",
-      problem.code,
-      problem.params,
-      problem.code === "over_share_cap" ? 400 : 409,
-    );
+  const status = problem?.code === "over_share_cap" ? 400 : 409;
+  if (problem) refuseField("shares", problem.code, problem.params, status);
 }
 
-const acceptance = (tx, group, agreementVersionHash) =>
-  agreementVersionHash === group.agreementVersionHash
-    ? { agreementVersionHash, agreementAcceptedAt: tx.now }
-    : conflict("agreement_changed");
+/** The caller's membership in a group, if they ever had one, with its balance. */
+export async function findOwn(tx, group) {
+  const membership = ownAmong(tx, await membersOf(tx.db, group.id));
+  return {
+    membership,
+    standing: membership && { ...membership, ...memberBalance(group, membership) },
+  };
+}
 
-const findOwn = (tx, group) =>
-  selectMembers(tx.db)
-    .where("groupId", "=", group.id)
-    .where("userId", "=", tx.userId)
+async function newMembership(tx, group, id, values) {
+  const made = await tx.db
+    .insertInto("memberships")
+    .values({ id, groupId: group.id, status: "joined", ...values })
+    .onConflict((clash) => clash.doNothing())
+    .returning("id")
     .executeTakeFirst();
+  if (!made) conflict("id_reused");
+  return selectMembers(tx.db).where("memberships.id", "=", id).executeTakeFirstOrThrow();
+}
 
-/** Joins, or rejoins on the membership that was left. Returns the membership's id. */
-export async function joinGroup(ctx, groupId, body) {
-  const { shares, collection = null } = body;
+async function takeShares(tx, held, type, { shares, collection = null }, accepted) {
+  const { group } = held;
+  if (!group.firstJoinAt) await saveGroup(tx, group, { firstJoinAt: tx.now });
+  await announce(tx, aboutShare(held), type, { shares, agreementVersion: group.agreementVersion });
+  await saveMembership(tx, held, {
+    ...accepted,
+    shares,
+    collection,
+    requiredFeeCents: deliveryFeeFor(group, collection),
+    // The lock has just raised the version, so it orders the members.
+    position: group.version,
+    leftAt: null,
+    releaseReason: null,
+  });
+}
+
+/** Keeps one person from holding shares that they never pay for, or reading accounts by the hundred. */
+async function checkJoiningLimits(tx) {
+  // The counter's row stays locked, so one user's joins take turns and the count below is true.
+  if ((await countUp(tx, `joins:${tx.userId}`)) > tx.limits.joinsPerHour)
+    refuse(429, "too_many_joins", { params: { max: tx.limits.joinsPerHour } });
+  const unpaid = await tx.db
+    .selectFrom("memberships")
+    .innerJoin("groups", "groups.id", "memberships.groupId")
+    .select("memberships.id")
+    .where("userId", "=", tx.userId)
+    .where("leftAt", "is", null)
+    .where("covered", "=", 0)
+    .where("groups.status", "=", "open")
+    .execute();
+  const max = tx.limits.unpaidMembershipsPerUser;
+  if (unpaid.length >= max) conflict("too_many_unpaid_groups", { max });
+}
+
+/** A join under the client's id. `work` gives the membership, and this returns its id. */
+async function joinOnce(ctx, groupId, body, work) {
   const join = await createOnce(ctx, "joins", { ...body, groupId }, async (tx, insert) => {
-    const group = await lockGroup(tx, groupId);
-    let membership = await findOwn(tx, group);
-    if (membership && isActive(membership)) conflict("already_member");
-    checkShares(tx, group, shares, 0);
-    if (membership && memberBalance(group, membership).refundDueCents > 0) conflict("refund_first");
-    const accepted = acceptance(tx, group, body.agreementVersionHash);
-
-    if (!membership) {
-      const blank = { id: body.id ?? randomUUID(), groupId, userId: tx.userId, status: "joined" };
-      await tx.db
-        .insertInto("memberships")
-        .values({ ...blank, ...accepted })
-        .onConflict((clash) => clash.doNothing())
-        .execute();
-      membership = (await findOwn(tx, group)) ?? conflict("id_reused");
-    }
-    if (!group.firstJoinAt) await saveGroup(tx, group, { firstJoinAt: tx.now });
-    record(tx, membership, "member_joined", { shares, agreementVersion: group.agreementVersion });
-    await saveMembership(
-      tx,
-      { group, membership },
-      {
-        ...accepted,
-        shares,
-        collection,
-        requiredFeeCents: deliveryFeeFor(group, collection),
-        // The lock has just raised the version, so it orders the members.
-        position: group.version,
-        leftAt: null,
-        releaseReason: null,
-      },
-    );
-    tellAboutMember(tx, group.organizerId, { group, membership }, "member_joined", { shares });
+    const membership = await work(tx, await lockGroup(tx, groupId), body.id ?? randomUUID());
     return insert({ membershipId: membership.id, createdAt: tx.now });
   });
   return join.membershipId;
 }
 
-const ownCommand = (ctx, id, work) =>
-  command(ctx, async (tx) => {
-    const held = await lockMembership(tx, id);
-    requireOwner(tx, held.membership);
-    await work(tx, held);
+/** Joins, or rejoins on the membership that was left. */
+export const joinGroup = (ctx, groupId, body) =>
+  joinOnce(ctx, groupId, body, async (tx, group, id) => {
+    const own = await findOwn(tx, group);
+    permitShares(tx, "join", { group, membership: own.standing }, body.shares);
+    const accepted = acceptance(tx, group, body.agreementVersionHash);
+    await checkJoiningLimits(tx);
+    const membership =
+      own.membership ?? (await newMembership(tx, group, id, { userId: tx.userId, ...accepted }));
+    await takeShares(tx, { group, membership }, "member_joined", body, accepted);
+    return membership;
   });
 
-export const acceptAgreement = (ctx, id, { agreementVersionHash }) =>
-  ownCommand(ctx, id, async (tx, { group, membership }) => {
-    if (!isActive(membership)) conflict("not_a_member");
-    const accepted = acceptance(tx, group, agreementVersionHash);
-    if (membership.agreementVersionHash === agreementVersionHash) return;
-    record(tx, membership, "agreement_accepted", { agreementVersion: group.agreementVersion });
-    await saveMembership(tx, { group, membership }, accepted);
-  });
-
-/** While Open the fee counts towards Paid. Later, a change is only a charge or a credit. */
-export async function changeCollection(tx, { group, membership }, collection) {
-  if (collection === membership.collection) return;
-  const fee = deliveryFeeFor(group, collection);
-  const feeChangeCents = fee - deliveryFeeFor(group, membership.collection);
-  if (feeChangeCents !== 0)
-    record(tx, membership, "collection_changed", { collection, feeChangeCents });
-  const requiredFeeCents =
-    group.status === "open" ? fee : Math.min(fee, membership.requiredFeeCents);
-  await saveMembership(tx, { group, membership }, { collection, requiredFeeCents });
-}
-
-export const editMembership = (ctx, id, { shares, collection }) =>
-  ownCommand(ctx, id, async (tx, held) => {
-    const { group, membership } = held;
-    if (!isActive(membership)) conflict("not_a_member");
-    if (shares !== undefined && shares !== membership.shares) {
-      if (shares < membership.shares) refuseField("shares", "shares_only_grow", undefined, 409);
-      checkShares(tx, group, shares, membership.shares);
-      record(tx, membership, "shares_added", { shares, added: shares - membership.shares });
-      await saveMembership(tx, held, { shares });
-    }
-    if (collection !== undefined && collection !== membership.collection) {
-      // From Butchered on, the choice is made by booking a slot.
-      if (!["open", "funded", "purchased"].includes(group.status)) conflict("wrong_stage");
-      await changeCollection(tx, held, collection);
-    }
-  });
-
-export const withdraw = (ctx, id) =>
-  ownCommand(ctx, id, async (tx, held) => {
-    const { group, membership } = held;
-    if (!isActive(membership)) return;
-    if (group.status !== "open") conflict("group_not_open");
-    record(tx, membership, "member_withdrew", { shares: membership.shares });
-    await saveMembership(tx, held, { leftAt: tx.now });
-    tellAboutMember(tx, group.organizerId, held, "member_withdrew");
-  });
-
-export const releaseMember = (ctx, id, { reason }) =>
-  command(ctx, async (tx) => {
-    const held = await lockMembership(tx, id);
-    const { group, membership } = held;
-    requireOrganizer(tx, group);
-    if (!isActive(membership)) return;
-    if (group.status !== "open") conflict("group_not_open");
-    if (membership.covered || membership.pendingCount > 0) conflict("cannot_release");
-    record(tx, membership, "member_released", { shares: membership.shares }, { reason });
-    await saveMembership(tx, held, { leftAt: tx.now, releaseReason: reason });
-    tellAboutMember(tx, membership.userId, held, "member_released", { reason });
+/** Adds someone who has no user. Whoever adds them says that they have heard the agreement. */
+export const addNamedMember = (ctx, groupId, body) =>
+  joinOnce(ctx, groupId, body, async (tx, group, id) => {
+    permitShares(tx, "addMember", { group }, body.shares);
+    const accepted = acceptance(tx, group, body.agreementVersionHash ?? group.agreementVersionHash);
+    const holder = { userId: null, holderName: body.name, holderPhone: body.phone ?? null };
+    const membership = await newMembership(tx, group, id, { ...holder, ...accepted });
+    await takeShares(tx, { group, membership }, "member_added", body, accepted);
+    return membership;
   });

@@ -1,16 +1,18 @@
 import { orderCharges } from "#rules";
-import { isOperator, operatorIds } from "../auth/operators.js";
-import { notify, others, record } from "../db/command.js";
+import { isOperator } from "../auth/operators.js";
+import { asSystem } from "../db/command.js";
+import { announce } from "../history/announce.js";
+import { aboutOrder } from "./about.js";
 import { saveOrder, shopSettings } from "./store.js";
 
-/** An order as something to pay towards; see payments/accounts.js. */
-export function orderAccount(ctx, order) {
+/** An order as something to pay towards; see payments/bills.js. */
+export function orderBill(ctx, order) {
   const keys = { groupId: null, membershipId: null, orderId: order.id, userId: order.userId };
-  const tell = (userIds, type, data) =>
-    notify(ctx, others(ctx, userIds), keys, type, { name: order.displayName, ...data });
+  const about = aboutOrder(order);
   let confirmer;
   return {
     keys,
+    about,
     totals: order,
     charges: () => orderCharges(order),
     isConfirmer: () => (confirmer ??= isOperator(ctx)),
@@ -21,9 +23,7 @@ export function orderAccount(ctx, order) {
       const was = order.status;
       await saveOrder(ctx, order, totals);
       if (order.status !== was)
-        record({ ...ctx, userId: null }, keys, "order_updated", { status: order.status });
+        await announce(asSystem(ctx), about, "order_updated", { status: order.status });
     },
-    tellPayer: (type, data) => tell([order.userId], type, data),
-    tellConfirmer: async (type, data) => tell(await operatorIds(ctx.db), type, data),
   };
 }

@@ -1,29 +1,17 @@
-import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
-import {
-  STAGES,
-  cutWeights,
-  hasReached,
-  organizerCanCancel,
-  settlementCharges,
-  toHundredths,
-} from "#rules";
-import { randomCode } from "../auth/codes.js";
-import { requireOperator, isOperator } from "../auth/operators.js";
-import { command, record } from "../db/command.js";
+import { STAGES, cutWeights, hasReached, settlementCharges, toHundredths } from "#rules";
+import { isOperator } from "../auth/operators.js";
+import { asSystem, command } from "../db/command.js";
 import { changedFrom } from "../db/rows.js";
+import { aboutGroup, aboutShare } from "../groups/about.js";
+import { cancelLockedGroup } from "../groups/cancel.js";
+import { issueCodes } from "../groups/codes.js";
+import { lockGroup } from "../groups/lock.js";
+import { may, permit } from "../groups/permit.js";
+import { activeMembersOf, saveGroup } from "../groups/store.js";
+import { figuresView } from "../groups/views.js";
+import { announce, tell } from "../history/announce.js";
 import { conflict, refuseField } from "../http/refusal.js";
-import { cancelLockedGroup } from "./cancel.js";
-import { lockGroup } from "./lock.js";
-import {
-  activeMembersOf,
-  isOrganizer,
-  requireOrganizer,
-  saveGroup,
-  tellAboutMember,
-  tellGroup,
-} from "./store.js";
-import { figuresView } from "./views.js";
 
 const PURCHASE = ["actualPriceCents", "liveWeight", "costs"];
 const BUTCHERING = ["meat", "cutWeights"];
@@ -67,7 +55,7 @@ async function announceSettlement(tx, group) {
     const cents = membership.settlementCents;
     if (cents === 0) continue;
     const type = cents > 0 ? "shortfall_shared" : "surplus_shared";
-    tellAboutMember(tx, membership.userId, { group, membership }, type, {
+    await tell(tx, aboutShare({ group, membership }), "holder", type, {
       amountCents: Math.abs(cents),
     });
   }
@@ -90,40 +78,26 @@ async function remindAboutPortions(tx, group) {
     .execute();
   const chosen = new Set(requests.map((request) => request.membershipId));
   // Sent as the system, since an organizer who holds a share needs reminding too.
-  const system = { ...tx, userId: null };
+  const system = asSystem(tx);
   for (const membership of await activeMembersOf(tx.db, group.id)) {
     if (chosen.has(membership.id)) continue;
-    tellAboutMember(system, membership.userId, { group, membership }, "portions_reminder");
+    await tell(system, aboutShare({ group, membership }), "holder", "portions_reminder");
   }
 }
 
-async function issueHandoverCodes(tx, group) {
-  const members = await activeMembersOf(tx.db, group.id);
-  const codes = new Set();
-  while (codes.size < members.length) codes.add(randomCode());
-  const rows = [...codes].map((confirmationCode, index) => ({
-    id: randomUUID(),
-    groupId: group.id,
-    membershipId: members[index].id,
-    confirmationCode,
-  }));
-  await tx.db.insertInto("allocations").values(rows).execute();
-}
-
-const ON_REACHING = { purchased: remindAboutPortions, butchered: issueHandoverCodes };
+const ON_REACHING = { purchased: remindAboutPortions, butchered: issueCodes };
 
 export const advanceGroup = (ctx, id, body) =>
   command(ctx, async (tx) => {
     const group = await lockGroup(tx, id);
-    requireOrganizer(tx, group);
+    permit(tx, "runGroup", { group });
     const { to } = body;
     const figures = changedFigures(group, body);
     if (hasReached(group.status, to) && Object.keys(figures).length === 0) return;
     if (group.status !== STAGES[STAGES.indexOf(to) - 1]) conflict("wrong_stage");
 
     await saveFigures(tx, group, { ...figures, status: to, [`${to}At`]: tx.now });
-    record(tx, { groupId: id }, `group_${to}`, figuresView(group));
-    await tellGroup(tx, group, `group_${to}`);
+    await announce(tx, aboutGroup(group), `group_${to}`, figuresView(group));
     await ON_REACHING[to]?.(tx, group);
     if (touches(figures, PURCHASE)) await announceSettlement(tx, group);
   });
@@ -138,18 +112,15 @@ export async function correctFigures(tx, group, body) {
   if (group.firstHandoverAt) conflict("handover_started");
   const from = figuresView(group);
   await saveFigures(tx, group, changes);
-  record(tx, { groupId: group.id }, "group_corrected", { from, to: figuresView(group) });
-  await tellGroup(tx, group, "group_corrected");
+  await announce(tx, aboutGroup(group), "group_corrected", { from, to: figuresView(group) });
   if (touches(changes, ["actualPriceCents", "costs"])) await announceSettlement(tx, group);
 }
 
 export const cancelGroup = (ctx, id, { reason }) =>
   command(ctx, async (tx) => {
     const group = await lockGroup(tx, id);
-    if (!isOrganizer(tx, group)) await requireOperator(tx);
-    if (group.status === "cancelled") return;
-    const asOrganizer = isOrganizer(tx, group) && organizerCanCancel(group.status);
-    if (group.status === "completed" || !(asOrganizer || (await isOperator(tx))))
-      conflict("wrong_stage");
-    await cancelLockedGroup(tx, group, asOrganizer ? "organizer" : "operator", reason);
+    const held = { group, isOperator: await isOperator(tx) };
+    if (!permit(tx, "cancel", held, { done: group.status === "cancelled" })) return;
+    const by = may(tx, "cancel", { group }) ? "organizer" : "operator";
+    await cancelLockedGroup(tx, group, by, reason);
   });

@@ -1,13 +1,17 @@
 import { hash } from "node:crypto";
 import { cityKey, closingIsFree, expiryOf, extensionLimit, isOver, sharePrice } from "#rules";
-import { createOnce, record } from "../db/command.js";
+import { createOnce } from "../db/command.js";
 import { changedFrom, expose, iso } from "../db/rows.js";
 import { conflict, refuseField } from "../http/refusal.js";
-import { PAYEE_FIELDS, checkedPayee, formerMethodsAfter } from "../payments/payee.js";
-import { saveGroup, tellGroup } from "./store.js";
+import { PAYEE_FIELDS, checkedPayee, formerMethodsAfter } from "../groups/payee.js";
+import { aboutGroup } from "../groups/about.js";
+import { permit } from "../groups/permit.js";
+import { saveGroup } from "../groups/store.js";
+import { announce } from "../history/announce.js";
 
 const FROZEN_TERMS = ["animal", "targetPriceCents", "shareCount", "deliveryFeeCents"];
 const DETAILS = ["title", "city", "pickupPoint"];
+const TERMS = [...FROZEN_TERMS, ...DETAILS, ...PAYEE_FIELDS, "agreementText", "closesAt"];
 
 const isEmpty = (changes) => Object.keys(changes).length === 0;
 
@@ -53,7 +57,7 @@ export const createGroup = (ctx, body) =>
       createdAt: tx.now,
     });
     await keepAgreement(tx, group, body.agreementText);
-    record(tx, { groupId: group.id }, "group_created", { ...terms, closesAt: body.closesAt });
+    await announce(tx, aboutGroup(group), "group_created", { ...terms, closesAt: body.closesAt });
     return group;
   });
 
@@ -67,10 +71,9 @@ async function editClosing(tx, group, instant) {
     if (changes.closesAt < group.closesAt || changes.closesAt > limit)
       refuseField("closesAt", "extension_range");
     changes.extendedAt = tx.now;
-    await tellGroup(tx, group, "group_extended", { closesAt: instant });
   }
   const type = changes.extendedAt ? "group_extended" : "closing_changed";
-  record(tx, { groupId: group.id }, type, { closesAt: instant, from: iso(group.closesAt) });
+  await announce(tx, aboutGroup(group), type, { closesAt: instant, from: iso(group.closesAt) });
   await saveGroup(tx, group, changes);
 }
 
@@ -92,29 +95,29 @@ async function editAgreement(tx, group, typedText, termsChanged) {
     agreementVersionHash: agreementHash(group, agreementVersion, text),
   });
   await keepAgreement(tx, group, text);
-  record(tx, { groupId: group.id }, "agreement_changed", { agreementVersion });
-  await tellGroup(tx, group, "agreement_changed");
+  await announce(tx, aboutGroup(group), "agreement_changed", { agreementVersion });
 }
 
 async function editPayee(tx, group, body) {
   const payee = checkedPayee({ ...group, ...body });
   if (isEmpty(changedFrom(group, payee))) return;
-  record(tx, { groupId: group.id }, "accounts_changed", {
+  await announce(tx, aboutGroup(group), "accounts_changed", {
     from: expose(group, PAYEE_FIELDS),
     to: payee,
   });
   await saveGroup(tx, group, { ...payee, formerMethods: formerMethodsAfter(group, payee) });
-  await tellGroup(tx, group, "accounts_changed");
 }
 
 /** Edits a locked group's terms. A field that keeps its value is never refused. */
 export async function editTerms(tx, group, body) {
+  if (TERMS.every((name) => body[name] === undefined)) return;
+  permit(tx, "editTerms", { group });
   const changes = changedFrom(group, expose(body, [...FROZEN_TERMS, ...DETAILS]));
   const frozen = FROZEN_TERMS.find((name) => name in changes);
   if (frozen && group.firstJoinAt) refuseField(frozen, "terms_frozen", undefined, 409);
   if (!isEmpty(changes)) {
     if (isOver(group.status)) conflict("wrong_stage");
-    record(tx, { groupId: group.id }, "terms_changed", {
+    await announce(tx, aboutGroup(group), "terms_changed", {
       from: expose(group, Object.keys(changes)),
       to: changes,
     });

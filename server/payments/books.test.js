@@ -4,22 +4,24 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { command } from "../db/command.js";
 import { lockGroup, readGroup } from "../groups/lock.js";
-import { joinGroup, withdraw } from "../groups/memberships.js";
-import { advanceGroup, cancelGroup, correctFigures } from "../groups/progress.js";
+import { joinGroup } from "../members/joining.js";
+import { withdraw } from "../members/leaving.js";
+import { advanceGroup, cancelGroup, correctFigures } from "../organizing/progress.js";
 import { membersOf } from "../groups/store.js";
-import { createGroup } from "../groups/terms.js";
+import { createGroup } from "../organizing/terms.js";
 import { memberBalance } from "../groups/views.js";
 import { Refusal } from "../http/refusal.js";
 import { assertBooksBalance } from "../testing/books.js";
 import { MoneyModel } from "../testing/money-model.js";
+import { ROOMY_LIMITS } from "../testing/server.js";
 import { useServer } from "../testing/suite.js";
-import { resubmitContribution, retractContribution, submitContribution } from "./claims.js";
+import { resubmitContribution, retractContribution, submitContribution } from "./reports.js";
 import { confirmContribution, rejectContribution, reverseContribution } from "./decisions.js";
 import { recordRefund, voidRefund } from "./refunds.js";
 
 const SEQUENCES = process.env.TEST_DATABASE_URL ? 300 : 2000;
 const REASON = { reason: "Sample reason" };
-const server = useServer();
+const server = useServer({ limits: ROOMY_LIMITS });
 
 const pick = (items, dice) => items[dice % items.length];
 const transfer = (member, amountCents) => {
@@ -198,6 +200,7 @@ test(`the books balance after every step of ${SEQUENCES} random sequences, each 
   while (people.length < 3)
     people.push({
       db: server.db,
+      limits: ROOMY_LIMITS,
       now: server.clock.now(),
       userId: (await server.signIn()).user.id,
     });

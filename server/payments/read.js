@@ -2,12 +2,14 @@ import { sql } from "kysely";
 import { METHODS, normalizeReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { expose, findRow, readPage } from "../db/rows.js";
-import { membershipAccount } from "../groups/account.js";
+import { membershipBill } from "../groups/bill.js";
 import { readGroup, readMembership } from "../groups/lock.js";
-import { isInsider, membersOf, requireOrganizer } from "../groups/store.js";
+import { may, permit } from "../groups/permit.js";
+import { membersOf } from "../groups/store.js";
 import { groupSummary, membershipView, settlementView } from "../groups/views.js";
-import { readAccount, requireParty } from "./accounts.js";
-import { PAYEE_FIELDS } from "./payee.js";
+import { readBill, requireParty } from "./bills.js";
+import { PAYEE_FIELDS } from "../groups/payee.js";
+import { withoutPrivate } from "./holders.js";
 import { contributionView, isBeingRefunded, refundView } from "./views.js";
 
 // Held and freed references are indexed apart.
@@ -29,51 +31,53 @@ const selectContributions = (db, forConfirmer) =>
 
 const newestFirst = (query) => query.orderBy("createdAt", "desc").orderBy("id").execute();
 
-/** An account's contributions and refunds, for its payer or its confirmer. */
-export async function recordsOf({ db }, account) {
-  const { groupId, membershipId, orderId } = account.keys;
+/** A bill's contributions and refunds, for its payer or its confirmer. */
+export async function recordsOf({ db, userId }, bill) {
+  const { groupId, membershipId, orderId } = bill.keys;
   const own = (eb) => eb.and(orderId ? { orderId } : { groupId, membershipId });
   const contributions = await newestFirst(
-    selectContributions(db, await account.isConfirmer()).where(own),
+    selectContributions(db, await bill.isConfirmer()).where(own),
   );
   const refunds = await newestFirst(db.selectFrom("refunds").selectAll().where(own));
-  const beingRefunded = isBeingRefunded(account.charges(), account.totals);
+  const beingRefunded = isBeingRefunded(bill.charges(), bill.totals);
+  const seesAll = await bill.isConfirmer();
+  const asSeen = (row) => (seesAll || row.userId === userId ? row : withoutPrivate(row));
   return {
-    contributions: contributions.map((payment) => contributionView(payment, beingRefunded)),
-    refunds: refunds.map(refundView),
+    contributions: contributions.map((payment) => contributionView(asSeen(payment), beingRefunded)),
+    refunds: refunds.map((refund) => refundView(asSeen(refund))),
   };
 }
 
 export async function membershipDetail(ctx, id) {
   const { group, membership } = await readMembership(ctx, id);
-  const account = membershipAccount(ctx, { group, membership });
-  await requireParty(ctx, account);
+  const bill = membershipBill(ctx, { group, membership });
+  await requireParty(ctx, bill);
   // Someone who has left can still report a transfer, but is no longer shown where to pay.
-  const payee = isInsider(ctx, group, [membership])
+  const payee = may(ctx, "seeInside", { group, membership })
     ? expose(group, PAYEE_FIELDS)
     : { acceptedMethods: group.acceptedMethods, receivingAccountName: null, receivingAccounts: {} };
   return {
     ...membershipView(group, membership),
     group: groupSummary(group),
     payee: { ...payee, formerMethods: group.formerMethods },
-    ...(await recordsOf(ctx, account)),
+    ...(await recordsOf(ctx, bill)),
   };
 }
 
-/** The contribution and its account, for the payer or the confirmer alone. */
+/** The contribution and its bill, for the payer or the confirmer alone. */
 export async function readContribution(ctx, id) {
   const payment = await findRow(ctx.db, "contributions", id);
-  const account = await readAccount(ctx, payment);
-  await requireParty(ctx, account);
-  return { payment, account };
+  const bill = await readBill(ctx, payment);
+  await requireParty(ctx, bill);
+  return { payment, bill };
 }
 
 export async function contributionDetail(ctx, id) {
-  const { payment, account } = await readContribution(ctx, id);
-  const shown = (await account.isConfirmer())
+  const { payment, bill } = await readContribution(ctx, id);
+  const shown = (await bill.isConfirmer())
     ? await selectContributions(ctx.db, true).where("id", "=", id).executeTakeFirst()
     : payment;
-  return contributionView(shown, isBeingRefunded(account.charges(), account.totals));
+  return contributionView(shown, isBeingRefunded(bill.charges(), bill.totals));
 }
 
 const PENDING_FIRST = sql`"createdAt" + case when status = 'pending' then 100000000000000 else 0 end`;
@@ -82,14 +86,8 @@ const PAYMENTS_PAGE = 1000;
 /** All that the organizer's money screens show. `items` are the contributions, pending first. */
 export async function groupPayments(ctx, id, { cursor, limit = PAYMENTS_PAGE }) {
   const group = await readGroup(ctx, id);
-  requireOrganizer(ctx, group);
+  permit(ctx, "runGroup", { group });
   const members = await membersOf(ctx.db, id);
-  const phones = await ctx.db
-    .selectFrom("users")
-    .select(["id", "phone"])
-    .where("id", "in", ctx.db.selectFrom("memberships").select("userId").where("groupId", "=", id))
-    .execute();
-  const phoneOf = new Map(phones.map((user) => [user.id, user.phone]));
   const payments = selectContributions(ctx.db, true).where("groupId", "=", id);
   const { rows, nextCursor } = await readPage(
     payments,
@@ -102,7 +100,7 @@ export async function groupPayments(ctx, id, { cursor, limit = PAYMENTS_PAGE }) 
 
   const views = members.map((member) => ({
     ...membershipView(group, member),
-    phone: phoneOf.get(member.userId),
+    phone: member.phone,
   }));
   const beingRefunded = new Set(
     members
@@ -142,10 +140,14 @@ const claimView = (claim) =>
 const selectClaims = (db) =>
   db
     .selectFrom("contributions")
-    .innerJoin("users", "users.id", "contributions.userId")
+    .leftJoin("users", "users.id", "contributions.userId")
+    .leftJoin("memberships", "memberships.id", "contributions.membershipId")
     .leftJoin("groups", "groups.id", "contributions.groupId")
     .selectAll("contributions")
-    .select(["users.displayName", "groups.title as groupTitle"]);
+    .select((eb) => [
+      eb.fn.coalesce("users.displayName", "formerHolder", "holderName").as("displayName"),
+      "groups.title as groupTitle",
+    ]);
 
 export const claimDetail = async (ctx, id) =>
   claimView(

@@ -1,8 +1,8 @@
 import { command } from "../db/command.js";
 import { updateRow } from "../db/rows.js";
 import { conflict, forbidden, notFound, refuse, refuseField } from "../http/refusal.js";
-import { isPayer, lockRecord } from "./accounts.js";
-import { recordPayment } from "./claims.js";
+import { isPayer, lockRecord } from "./bills.js";
+import { announcePayment } from "./reports.js";
 import { readContribution } from "./read.js";
 
 const MAX_BYTES = 16 * 1024 * 1024;
@@ -57,11 +57,11 @@ const selectReceipt = (db, id) =>
 
 export async function attachReceipt(ctx, id, request) {
   const known = await readContribution(ctx, id);
-  if (!isPayer(ctx, known.account) && known.payment.createdBy !== ctx.userId) forbidden();
+  if (!isPayer(ctx, known.bill) && known.payment.createdBy !== ctx.userId) forbidden();
   const image = await cleanImage(await readUpload(request));
 
   await command(ctx, async (tx) => {
-    const [account, payment] = await lockRecord(tx, "contributions", id);
+    const [bill, payment] = await lockRecord(tx, "contributions", id);
     if ((await selectReceipt(tx.db, id))?.image.equals(image)) return;
     // A late upload is welcome, but the photo that a confirmation rests on stays.
     if (payment.receiptAt && payment.status === "confirmed") conflict("already_decided");
@@ -73,7 +73,7 @@ export async function attachReceipt(ctx, id, request) {
       )
       .execute();
     await updateRow(tx.db, "contributions", payment, { receiptAt: tx.now });
-    recordPayment(tx, account, "receipt_attached", payment);
+    await announcePayment(tx, bill, "receipt_attached", payment);
   });
 }
 

@@ -1,18 +1,12 @@
 import { randomBytes } from "node:crypto";
 import { readReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
-import { command, createOnce, record } from "../db/command.js";
+import { command, createOnce } from "../db/command.js";
 import { isUniqueViolation } from "../db/connect.js";
 import { changedFrom, updateRow } from "../db/rows.js";
+import { announce } from "../history/announce.js";
 import { conflict, forbidden, refuseField } from "../http/refusal.js";
-import {
-  isPayer,
-  lockAccount,
-  lockRecord,
-  rebalance,
-  requireParty,
-  requirePayer,
-} from "./accounts.js";
+import { isPayer, lockBill, lockRecord, rebalance, requireParty, requirePayer } from "./bills.js";
 
 /** The reference in its stored form. Cash without one gets one made up. */
 export function referenceOf(method, text) {
@@ -22,23 +16,23 @@ export function referenceOf(method, text) {
 }
 
 /** Everyone in the group reads the amount; the reference and any words stay private. */
-export function recordPayment(tx, account, type, payment, { data, words } = {}) {
+export function announcePayment(tx, bill, type, payment, { data, words, notice } = {}) {
   const { id: contributionId, amountCents, receivedCents, method, reference } = payment;
   const shown = { contributionId, amountCents, receivedCents, method, ...data };
-  record(tx, account.keys, type, shown, { reference, ...words });
+  return announce(tx, bill.about, type, shown, { secret: { reference, ...words }, notice });
 }
 
-/** Changes a contribution of a locked account, and the account's sums with it. */
-export async function saveContribution(tx, account, payment, changes) {
+/** Changes a contribution of a locked bill, and the bill's sums with it. */
+export async function saveContribution(tx, bill, payment, changes) {
   const before = { contributions: [{ ...payment }] };
   await updateRow(tx.db, "contributions", payment, changes);
-  await rebalance(account, before, { contributions: [payment] });
+  await rebalance(bill, before, { contributions: [payment] });
 }
 
-async function checkMethod(account, method) {
+async function checkMethod(bill, method) {
   // An organizer's own share may never pass through a bank.
-  if (method === "cash" && (await account.isConfirmer())) return;
-  const { acceptedMethods, formerMethods } = await account.payee();
+  if (method === "cash" && (await bill.isConfirmer())) return;
+  const { acceptedMethods, formerMethods } = await bill.payee();
   if (![...acceptedMethods, ...formerMethods].includes(method))
     refuseField("method", "method_not_accepted");
 }
@@ -59,9 +53,9 @@ const UNDECIDED = {
 export function submitContribution(ctx, body) {
   const { amountCents, method } = body;
   async function submit(tx, insert) {
-    const account = await lockAccount(tx, body);
-    await requireParty(tx, account);
-    const recorded = !isPayer(tx, account);
+    const bill = await lockBill(tx, body);
+    await requireParty(tx, bill);
+    const recorded = !isPayer(tx, bill);
     if (recorded && method !== "cash") forbidden();
 
     const decision = recorded
@@ -76,7 +70,7 @@ export function submitContribution(ctx, body) {
         version: 1,
         createdBy: tx.userId,
         createdAt: tx.now,
-        ...account.keys,
+        ...bill.keys,
         ...decision,
       },
       "duplicate_reference",
@@ -84,27 +78,23 @@ export function submitContribution(ctx, body) {
 
     // Checked after the insert, so that a duplicate is always called a duplicate.
     if (recorded) {
-      recordPayment(tx, account, "cash_recorded", payment);
-      await account.tellPayer("payment_confirmed", { amountCents });
+      await announcePayment(tx, bill, "cash_recorded", payment);
     } else {
-      await checkMethod(account, method);
-      account.checkPayable();
-      recordPayment(tx, account, "payment_submitted", payment);
-      await account.tellConfirmer("payment_submitted", { amountCents });
+      await checkMethod(bill, method);
+      bill.checkPayable();
+      await announcePayment(tx, bill, "payment_submitted", payment);
     }
-    await rebalance(account, {}, { contributions: [payment] });
+    await rebalance(bill, {}, { contributions: [payment] });
     return payment;
   }
-  // Cash that the organizer records can fund the group, which reads its members.
-  const fitsBatch = Boolean(body.membershipId) && method !== "cash";
-  return createOnce(ctx, "contributions", body, submit, { fitsBatch });
+  return createOnce(ctx, "contributions", body, submit);
 }
 
 /** Corrects a rejected claim, or one that still waits, on the same record. */
 export const resubmitContribution = (ctx, id, body) =>
   command(ctx, async (tx) => {
-    const [account, payment] = await lockRecord(tx, "contributions", id);
-    requirePayer(tx, account);
+    const [bill, payment] = await lockRecord(tx, "contributions", id);
+    requirePayer(tx, bill);
     if (payment.retractedAt) conflict("claim_retracted");
     const method = body.method ?? payment.method;
     const keepsCashReference = method === "cash" && payment.method === "cash" && !body.reference;
@@ -115,7 +105,7 @@ export const resubmitContribution = (ctx, id, body) =>
     const edited = Object.keys(edits).length > 0;
     if (!edited && payment.status !== "rejected") return;
     if (payment.status === "confirmed") conflict("already_decided");
-    if (edits.method) await checkMethod(account, method);
+    if (edits.method) await checkMethod(bill, method);
 
     const changes = {
       ...edits,
@@ -123,9 +113,8 @@ export const resubmitContribution = (ctx, id, body) =>
       version: payment.version + 1,
       editedAt: edited ? tx.now : payment.editedAt,
     };
-    recordPayment(tx, account, "payment_resubmitted", { ...payment, ...changes });
-    await saveContribution(tx, account, payment, changes);
-    await account.tellConfirmer("payment_submitted", { amountCents: payment.amountCents });
+    await announcePayment(tx, bill, "payment_resubmitted", { ...payment, ...changes });
+    await saveContribution(tx, bill, payment, changes);
   }).catch((error) => {
     // An update has no ON CONFLICT clause.
     if (isUniqueViolation(error)) conflict("duplicate_reference");
@@ -136,23 +125,24 @@ const retraction = (tx) => ({ status: "rejected", retractedAt: tx.now, freedAt: 
 
 export const retractContribution = (ctx, id) =>
   command(ctx, async (tx) => {
-    const [account, payment] = await lockRecord(tx, "contributions", id);
-    requirePayer(tx, account);
+    const [bill, payment] = await lockRecord(tx, "contributions", id);
+    requirePayer(tx, bill);
     if (payment.retractedAt) return;
     if (payment.status === "confirmed") conflict("already_decided");
-    recordPayment(tx, account, "payment_retracted", payment);
-    await saveContribution(tx, account, payment, retraction(tx));
+    await announcePayment(tx, bill, "payment_retracted", payment);
+    await saveContribution(tx, bill, payment, retraction(tx));
   });
 
 /** Lets a wrongly claimed reference be used again. Money that was confirmed stays confirmed. */
 export const freeReference = (ctx, id, { reason }) =>
   command(ctx, async (tx) => {
     await requireOperator(tx);
-    const [account, payment] = await lockRecord(tx, "contributions", id);
+    const [bill, payment] = await lockRecord(tx, "contributions", id);
     if (payment.freedAt) return;
-    recordPayment(tx, account, "reference_freed", payment, { words: { reason } });
-    if (payment.status === "confirmed")
-      return saveContribution(tx, account, payment, { freedAt: tx.now });
-    await saveContribution(tx, account, payment, { ...retraction(tx), rejectReason: reason });
-    await account.tellPayer("payment_rejected", { amountCents: payment.amountCents, reason });
+    await announcePayment(tx, bill, "reference_freed", payment, { words: { reason } });
+    const changes =
+      payment.status === "confirmed"
+        ? { freedAt: tx.now }
+        : { ...retraction(tx), rejectReason: reason };
+    await saveContribution(tx, bill, payment, changes);
   });

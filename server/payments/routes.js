@@ -14,7 +14,7 @@ import {
   resubmitContribution,
   retractContribution,
   submitContribution,
-} from "./claims.js";
+} from "./reports.js";
 import {
   confirmContribution,
   confirmMany,

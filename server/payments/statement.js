@@ -1,16 +1,16 @@
 import { stringify } from "csv-stringify/sync";
-import { addisClock, addisDay, hasReached, sum, toDecimal } from "#rules";
+import { addisClock, addisDay, hasReached, isActive, sum, toDecimal } from "#rules";
 import { readGroup } from "../groups/lock.js";
-import { isActive, isInsider, isOrganizer, membersOf, requireOrganizer } from "../groups/store.js";
+import { may, ownAmong, permit } from "../groups/permit.js";
+import { membersOf } from "../groups/store.js";
 import { groupSummary, memberBalance, memberSummary, settlementView } from "../groups/views.js";
-import { forbidden } from "../http/refusal.js";
-import { historyPage } from "./history.js";
+import { historyPage } from "../history/read.js";
 
 /** The one statement that every member sees. `items` is the group's history. */
 export async function groupStatement(ctx, id, query) {
   const group = await readGroup(ctx, id);
   const members = await membersOf(ctx.db, id);
-  if (!isInsider(ctx, group, members)) forbidden();
+  permit(ctx, "seeInside", { group, membership: ownAmong(ctx, members) });
 
   const settlement = settlementView(group);
   const lines = members
@@ -37,7 +37,7 @@ export async function groupStatement(ctx, id, query) {
       refundDueCents: sum(lines, (line) => line.refundDueCents),
     },
     members: lines,
-    ...(await historyPage(ctx, { groupId: id }, isOrganizer(ctx, group), query)),
+    ...(await historyPage(ctx, { groupId: id }, may(ctx, "runGroup", { group }), query)),
   };
 }
 
@@ -57,7 +57,7 @@ function statusOf(row) {
 /** The organizer's export: a row for each payment and refund, oldest first. */
 export async function ledgerCsv(ctx, id) {
   const group = await readGroup(ctx, id);
-  requireOrganizer(ctx, group);
+  permit(ctx, "runGroup", { group });
   const names = new Map(
     (await membersOf(ctx.db, id)).map((member) => [member.id, member.displayName]),
   );

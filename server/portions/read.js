@@ -1,22 +1,21 @@
-import { cutsOf, forecastDemand, portionsProblem, summariseDemand, toKg } from "#rules";
-import { codeOf } from "../fulfilment/handover.js";
+import { cutsOf, forecastDemand, isActive, summariseDemand, toKg, whyNot } from "#rules";
+import { codeOf } from "../groups/codes.js";
 import { readGroup, readMembership } from "../groups/lock.js";
-import { isActive, isInsider, requireOrganizer, requireOwner } from "../groups/store.js";
+import { ownAmong, permit } from "../groups/permit.js";
 import { groupSummary } from "../groups/views.js";
-import { forbidden } from "../http/refusal.js";
 import { sheetView } from "./sheet.js";
 import { membersWithRequests } from "./store.js";
 
 /** A member's own request, with only counts of everyone else's. */
 export async function memberPortions(ctx, membershipId) {
   const { group, membership } = await readMembership(ctx, membershipId);
-  requireOwner(ctx, membership);
+  permit(ctx, "actForShare", { group, membership });
   // Someone who has left learns nothing more about the group.
   const members = isActive(membership) ? await membersWithRequests(ctx.db, group.id) : [];
   return {
     group: groupSummary(group),
     shares: membership.shares,
-    lockedBy: portionsProblem(group.status, isActive(membership)),
+    lockedBy: whyNot("choosePortions", { userId: ctx.userId, group, membership }),
     request: members.find((member) => member.id === membershipId)?.request ?? null,
     demand: summariseDemand(
       cutsOf(group.animal).map((cut) => cut.id),
@@ -28,7 +27,7 @@ export async function memberPortions(ctx, membershipId) {
 /** For the organizer: the demand, every request and, from Butchered on, the sheet. */
 export async function groupPortions(ctx, groupId) {
   const group = await readGroup(ctx, groupId);
-  requireOrganizer(ctx, group);
+  permit(ctx, "runGroup", { group });
   const members = await membersWithRequests(ctx.db, groupId);
   const demand = forecastDemand({ animal: group.animal, shareCount: group.shareCount, members });
   return {
@@ -51,9 +50,10 @@ export async function groupPortions(ctx, groupId) {
 export async function groupAllocations(ctx, groupId) {
   const group = await readGroup(ctx, groupId);
   const members = await membersWithRequests(ctx.db, groupId);
-  if (!isInsider(ctx, group, members)) forbidden();
+  const membership = ownAmong(ctx, members);
+  permit(ctx, "seeInside", { group, membership });
   const sheet = sheetView(ctx, group, members);
-  const membershipId = members.find((member) => member.userId === ctx.userId)?.id ?? null;
+  const membershipId = membership?.id ?? null;
   const own = sheet.items.find((item) => item.membershipId === membershipId);
   if (own) own.confirmationCode = await codeOf(ctx.db, membershipId);
   return { ...sheet, nextCursor: null, group: groupSummary(group), membershipId };

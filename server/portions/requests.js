@@ -1,19 +1,19 @@
 import { randomUUID } from "node:crypto";
-import { findForeignCut, portionsProblem } from "#rules";
+import { findForeignCut } from "#rules";
 import { command } from "../db/command.js";
 import { changedFrom, encode, updateRow } from "../db/rows.js";
 import { lockGroup, lockMembership } from "../groups/lock.js";
-import { isActive, requireOrganizer, requireOwner, tellAboutMember } from "../groups/store.js";
-import { conflict, notFound, refuseField } from "../http/refusal.js";
+import { aboutShare } from "../groups/about.js";
+import { permit } from "../groups/permit.js";
+import { tell } from "../history/announce.js";
+import { notFound, refuseField } from "../http/refusal.js";
 import { decodeRequest, membersWithRequests } from "./store.js";
 
 /** The group's lock orders this against Butchered, so a sheet never changes under its readers. */
 export const saveRequest = (ctx, membershipId, wish) =>
   command(ctx, async (tx) => {
     const { group, membership } = await lockMembership(tx, membershipId);
-    requireOwner(tx, membership);
-    const problem = portionsProblem(group.status, isActive(membership));
-    if (problem) conflict(problem);
+    permit(tx, "choosePortions", { group, membership });
     if (findForeignCut(group.animal, wish.cuts)) refuseField("cuts", "unknown_cut");
 
     const row = await tx.db
@@ -36,8 +36,7 @@ export const saveRequest = (ctx, membershipId, wish) =>
 export const markRequests = (ctx, groupId, { marks }) =>
   command(ctx, async (tx) => {
     const group = await lockGroup(tx, groupId);
-    requireOrganizer(tx, group);
-    if (group.status === "cancelled") conflict("wrong_stage");
+    permit(tx, "markRequests", { group });
     const members = await membersWithRequests(tx.db, groupId);
 
     for (const { membershipId, met, reason } of marks) {
@@ -48,6 +47,14 @@ export const markRequests = (ctx, groupId, { marks }) =>
       const stored = { met: met === null ? null : Number(met), metReason };
       await updateRow(tx.db, "portionRequests", request, stored);
       if (met === null) continue;
-      tellAboutMember(tx, membership.userId, { group, membership }, "portions_marked", { met });
+      await tell(tx, aboutShare({ group, membership }), "holder", "portions_marked", { met });
     }
   });
+
+/** A note is its writer's own, and does not go with the share. */
+export const clearNote = (tx, membership) =>
+  tx.db
+    .updateTable("portionRequests")
+    .set({ note: "", metReason: null })
+    .where("membershipId", "=", membership.id)
+    .execute();

@@ -1,5 +1,4 @@
 import {
-  allocateMeat,
   countWishes,
   cutSheet,
   cutWeights,
@@ -8,7 +7,8 @@ import {
   suggestMet,
   toKg,
 } from "#rules";
-import { isOrganizer } from "../groups/store.js";
+import { may } from "../groups/permit.js";
+import { heapsOf } from "./heaps.js";
 
 const inKg = (weights) =>
   Object.fromEntries(Object.entries(weights).map(([cut, weight]) => [cut, toKg(weight)]));
@@ -30,15 +30,10 @@ const NO_SHEET = {
 export function sheetView(ctx, group, members) {
   if (!hasReached(group.status, "butchered")) return NO_SHEET;
 
-  const holders = members.map((member) => ({ ...member, isOrganizer: isOrganizer(member, group) }));
-  const { weights, remainder, leftover } = allocateMeat({
-    meat: group.meat,
-    shareCount: group.shareCount,
-    members: holders,
-  });
+  const { heaps, remainder, leftover } = heapsOf(group, members);
   const { cuts } = cutWeights(group.animal, group.meat, group.cutWeights);
   const sheet = cutSheet(cuts, [
-    ...members.map(({ id, wishes }, index) => ({ id, weight: weights[index], wishes })),
+    ...heaps.map(({ id, weight, wishes }) => ({ id, weight, wishes })),
     { id: "leftover", weight: leftover, wishes: [] },
   ]);
   const wishLists = members.map((member) => member.wishes);
@@ -56,20 +51,20 @@ export function sheetView(ctx, group, members) {
     member.request && {
       ...member.request,
       outcomes: explainWishes(heap, wishLists),
-      ...(isOrganizer(ctx, group) && { suggestedMet: suggestMet(heap) }),
+      ...(may(ctx, "runGroup", { group }) && { suggestedMet: suggestMet(heap) }),
     };
 
   return {
     meatKg: toKg(group.meat),
     cuts: cuts.map(({ weight, ...cut }) => ({ ...cut, kg: toKg(weight), askers: counts[cut.id] })),
-    items: holders.map((member, index) => ({
+    items: heaps.map((member, index) => ({
       membershipId: member.id,
-      heap: index + 1,
+      heap: member.heap,
       displayName: member.displayName,
       shares: member.shares,
-      isOrganizer: member.isOrganizer,
+      isOrganizer: member.userId === group.organizerId,
       ...heapView(sheet[index]),
-      ...((isOrganizer(ctx, group) || member.userId === ctx.userId) && {
+      ...(may(ctx, "seeShare", { group, membership: member }) && {
         request: requestView(member, sheet[index]),
       }),
     })),

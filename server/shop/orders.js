@@ -7,15 +7,15 @@ import {
   sum,
   toHundredths,
 } from "#rules";
-import { command, createOnce, record } from "../db/command.js";
+import { command, createOnce } from "../db/command.js";
 import { expose, updateRow } from "../db/rows.js";
-import { book } from "../fulfilment/booking.js";
-import { leavePlace } from "../fulfilment/slots.js";
+import { book, releaseBooking } from "../fulfilment/booking.js";
 import { fulfilmentOf } from "../fulfilment/store.js";
+import { announce } from "../history/announce.js";
 import { conflict, refuseField } from "../http/refusal.js";
-import { requireConfirmer, requireParty } from "../payments/accounts.js";
-import { orderAccount } from "./account.js";
-import { lockOrder, readOrder, saveOrder } from "./store.js";
+import { requireConfirmer, requireParty } from "../payments/bills.js";
+import { orderBill } from "../orders/bill.js";
+import { lockOrder, readOrder, saveOrder } from "../orders/store.js";
 
 /** The order's lines at today's prices, which it then keeps. */
 async function priceLines(db, wanted) {
@@ -54,25 +54,23 @@ export const placeOrder = (ctx, { expectedTotalCents, ...body }) =>
       status: "placed",
       createdAt: tx.now,
     });
-    const account = orderAccount(tx, await readOrder(tx, id));
-    if (body.fulfilment) await book(tx, account.keys, body.fulfilment);
-    record(tx, account.keys, "order_placed", { totalCents });
-    await account.tellConfirmer("order_placed");
+    const bill = orderBill(tx, await readOrder(tx, id));
+    if (body.fulfilment) await book(tx, bill.keys, body.fulfilment);
+    await announce(tx, bill.about, "order_placed", { totalCents });
     return { id };
   });
 
 async function moveOrder(tx, order, status, reason) {
-  const account = orderAccount(tx, order);
+  const bill = orderBill(tx, order);
   await saveOrder(tx, order, { status, cancelReason: reason ?? null });
-  record(tx, account.keys, "order_updated", { status, reason });
-  account.tellPayer("order_updated", { status, reason });
-  return fulfilmentOf(tx.db, account.keys);
+  await announce(tx, bill.about, "order_updated", { status, reason });
+  return fulfilmentOf(tx.db, bill.keys);
 }
 
 export const advanceOrder = (ctx, id, { to }) =>
   command(ctx, async (tx) => {
     const order = await lockOrder(tx, id);
-    await requireConfirmer(orderAccount(tx, order));
+    await requireConfirmer(orderBill(tx, order));
     if (ORDER_STAGES.indexOf(order.status) >= ORDER_STAGES.indexOf(to)) return;
     if (nextOrderStage(order.status) !== to) conflict("wrong_stage");
     const fulfilment = await moveOrder(tx, order, to);
@@ -88,15 +86,13 @@ export const advanceOrder = (ctx, id, { to }) =>
 export const cancelOrder = (ctx, id, { reason }) =>
   command(ctx, async (tx) => {
     const order = await lockOrder(tx, id);
-    const account = orderAccount(tx, order);
-    await requireParty(tx, account);
+    const bill = orderBill(tx, order);
+    await requireParty(tx, bill);
     if (order.status === "cancelled") return;
-    const allowed = (await account.isConfirmer())
+    const allowed = (await bill.isConfirmer())
       ? order.status !== "delivered"
       : order.status === "placed";
     if (!allowed) conflict("wrong_stage");
-    const fulfilment = await moveOrder(tx, order, "cancelled", reason);
-    if (!fulfilment) return;
-    await tx.db.deleteFrom("fulfilments").where("id", "=", fulfilment.id).execute();
-    await leavePlace(tx, fulfilment.slotId);
+    await moveOrder(tx, order, "cancelled", reason);
+    await releaseBooking(tx, bill.keys);
   });

@@ -3,11 +3,11 @@ import { requireOperator } from "../auth/operators.js";
 import { expose, iso, readPage } from "../db/rows.js";
 import { slotsOf } from "../fulfilment/slots.js";
 import { fulfilmentOf, fulfilmentView } from "../fulfilment/store.js";
-import { requireParty } from "../payments/accounts.js";
-import { historyPage } from "../payments/history.js";
+import { requireParty } from "../payments/bills.js";
+import { historyPage } from "../history/read.js";
 import { recordsOf } from "../payments/read.js";
-import { orderAccount } from "./account.js";
-import { orderBalance, readOrder, selectOrders, shopSettings } from "./store.js";
+import { orderBill } from "../orders/bill.js";
+import { orderBalance, readOrder, selectOrders, shopSettings } from "../orders/store.js";
 
 const FIELDS = [
   "id",
@@ -35,15 +35,15 @@ export const shopDetail = async ({ db, now }) => ({
 
 export async function orderDetail(ctx, id) {
   const order = await readOrder(ctx, id);
-  const account = orderAccount(ctx, order);
-  await requireParty(ctx, account);
+  const bill = orderBill(ctx, order);
+  await requireParty(ctx, bill);
   const { pickupPoint, slots, ...payee } = await shopDetail(ctx);
   return {
     ...orderSummary(order),
     charges: orderCharges(order),
     payee,
-    ...(await recordsOf(ctx, account)),
-    fulfilment: fulfilmentView(await fulfilmentOf(ctx.db, account.keys)),
+    ...(await recordsOf(ctx, bill)),
+    fulfilment: fulfilmentView(await fulfilmentOf(ctx.db, bill.keys)),
     pickupPoint,
     slots,
     history: (await historyPage(ctx, { orderId: id }, true, { limit: 100 })).items,

@@ -10,11 +10,11 @@ import {
 } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { thenRead } from "../http/routes.js";
-import { checkedPayee, formerMethodsAfter } from "../payments/payee.js";
+import { checkedPayee, formerMethodsAfter } from "../groups/payee.js";
 import { addItem, editItem, listItems, readItem } from "./catalog.js";
 import { advanceOrder, cancelOrder, placeOrder } from "./orders.js";
 import { listOrders, orderDetail, shopDetail } from "./read.js";
-import { saveShopSettings, shopSettings } from "./store.js";
+import { saveShopSettings, shopSettings } from "../orders/store.js";
 
 export const shopRoutes = {
   "GET /catalog-items": {

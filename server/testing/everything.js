@@ -39,7 +39,16 @@ async function moveMoney(server, { owner, confirmer, account }) {
 /** The people of every role. `owner` holds the records that the others try to reach. */
 export async function signInCast(server) {
   const cast = { operator: await server.signInOperator() };
-  for (const role of ["stranger", "fellow", "owner", "organizer", "rival"])
+  for (const role of [
+    "stranger",
+    "fellow",
+    "owner",
+    "organizer",
+    "rival",
+    "coOrganizer",
+    "formerCoOrganizer",
+    "formerHolder",
+  ])
     cast[role] = await server.signIn(`Sample ${role}`);
   await cast.owner.patch("/users/me", { phone: PRIVATE.phone });
   await server.createGroup(cast.rival);
@@ -50,15 +59,15 @@ export async function signInCast(server) {
 
 /**
  * A group at `stage` ("open", "funded" or "ready") in which the owner has one record of every kind
- * that the stage allows. `crowd` are further members.
+ * that the stage allows, on a share that they took over and now offer. `crowd` are further members.
  */
 export async function furnishGroup(
   server,
-  { owner, fellow, organizer },
+  { owner, fellow, organizer, coOrganizer, formerCoOrganizer, formerHolder },
   stage,
   { crowd = [] } = {},
 ) {
-  const members = [owner, fellow, ...crowd];
+  const members = [formerHolder, fellow, coOrganizer, formerCoOrganizer, ...crowd];
   const receivingAccounts = { telebirr: "0900000000", cbe: ACCOUNT_NUMBER };
   const { group, memberships } = await server.groupAt(stage === "open" ? stage : "funded", {
     organizer,
@@ -66,14 +75,28 @@ export async function furnishGroup(
     shares: members.map(() => 1),
     terms: { receivingAccounts, shareCount: stage === "open" ? 40 : members.length },
   });
-  const [membership, fellowMembership] = memberships;
+  const [passed, fellowMembership, coMembership, formerCoMembership] = memberships;
+  const membership = await server.passOn(formerHolder, passed, owner);
+  for (const { id } of [coMembership, formerCoMembership])
+    await organizer.put(`/memberships/${id}/co-organizer`);
+  await organizer.delete(`/memberships/${formerCoMembership.id}/co-organizer`);
+  const { token } = await owner.post(`/memberships/${membership.id}/offer`);
   const money = await moveMoney(server, { owner, confirmer: organizer, account: membership });
   await owner.put(`/memberships/${membership.id}/portions`, { cuts: ["ribs"], note: PRIVATE.wish });
   const [slot, emptySlot] = [
     await server.addSlot(organizer, group, { kind: "delivery" }),
     await server.addSlot(organizer, group),
   ];
-  const made = { group, membership, fellowMembership, ...money, slot, emptySlot };
+  const made = {
+    group,
+    membership,
+    fellowMembership,
+    coMembership,
+    token,
+    ...money,
+    slot,
+    emptySlot,
+  };
   if (stage !== "ready") return made;
 
   const advance = (body) => organizer.post(`/groups/${group.id}/advance`, body);

@@ -4,9 +4,23 @@ import { multipart, picture } from "./uploads.js";
 
 // One valid request for every route, with who may make it. "rival" organizes another group.
 
-export const ROLES = ["signedOut", "stranger", "fellow", "owner", "organizer", "rival", "operator"];
+export const ROLES = [
+  "signedOut",
+  "stranger",
+  "fellow",
+  "owner",
+  "organizer",
+  "rival",
+  "operator",
+  "coOrganizer",
+  "formerCoOrganizer",
+  "formerHolder",
+];
 const SIGNED_IN = ROLES.slice(1);
-const INSIDERS = ["fellow", "owner", "organizer"];
+const MEMBERS = ["fellow", "owner", "coOrganizer", "formerCoOrganizer"];
+const INSIDERS = [...MEMBERS, "organizer"];
+const RUNNERS = ["organizer", "coOrganizer"];
+const NOT_MEMBERS = SIGNED_IN.filter((role) => !MEMBERS.includes(role));
 const [OWNER, ORGANIZER, OPERATOR] = [["owner"], ["organizer"], ["operator"]];
 
 const REASON = { reason: "Sample reason" };
@@ -116,29 +130,45 @@ export const REQUESTS = [
   row(
     "POST /groups/:id/advance",
     "funded",
-    ORGANIZER,
+    RUNNERS,
     on("group", { to: "purchased", actualPriceCents: 2_900_000, liveWeightKg: 310.5 }),
   ),
   row("POST /groups/:id/cancel", "open", [...ORGANIZER, ...OPERATOR], on("group", REASON)),
   {
-    ...row(
-      "POST /groups/:id/join",
-      "open",
-      ["stranger", "organizer", "rival", "operator"],
-      withHash("group", { shares: 1 }),
-    ),
-    conflicts: ["owner", "fellow"],
+    ...row("POST /groups/:id/join", "open", NOT_MEMBERS, withHash("group", { shares: 1 })),
+    conflicts: MEMBERS,
   },
-  row("GET /groups/:id/payments", "ready", ORGANIZER, on("group")),
+  row("GET /groups/:id/payments", "ready", RUNNERS, on("group")),
   row("GET /groups/:id/statement", "ready", INSIDERS, on("group")),
-  row("GET /groups/:id/ledger.csv", "ready", ORGANIZER, on("group")),
-  row("GET /memberships/:id", "ready", [...OWNER, ...ORGANIZER], on("membership")),
+  row("GET /groups/:id/ledger.csv", "ready", RUNNERS, on("group")),
+  row("GET /memberships/:id", "ready", [...OWNER, ...RUNNERS], on("membership")),
   row("PATCH /memberships/:id", "open", OWNER, on("membership", { shares: 2 })),
   row("POST /memberships/:id/accept", "open", OWNER, withHash("membership")),
   row("POST /memberships/:id/withdraw", "open", OWNER, on("membership")),
   row("POST /memberships/:id/release", "open", ORGANIZER, on("fellowMembership", REASON)),
+  row("POST /memberships/:id/readmit", "open", ORGANIZER, on("fellowMembership")),
+  row(
+    "POST /groups/:id/members",
+    "open",
+    RUNNERS,
+    on("group", { name: "Sample Elder", shares: 1 }),
+  ),
+  row("PUT /memberships/:id/co-organizer", "ready", ORGANIZER, on("fellowMembership")),
+  row("DELETE /memberships/:id/co-organizer", "ready", ORGANIZER, on("coMembership")),
+  row("POST /memberships/:id/offer", "ready", OWNER, on("membership")),
+  row("DELETE /memberships/:id/offer", "ready", OWNER, on("membership")),
+  row("POST /memberships/:id/preview", "ready", SIGNED_IN, ({ membership, token }) => ({
+    id: membership.id,
+    body: { token },
+  })),
+  {
+    ...row("POST /memberships/:id/take", "ready", NOT_MEMBERS, (scene) =>
+      withHash("membership", { token: scene.token })(scene),
+    ),
+    conflicts: MEMBERS,
+  },
 
-  ...moneyRows("open", "membership", ORGANIZER),
+  ...moneyRows("open", "membership", RUNNERS),
   ...moneyRows("order", "order", OPERATOR),
   row("GET /references", "open", OPERATOR, ({ pending }) => ({
     query: { reference: pending.reference },
@@ -151,8 +181,8 @@ export const REQUESTS = [
     OWNER,
     on("membership", { cuts: ["leg", "ribs"], note: "Lean" }),
   ),
-  row("GET /groups/:id/portions", "ready", ORGANIZER, on("group")),
-  row("POST /groups/:id/portions/marks", "ready", ORGANIZER, ({ group, membership }) => ({
+  row("GET /groups/:id/portions", "ready", RUNNERS, on("group")),
+  row("POST /groups/:id/portions/marks", "ready", RUNNERS, ({ group, membership }) => ({
     id: group.id,
     body: { marks: [{ membershipId: membership.id, met: true, reason: "Sample reason" }] },
   })),
@@ -164,11 +194,11 @@ export const REQUESTS = [
   row("POST /fulfilments", "order", OWNER, ({ order, booking }) => ({
     body: { orderId: order.id, ...booking },
   })),
-  row("POST /fulfilments/:id/handover", "ready", ORGANIZER, withCode("fulfilment")),
-  row("POST /memberships/:id/handover", "ready", ORGANIZER, withCode("membership")),
-  row("POST /memberships/:id/missed", "ready", ORGANIZER, on("membership")),
+  row("POST /fulfilments/:id/handover", "ready", RUNNERS, withCode("fulfilment")),
+  row("POST /memberships/:id/handover", "ready", RUNNERS, withCode("membership")),
+  row("POST /memberships/:id/missed", "ready", RUNNERS, on("membership")),
   row("GET /memberships/:id/fulfilment", "ready", OWNER, on("membership")),
-  row("GET /groups/:id/roster", "ready", ORGANIZER, on("group")),
+  row("GET /groups/:id/roster", "ready", RUNNERS, on("group")),
 
   row("GET /catalog-items", "order", SIGNED_IN),
   row("GET /catalog-items", "order", OPERATOR, withQuery({ archived: "true" })),

@@ -1,10 +1,19 @@
 import { randomUUID } from "node:crypto";
 import pg from "pg";
+import { LIMITS } from "#rules";
 import { buildApp } from "../app.js";
 import { openDatabase } from "../db/connect.js";
 import { createScenes } from "./scenes.js";
 
 const START_TIME = Date.parse("2027-01-04T06:00:00Z");
+
+/** For tests and benchmarks in which the same few people do everything many times over. */
+export const ROOMY_LIMITS = Object.fromEntries(
+  Object.entries(LIMITS).map(([name, max]) => [
+    name,
+    /Per(User|Hour|Bill)$/.test(name) ? 1e9 : max,
+  ]),
+);
 
 async function onCluster(clusterUrl, statement) {
   const client = new pg.Client(clusterUrl);

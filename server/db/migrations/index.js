@@ -1,0 +1,8 @@
+import { firstRelease } from "./001-first-release.js";
+import { holders } from "./002-holders.js";
+
+/** In order. Each is `(db, columnTypes)` and runs in a transaction. A released one never changes. */
+export const MIGRATIONS = {
+  "001-first-release": firstRelease,
+  "002-holders": holders,
+};
