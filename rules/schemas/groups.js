@@ -3,6 +3,7 @@ import { METHODS } from "../methods.js";
 import { ANIMALS, MAX_SHARES, MIN_SHARES } from "../shares.js";
 import { GROUP_STATUSES } from "../stages.js";
 import * as field from "./fields.js";
+import { figureFields } from "./progress.js";
 
 const animal = v.picklist(ANIMALS);
 
@@ -30,21 +31,6 @@ const groupFields = {
   ...payeeFields,
 };
 
-const purchaseFields = {
-  actualPriceCents: field.centsField,
-  liveWeightKg: field.kgField,
-  costs: field.listField(
-    v.strictObject({ label: field.lineField(1, 40), amountCents: field.centsField }),
-    0,
-    20,
-  ),
-};
-
-const butcheringFields = {
-  meatKg: field.kgField,
-  cutWeights: field.mapField(v.record(field.lineField(1, 20), field.kgOrZeroField)),
-};
-
 export const createGroupSchema = v.strictObject({
   id: v.optional(field.idField),
   ...groupFields,
@@ -53,23 +39,7 @@ export const createGroupSchema = v.strictObject({
 });
 
 /** Terms, the closing date (the extension), and corrections of prices and weights. */
-export const editGroupSchema = v.partial(
-  v.strictObject({ ...groupFields, ...purchaseFields, ...butcheringFields }),
-);
-
-export const advanceSchema = v.variant("to", [
-  v.strictObject({
-    to: v.literal("purchased"),
-    ...purchaseFields,
-    costs: v.optional(purchaseFields.costs, []),
-  }),
-  v.strictObject({
-    to: v.literal("butchered"),
-    ...butcheringFields,
-    cutWeights: v.optional(butcheringFields.cutWeights, {}),
-  }),
-  v.strictObject({ to: v.literal("ready"), meatKg: v.optional(field.kgField) }),
-]);
+export const editGroupSchema = v.partial(v.strictObject({ ...groupFields, ...figureFields }));
 
 export const reasonSchema = v.strictObject({ reason: field.reasonField });
 

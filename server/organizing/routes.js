@@ -4,7 +4,9 @@ import { lockGroup } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { groupDetail } from "../groups/read.js";
 import { thenRead } from "../http/routes.js";
-import { advanceGroup, cancelGroup, correctFigures } from "./progress.js";
+import { cancelGroup } from "./cancel.js";
+import { correctFigures } from "./figures.js";
+import { advanceGroup } from "./progress.js";
 import { createGroup, editTerms } from "./terms.js";
 
 const editGroup = (ctx, id, body) =>
