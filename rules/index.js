@@ -6,6 +6,7 @@ export * from "./contacts.js";
 export * from "./errors.js";
 export * from "./history.js";
 export * from "./limits.js";
+export * from "./memberList.js";
 export * from "./messages/index.js";
 export * from "./methods.js";
 export * from "./money.js";

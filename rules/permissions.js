@@ -49,8 +49,6 @@ const notHandedOver = unless(
   "already_handed_over",
 );
 
-const PASSABLE = [stillIn, notCancelled, notHandedOver];
-
 // Each action has the roles that may ever do it, and then what must hold, in the order checked.
 const ACTIONS = {
   // The group
@@ -80,11 +78,7 @@ const ACTIONS = {
   addShares: [[holder], stillIn, joinable, sharesLeft],
   // From Butchered on, the choice is made by booking a slot.
   changeCollection: [[holder], stillIn, notCancelled, beforeButchering()],
-  editNamedMember: [
-    [runner],
-    stillIn,
-    unless(({ membership }) => isNamed(membership), "not_named"),
-  ],
+  editNamedMember: [[(situation) => runner(situation) && isNamed(situation.membership)], stillIn],
   withdraw: [[holder], stillIn, whileOpen],
   release: [
     [organizer],
@@ -93,8 +87,7 @@ const ACTIONS = {
     unless(({ membership }) => membership.status !== "paid", "cannot_release"),
   ],
   readmit: [[organizer]],
-  passShareOn: [[holder], ...PASSABLE],
-  passableShare: [[anyone], ...PASSABLE],
+  passShareOn: [[holder], stillIn, notCancelled, notHandedOver],
   takeShare: [[anyone], notYetIn, notBarred, noMoneyOpen],
   appointCoOrganizer: [
     [organizer],

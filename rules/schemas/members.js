@@ -16,13 +16,18 @@ export const joinSchema = v.strictObject({
   collection,
 });
 
-export const addMemberSchema = v.strictObject({
+const named = { name, shares, phone };
+const adding = {
   id: v.optional(field.idField),
-  name,
-  shares,
-  phone,
   collection,
   agreementVersionHash: v.optional(hash),
+};
+
+export const namedMemberSchema = v.strictObject(named);
+export const addMemberSchema = v.strictObject({ ...adding, ...named });
+export const addMembersSchema = v.strictObject({
+  ...adding,
+  items: field.listField(namedMemberSchema, 1, MAX_SHARES),
 });
 
 export const acceptSchema = v.strictObject({ agreementVersionHash: hash });

@@ -61,7 +61,7 @@ async function takeShares(tx, held, type, { shares, collection = null }, accepte
 }
 
 /** Keeps one person from holding shares that they never pay for, or reading accounts by the hundred. */
-async function checkJoiningLimits(tx) {
+export async function checkJoiningLimits(tx) {
   // The counter's row stays locked, so one user's joins take turns and the count below is true.
   if ((await countUp(tx, `joins:${tx.userId}`)) > tx.limits.joinsPerHour)
     refuse(429, "too_many_joins", { params: { max: tx.limits.joinsPerHour } });
@@ -100,13 +100,23 @@ export const joinGroup = (ctx, groupId, body) =>
     return membership;
   });
 
-/** Adds someone who has no user. Whoever adds them says that they have heard the agreement. */
-export const addNamedMember = (ctx, groupId, body) =>
-  joinOnce(ctx, groupId, body, async (tx, group, id) => {
-    permitShares(tx, "addMember", { group }, body.shares);
-    const accepted = acceptance(tx, group, body.agreementVersionHash ?? group.agreementVersionHash);
-    const holder = { userId: null, holderName: body.name, holderPhone: body.phone ?? null };
-    const membership = await newMembership(tx, group, id, { ...holder, ...accepted });
-    await takeShares(tx, { group, membership }, "member_added", body, accepted);
-    return membership;
+/**
+ * Adds people who have no user, all or none, and returns the first one's membership id. Whoever
+ * adds them says that they have heard the agreement.
+ */
+export const addNamedMembers = (ctx, groupId, body) =>
+  joinOnce(ctx, groupId, body, async (tx, group, firstId) => {
+    const { items, collection, agreementVersionHash = group.agreementVersionHash } = body;
+    let first;
+    for (const { name, shares, phone = null } of items) {
+      permitShares(tx, "addMember", { group }, shares);
+      const accepted = acceptance(tx, group, agreementVersionHash);
+      const values = { userId: null, holderName: name, holderPhone: phone, ...accepted };
+      const membership = await newMembership(tx, group, first ? randomUUID() : firstId, values);
+      // Each needs a position of their own.
+      if (first) await saveGroup(tx, group, { version: group.version + 1 });
+      await takeShares(tx, { group, membership }, "member_added", { shares, collection }, accepted);
+      first ??= membership;
+    }
+    return first;
   });

@@ -50,7 +50,7 @@ export const offerShare = (ctx, id) =>
     const expiresAt = tx.now + LIMITS.shareLinkLifetime;
     await tx.db
       .insertInto("offers")
-      .values({ tokenHash: hashOf(token), membershipId: id, expiresAt })
+      .values({ tokenHash: hashOf(token), membershipId: id, offeredBy: tx.userId, expiresAt })
       .execute();
     return { token, expiresAt: iso(expiresAt) };
   });

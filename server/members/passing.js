@@ -1,5 +1,5 @@
 import { isNamed, membershipCharges, whyNot } from "#rules";
-import { expose, iso, updateRow } from "../db/rows.js";
+import { expose, findRow, iso, updateRow } from "../db/rows.js";
 import { clearAddress } from "../fulfilment/booking.js";
 import { aboutShare } from "../groups/about.js";
 import { replaceCode } from "../groups/codes.js";
@@ -12,15 +12,19 @@ import { announce } from "../history/announce.js";
 import { conflict } from "../http/refusal.js";
 import { leavePaymentsBehind } from "../payments/holders.js";
 import { clearNote } from "../portions/requests.js";
-import { findOwn } from "./joining.js";
+import { checkJoiningLimits, findOwn } from "./joining.js";
 import { endOffers, findOffer, withHandover } from "./offers.js";
 import { endCoOrganizing } from "./roles.js";
 import { acceptance, shareCommand } from "./store.js";
 
 /** Refuses a link that no longer works, with the reason. */
 async function checkOffer(ctx, held, offer) {
-  if (offer.endedAs) conflict(`link_${offer.endedAs}`);
-  if (!may(ctx, "passableShare", await withHandover(ctx, held))) conflict("link_ended");
+  // Whoever used it, and perhaps lost the reply, is shown the way to their group.
+  const usedByCaller = offer.endedAs === "used" && may(ctx, "actForShare", held);
+  if (offer.endedAs)
+    conflict(`link_${offer.endedAs}`, usedByCaller ? { groupId: held.group.id } : undefined);
+  const offerer = { ...ctx, userId: offer.offeredBy };
+  if (!may(offerer, "passShareOn", await withHandover(ctx, held))) conflict("link_ended");
   if (offer.expiresAt <= ctx.now) conflict("link_expired");
 }
 
@@ -35,6 +39,7 @@ export async function previewShare(ctx, id, { token }) {
     group: {
       ...groupSummary(group),
       ...expose(group, ["agreementVersion", "agreementVersionHash"]),
+      organizerName: (await findRow(ctx.db, "users", group.organizerId)).displayName,
       agreementText: await agreementText(ctx.db, group.id, group.agreementVersionHash),
     },
     agreementVersionHash: group.agreementVersionHash,
@@ -61,6 +66,7 @@ export const takeShare = (ctx, id, { token, agreementVersionHash, name, phone = 
     if (name) permit(tx, "runGroup", held);
     else permit(tx, "takeShare", { group, membership: (await findOwn(tx, group)).standing });
     const accepted = acceptance(tx, group, agreementVersionHash);
+    if (!name && !membership.covered) await checkJoiningLimits(tx);
 
     const from = { ...membership };
     await endOffers(tx, membership, "used", takenBy);

@@ -1,16 +1,19 @@
 import {
   acceptSchema,
   addMemberSchema,
+  addMembersSchema,
   editMembershipSchema,
   joinSchema,
   previewSchema,
   releaseSchema,
   takeSchema,
 } from "#rules";
+import { findRow } from "../db/rows.js";
+import { groupDetail } from "../groups/read.js";
 import { thenRead } from "../http/routes.js";
 import { membershipDetail } from "../payments/read.js";
 import { acceptAgreement, editMembership } from "./changes.js";
-import { addNamedMember, joinGroup } from "./joining.js";
+import { addNamedMembers, joinGroup } from "./joining.js";
 import { readmit, releaseMember, withdraw } from "./leaving.js";
 import { offerExpiry, offerShare, withHandover, withdrawOffer } from "./offers.js";
 import { previewShare, takeShare } from "./passing.js";
@@ -19,7 +22,11 @@ import { appointCoOrganizer, dismissCoOrganizer } from "./roles.js";
 async function readShare(ctx, id) {
   const detail = await membershipDetail(ctx, id);
   const { membership } = await withHandover(ctx, { membership: detail });
-  return Object.assign(membership, { offerExpiresAt: await offerExpiry(ctx, detail) });
+  const { holderPhone } = await findRow(ctx.db, "memberships", id);
+  return Object.assign(membership, {
+    phone: holderPhone,
+    offerExpiresAt: await offerExpiry(ctx, detail),
+  });
 }
 
 export const memberRoutes = {
@@ -33,7 +40,16 @@ export const memberRoutes = {
     summary: "Add a member by name, for someone who does not use the app",
     body: addMemberSchema,
     status: 201,
-    run: async (ctx, { id, body }) => readShare(ctx, await addNamedMember(ctx, id, body)),
+    async run(ctx, { id, body: { name, shares, phone, ...rest } }) {
+      const items = [{ name, shares, phone }];
+      return readShare(ctx, await addNamedMembers(ctx, id, { ...rest, items }));
+    },
+  },
+  "POST /groups/:id/members/many": {
+    summary: "Add several members by name, all or none",
+    body: addMembersSchema,
+    status: 201,
+    run: thenRead(addNamedMembers, groupDetail),
   },
   "GET /memberships/:id": {
     summary: "A membership with its balance, where to pay, and its payments and refunds",

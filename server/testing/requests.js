@@ -153,6 +153,12 @@ export const REQUESTS = [
     RUNNERS,
     on("group", { name: "Sample Elder", shares: 1 }),
   ),
+  row(
+    "POST /groups/:id/members/many",
+    "open",
+    RUNNERS,
+    on("group", { items: [{ name: "Sample Elder", shares: 1 }] }),
+  ),
   row("PUT /memberships/:id/co-organizer", "ready", ORGANIZER, on("fellowMembership")),
   row("DELETE /memberships/:id/co-organizer", "ready", ORGANIZER, on("coMembership")),
   row("POST /memberships/:id/offer", "ready", OWNER, on("membership")),

@@ -29,6 +29,7 @@ export async function holders(db, { key, integer, tableSuffix }) {
     `create table offers (
       "tokenHash" ${key} primary key,
       "membershipId" ${key} not null references memberships (id),
+      "offeredBy" ${key} not null,
       "expiresAt" ${integer} not null,
       "endedAs" text,
       "takenBy" text
