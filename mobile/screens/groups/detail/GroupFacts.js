@@ -9,7 +9,7 @@ import { useFormat } from "../../../utils/format";
 import { closingDateLines } from "../closing";
 import { differenceRow } from "../progress/figures";
 import { activeMembership, organizes } from "../../members/standing";
-import ActionRows from "./ActionRows";
+import ActionRows from "../../../components/layout/ActionRows";
 
 export default function GroupFacts({ group }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
 import { activeMembership, canAddShares, canJoin } from "../../members/standing";
 import { STEPS, stepWords } from "../steps";
-import ActionRows from "./ActionRows";
+import ActionRows from "../../../components/layout/ActionRows";
 
 /** What a member can do besides the main action, which is not repeated here. */
 export default function MemberActions({ group, now, step, act }) {

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import Row from "../../../components/layout/Row";
 import Section from "../../../components/layout/Section";
 import { extensionDays } from "../closing";
-import ActionRows from "./ActionRows";
+import ActionRows from "../../../components/layout/ActionRows";
 import ConsoleTile from "./ConsoleTile";
 
 export default function OrganizerConsole({ group, now, step, act }) {

@@ -1,8 +1,8 @@
 import { Fragment } from "react";
 
-import Card from "../../../components/layout/Card";
-import Divider from "../../../components/layout/Divider";
-import ListRow from "../../../components/layout/ListRow";
+import Card from "./Card";
+import Divider from "./Divider";
+import ListRow from "./ListRow";
 
 /** A card of ListRows from their props; a falsy entry is left out. */
 export default function ActionRows({ rows }) {
