@@ -122,6 +122,7 @@ export default {
     paidOf: "ከ{{total}} ውስጥ {{paid}} ተከፍሏል",
     pending: "{{amount}} ይጠብቃል",
     phone: "ስልክ",
+    manage: "ድርሻውን ያስተዳድሩ",
     pay: "ድርሻዎን ይክፈሉ",
     noPayments: "እስካሁን ክፍያ የለም",
     unknown: "ይህ አባል በቡድኑ ውስጥ የለም",

@@ -189,7 +189,6 @@ export default {
     group: "ቡድኑን ክፈት",
     report: "ክፍያ አሳውቅ",
     reportWhy: "እዚህ ላልተዘረዘረ ዝውውር",
-    withdraw: "ከቡድኑ ውጣ",
   },
   statement: {
     title: "የሂሳብ መግለጫ",

@@ -122,6 +122,7 @@ export default {
     paidOf: "Paid {{paid}} of {{total}}",
     pending: "{{amount}} pending",
     phone: "Phone",
+    manage: "Manage the share",
     pay: "Pay your share",
     noPayments: "No payments yet",
     unknown: "This member is not in the group",

@@ -193,7 +193,6 @@ export default {
     group: "Open the group",
     report: "Report a payment",
     reportWhy: "For a transfer that is not listed here",
-    withdraw: "Withdraw from the group",
   },
   statement: {
     title: "Statement",

@@ -28,4 +28,4 @@ export const wordingFor = ({ groupId }) => ({ context: groupId ? undefined : "sh
 export const isClosed = ({ charges }) => charges.length === 0;
 
 /** A rejected payment is usually a slip in its report, so correcting it comes before paying again. */
-export const leadsToPay = (account) => amountToPay(account) > 0 && account.rejectedCount === 0;
+export const leadsToPay = (bill) => amountToPay(bill) > 0 && bill.rejectedCount === 0;

@@ -2,7 +2,7 @@
 
 export const MEMBERSHIP_ID = "00000000-0000-4000-8000-0000000000a1";
 export const ORDER_ID = "00000000-0000-4000-8000-0000000000b1";
-export const ACCOUNT_ROUTE = `GET /memberships/${MEMBERSHIP_ID}`;
+export const BILL_ROUTE = `GET /memberships/${MEMBERSHIP_ID}`;
 
 export const samplePayment = (changes) => ({
   id: "p1",

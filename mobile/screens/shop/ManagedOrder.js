@@ -30,7 +30,7 @@ export default function ManagedOrder({ resource }) {
             subtitle={order.phone}
           />
           <OrderItems order={order} />
-          <BillPayments account={order} />
+          <BillPayments bill={order} />
           {order.fulfilment && (
             <Section title={t("fulfilment.title")}>
               <BookingCard fulfilment={order.fulfilment} pickupPoint={order.pickupPoint} />

@@ -29,7 +29,7 @@ export default function OwnOrder({ resource }) {
   const toPay = amountToPay(order);
   const pay = { disabled: !online, onPress: () => navigation.navigate("Pay", { orderId }) };
   const book = isFinished(order) ? null : () => navigation.navigate("OrderBooking", { orderId });
-  const records = <PaymentRecords account={order} />;
+  const records = <PaymentRecords bill={order} />;
 
   return (
     <Screen
@@ -41,7 +41,7 @@ export default function OwnOrder({ resource }) {
       }
     >
       <OrderItems order={order} />
-      <StandingBanners account={order} />
+      <StandingBanners bill={order} />
       {order.rejectedCount > 0 && records}
       {fulfilment && (
         <Section title={t("fulfilment.yourBooking")}>
@@ -56,7 +56,7 @@ export default function OwnOrder({ resource }) {
           onPress={book}
         />
       )}
-      <BalanceCard account={order} />
+      <BalanceCard bill={order} />
       {order.rejectedCount === 0 && records}
       <OrderTimeline order={order} />
       {!leadsToPay(order) && (toPay > 0 || order.status !== "delivered") && (

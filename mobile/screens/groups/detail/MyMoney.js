@@ -16,7 +16,7 @@ export default function MyMoney({ group: { membership }, step, act }) {
   const { owedCents, paidCents, pendingCents, remainingCents } = membership;
   if (owedCents === 0 && paidCents === 0 && pendingCents === 0) return null;
   if (remainingCents === 0 || step === "pay" || membership.mustAcceptAgreement)
-    return <BalanceCard account={membership} />;
+    return <BalanceCard bill={membership} />;
 
   const pay = (
     <Button
@@ -27,10 +27,10 @@ export default function MyMoney({ group: { membership }, step, act }) {
       onPress={() => act("pay")}
     />
   );
-  if (amountToPay(membership) > 0) return <BalanceCard account={membership}>{pay}</BalanceCard>;
+  if (amountToPay(membership) > 0) return <BalanceCard bill={membership}>{pay}</BalanceCard>;
   // Pending claims cover it all. Pay stays in reach, but must not read as a call to pay twice.
   return (
-    <BalanceCard account={membership}>
+    <BalanceCard bill={membership}>
       <Row gap="md">
         <Stack flex>
           <Text variant="small" color="onDarkSecondary">

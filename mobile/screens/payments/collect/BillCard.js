@@ -1,10 +1,13 @@
-import MoneyCard from "../../../components/display/MoneyCard";
-import { useWords } from "../manage/useWords";
+import { useTranslation } from "react-i18next";
 
-/** One account's balance, as its confirmer reads it. */
-export default function BillCard({ account, children }) {
-  const { t, format } = useWords();
-  const { owedCents, paidCents, pendingCents, remainingCents, refundDueCents, charges } = account;
+import MoneyCard from "../../../components/display/MoneyCard";
+import { useFormat } from "../../../utils/format";
+
+/** One bill's balance, as its confirmer reads it. */
+export default function BillCard({ bill, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { owedCents, paidCents, pendingCents, remainingCents, refundDueCents, charges } = bill;
   const [label, cents] = [
     ["toRefund", refundDueCents],
     ["owed", remainingCents],
@@ -13,7 +16,7 @@ export default function BillCard({ account, children }) {
     .filter(({ kind }) => kind !== "order")
     .map(({ kind, amountCents }) =>
       t(`ledger.charge.${kind}`, {
-        count: account.shares,
+        count: bill.shares,
         amount: format.birr(Math.abs(amountCents)),
       }),
     );

@@ -1,4 +1,5 @@
 import { amountToPay, formatBirr } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
 
 import Avatar from "../../../components/art/Avatar";
 import Card from "../../../components/layout/Card";
@@ -7,7 +8,7 @@ import ProgressBar from "../../../components/display/ProgressBar";
 import Row from "../../../components/layout/Row";
 import StatusPill from "../../../components/display/StatusPill";
 import Text from "../../../components/display/Text";
-import { useWords } from "../manage/useWords";
+import { useFormat } from "../../../utils/format";
 
 function standingOf(member) {
   const { remainingCents, refundDueCents, owedCents, status, leftAt } = member;
@@ -20,7 +21,8 @@ function standingOf(member) {
 }
 
 export default function MemberCard({ member, onPress }) {
-  const { t, format } = useWords();
+  const { t } = useTranslation();
+  const format = useFormat();
   const { displayName, shares, owedCents, paidCents, pendingCents, remainingCents } = member;
   const { key, cents, tone } = standingOf(member);
   const about = [

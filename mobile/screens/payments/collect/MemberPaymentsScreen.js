@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import Banner from "../../../components/feedback/Banner";
@@ -6,29 +7,30 @@ import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import CopyRow from "../../../components/buttons/CopyRow";
 import EmptyState from "../../../components/feedback/EmptyState";
+import ListRow from "../../../components/layout/ListRow";
 import ListScreen from "../../../components/pages/ListScreen";
 import Row from "../../../components/layout/Row";
 import { useOnline } from "../../../hooks/useOnline";
+import { useFormat } from "../../../utils/format";
 import { shareText } from "../../../utils/share";
 import BillCard from "./BillCard";
-import { canRelease, needsReminder } from "../manage/ledger";
+import { needsReminder } from "../manage/ledger";
 import LedgerRow from "../manage/LedgerRow";
 import OpenSheet from "../manage/OpenSheet";
 import RecordCashButton from "./RecordCashButton";
 import { reminderText } from "./reminder";
-import { accountRows } from "../manage/rows";
+import { billRows } from "../manage/rows";
 import { useGroupLedger } from "../manage/useGroupLedger";
-import { useWords } from "../manage/useWords";
 
 export default function MemberPaymentsScreen({ route, navigation }) {
   const { groupId, membershipId } = route.params;
-  const words = useWords();
-  const { t } = words;
+  const { t } = useTranslation();
+  const format = useFormat();
   const online = useOnline();
   const resource = useGroupLedger(groupId);
   const [sheet, setSheet] = useState(null);
-  const book = resource.data;
-  const member = book?.accounts.find(({ id }) => id === membershipId);
+  const ledger = resource.data;
+  const member = ledger?.bills.find(({ id }) => id === membershipId);
 
   const actions = () => (
     <Row wrap>
@@ -42,12 +44,7 @@ export default function MemberPaymentsScreen({ route, navigation }) {
           style={styles.action}
         />
       ) : (
-        <RecordCashButton
-          account={member}
-          variant="light"
-          onOpen={setSheet}
-          style={styles.action}
-        />
+        <RecordCashButton bill={member} variant="light" onOpen={setSheet} style={styles.action} />
       )}
       {needsReminder(member) && (
         <Button
@@ -55,7 +52,7 @@ export default function MemberPaymentsScreen({ route, navigation }) {
           variant="light"
           icon="paper-plane-outline"
           label={t("ledger.remind.action")}
-          onPress={() => shareText(reminderText(words, book.group, [member]))}
+          onPress={() => shareText(reminderText({ t, format }, ledger.group, [member]))}
           style={styles.action}
         />
       )}
@@ -71,7 +68,7 @@ export default function MemberPaymentsScreen({ route, navigation }) {
           message={member.releaseReason}
         />
       ) : null}
-      <BillCard account={member}>{member.remainingCents > 0 && actions()}</BillCard>
+      <BillCard bill={member}>{member.remainingCents > 0 && actions()}</BillCard>
       {member.phone && !member.isOrganizer ? (
         <Card>
           <CopyRow spaced label={t("ledger.member.phone")} value={member.phone} />
@@ -80,27 +77,26 @@ export default function MemberPaymentsScreen({ route, navigation }) {
     </>
   );
 
-  const release = () =>
-    canRelease(member, book.group) && (
-      <Button
-        variant="dangerQuiet"
-        icon="person-remove-outline"
-        label={t("members.release.open")}
-        disabled={!online}
-        onPress={() => setSheet({ kind: "release", account: member })}
+  const share = (
+    <Card>
+      <ListRow
+        icon="person-outline"
+        title={t("ledger.member.manage")}
+        onPress={() => navigation.navigate("Member", { groupId, membershipId })}
       />
-    );
+    </Card>
+  );
 
   return (
     <>
       <ListScreen
         list={resource}
         title={member?.displayName}
-        items={member ? accountRows(t, book, member) : []}
+        items={member ? billRows(t, ledger, member) : []}
         keyOf={(row) => row.key}
-        renderItem={(row) => <LedgerRow book={book} row={row} onOpen={setSheet} />}
+        renderItem={(row) => <LedgerRow ledger={ledger} row={row} onOpen={setSheet} />}
         above={member && above}
-        below={member && release}
+        below={member && share}
         empty={
           <EmptyState
             icon="receipt-outline"
@@ -108,7 +104,7 @@ export default function MemberPaymentsScreen({ route, navigation }) {
           />
         }
       />
-      <OpenSheet book={book} sheet={sheet} onChange={setSheet} />
+      <OpenSheet ledger={ledger} sheet={sheet} onChange={setSheet} />
     </>
   );
 }

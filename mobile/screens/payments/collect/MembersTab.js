@@ -1,30 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/buttons/Button";
 import EmptyState from "../../../components/feedback/EmptyState";
 import ListScreen from "../../../components/pages/ListScreen";
+import { useFormat } from "../../../utils/format";
 import { shareText } from "../../../utils/share";
 import { byDebt, needsReminder } from "../manage/ledger";
 import MemberCard from "./MemberCard";
 import { reminderText } from "./reminder";
 import StatementCard from "../statement/StatementCard";
-import { useWords } from "../manage/useWords";
 
 export default function MembersTab({ resource }) {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const open = ({ id, groupId }) =>
     navigation.navigate("MemberPayments", { groupId, membershipId: id });
 
-  function remindAll({ group, accounts }) {
-    const late = byDebt(accounts).filter(needsReminder);
+  function remindAll({ group, bills }) {
+    const late = byDebt(bills).filter(needsReminder);
     return (
       late.length > 0 && (
         <Button
           icon="paper-plane-outline"
           label={t("ledger.remind.all", { count: late.length })}
-          onPress={() => shareText(reminderText(words, group, late))}
+          onPress={() => shareText(reminderText({ t, format }, group, late))}
         />
       )
     );
@@ -33,7 +34,7 @@ export default function MembersTab({ resource }) {
   return (
     <ListScreen
       list={resource}
-      items={({ accounts }) => byDebt(accounts)}
+      items={({ bills }) => byDebt(bills)}
       renderItem={(member) => <MemberCard member={member} onPress={() => open(member)} />}
       empty={
         <EmptyState

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/buttons/Button";
 import { useOnline } from "../../../hooks/useOnline";
 
-export default function RecordCashButton({ account, onOpen, ...button }) {
+export default function RecordCashButton({ bill, onOpen, ...button }) {
   const { t } = useTranslation();
   const online = useOnline();
   return (
@@ -12,7 +12,7 @@ export default function RecordCashButton({ account, onOpen, ...button }) {
       icon="cash-outline"
       label={t("ledger.cash.action")}
       disabled={!online}
-      onPress={() => onOpen({ kind: "cash", account })}
+      onPress={() => onOpen({ kind: "cash", bill })}
       {...button}
     />
   );

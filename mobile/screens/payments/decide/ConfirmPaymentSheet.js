@@ -1,4 +1,5 @@
 import { confirmSchema, readBirr, toDecimal } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
 
 import { confirmContribution } from "../../../api/payments";
 import AmountField from "../../../components/fields/AmountField";
@@ -7,18 +8,18 @@ import Checkbox from "../../../components/fields/Checkbox";
 import FormChoice from "../../../components/fields/FormChoice";
 import FormField from "../../../components/fields/FormField";
 import ReasonField from "../../../components/fields/ReasonField";
+import { useFormat } from "../../../utils/format";
 import PaymentFlags from "./PaymentFlags";
 import DecisionSheet from "./DecisionSheet";
 import { describeConfirming } from "./effects";
 import { describeVerdict } from "../match/matching";
 import MessageExcerpt from "../match/MessageExcerpt";
 import Remark from "./Remark";
-import { useWords } from "../manage/useWords";
 
 export default function ConfirmPaymentSheet({ verdict, ...decision }) {
-  const words = useWords();
-  const { t } = words;
-  const { book, payment } = decision;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { ledger, payment } = decision;
   const arrived = verdict?.message?.amountCents ?? payment.amountCents;
   const differs = arrived !== payment.amountCents;
 
@@ -50,7 +51,12 @@ export default function ConfirmPaymentSheet({ verdict, ...decision }) {
   function effect(values) {
     const cents = values.differs ? readBirr(values.receivedCents).value : payment.amountCents;
     if (!cents) return null;
-    const { tone, text } = describeConfirming(words, book.accountOf(payment), cents, book.group);
+    const { tone, text } = describeConfirming(
+      { t, format },
+      ledger.billOf(payment),
+      cents,
+      ledger.group,
+    );
     return <Banner tone={tone} title={text} />;
   }
 
@@ -63,7 +69,7 @@ export default function ConfirmPaymentSheet({ verdict, ...decision }) {
     >
       {(live) => (
         <>
-          {verdict ? <Remark {...describeVerdict(words, verdict, payment)} /> : null}
+          {verdict ? <Remark {...describeVerdict({ t, format }, verdict, payment)} /> : null}
           <MessageExcerpt message={verdict?.message} />
           <PaymentFlags payment={payment} />
           {!live.values.differs && effect(live.values)}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
@@ -6,16 +7,17 @@ import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
 import SummaryRows from "../../../components/display/SummaryRows";
 import { useOnline } from "../../../hooks/useOnline";
+import { useFormat } from "../../../utils/format";
 import PaymentRow from "../track/PaymentRow";
 import { shownReference } from "../paymentState";
 import ReceiptThumb from "../receipts/ReceiptThumb";
 import PaymentFlags from "./PaymentFlags";
 import Remark from "./Remark";
-import { useWords } from "../manage/useWords";
 
 /** A confirmed or rejected payment. A tap unfolds its details, and Reverse. */
 export default function DecidedCard({ payment, title, onOpen }) {
-  const { t, format } = useWords();
+  const { t } = useTranslation();
+  const format = useFormat();
   const online = useOnline();
   const [unfolded, setUnfolded] = useState(false);
   const { amountCents, receivedCents, note, rejectReason, decidedAt, receiptUrl } = payment;

@@ -14,8 +14,8 @@ export default function DecidedTab({ resource, onOpen }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const search = useDeferredValue(typed);
-  const book = resource.data;
-  const found = useMemo(() => (book ? searchPayments(book, search) : []), [book, search]);
+  const ledger = resource.data;
+  const found = useMemo(() => (ledger ? searchPayments(ledger, search) : []), [ledger, search]);
 
   return (
     <ListScreen
@@ -34,11 +34,7 @@ export default function DecidedTab({ resource, onOpen }) {
         )
       }
       renderItem={(payment) => (
-        <DecidedCard
-          payment={payment}
-          title={book.accountOf(payment).displayName}
-          onOpen={onOpen}
-        />
+        <DecidedCard payment={payment} title={ledger.billOf(payment).displayName} onOpen={onOpen} />
       )}
       empty={
         <EmptyState

@@ -1,9 +1,11 @@
+import { useTranslation } from "react-i18next";
+
 import ActionSheet from "../../../components/sheets/ActionSheet";
 import Banner from "../../../components/feedback/Banner";
 import Button from "../../../components/buttons/Button";
 import SummaryRows from "../../../components/display/SummaryRows";
+import { useFormat } from "../../../utils/format";
 import { shownReference, stateOf } from "../paymentState";
-import { useWords } from "../manage/useWords";
 
 const methodAndReference = (t, record) =>
   [t(`payments.method.${record.method}`), shownReference(record)].filter(Boolean).join(" · ");
@@ -12,12 +14,13 @@ const methodAndReference = (t, record) =>
  * A sheet that decides on `payment` as it was when the sheet opened. If the payment changes
  * meanwhile, the decision waits until the confirmer has looked at the new one.
  */
-export default function DecisionSheet({ book, payment, onReview, form, children, ...sheet }) {
-  const { t, format } = useWords();
-  const latest = book.payment(payment.id) ?? payment;
+export default function DecisionSheet({ ledger, payment, onReview, form, children, ...sheet }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const latest = ledger.payment(payment.id) ?? payment;
   const isSettled = latest.status !== payment.status;
   const isStale = isSettled || latest.version !== payment.version;
-  const name = book.accountOf(payment).displayName;
+  const name = ledger.billOf(payment).displayName;
   const reference = shownReference(payment);
 
   const rows = [

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import Avatar from "../../../components/art/Avatar";
@@ -10,6 +11,7 @@ import Text from "../../../components/display/Text";
 import { useOnline } from "../../../hooks/useOnline";
 import { useUser } from "../../../hooks/useUser";
 import { colors, radius, space } from "../../../theme";
+import { useFormat } from "../../../utils/format";
 import { shownReference } from "../paymentState";
 import ReceiptThumb from "../receipts/ReceiptThumb";
 import PaymentFlags from "./PaymentFlags";
@@ -17,25 +19,24 @@ import { describeConfirming } from "./effects";
 import { describeVerdict } from "../match/matching";
 import MessageExcerpt from "../match/MessageExcerpt";
 import Remark from "./Remark";
-import { useWords } from "../manage/useWords";
 
 /** A pending claim with what confirming will do. `verdict` is its mark against pasted messages. */
-export default function PendingCard({ book, payment, verdict, onOpen }) {
-  const words = useWords();
-  const { t, format } = words;
+export default function PendingCard({ ledger, payment, verdict, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const online = useOnline();
   const user = useUser();
-  const account = book.accountOf(payment);
+  const bill = ledger.billOf(payment);
   const reference = shownReference(payment);
   const receivedCents = verdict?.message?.amountCents ?? payment.amountCents;
-  const effect = describeConfirming(words, account, receivedCents, book.group);
+  const effect = describeConfirming({ t, format }, bill, receivedCents, ledger.group);
   const open = (kind) => onOpen({ kind, payment, verdict });
 
   return (
     <Card testID={`claim-${payment.id}`}>
       <ListRow
-        left={<Avatar name={account.displayName} />}
-        title={account.displayName}
+        left={<Avatar name={bill.displayName} />}
+        title={bill.displayName}
         subtitle={format.dateTime(payment.createdAt)}
       />
       <Row gap="md" style={styles.slip}>
@@ -50,10 +51,10 @@ export default function PendingCard({ book, payment, verdict, onOpen }) {
         {payment.receiptUrl ? <ReceiptThumb url={payment.receiptUrl} size={48} /> : null}
       </Row>
       <Stack gap={6}>
-        {verdict ? <Remark {...describeVerdict(words, verdict, payment)} /> : null}
+        {verdict ? <Remark {...describeVerdict({ t, format }, verdict, payment)} /> : null}
         <MessageExcerpt message={verdict?.message} />
         <PaymentFlags payment={payment} />
-        {account.userId === user.id && <Remark tone="neutral" text={t("ledger.claim.own")} />}
+        {bill.userId === user.id && <Remark tone="neutral" text={t("ledger.claim.own")} />}
         {verdict?.result !== "not_found" && (
           <Remark
             tone={effect.tone}

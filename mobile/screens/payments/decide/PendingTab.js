@@ -10,7 +10,7 @@ import StatementCard from "../statement/StatementCard";
 export default function PendingTab({ resource, onOpen, onTab }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const book = resource.data;
+  const ledger = resource.data;
 
   const match = ({ group }) => (
     <Banner
@@ -22,8 +22,8 @@ export default function PendingTab({ resource, onOpen, onTab }) {
     />
   );
 
-  function empty({ refundsDue, accounts }) {
-    const owing = accounts.some((member) => member.remainingCents > 0);
+  function empty({ refundsDue, bills }) {
+    const owing = bills.some((member) => member.remainingCents > 0);
     const next = refundsDue.length > 0 ? "refunds" : owing && "members";
     return (
       <EmptyState
@@ -37,14 +37,14 @@ export default function PendingTab({ resource, onOpen, onTab }) {
     );
   }
 
-  const waits = book?.pending.length > 0;
+  const waits = ledger?.pending.length > 0;
   return (
     <ListScreen
       list={resource}
       items={({ pending }) => pending}
       rowsInView={3}
       above={waits && match}
-      renderItem={(payment) => <PendingCard book={book} payment={payment} onOpen={onOpen} />}
+      renderItem={(payment) => <PendingCard ledger={ledger} payment={payment} onOpen={onOpen} />}
       empty={empty}
       below={({ group }) => !waits && <StatementCard group={group} />}
     />

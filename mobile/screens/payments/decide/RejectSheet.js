@@ -10,7 +10,7 @@ const CASH_REASONS = ["noCash", "counted"];
 
 export default function RejectSheet(decision) {
   const { t } = useTranslation();
-  const { book, payment } = decision;
+  const { ledger, payment } = decision;
   const reasons = payment.method === "cash" ? CASH_REASONS : TRANSFER_REASONS;
   return (
     <DecisionSheet
@@ -30,7 +30,7 @@ export default function RejectSheet(decision) {
         <ReasonField
           form={form}
           reasons={reasons.map((key) => t(`ledger.reject.reasons.${key}`))}
-          hint={t("ledger.reject.hint", { name: book.accountOf(payment).displayName })}
+          hint={t("ledger.reject.hint", { name: ledger.billOf(payment).displayName })}
         />
       )}
     </DecisionSheet>

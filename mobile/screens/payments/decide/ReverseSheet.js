@@ -1,17 +1,18 @@
 import { rejectSchema } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
 
 import { reverseContribution } from "../../../api/payments";
 import Banner from "../../../components/feedback/Banner";
 import ReasonField from "../../../components/fields/ReasonField";
+import { useFormat } from "../../../utils/format";
 import DecisionSheet from "./DecisionSheet";
 import { describeReversing } from "./effects";
-import { useWords } from "../manage/useWords";
 
 export default function ReverseSheet(decision) {
-  const words = useWords();
-  const { t } = words;
-  const { book, payment } = decision;
-  const undone = describeReversing(words, book.accountOf(payment), payment, book.group);
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { ledger, payment } = decision;
+  const undone = describeReversing({ t, format }, ledger.billOf(payment), payment, ledger.group);
   return (
     <DecisionSheet
       {...decision}

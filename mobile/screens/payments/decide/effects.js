@@ -1,8 +1,8 @@
 import { confirmationEffect, isCollecting, neededForPaid, sum } from "@kircha/rules";
 
 /** What confirming `receivedCents` will do, as `{tone, text}`. */
-export function describeConfirming({ t, format }, account, receivedCents, group) {
-  const effect = confirmationEffect(account, receivedCents, group);
+export function describeConfirming({ t, format }, bill, receivedCents, group) {
+  const effect = confirmationEffect(bill, receivedCents, group);
   const { remainingCents, refundDueCents, paidInFull, fundsGroup } = effect;
   if (remainingCents > 0) {
     const text = t("ledger.effect.partial", { amount: format.birr(remainingCents) });
@@ -22,33 +22,33 @@ export function describeConfirming({ t, format }, account, receivedCents, group)
 }
 
 /** What confirming all of `claims` in full will do together. */
-export function bulkEffect(book, claims) {
-  const group = { ...book.group };
+export function bulkEffect(ledger, claims) {
+  const group = { ...ledger.group };
   const total = { paidCount: 0, refundDueCents: 0, fundsGroup: false };
-  for (const account of new Set(claims.map(book.accountOf))) {
-    const own = claims.filter((claim) => book.accountOf(claim) === account);
+  for (const bill of new Set(claims.map(ledger.billOf))) {
+    const own = claims.filter((claim) => ledger.billOf(claim) === bill);
     const receivedCents = sum(own, (claim) => claim.amountCents);
-    const effect = confirmationEffect(account, receivedCents, group);
-    if (effect.paidInFull && account.remainingCents > 0) total.paidCount += 1;
-    if (effect.paidInFull && account.status === "joined") group.sharesPaid += account.shares;
-    total.refundDueCents += effect.refundDueCents - account.refundDueCents;
+    const effect = confirmationEffect(bill, receivedCents, group);
+    if (effect.paidInFull && bill.remainingCents > 0) total.paidCount += 1;
+    if (effect.paidInFull && bill.status === "joined") group.sharesPaid += bill.shares;
+    total.refundDueCents += effect.refundDueCents - bill.refundDueCents;
     total.fundsGroup ||= effect.fundsGroup;
   }
   return total;
 }
 
 /** What reversing a confirmed payment will undo, a sentence for each thing. */
-export function describeReversing({ t, format }, account, payment, group) {
-  const { remainingCents, refundDueCents } = confirmationEffect(account, -payment.receivedCents);
+export function describeReversing({ t, format }, bill, payment, group) {
+  const { remainingCents, refundDueCents } = confirmationEffect(bill, -payment.receivedCents);
   const say = (key, cents = 0) =>
-    t(`ledger.reverse.${key}`, { name: account.displayName, amount: format.birr(cents) });
-  const fallsShort = Boolean(group) && account.status === "paid" && remainingCents > 0;
+    t(`ledger.reverse.${key}`, { name: bill.displayName, amount: format.birr(cents) });
+  const fallsShort = Boolean(group) && bill.status === "paid" && remainingCents > 0;
   const collecting = fallsShort && isCollecting(group.status);
   const losesPaid =
-    collecting && account.paidCents - payment.receivedCents < neededForPaid(group, account);
+    collecting && bill.paidCents - payment.receivedCents < neededForPaid(group, bill);
   return [
     remainingCents > 0 ? say("owes", remainingCents) : null,
-    account.refundDueCents > 0 &&
+    bill.refundDueCents > 0 &&
       (refundDueCents > 0 ? say("lessRefund", refundDueCents) : say("noRefund")),
     losesPaid && say("losesPaid"),
     losesPaid && group.status === "funded" && say("reopens"),

@@ -8,14 +8,14 @@ import RefundDueCard from "../refund/RefundDueCard";
 import RefundMadeCard from "../refund/RefundMadeCard";
 
 /** Draws one of the rows that rows.js makes. `named` titles a record with its payer's name. */
-export default function LedgerRow({ book, row, named, onOpen }) {
+export default function LedgerRow({ ledger, row, named, onOpen }) {
   const { kind, item } = row;
   if (kind === "heading") {
     return <Section title={row.title} subtitle={row.subtitle} style={styles.heading} />;
   }
-  if (kind === "claim") return <PendingCard book={book} payment={item} onOpen={onOpen} />;
-  if (kind === "refundDue") return <RefundDueCard book={book} account={item} onOpen={onOpen} />;
-  const title = named ? book.accountOf(item).displayName : undefined;
+  if (kind === "claim") return <PendingCard ledger={ledger} payment={item} onOpen={onOpen} />;
+  if (kind === "refundDue") return <RefundDueCard ledger={ledger} bill={item} onOpen={onOpen} />;
+  const title = named ? ledger.billOf(item).displayName : undefined;
   if (kind === "refund") return <RefundMadeCard refund={item} title={title} onOpen={onOpen} />;
   return <DecidedCard payment={item} title={title} onOpen={onOpen} />;
 }

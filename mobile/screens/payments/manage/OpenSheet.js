@@ -2,7 +2,6 @@ import CashSheet from "../collect/CashSheet";
 import ConfirmPaymentSheet from "../decide/ConfirmPaymentSheet";
 import RefundSheet from "../refund/RefundSheet";
 import RejectSheet from "../decide/RejectSheet";
-import ReleaseSheet from "../../members/ReleaseSheet";
 import ReverseSheet from "../decide/ReverseSheet";
 import VoidRefundSheet from "../refund/VoidRefundSheet";
 
@@ -13,21 +12,20 @@ const SHEETS = {
   cash: CashSheet,
   refund: RefundSheet,
   void: VoidRefundSheet,
-  release: ReleaseSheet,
 };
 
 /**
- * The sheet that is open, if any. `sheet` is its `kind` with the payment, refund or account as the
+ * The sheet that is open, if any. `sheet` is its `kind` with the payment, refund or bill as the
  * confirmer saw it. It is drawn outside the list, so that it outlives the row that opened it.
  */
-export default function OpenSheet({ book, sheet, onChange }) {
-  if (!sheet || !book) return null;
+export default function OpenSheet({ ledger, sheet, onChange }) {
+  if (!sheet || !ledger) return null;
   const { kind, ...subject } = sheet;
   const Sheet = SHEETS[kind];
   return (
     <Sheet
       {...subject}
-      book={book}
+      ledger={ledger}
       onClose={() => onChange(null)}
       onReview={(payment) => onChange({ kind, payment })}
     />

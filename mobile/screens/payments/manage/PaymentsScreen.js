@@ -23,9 +23,9 @@ export default function PaymentsScreen({ route, navigation }) {
   const resource = useGroupLedger(route.params.groupId);
   const [sheet, setSheet] = useState(null);
   const entered = useEntered();
-  const book = resource.data;
+  const ledger = resource.data;
 
-  const badges = { pending: book?.pending.length, refunds: book?.refundsDue.length };
+  const badges = { pending: ledger?.pending.length, refunds: ledger?.refundsDue.length };
   const mostUrgent = !badges.pending && badges.refunds ? "refunds" : "pending";
   const tab = NAMES.find((name) => name === route.params.tab) ?? mostUrgent;
   const Tab = TABS[tab];
@@ -37,9 +37,9 @@ export default function PaymentsScreen({ route, navigation }) {
     setSheet(next);
   }
 
-  const top = entered && book && (
+  const top = entered && ledger && (
     <>
-      <Totals book={book} />
+      <Totals ledger={ledger} />
       <UnderlineTabs
         style={styles.tabs}
         value={tab}
@@ -57,10 +57,10 @@ export default function PaymentsScreen({ route, navigation }) {
     <ScreenFrame
       title={t("ledger.title")}
       top={top}
-      headerRight={book && <ExportButton group={book.group} />}
+      headerRight={ledger && <ExportButton group={ledger.group} />}
     >
       <Tab resource={resource} onOpen={open} onTab={showTab} />
-      <OpenSheet book={book} sheet={sheet} onChange={setSheet} />
+      <OpenSheet ledger={ledger} sheet={sheet} onChange={setSheet} />
     </ScreenFrame>
   );
 }

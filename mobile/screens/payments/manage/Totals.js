@@ -1,22 +1,24 @@
 import { formatBirr } from "@kircha/rules";
 import { LinearGradient } from "expo-linear-gradient";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import Figures from "../../../components/display/Figures";
 import Row from "../../../components/layout/Row";
 import Text from "../../../components/display/Text";
 import { gradients, radius, space } from "../../../theme";
+import { useFormat } from "../../../utils/format";
 import { totalOf } from "./ledger";
-import { useWords } from "./useWords";
 
 /** The group's money in one line. The unit is said once, so that six-figure sums fit. */
-export default function Totals({ book: { accounts, group } }) {
-  const { t, format } = useWords();
+export default function Totals({ ledger: { bills, group } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const figure = (key, field) => ({
     label: t(`ledger.figures.${key}`),
-    value: formatBirr(totalOf(accounts, field)),
+    value: formatBirr(totalOf(bills, field)),
   });
-  const onlyRefunds = !totalOf(accounts, "remainingCents") && totalOf(accounts, "refundDueCents");
+  const onlyRefunds = !totalOf(bills, "remainingCents") && totalOf(bills, "refundDueCents");
   return (
     <LinearGradient colors={gradients.money} style={styles.card}>
       <Row between>

@@ -7,14 +7,14 @@ export const section = (kind, items, heading) =>
 const rowsOf = (kind, items) =>
   items.map((item, index) => ({ key: `${kind} ${item.id ?? index}`, kind, item }));
 
-/** All that stands on one account, with what needs a decision first. */
-export const accountRows = (t, book, account) => [
-  ...section("claim", recordsOf(account, book.pending), { title: t("ledger.section.pending") }),
-  ...section("refundDue", account.refundDueCents > 0 ? [account] : [], {
+/** All that stands on one bill, with what needs a decision first. */
+export const billRows = (t, ledger, bill) => [
+  ...section("claim", recordsOf(bill, ledger.pending), { title: t("ledger.section.pending") }),
+  ...section("refundDue", bill.refundDueCents > 0 ? [bill] : [], {
     title: t("ledger.section.refundDue"),
   }),
-  ...section("decided", recordsOf(account, book.decided), { title: t("ledger.title") }),
-  ...section("refund", recordsOf(account, book.refunds), {
+  ...section("decided", recordsOf(bill, ledger.decided), { title: t("ledger.title") }),
+  ...section("refund", recordsOf(bill, ledger.refunds), {
     title: t("ledger.section.refundsMade"),
   }),
 ];

@@ -2,10 +2,10 @@ import { useEffect, useMemo } from "react";
 
 import { groupPaymentsUrl } from "../../../api/payments";
 import { usePagedList } from "../../../hooks/usePagedList";
-import { openBook } from "./ledger";
+import { openLedger } from "./ledger";
 
 /**
- * A group's book as a resource. Searching and matching need every payment, so the rare group that
+ * A group's ledger as a resource. Searching and matching need every payment, so the rare group that
  * has more than one page loads the rest at once.
  */
 export function useGroupLedger(groupId) {
@@ -16,16 +16,16 @@ export function useGroupLedger(groupId) {
     if (hasMore && !moreError) loadMore();
   }, [hasMore, moreError, loadMore]);
 
-  const book = useMemo(
+  const ledger = useMemo(
     () =>
       data &&
-      openBook({
+      openLedger({
         group: data.group,
-        accounts: data.members,
+        bills: data.members,
         payments: items,
         refunds: data.refunds,
       }),
     [data, items],
   );
-  return { ...list, data: book };
+  return { ...list, data: ledger };
 }

@@ -1,17 +1,19 @@
 import { sum } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
 
 import ActionError from "../../../components/feedback/ActionError";
 import Button from "../../../components/buttons/Button";
 import Text from "../../../components/display/Text";
 import { useOnline } from "../../../hooks/useOnline";
+import { useFormat } from "../../../utils/format";
 import { bulkEffect } from "../decide/effects";
-import { useWords } from "../manage/useWords";
 
 /** The one button for all exact matches, under what it will do. */
-export default function ConfirmMatches({ book, claims, action }) {
-  const { t, format } = useWords();
+export default function ConfirmMatches({ ledger, claims, action }) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const online = useOnline();
-  const { paidCount, fundsGroup, refundDueCents } = bulkEffect(book, claims);
+  const { paidCount, fundsGroup, refundDueCents } = bulkEffect(ledger, claims);
   const parts = [
     format.birr(sum(claims, (claim) => claim.amountCents)),
     paidCount > 0 && t("match.paidCount", { count: paidCount }),

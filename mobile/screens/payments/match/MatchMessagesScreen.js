@@ -25,9 +25,9 @@ import { usePastedMessages } from "./usePastedMessages";
 export default function MatchMessagesScreen({ route, navigation }) {
   const { t } = useTranslation();
   const resource = useGroupLedger(route.params.groupId);
-  const book = resource.data;
+  const ledger = resource.data;
   // Against only some of the payments, money already confirmed could be offered again.
-  const messages = usePastedMessages(resource.hasMore ? undefined : book?.payments);
+  const messages = usePastedMessages(resource.hasMore ? undefined : ledger?.payments);
   const { match, problem } = messages;
   const [sheet, setSheet] = useState(null);
   const [byHand, setByHand] = useState(false);
@@ -91,15 +91,15 @@ export default function MatchMessagesScreen({ route, navigation }) {
     if (!match) {
       return <Button icon="clipboard-outline" label={t("match.paste")} onPress={messages.paste} />;
     }
-    const claims = withResult(match, "exact").map(({ id }) => book.payment(id));
+    const claims = withResult(match, "exact").map(({ id }) => ledger.payment(id));
     if (claims.length > 0)
-      return <ConfirmMatches book={book} claims={claims} action={confirming} />;
+      return <ConfirmMatches ledger={ledger} claims={claims} action={confirming} />;
     return <Button variant="secondary" label={t("ui.done")} onPress={() => navigation.goBack()} />;
   }
 
   const refusals = () =>
     refused.map(
-      ({ id, error }) => `${book.accountOf(book.payment(id)).displayName}: ${errorText(t, error)}`,
+      ({ id, error }) => `${ledger.billOf(ledger.payment(id)).displayName}: ${errorText(t, error)}`,
     );
 
   const footer = () => (
@@ -122,12 +122,12 @@ export default function MatchMessagesScreen({ route, navigation }) {
         list={resource}
         items={match ? matchRows(t, match) : []}
         keyOf={(row) => row.key}
-        renderItem={(row) => <MatchRow book={book} row={row} onOpen={nextStep(setSheet)} />}
+        renderItem={(row) => <MatchRow ledger={ledger} row={row} onOpen={nextStep(setSheet)} />}
         above={match ? review : intro}
         footer={footer}
       />
       {byHand && <PasteSheet messages={messages} onClose={() => showPasteSheet(false)} />}
-      <OpenSheet book={book} sheet={sheet} onChange={setSheet} />
+      <OpenSheet ledger={ledger} sheet={sheet} onChange={setSheet} />
     </>
   );
 }

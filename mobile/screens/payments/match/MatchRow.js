@@ -1,23 +1,25 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import Card from "../../../components/layout/Card";
 import Icon from "../../../components/art/Icon";
 import ListRow from "../../../components/layout/ListRow";
 import { space } from "../../../theme";
+import { useFormat } from "../../../utils/format";
 import LedgerRow from "../manage/LedgerRow";
 import PendingCard from "../decide/PendingCard";
 import PaymentFlags from "../decide/PaymentFlags";
 import MessageExcerpt from "./MessageExcerpt";
 import Remark from "../decide/Remark";
-import { useWords } from "../manage/useWords";
 
 /** One row of the review. Only a claim that needs a look gets a full card with its buttons. */
-export default function MatchRow({ book, row, onOpen }) {
-  const { t, format } = useWords();
+export default function MatchRow({ ledger, row, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const { kind, item } = row;
   if (kind === "heading") return <LedgerRow row={row} />;
 
-  const nameOf = (id) => book.accountOf(book.payment(id)).displayName;
+  const nameOf = (id) => ledger.billOf(ledger.payment(id)).displayName;
   const line = (icon, color, title, { method, reference, amountCents }) => (
     <ListRow
       left={<Icon name={icon} size={22} color={color} />}
@@ -39,7 +41,7 @@ export default function MatchRow({ book, row, onOpen }) {
     );
   }
 
-  const payment = book.payment(item.id);
+  const payment = ledger.payment(item.id);
   if (kind === "alreadyConfirmed") {
     const differs = item.message.amountCents !== payment.receivedCents;
     return (
@@ -63,7 +65,7 @@ export default function MatchRow({ book, row, onOpen }) {
       </Card>
     );
   }
-  return <PendingCard book={book} payment={payment} verdict={item} onOpen={onOpen} />;
+  return <PendingCard ledger={ledger} payment={payment} verdict={item} onOpen={onOpen} />;
 }
 
 const styles = StyleSheet.create({

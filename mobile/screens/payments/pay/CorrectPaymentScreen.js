@@ -38,8 +38,8 @@ export default function CorrectPaymentScreen({ route: { params = {} }, navigatio
 
 function Correction({ resource, payment, onDone }) {
   const { t } = useTranslation();
-  const account = resource.data;
-  const { form, screen, paste, receipt } = useTransfer(account, {
+  const bill = resource.data;
+  const { form, screen, paste, receipt } = useTransfer(bill, {
     corrected: payment,
     draft: `correct:${payment.id}`,
     initial: {
@@ -57,7 +57,7 @@ function Correction({ resource, payment, onDone }) {
       {payment.rejectReason && (
         <Banner
           tone="error"
-          title={t("payments.record.reason", wordingFor(account))}
+          title={t("payments.record.reason", wordingFor(bill))}
           message={payment.rejectReason}
         />
       )}
@@ -65,7 +65,7 @@ function Correction({ resource, payment, onDone }) {
         {t("payments.correct.explain")}
       </Text>
       <PasteMessage form={form} paste={paste} />
-      <TransferFields form={form} paste={paste} account={account} corrected={payment} />
+      <TransferFields form={form} paste={paste} bill={bill} corrected={payment} />
       <ReceiptField {...receipt} />
     </FormScreen>
   );

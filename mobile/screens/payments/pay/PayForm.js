@@ -25,12 +25,12 @@ export default function PayForm({ resource }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const account = resource.data;
-  const { id, groupId, payee } = account;
+  const bill = resource.data;
+  const { id, groupId, payee } = bill;
   const [another, setAnother] = useState(false);
   const [recovered, setRecovered] = useState(null);
-  const toPay = amountToPay(account);
-  const closed = isClosed(account);
+  const toPay = amountToPay(bill);
+  const closed = isClosed(bill);
 
   const leave = () =>
     groupId
@@ -39,11 +39,11 @@ export default function PayForm({ resource }) {
   const openRecords = () =>
     groupId ? navigation.navigate("MyPayments", { membershipId: id }) : leave();
 
-  const { form, screen, paste, receipt } = useTransfer(account, {
-    draft: payDraftKey(account),
+  const { form, screen, paste, receipt } = useTransfer(bill, {
+    draft: payDraftKey(bill),
     initial: {
       amountCents: toPay > 0 ? toDecimal(toPay) : "",
-      method: usualMethod(account),
+      method: usualMethod(bill),
       reference: "",
     },
     creates: true,
@@ -51,7 +51,7 @@ export default function PayForm({ resource }) {
     onDone: leave,
   });
 
-  useLostReply(account, {
+  useLostReply(bill, {
     paused: form.busy,
     onFound(payment) {
       form.reset();
@@ -69,12 +69,12 @@ export default function PayForm({ resource }) {
           message={t("payments.pay.recoveredWhy")}
         />
       )}
-      <BalanceCard account={account} />
-      <StandingBanners account={account} onOpenRecords={openRecords} />
+      <BalanceCard bill={bill} />
+      <StandingBanners bill={bill} onOpenRecords={openRecords} />
     </>
   );
 
-  if (account.mustAcceptAgreement) {
+  if (bill.mustAcceptAgreement) {
     const read = () => navigation.navigate("Agreement", { groupId });
     return (
       <Screen
@@ -110,17 +110,17 @@ export default function PayForm({ resource }) {
   return (
     <FormScreen {...screen} resource={resource} submitLabel={t("payments.pay.submit")}>
       {standing}
-      {sends && account.isOrganizer && <Banner tone="info" message={t("payments.pay.ownShare")} />}
+      {sends && bill.isOrganizer && <Banner tone="info" message={t("payments.pay.ownShare")} />}
       {sends && (
         <Section title={t("payments.pay.send")} subtitle={name && t("payments.pay.to", { name })}>
-          <PayeeAccounts account={account} />
+          <PayeeAccounts bill={bill} />
         </Section>
       )}
       <Section gap="lg" title={t(sends ? "payments.pay.report" : "payments.pay.reportEarlier")}>
         {payee.acceptedMethods.some((method) => method !== "cash") && (
           <PasteMessage form={form} paste={paste} />
         )}
-        <TransferFields form={form} paste={paste} account={account} />
+        <TransferFields form={form} paste={paste} bill={bill} />
         <ReceiptField {...receipt} />
       </Section>
     </FormScreen>

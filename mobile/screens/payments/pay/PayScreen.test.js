@@ -4,7 +4,7 @@ import * as Clipboard from "expo-clipboard";
 import { drafts } from "../../../store/userData";
 import { currentRoute, goOffline, refusal, renderScreen, settle } from "../../../testing";
 import PayScreen from "./PayScreen";
-import { ACCOUNT_ROUTE, MEMBERSHIP_ID, ORDER_ID, sampleMembership } from "../samples";
+import { BILL_ROUTE, MEMBERSHIP_ID, ORDER_ID, sampleMembership } from "../samples";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
@@ -17,7 +17,7 @@ const open = (changes, replies) =>
   renderScreen(PayScreen, {
     params: { membershipId: MEMBERSHIP_ID },
     replies: {
-      [ACCOUNT_ROUTE]: sampleMembership(changes),
+      [BILL_ROUTE]: sampleMembership(changes),
       "POST /contributions": ({ body }) => body,
       ...replies,
     },

@@ -9,9 +9,9 @@ import Text from "../../../components/display/Text";
 import { wordingFor } from "../paymentState";
 
 /** Every accepted method, with the account to copy into the bank's app. */
-export default function PayeeAccounts({ account }) {
+export default function PayeeAccounts({ bill }) {
   const { t } = useTranslation();
-  const { acceptedMethods, receivingAccounts } = account.payee;
+  const { acceptedMethods, receivingAccounts } = bill.payee;
   const banks = acceptedMethods.filter((method) => receivingAccounts[method]);
   return (
     <Card>
@@ -27,7 +27,7 @@ export default function PayeeAccounts({ account }) {
       ))}
       {acceptedMethods.includes("cash") && (
         <Text variant={banks.length > 0 ? "caption" : "small"} color="textSecondary">
-          {t(`payments.pay.${banks.length > 0 ? "orCash" : "onlyCash"}`, wordingFor(account))}
+          {t(`payments.pay.${banks.length > 0 ? "orCash" : "onlyCash"}`, wordingFor(bill))}
         </Text>
       )}
     </Card>

@@ -35,16 +35,16 @@ function referenceHint({ method, reference }, others, t) {
 const isWholeMessage = (text) => text.length > 40 && text.trim().split(/\s+/).length > 4;
 
 /** Method, reference and amount, for a new payment or for the one being `corrected`. */
-export default function TransferFields({ form, paste, account, corrected }) {
+export default function TransferFields({ form, paste, bill, corrected }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { values } = form;
   const cents = parseBirr(values.amountCents);
-  const others = account.contributions.filter(
+  const others = bill.contributions.filter(
     ({ id, retractedAt }) => id !== corrected?.id && !retractedAt,
   );
-  const { acceptedMethods, formerMethods } = account.payee;
-  const own = account.isOrganizer && "cash";
+  const { acceptedMethods, formerMethods } = bill.payee;
+  const own = bill.isOrganizer && "cash";
   const methods = new Set([
     ...acceptedMethods,
     ...formerMethods,
@@ -61,7 +61,7 @@ export default function TransferFields({ form, paste, account, corrected }) {
         name="method"
         as={MethodField}
         methods={[...methods].filter(Boolean)}
-        hint={inCash ? t("payments.reference.cash", wordingFor(account)) : undefined}
+        hint={inCash ? t("payments.reference.cash", wordingFor(bill)) : undefined}
         // A reference is unique per method, so its refusal goes with a change of method.
         onChange={(method) => form.update({ method, reference: values.reference })}
       />
@@ -86,9 +86,9 @@ export default function TransferFields({ form, paste, account, corrected }) {
           name="amountCents"
           as={AmountField}
           label={t("payments.field.amount")}
-          quick={quickAmounts(openCents(account, corrected), t)}
+          quick={quickAmounts(openCents(bill, corrected), t)}
         />
-        {cents > 0 && <Banner {...outcomeOf(account, cents, corrected, t, format)} />}
+        {cents > 0 && <Banner {...outcomeOf(bill, cents, corrected, t, format)} />}
       </Stack>
     </>
   );

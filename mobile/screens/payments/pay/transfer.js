@@ -2,14 +2,14 @@ import { normalizeReference, readBirr, referenceLooksRight, transferSchema } fro
 
 import { isClosed, payerOf, shownReference, wordingFor } from "../paymentState";
 
-export const payDraftKey = (account) => `pay:${account.id}`;
+export const payDraftKey = (bill) => `pay:${bill.id}`;
 
 /** The useForm options that paying and correcting share. */
-export const transferForm = (account) => ({
+export const transferForm = (bill) => ({
   read: { amountCents: readBirr },
   schema: transferSchema,
   toInput: ({ amountCents, method, reference }) => ({
-    ...payerOf(account),
+    ...payerOf(bill),
     amountCents,
     method: method ?? undefined,
     reference: method === "cash" ? "" : reference,
@@ -41,11 +41,11 @@ export function openCents({ remainingCents, pendingCents }, corrected) {
 }
 
 /** What a payment of `cents` would do to the balance, as a Banner's `{ tone, message }`. */
-export function outcomeOf(account, cents, corrected, t, format) {
-  const gap = openCents(account, corrected) - cents;
+export function outcomeOf(bill, cents, corrected, t, format) {
+  const gap = openCents(bill, corrected) - cents;
   const say = (key) =>
-    t(`payments.outcome.${key}`, { ...wordingFor(account), amount: format.birr(Math.abs(gap)) });
-  if (isClosed(account)) return { tone: "info", message: say("refunded") };
+    t(`payments.outcome.${key}`, { ...wordingFor(bill), amount: format.birr(Math.abs(gap)) });
+  if (isClosed(bill)) return { tone: "info", message: say("refunded") };
   if (gap === 0) return { tone: "success", message: say("exact") };
   return { tone: "warning", message: say(gap > 0 ? "short" : "over") };
 }

@@ -10,11 +10,11 @@ import { isSameTransfer, payDraftKey } from "./transfer";
  * draft, so that it cannot be mistaken for a payment still to be made. A draft that has since been
  * changed into another transfer is kept.
  */
-export function useLostReply(account, { paused = false, onFound } = {}) {
+export function useLostReply(bill, { paused = false, onFound } = {}) {
   const focused = useIsFocused();
-  const key = payDraftKey(account);
+  const key = payDraftKey(bill);
   const draft = drafts.useValue(key);
-  const saved = account.contributions.find(({ id }) => id === draft?.id);
+  const saved = bill.contributions.find(({ id }) => id === draft?.id);
   const found = focused && !paused && saved && isSameTransfer(saved, { ...saved, ...draft.edits });
 
   const finish = useEffectEvent(() => {

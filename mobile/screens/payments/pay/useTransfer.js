@@ -16,19 +16,19 @@ import { usePhotoPicker } from "../receipts/usePhotoPicker";
  * The form that reports a transfer or corrects one, with its pasted message and its photo. Gives
  * the `form`, its `paste`, and the props of its FormScreen and ReceiptField.
  */
-export function useTransfer(account, { corrected, onDone, ...options }) {
+export function useTransfer(bill, { corrected, onDone, ...options }) {
   const { t } = useTranslation();
   const format = useFormat();
   const photo = usePhoto(options.draft);
   const picker = usePhotoPicker(options.draft, (picked) => keepPhoto(options.draft, picked));
 
   const form = useForm({
-    ...transferForm(account),
+    ...transferForm(bill),
     ...options,
     onSuccess(payment) {
       queueFormPhoto(options.draft, payment.id);
       showToast(t("payments.pay.sent"), {
-        message: t("payments.pay.sentNext", wordingFor(account)),
+        message: t("payments.pay.sentNext", wordingFor(bill)),
       });
       onDone();
     },
@@ -37,11 +37,11 @@ export function useTransfer(account, { corrected, onDone, ...options }) {
     },
   });
 
-  const paste = usePaste(form, account.payee);
+  const paste = usePaste(form, bill.payee);
 
   function review(input) {
     const doubts = [...pasteDoubts(form.values, t), oddReference(input, t)].filter(Boolean);
-    const name = account.payee.receivingAccountName;
+    const name = bill.payee.receivingAccountName;
     return {
       title: t("payments.review.title"),
       rows: [
@@ -54,7 +54,7 @@ export function useTransfer(account, { corrected, onDone, ...options }) {
           {doubts.map((doubt) => (
             <Banner key={doubt} message={doubt} />
           ))}
-          <Banner {...outcomeOf(account, input.amountCents, corrected, t, format)} />
+          <Banner {...outcomeOf(bill, input.amountCents, corrected, t, format)} />
         </>
       ),
     };

@@ -8,7 +8,7 @@ import { restoreSession } from "../../../store/session";
 import { NO_REPLY, refusal, renderScreen, settle } from "../../../testing";
 import MyPaymentsScreen from "../track/MyPaymentsScreen";
 import PayScreen from "../pay/PayScreen";
-import { ACCOUNT_ROUTE, MEMBERSHIP_ID, sampleMembership, samplePayment } from "../samples";
+import { BILL_ROUTE, MEMBERSHIP_ID, sampleMembership, samplePayment } from "../samples";
 
 jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -57,7 +57,7 @@ const open = (Screen, replies, contributions = []) =>
   renderScreen(Screen, {
     params: { membershipId: MEMBERSHIP_ID },
     replies: {
-      [ACCOUNT_ROUTE]: sampleMembership({ contributions }),
+      [BILL_ROUTE]: sampleMembership({ contributions }),
       "POST /contributions": samplePayment(),
       ...replies,
     },

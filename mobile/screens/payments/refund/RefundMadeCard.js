@@ -1,17 +1,19 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Divider from "../../../components/layout/Divider";
 import SummaryRows from "../../../components/display/SummaryRows";
 import { useOnline } from "../../../hooks/useOnline";
+import { useFormat } from "../../../utils/format";
 import { shownReference } from "../paymentState";
 import RefundRow from "../track/RefundRow";
-import { useWords } from "../manage/useWords";
 
 /** A recorded refund. A tap unfolds its details, and Void. */
 export default function RefundMadeCard({ refund, title, onOpen }) {
-  const { t, format } = useWords();
+  const { t } = useTranslation();
+  const format = useFormat();
   const online = useOnline();
   const [unfolded, setUnfolded] = useState(false);
   const reference = shownReference(refund);

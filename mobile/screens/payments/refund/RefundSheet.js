@@ -1,5 +1,6 @@
 import { formatBirr, readBirr, toDecimal, transferSchema } from "@kircha/rules";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { recordRefund } from "../../../api/payments";
 import ActionSheet from "../../../components/sheets/ActionSheet";
@@ -7,18 +8,19 @@ import AmountField from "../../../components/fields/AmountField";
 import CopyRow from "../../../components/buttons/CopyRow";
 import FormChoice from "../../../components/fields/FormChoice";
 import FormField from "../../../components/fields/FormField";
+import { useFormat } from "../../../utils/format";
 import MethodField from "../pay/MethodField";
 import { payerOf } from "../paymentState";
 import { recordsOf } from "../manage/ledger";
-import { useWords } from "../manage/useWords";
 
-export default function RefundSheet({ book, account, onClose }) {
-  const { t, format } = useWords();
-  const [refundCount] = useState(() => recordsOf(account, book.refunds).length);
-  const due = account.refundDueCents;
-  const lastPaid = recordsOf(account, book.decided).find(({ status }) => status === "confirmed");
-  const toOthers = account.phone ? "sendFirst" : "askWhere";
-  const [advice, method] = account.isOrganizer ? ["own", "cash"] : [toOthers, lastPaid?.method];
+export default function RefundSheet({ ledger, bill, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [refundCount] = useState(() => recordsOf(bill, ledger.refunds).length);
+  const due = bill.refundDueCents;
+  const lastPaid = recordsOf(bill, ledger.decided).find(({ status }) => status === "confirmed");
+  const toOthers = bill.phone ? "sendFirst" : "askWhere";
+  const [advice, method] = bill.isOrganizer ? ["own", "cash"] : [toOthers, lastPaid?.method];
 
   function afterwards({ amountCents }) {
     const { value } = readBirr(amountCents);
@@ -29,18 +31,18 @@ export default function RefundSheet({ book, account, onClose }) {
 
   return (
     <ActionSheet
-      title={t("ledger.refund.title", { name: account.displayName })}
+      title={t("ledger.refund.title", { name: bill.displayName })}
       message={t(`ledger.refund.${advice}`, { amount: format.birr(due) })}
       confirmLabel={t("ledger.refund.action")}
       onClose={onClose}
       form={{
         // With the count in its key, the id of a refund whose reply was lost never serves the next.
-        draft: `refund:${account.id}:${refundCount}`,
+        draft: `refund:${bill.id}:${refundCount}`,
         initial: { amountCents: toDecimal(due), method, reference: "" },
         read: { amountCents: readBirr },
         toInput: ({ reference, ...values }) => ({
           ...values,
-          ...payerOf(account),
+          ...payerOf(bill),
           ...(values.method !== "cash" && { reference }),
         }),
         schema: transferSchema,
@@ -58,7 +60,7 @@ export default function RefundSheet({ book, account, onClose }) {
       {(form) => (
         <>
           {advice === "sendFirst" ? (
-            <CopyRow spaced label={t("ledger.member.phone")} value={account.phone} />
+            <CopyRow spaced label={t("ledger.member.phone")} value={bill.phone} />
           ) : null}
           <FormField
             form={form}

@@ -1,13 +1,16 @@
+import { useTranslation } from "react-i18next";
+
 import EmptyState from "../../../components/feedback/EmptyState";
 import ListScreen from "../../../components/pages/ListScreen";
+import { useFormat } from "../../../utils/format";
 import { totalOf } from "../manage/ledger";
 import LedgerRow from "../manage/LedgerRow";
 import { section } from "../manage/rows";
 import StatementCard from "../statement/StatementCard";
-import { useWords } from "../manage/useWords";
 
 export default function RefundsTab({ resource, onOpen }) {
-  const { t, format } = useWords();
+  const { t } = useTranslation();
+  const format = useFormat();
   const rows = ({ refundsDue, refunds }) => [
     ...section("refundDue", refundsDue, {
       title: t("ledger.section.refundsDue"),
@@ -26,7 +29,7 @@ export default function RefundsTab({ resource, onOpen }) {
       list={resource}
       items={rows}
       keyOf={(row) => row.key}
-      renderItem={(row) => <LedgerRow named book={resource.data} row={row} onOpen={onOpen} />}
+      renderItem={(row) => <LedgerRow named ledger={resource.data} row={row} onOpen={onOpen} />}
       empty={
         <EmptyState
           icon="return-down-back"

@@ -1,18 +1,20 @@
 import { reasonSchema } from "@kircha/rules";
+import { useTranslation } from "react-i18next";
 
 import { voidRefund } from "../../../api/payments";
 import ActionSheet from "../../../components/sheets/ActionSheet";
 import ReasonField from "../../../components/fields/ReasonField";
-import { useWords } from "../manage/useWords";
+import { useFormat } from "../../../utils/format";
 
-export default function VoidRefundSheet({ book, refund, onClose }) {
-  const { t, format } = useWords();
+export default function VoidRefundSheet({ ledger, refund, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
   return (
     <ActionSheet
       danger
       title={t("ledger.void.title")}
       message={t("ledger.void.effect", {
-        name: book.accountOf(refund).displayName,
+        name: ledger.billOf(refund).displayName,
         amount: format.birr(refund.amountCents),
       })}
       confirmLabel={t("ledger.void.action")}

@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import Card from "../../../components/layout/Card";
 import Divider from "../../../components/layout/Divider";
 import ListRow from "../../../components/layout/ListRow";
 import SummaryRows from "../../../components/display/SummaryRows";
-import { useWords } from "../manage/useWords";
+import { useFormat } from "../../../utils/format";
 
 /** The way to the statement, with the settlement at a glance once the animal is bought. */
 export default function StatementCard({ group: { id, settlement } }) {
-  const { t, format } = useWords();
+  const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
 
   function rows({ shareMoneyCents, actualPriceCents, costsCents, differenceCents }) {

@@ -53,8 +53,8 @@ function fieldWriters(t, format) {
     pickupPoint: String,
     acceptedMethods: (ids) => listOrDash(ids.map(method)),
     receivingAccountName: String,
-    receivingAccounts: (accounts) =>
-      listOrDash(Object.entries(accounts).map(([id, number]) => `${method(id)} ${number}`)),
+    receivingAccounts: (bills) =>
+      listOrDash(Object.entries(bills).map(([id, number]) => `${method(id)} ${number}`)),
     actualPriceCents: format.birr,
     liveWeightKg: format.apiKg,
     costs: (costs) =>

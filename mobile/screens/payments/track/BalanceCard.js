@@ -6,24 +6,24 @@ import StatusPill from "../../../components/display/StatusPill";
 import { useFormat } from "../../../utils/format";
 
 /** The one figure that matters now. Money that is on its way is never shown as still to send. */
-function headline(account) {
-  const { owedCents, paidCents, pendingCents, remainingCents, refundDueCents } = account;
+function headline(bill) {
+  const { owedCents, paidCents, pendingCents, remainingCents, refundDueCents } = bill;
   if (refundDueCents > 0) return ["refundDue", refundDueCents];
-  if (amountToPay(account) > 0) {
-    return [pendingCents > 0 ? "afterPending" : "remaining", amountToPay(account)];
+  if (amountToPay(bill) > 0) {
+    return [pendingCents > 0 ? "afterPending" : "remaining", amountToPay(bill)];
   }
   if (remainingCents > 0 || (owedCents === 0 && pendingCents > 0)) return ["waiting", pendingCents];
   return owedCents > 0 ? ["paidInFull", paidCents] : ["nothingOwed", 0];
 }
 
 /** A membership's or an order's balance, and the charges behind it. */
-export default function BalanceCard({ account, children }) {
+export default function BalanceCard({ bill, children }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [kind, cents] = headline(account);
-  const why = account.charges.map(({ kind: charge, amountCents }) =>
+  const [kind, cents] = headline(bill);
+  const why = bill.charges.map(({ kind: charge, amountCents }) =>
     t(`payments.charge.${charge}`, {
-      count: account.shares,
+      count: bill.shares,
       // A sum never parts from its unit at the end of a line.
       amount: format.birr(amountCents).replace(" ", "\u00a0"),
     }),
@@ -42,7 +42,7 @@ export default function BalanceCard({ account, children }) {
       caption={why.join("\n")}
       figures={["owed", "paid", "pending"].map((name) => ({
         label: t(`payments.balance.${name}`),
-        value: format.birr(account[`${name}Cents`]),
+        value: format.birr(bill[`${name}Cents`]),
       }))}
     >
       {children}

@@ -1,5 +1,4 @@
 import { amountToPay } from "@kircha/rules";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { billUrl } from "../../../api/payments";
@@ -12,7 +11,6 @@ import Screen from "../../../components/pages/Screen";
 import { useOnline } from "../../../hooks/useOnline";
 import { useResource } from "../../../hooks/useResource";
 import { useFormat } from "../../../utils/format";
-import WithdrawSheet from "../../members/WithdrawSheet";
 import BalanceCard from "./BalanceCard";
 import PaymentRecords from "./PaymentRecords";
 import { leadsToPay } from "../paymentState";
@@ -24,26 +22,25 @@ export default function MyPaymentsScreen({ route, navigation }) {
   const online = useOnline();
   const { membershipId } = route.params;
   const resource = useResource(billUrl({ membershipId }));
-  const [leaving, setLeaving] = useState(false);
   const pay = () => navigation.navigate("Pay", { membershipId });
 
   return (
     <Screen resource={resource}>
-      {(account) => (
+      {(bill) => (
         <>
-          <BalanceCard account={account}>
-            {leadsToPay(account) && (
+          <BalanceCard bill={bill}>
+            {leadsToPay(bill) && (
               <Button
                 variant="light"
-                label={t("payments.mine.pay", { amount: format.birr(amountToPay(account)) })}
+                label={t("payments.mine.pay", { amount: format.birr(amountToPay(bill)) })}
                 disabled={!online}
                 onPress={pay}
               />
             )}
           </BalanceCard>
-          <StandingBanners account={account} />
-          <PaymentRecords account={account} />
-          {account.contributions.length === 0 && (
+          <StandingBanners bill={bill} />
+          <PaymentRecords bill={bill} />
+          {bill.contributions.length === 0 && (
             <EmptyState
               icon="receipt-outline"
               title={t("payments.mine.empty")}
@@ -53,11 +50,17 @@ export default function MyPaymentsScreen({ route, navigation }) {
           <Card>
             <ListRow
               icon="people-outline"
-              title={account.group.title}
+              title={bill.group.title}
               subtitle={t("payments.mine.group")}
-              onPress={() => navigation.popTo("GroupDetail", { groupId: account.groupId })}
+              onPress={() => navigation.popTo("GroupDetail", { groupId: bill.groupId })}
             />
-            {!leadsToPay(account) && (
+            <Divider />
+            <ListRow
+              icon="person-outline"
+              title={t("ledger.member.manage")}
+              onPress={() => navigation.navigate("Member", { groupId: bill.groupId, membershipId })}
+            />
+            {!leadsToPay(bill) && (
               <>
                 <Divider />
                 <ListRow
@@ -70,15 +73,6 @@ export default function MyPaymentsScreen({ route, navigation }) {
               </>
             )}
           </Card>
-          {account.group.status === "open" && !account.leftAt && (
-            <Button
-              variant="dangerQuiet"
-              label={t("payments.mine.withdraw")}
-              disabled={!online}
-              onPress={() => setLeaving(true)}
-            />
-          )}
-          {leaving && <WithdrawSheet membership={account} onClose={() => setLeaving(false)} />}
         </>
       )}
     </Screen>

@@ -25,7 +25,7 @@ import { transferRows } from "../pay/transfer";
 import { usePhotoPicker } from "../receipts/usePhotoPicker";
 
 /** One of the payer's own payments, with everything that they can do about it. */
-export default function PaymentCard({ payment, account }) {
+export default function PaymentCard({ payment, bill }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
@@ -43,7 +43,7 @@ export default function PaymentCard({ payment, account }) {
   const reference = shownReference(payment);
   const hasReceipt = Boolean(photo || payment.receiptUrl);
   const correct = () =>
-    navigation.navigate("CorrectPayment", { ...payerOf(account), paymentId: payment.id });
+    navigation.navigate("CorrectPayment", { ...payerOf(bill), paymentId: payment.id });
 
   const actions = [
     hasReceipt && {
@@ -74,11 +74,11 @@ export default function PaymentCard({ payment, account }) {
     <Card testID={`payment-${payment.reference}`}>
       <PaymentRow payment={payment} />
       {reference && <CopyRow label={t("payments.field.reference")} value={reference} />}
-      <PaymentNotes payment={payment} account={account} />
+      <PaymentNotes payment={payment} bill={bill} />
       {payment.rejectReason && (
         <Banner
           tone={turnedDown ? "error" : "neutral"}
-          title={t("payments.record.reason", wordingFor(account))}
+          title={t("payments.record.reason", wordingFor(bill))}
           message={payment.rejectReason}
         />
       )}

@@ -6,11 +6,11 @@ import { useFormat } from "../../../utils/format";
 import { wordingFor } from "../paymentState";
 
 /** What the confirmer added to a payment: another amount, a note, or the record itself. */
-export default function PaymentNotes({ payment, account }) {
+export default function PaymentNotes({ payment, bill }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { amountCents, receivedCents, note } = payment;
-  const say = (key, more) => t(`payments.record.${key}`, { ...wordingFor(account), ...more });
+  const say = (key, more) => t(`payments.record.${key}`, { ...wordingFor(bill), ...more });
   const lines = [
     note && say("note", { note }),
     payment.recordedByConfirmer && say("recorded"),

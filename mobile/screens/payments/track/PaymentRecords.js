@@ -10,17 +10,17 @@ import RefundRow from "./RefundRow";
 import { useLostReply } from "../pay/useLostReply";
 
 /** A payer's own payments and refunds, for a membership or an order. */
-export default function PaymentRecords({ account }) {
+export default function PaymentRecords({ bill }) {
   const { t } = useTranslation();
-  const { contributions, refunds } = account;
-  useLostReply(account);
+  const { contributions, refunds } = bill;
+  useLostReply(bill);
 
   return (
     <>
       {contributions.length > 0 && (
         <Section title={t("payments.record.payments")}>
           {contributions.map((payment) => (
-            <PaymentCard key={payment.id} payment={payment} account={account} />
+            <PaymentCard key={payment.id} payment={payment} bill={bill} />
           ))}
         </Section>
       )}

@@ -12,35 +12,35 @@ function closedKind({ groupId, leftAt, releaseReason }) {
 }
 
 /** Says whether more money should be sent. `onOpenRecords` leads to the payer's own payments. */
-export default function StandingBanners({ account, onOpenRecords }) {
+export default function StandingBanners({ bill, onOpenRecords }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const say = (key, more) => t(`payments.standing.${key}`, { ...wordingFor(account), ...more });
-  const closed = isClosed(account);
-  const rest = amountToPay(account);
+  const say = (key, more) => t(`payments.standing.${key}`, { ...wordingFor(bill), ...more });
+  const closed = isClosed(bill);
+  const rest = amountToPay(bill);
 
   return (
     <>
       {closed && (
         <Banner
           tone="neutral"
-          title={say(closedKind(account), { reason: account.releaseReason })}
+          title={say(closedKind(bill), { reason: bill.releaseReason })}
           message={say("sendNoMore")}
         />
       )}
-      {account.pendingCents > 0 && (
+      {bill.pendingCents > 0 && (
         <Banner
           tone="info"
           icon="time-outline"
-          title={say("pending", { amount: format.birr(account.pendingCents) })}
+          title={say("pending", { amount: format.birr(bill.pendingCents) })}
           message={rest > 0 ? say("sendRest", { amount: format.birr(rest) }) : say("sendNothing")}
           onPress={onOpenRecords}
         />
       )}
-      {account.rejectedCount > 0 && rest > 0 && (
+      {bill.rejectedCount > 0 && rest > 0 && (
         <Banner title={say("rejected")} message={say("rejectedNext")} onPress={onOpenRecords} />
       )}
-      {account.refundDueCents > 0 && <Banner tone="info" message={say("refundDue")} />}
+      {bill.refundDueCents > 0 && <Banner tone="info" message={say("refundDue")} />}
     </>
   );
 }

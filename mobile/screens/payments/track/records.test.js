@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { currentRoute, renderScreen, settle } from "../../../testing";
 import CorrectPaymentScreen from "../pay/CorrectPaymentScreen";
 import MyPaymentsScreen from "./MyPaymentsScreen";
-import { ACCOUNT_ROUTE, MEMBERSHIP_ID, sampleMembership, samplePayment } from "../samples";
+import { BILL_ROUTE, MEMBERSHIP_ID, sampleMembership, samplePayment } from "../samples";
 import StatementScreen from "../statement/StatementScreen";
 
 async function press(name) {
@@ -15,7 +15,7 @@ const open = (Screen, payment, more) =>
   renderScreen(Screen, {
     params: { membershipId: MEMBERSHIP_ID, paymentId: "p1" },
     replies: {
-      [ACCOUNT_ROUTE]: sampleMembership({ contributions: [samplePayment(payment)], ...more }),
+      [BILL_ROUTE]: sampleMembership({ contributions: [samplePayment(payment)], ...more }),
       "POST /contributions/p1/resubmit": samplePayment(),
     },
   });
