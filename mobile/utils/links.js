@@ -4,3 +4,5 @@ import { API_URL } from "../api/address";
 const publicLink = (path) => `${API_URL || (globalThis.location?.origin ?? "")}/app/${path}`;
 
 export const groupLink = (groupId) => publicLink(`group/${groupId}`);
+
+export const shareLink = (membershipId, token) => publicLink(`share/${membershipId}/${token}`);

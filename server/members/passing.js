@@ -44,7 +44,7 @@ export async function previewShare(ctx, id, { token }) {
     },
     agreementVersionHash: group.agreementVersionHash,
     membership: {
-      ...expose(membership, ["id", "displayName", "shares", "collection"]),
+      ...expose(membership, ["id", "displayName", "shares", "status", "collection"]),
       ...memberBalance(group, membership),
       charges: membershipCharges(group, membership),
       isNamed: isNamed(membership),

@@ -13,8 +13,6 @@ import { groupLink } from "../../utils/links";
 import { shareText } from "../../utils/share";
 import ReceiptUpload from "../payments/receipts/ReceiptUpload";
 import CancelGroupSheet from "./CancelGroupSheet";
-import AddSharesSheet from "../members/AddSharesSheet";
-import CollectionSheet from "../members/CollectionSheet";
 import GroupBanners from "./detail/GroupBanners";
 import GroupFacts from "./detail/GroupFacts";
 import GroupHero from "./detail/GroupHero";
@@ -30,12 +28,8 @@ import { nextStep } from "./nextStep";
 import { organizes, takesMembers } from "../members/standing";
 import { STEPS, waitingText } from "./steps";
 import { useNow } from "../../hooks/useNow";
-import WithdrawSheet from "../members/WithdrawSheet";
 
 const SHEETS = {
-  addShares: AddSharesSheet,
-  collection: CollectionSheet,
-  withdraw: WithdrawSheet,
   extend: ExtendSheet,
   cancel: CancelGroupSheet,
 };

@@ -1,66 +1,36 @@
-import { useState, useTransition } from "react";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Avatar from "../../components/art/Avatar";
-import Button from "../../components/buttons/Button";
-import Card from "../../components/layout/Card";
-import ListRow from "../../components/layout/ListRow";
-import Section from "../../components/layout/Section";
-import StatusPill from "../../components/display/StatusPill";
 import Text from "../../components/display/Text";
-import { useFormat } from "../../utils/format";
+import Card from "../../components/layout/Card";
+import Section from "../../components/layout/Section";
+import { usePermissions } from "../../hooks/usePermissions";
+import MemberRow from "./MemberRow";
 
-const FIRST_FEW = 6;
+const FIRST_FEW = 3;
 
+/** The first members, with the way to all of them. */
 export default function MemberList({ group }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const [showsAll, setShowsAll] = useState(false);
-  const [unfolding, unfold] = useTransition();
+  const navigation = useNavigation();
+  const runs = usePermissions(group).can("runGroup");
   const { members } = group;
-  const folded = !showsAll && members.length > FIRST_FEW + 1;
-
-  function describe({ id, shares, isOrganizer }) {
-    const parts = [
-      t("groups.shares", { count: shares }),
-      id === group.membership?.id && t("groups.detail.you"),
-      isOrganizer && t("groups.organizer"),
-    ];
-    return parts.filter(Boolean).join(" · ");
-  }
-
+  const hasMore = members.length > FIRST_FEW || group.released?.length > 0;
   return (
-    <Section title={t("groups.detail.members")}>
+    <Section
+      title={t("members.title")}
+      actionLabel={hasMore && t("members.all", { total: members.length })}
+      onAction={() => navigation.navigate("Members", { groupId: group.id })}
+    >
       <Card>
         {members.length === 0 && (
           <Text variant="small" color="textSecondary">
-            {t("groups.detail.noMembers")}
+            {t("members.none")}
           </Text>
         )}
-        {(folded ? members.slice(0, FIRST_FEW) : members).map((member) => (
-          <ListRow
-            key={member.id}
-            left={<Avatar name={member.displayName} size={36} />}
-            title={member.displayName}
-            subtitle={describe(member)}
-            value={member.paidCents > 0 ? format.birr(member.paidCents) : undefined}
-            badge={
-              <StatusPill
-                label={t(`members.memberStatus.${member.status}`)}
-                tone={member.status === "paid" ? "success" : "neutral"}
-              />
-            }
-          />
+        {members.slice(0, FIRST_FEW).map((member) => (
+          <MemberRow key={member.id} group={group} member={member} runs={runs} />
         ))}
-        {folded && (
-          <Button
-            compact
-            variant="quiet"
-            label={t("groups.detail.allMembers", { total: members.length })}
-            busy={unfolding}
-            onPress={() => unfold(() => setShowsAll(true))}
-          />
-        )}
       </Card>
     </Section>
   );

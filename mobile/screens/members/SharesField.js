@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import FormChoice from "../../components/fields/FormChoice";
 import Stepper from "../../components/fields/Stepper";
 import { errorText } from "../../utils/errorText";
-import { sharesLeft } from "./standing";
 
 /** The form's typed shares when the group can give them, or else null. */
 export function chosenShares(form, group, held = 0) {
@@ -26,7 +25,7 @@ export default function SharesField({ form, group, held = 0, label }) {
       min={held + 1}
       max={group.shareCount}
       hint={t("members.agreement.limits", {
-        left: sharesLeft(group),
+        left: group.shareCount - group.sharesTaken,
         max: shareCap(group.shareCount),
       })}
       error={problem ? errorText(t, problem) : form.errorFor("shares")}

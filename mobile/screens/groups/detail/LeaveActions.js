@@ -16,7 +16,7 @@ export default function LeaveActions({ group, act }) {
         <Button
           compact
           variant="dangerQuiet"
-          label={t("members.withdraw.action")}
+          label={t("members.withdraw.open")}
           onPress={() => act("withdraw")}
         />
       )}

@@ -10,14 +10,15 @@ import AcceptanceBox, { isAccepted } from "./AcceptanceBox";
 import AgreementChanges from "./AgreementChanges";
 import AgreementText from "./AgreementText";
 
-export default function AcceptForm({ resource }) {
+/** Accepts a changed agreement for the user, or for the named member with `namedId`. */
+export default function AcceptForm({ resource, namedId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const group = resource.data;
   const form = useForm({
     initial: { agreementVersionHash: "" },
     schema: acceptSchema,
-    submit: (input) => acceptAgreement(group.membership.id, input),
+    submit: (input) => acceptAgreement(namedId ?? group.membership.id, input),
     success: t("members.agreement.accepted"),
     onSuccess: () => navigation.goBack(),
   });
@@ -29,10 +30,17 @@ export default function AcceptForm({ resource }) {
       submitLabel={t("members.agreement.acceptNew")}
       disabled={!isAccepted(form, group)}
     >
-      <Banner title={t("members.agreement.changed")} message={t(`members.agreement.${hint}`)} />
-      <AgreementChanges accepted={group.membership.acceptedText} current={group.agreementText} />
+      {!namedId && (
+        <>
+          <Banner title={t("members.agreement.changed")} message={t(`members.agreement.${hint}`)} />
+          <AgreementChanges
+            accepted={group.membership.acceptedText}
+            current={group.agreementText}
+          />
+        </>
+      )}
       <AgreementText group={group} />
-      <AcceptanceBox form={form} group={group} />
+      <AcceptanceBox form={form} group={group} forOthers={Boolean(namedId)} />
     </FormScreen>
   );
 }

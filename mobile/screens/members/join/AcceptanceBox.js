@@ -8,7 +8,8 @@ import Checkbox from "../../../components/fields/Checkbox";
 export const isAccepted = (form, group) =>
   form.values.agreementVersionHash === group.agreementVersionHash;
 
-export default function AcceptanceBox({ form, group }) {
+/** With `forOthers`, the user vouches for named members. */
+export default function AcceptanceBox({ form, group, forOthers }) {
   const { t } = useTranslation();
   const accepted = isAccepted(form, group);
   const outdated = Boolean(form.values.agreementVersionHash) && !accepted;
@@ -17,8 +18,8 @@ export default function AcceptanceBox({ form, group }) {
       {outdated && !form.error && <Banner message={t("errors.agreement_changed")} />}
       <Card tone={accepted ? "success" : undefined}>
         <Checkbox
-          label={t("members.agreement.accept")}
-          hint={t("members.agreement.acceptHint")}
+          label={t(forOthers ? "members.agreement.heard" : "members.agreement.accept")}
+          hint={forOthers ? undefined : t("members.agreement.acceptHint")}
           checked={accepted}
           onChange={(ticked) =>
             form.set("agreementVersionHash", ticked ? group.agreementVersionHash : "")

@@ -1,31 +1,29 @@
-import { joiningProblem } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { groupUrl } from "../../../api/groups";
 import Banner from "../../../components/feedback/Banner";
 import Screen from "../../../components/pages/Screen";
+import { usePermissions } from "../../../hooks/usePermissions";
 import { useResource } from "../../../hooks/useResource";
 import { useFormat } from "../../../utils/format";
 import AcceptForm from "./AcceptForm";
 import AgreementText from "./AgreementText";
 import JoinForm from "./JoinForm";
-import { activeMembership, canJoin, sharesLeft } from "../standing";
-import { useNow } from "../../../hooks/useNow";
-
-const whyNotJoin = (group, now) =>
-  joiningProblem(group, now) ?? (sharesLeft(group) === 0 ? "group_full" : "refund_first");
 
 /** Joining, accepting a new version, or just reading, by where the viewer stands. */
 export default function AgreementScreen({ route }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = useNow();
-  const resource = useResource(groupUrl(route.params.groupId));
+  const { groupId, membershipId } = route.params;
+  const resource = useResource(groupUrl(groupId));
   const group = resource.data;
+  const refusal = usePermissions(group).whyNot("join");
 
   if (!group) return <Screen resource={resource} />;
-  if (canJoin(group, now)) return <JoinForm resource={resource} />;
-  const own = activeMembership(group);
+  if (membershipId && membershipId !== group.membership?.id)
+    return <AcceptForm resource={resource} namedId={membershipId} />;
+  if (!refusal) return <JoinForm resource={resource} />;
+  const own = refusal === "already_member" && group.membership;
   if (own?.mustAcceptAgreement) return <AcceptForm resource={resource} />;
 
   return (
@@ -38,7 +36,7 @@ export default function AgreementScreen({ route }) {
           })}
         />
       ) : (
-        <Banner tone="neutral" message={t(`errors.${whyNotJoin(group, now)}`)} />
+        <Banner tone="neutral" message={t(`errors.${refusal}`)} />
       )}
       <AgreementText group={group} />
     </Screen>

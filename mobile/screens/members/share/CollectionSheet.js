@@ -1,11 +1,11 @@
 import { deliveryFeeFor } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import { editMembership } from "../../api/memberships";
-import ActionSheet from "../../components/sheets/ActionSheet";
-import FormChoice from "../../components/fields/FormChoice";
-import { useFormat } from "../../utils/format";
-import CollectionChoice from "./CollectionChoice";
+import { editMembership } from "../../../api/memberships";
+import ActionSheet from "../../../components/sheets/ActionSheet";
+import FormChoice from "../../../components/fields/FormChoice";
+import { useFormat } from "../../../utils/format";
+import CollectionChoice from "../CollectionChoice";
 
 export default function CollectionSheet({ group, membership, onClose }) {
   const { t } = useTranslation();

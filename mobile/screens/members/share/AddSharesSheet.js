@@ -2,10 +2,10 @@ import { editMembershipSchema, readCount, sharesProblem } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { editMembership } from "../../api/memberships";
-import ActionSheet from "../../components/sheets/ActionSheet";
-import { useFormat } from "../../utils/format";
-import SharesField, { chosenShares } from "./SharesField";
+import { editMembership } from "../../../api/memberships";
+import ActionSheet from "../../../components/sheets/ActionSheet";
+import { useFormat } from "../../../utils/format";
+import SharesField, { chosenShares } from "../SharesField";
 
 export default function AddSharesSheet({ group, membership, onClose }) {
   const { t } = useTranslation();
