@@ -19,6 +19,7 @@ export * from "./schemas/fields.js";
 export * from "./schemas/fulfilment.js";
 export * from "./schemas/groups.js";
 export * from "./schemas/members.js";
+export * from "./schemas/notices.js";
 export * from "./schemas/payments.js";
 export * from "./schemas/progress.js";
 export * from "./schemas/shop.js";

@@ -9,4 +9,4 @@ export const noticesUrl = () => url("/notices");
 export const waitForNotices = (marker, signal) =>
   get(url("/notices", { after: marker }), { signal, timeout: WAIT_TIMEOUT_MS });
 
-export const markNoticesRead = () => post("/notices/read");
+export const markNoticesRead = (ids) => post("/notices/read", { ids });

@@ -1,12 +1,13 @@
 import * as v from "valibot";
 import { parseContact } from "../contacts.js";
-import { cityField, codeField, lineField, pageFields, parsedField, phoneField } from "./fields.js";
+import { cityField, codeField, lineField, parsedField, phoneField } from "./fields.js";
 
 const contact = parsedField(parseContact, "bad_contact");
+const language = v.optional(v.picklist(["en", "am"]));
 
 export const requestCodeSchema = v.strictObject({
   contact,
-  language: v.optional(v.picklist(["en", "am"])),
+  language,
 });
 
 export const verifySchema = v.strictObject({ contact, code: codeField });
@@ -18,6 +19,6 @@ export const profileSchema = v.strictObject({
   city: v.optional(cityField),
   phone: v.nullish(phoneField),
   pushToken: v.nullish(lineField(1, 200)),
+  language,
+  wantsMessages: v.optional(v.boolean()),
 });
-
-export const noticesQuery = v.object({ ...pageFields, after: v.optional(lineField(1, 60)) });

@@ -2,8 +2,20 @@ import { randomUUID } from "node:crypto";
 import { contactKind } from "#rules";
 import { expose } from "../db/rows.js";
 
-export const userView = (user) =>
-  expose(user, ["id", "authId", "displayName", "phone", "city", "role", "pushToken", "createdAt"]);
+export const userView = (user) => ({
+  ...expose(user, [
+    "id",
+    "authId",
+    "displayName",
+    "phone",
+    "city",
+    "role",
+    "pushToken",
+    "language",
+    "createdAt",
+  ]),
+  wantsMessages: Boolean(user.wantsMessages),
+});
 
 /** The user who signs in as `contact`, made if there is none, with `changes` applied. */
 export function ensureUser({ db, now }, contact, changes = {}) {

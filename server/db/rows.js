@@ -26,6 +26,7 @@ export function encode(values) {
   const encoded = Object.assign({}, values);
   for (const column in values) {
     const value = values[column];
+    if (typeof value === "boolean") encoded[column] = Number(value);
     if (value !== null && typeof value === "object") encoded[column] = JSON.stringify(value);
   }
   return encoded;

@@ -33,3 +33,41 @@ test("closing the server answers those who wait, and repeats no notice", async (
   await own.close();
   has(await waiting, { marker, items: [] });
 });
+
+test("only the notices that were shown are read, and the bell counts all the rest", async () => {
+  const { organizer, members, memberships } = await server.groupAt("open");
+  await organizer.post("/notices/read");
+  const arrive = async () => {
+    const { id } = await server.pay(members[1], memberships[1], { amountCents: 1 });
+    await members[1].post(`/contributions/${id}/retract`);
+  };
+  const unread = async () => (await organizer.get("/notices")).unreadCount;
+  while ((await unread()) < 38) await arrive();
+  const shown = await organizer.get("/notices");
+  assert.deepEqual([shown.items.length, shown.unreadCount], [30, 38]);
+
+  await arrive();
+  const before = await unread();
+  const ids = shown.items.map(({ id }) => id);
+  await members[1].post("/notices/read", { ids });
+  await organizer.post("/notices/read", { ids: [] });
+  assert.equal(await unread(), before);
+  await organizer.post("/notices/read", { ids });
+  assert.equal(await unread(), before - 30);
+  has((await organizer.get("/notices")).items[0], { read: false });
+});
+
+test("a notice that commits after a later one was read is still unread", async () => {
+  const member = await server.signIn();
+  const notice = (id) => ({
+    id,
+    userId: member.user.id,
+    type: "group_funded",
+    data: "{}",
+    createdAt: 0,
+  });
+  await server.db.insertInto("notices").values(notice(900_002)).execute();
+  await member.post("/notices/read");
+  await server.db.insertInto("notices").values(notice(900_001)).execute();
+  has(await member.get("/notices"), { unreadCount: 1 });
+});

@@ -1,21 +1,23 @@
 import { hash } from "node:crypto";
-import { noticesQuery } from "#rules";
+import { noticesQuery, readNoticesSchema } from "#rules";
+import { prepare } from "../db/prepare.js";
 import { expose, readPage } from "../db/rows.js";
 
+const unreadOf = (query, userId) => query.where("userId", "=", userId).where("readAt", "is", null);
+
+const countUnread = prepare((db, $) =>
+  unreadOf(db.selectFrom("notices"), $.userId).select((eb) => eb.fn.countAll().as("count")),
+);
+
 async function listNotices({ db, userId }, query) {
-  const notices = db
-    .selectFrom("notices")
-    .innerJoin("users", "users.id", "notices.userId")
-    .selectAll("notices")
-    .select("users.noticesReadId")
-    .where("notices.userId", "=", userId);
+  const notices = db.selectFrom("notices").selectAll().where("userId", "=", userId);
   const { rows, nextCursor } = await readPage(notices, { by: "notices.id" }, query);
   const items = rows.map((row) => ({
     ...expose(row, ["id", "type", "groupId", "orderId", "createdAt"]),
     data: JSON.parse(row.data),
-    read: row.id <= row.noticesReadId,
+    read: row.readAt !== null,
   }));
-  const unreadCount = items.filter((item) => !item.read).length;
+  const [{ count: unreadCount }] = await countUnread(db, { userId });
   const marker = hash("sha1", items.map((item) => item.id).join(), "base64url");
   return { items, nextCursor, unreadCount, marker };
 }
@@ -36,17 +38,14 @@ export const noticeRoutes = {
       query.after ? waitForNotices(ctx, query, reply) : listNotices(ctx, query),
   },
   "POST /notices/read": {
-    summary: "Mark every notice as read",
+    summary: "Mark the notices with these `ids` as read, or else all",
+    body: readNoticesSchema,
     status: 204,
-    async run({ db, userId }) {
-      const newest = db
-        .selectFrom("notices")
-        .select((eb) => eb.fn.coalesce(eb.fn.max("id"), eb.lit(0)).as("id"))
-        .where("userId", "=", userId);
-      await db
-        .updateTable("users")
-        .set({ noticesReadId: newest })
-        .where("id", "=", userId)
+    async run({ db, userId, now }, { body: { ids } }) {
+      if (ids?.length === 0) return;
+      await unreadOf(db.updateTable("notices"), userId)
+        .$if(Boolean(ids), (query) => query.where("id", "in", ids))
+        .set({ readAt: now, sendAt: null })
         .execute();
     },
   },

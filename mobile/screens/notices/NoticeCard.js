@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import Card from "../../components/layout/Card";
@@ -11,11 +11,14 @@ import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
 import { describeNotice } from "./describeNotice";
 
-export default memo(function NoticeCard({ notice, isNew }) {
+export default memo(function NoticeCard({ notice, isNew, onShown }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { icon, tone, headline, subject, explanation, target } = describeNotice(notice, t, format);
+  useEffect(() => {
+    if (!notice.read) onShown(notice.id);
+  }, [notice, onShown]);
   return (
     <Card onPress={() => navigation.navigate(...target)}>
       <Row gap="md" align="flex-start">

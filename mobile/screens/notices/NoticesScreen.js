@@ -14,24 +14,36 @@ export default function NoticesScreen() {
   const { t } = useTranslation();
   const online = useOnline();
   const list = usePagedList(noticesUrl());
-  const unreadCount = list.data?.unreadCount ?? 0;
+  const [shownIds, setShownIds] = useState([]);
+  const onShown = useCallback(
+    (id) => setShownIds((ids) => (ids.includes(id) ? ids : [...ids, id])),
+    [],
+  );
 
-  // Looking marks them read, yet they stay labelled as new until the screen is left.
-  const [newIds, setNewIds] = useState([]);
-  const arrivals = list.items.filter(({ id, read }) => !read && !newIds.includes(id));
-  if (arrivals.length > 0) setNewIds([...newIds, ...arrivals.map(({ id }) => id)]);
+  // Drawing an unread notice marks it read, yet it stays labelled as new until the screen is left.
+  const toMark = list.items
+    .filter(({ id, read }) => !read && shownIds.includes(id))
+    .map(({ id }) => id)
+    .join();
 
   useFocusEffect(
     useCallback(() => {
       // If this fails they simply stay unread.
-      if (online && unreadCount > 0) markNoticesRead().then(refreshVisible, () => {});
-    }, [online, unreadCount]),
+      if (online && toMark)
+        markNoticesRead(toMark.split(",").map(Number)).then(refreshVisible, () => {});
+    }, [online, toMark]),
   );
 
   return (
     <ListScreen
       list={list}
-      renderItem={(notice) => <NoticeCard notice={notice} isNew={newIds.includes(notice.id)} />}
+      renderItem={(notice) => (
+        <NoticeCard
+          notice={notice}
+          isNew={!notice.read || shownIds.includes(notice.id)}
+          onShown={onShown}
+        />
+      )}
       empty={
         <EmptyState
           icon="notifications-outline"

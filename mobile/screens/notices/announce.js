@@ -1,3 +1,5 @@
+import { markNoticesRead, noticesUrl } from "../../api/notices";
+import { loadResource } from "../../api/resources";
 import { i18n } from "../../locales";
 import { navigationRef } from "../../navigation/navigationRef";
 import { formatFor } from "../../utils/format";
@@ -16,7 +18,12 @@ export function announceNotices(notices) {
     type: tone === "success" || tone === "error" ? tone : "info",
     message: several ? `${subject} · ${t("notices.several", { total: notices.length })}` : subject,
     duration: DURATION_MS,
-    onPress: () =>
-      navigationRef.isReady() && navigationRef.navigate(...(several ? ["Notices"] : target)),
+    onPress() {
+      if (!several)
+        markNoticesRead([notices[0].id])
+          .then(() => loadResource(noticesUrl()))
+          .catch(() => {});
+      if (navigationRef.isReady()) navigationRef.navigate(...(several ? ["Notices"] : target));
+    },
   });
 }

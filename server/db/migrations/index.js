@@ -1,8 +1,10 @@
 import { firstRelease } from "./001-first-release.js";
 import { holders } from "./002-holders.js";
+import { notices } from "./009-notices.js";
 
 /** In order. Each is `(db, columnTypes)` and runs in a transaction. A released one never changes. */
 export const MIGRATIONS = {
   "001-first-release": firstRelease,
   "002-holders": holders,
+  "009-notices": notices,
 };
