@@ -69,6 +69,9 @@ export const ERROR_TEXT = {
   agreement_changed: "The agreement has changed. Read and accept the new version.",
   agreement_frozen: "The agreement cannot change once the group is funded.",
   terms_frozen: "The animal, price, shares and fee cannot change once someone has joined.",
+  too_many_open_groups:
+    "You have {{max}} open groups. Fund or cancel one before you create another.",
+  too_many_versions: "The agreement and the price can have at most {{max}} versions.",
   extension_used: "The closing date can be extended only once.",
   extension_range: "Choose a later date, at most 14 days on.",
   cannot_release: "A member who is paid, or has a payment waiting, cannot be released.",

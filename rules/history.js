@@ -12,9 +12,12 @@ const WHO_IS_TOLD = {
   // The group's terms
   group_created: NOBODY,
   terms_changed: NOBODY,
+  place_changed: { group: "place_changed" },
+  day_changed: { group: "day_changed" },
   accounts_changed: { group: "accounts_changed" },
   agreement_changed: { group: "agreement_changed" },
   closing_changed: NOBODY,
+  closing_passed: { group: "closing_passed" },
   group_extended: { group: "group_extended" },
 
   // Its stages

@@ -12,6 +12,12 @@ export const NOTICE_TYPES = {
   group_completed: [],
   // No reason means that the closing date passed.
   group_cancelled: ["reason?"],
+  // Sent to an earlier group's members, about the new one.
+  group_repeated: ["earlierTitle"],
+  place_changed: ["city", "pickupPoint"],
+  // Absent when the day was taken away.
+  day_changed: ["slaughterAt?"],
+  closing_passed: ["expiresAt"],
   group_extended: ["closesAt"],
   group_corrected: [],
   agreement_changed: [],

@@ -53,8 +53,11 @@ const notHandedOver = unless(
 const ACTIONS = {
   // The group
   runGroup: [[runner]],
+  seeGroup: [[runner, member, operator, ({ group }) => group.status === "open"]],
   seeInside: [[runner, member]],
   editTerms: [[organizer]],
+  editDetails: [[organizer], notOver],
+  repeatGroup: [[organizer]],
   // An animal can die, so the organizer may cancel until it is butchered.
   cancel: [
     [organizer, operator],

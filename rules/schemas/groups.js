@@ -18,6 +18,9 @@ export const payeeFields = {
   ),
 };
 
+/** The terms that cannot change once someone has joined. */
+export const FROZEN_TERMS = ["animal", "targetPriceCents", "shareCount", "deliveryFeeCents"];
+
 const groupFields = {
   title: field.lineField(3, 60),
   animal,
@@ -28,6 +31,9 @@ const groupFields = {
   closesAt: field.instantField,
   deliveryFeeCents: field.centsOrZeroField,
   agreementText: field.textField(1, 5000),
+  listed: v.optional(v.boolean()),
+  slaughterAt: v.nullish(field.instantField),
+  contactPhone: v.nullish(field.phoneField),
   ...payeeFields,
 };
 
@@ -36,10 +42,14 @@ export const createGroupSchema = v.strictObject({
   ...groupFields,
   deliveryFeeCents: v.optional(field.centsOrZeroField, 0),
   receivingAccounts: v.optional(payeeFields.receivingAccounts, {}),
+  // An earlier group of the caller's, whose members are told of this one.
+  repeats: v.optional(field.idField),
 });
 
 /** Terms, the closing date (the extension), and corrections of prices and weights. */
-export const editGroupSchema = v.partial(v.strictObject({ ...groupFields, ...figureFields }));
+export const editGroupSchema = v.partial(
+  v.strictObject({ ...groupFields, ...figureFields, namedMembersHeard: v.boolean() }),
+);
 
 export const reasonSchema = v.strictObject({ reason: field.reasonField });
 

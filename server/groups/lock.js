@@ -5,6 +5,7 @@ import { prepare, prepareWrite } from "../db/prepare.js";
 import { findRow } from "../db/rows.js";
 import { notFound } from "../http/refusal.js";
 import { cancelLockedGroup } from "./cancel.js";
+import { closedUntold, tellClosing, whereClosedUntold } from "./closing.js";
 import { decodeGroup, selectMembers } from "./store.js";
 
 const isOverdue = (group, now) => group.expiresAt !== null && group.expiresAt <= now;
@@ -43,6 +44,7 @@ async function findHeld(db, id) {
 async function lockedGroup(tx, [row]) {
   const group = decodeGroup(row ?? notFound());
   if (isOverdue(group, tx.now)) await cancelLockedGroup(asSystem(tx), group, "deadline");
+  if (closedUntold(group, tx.now)) await tellClosing(asSystem(tx), group);
   return group;
 }
 
@@ -61,7 +63,7 @@ export async function lockMembership(tx, id) {
 
 /** A group's row as a reader must see it: cancelled, if its deadline has passed. */
 export async function currentGroup(ctx, row) {
-  if (!isOverdue(row, ctx.now)) return decodeGroup(row);
+  if (!isOverdue(row, ctx.now) && !closedUntold(row, ctx.now)) return decodeGroup(row);
   return { ...row, ...(await command(ctx, (tx) => lockGroup(tx, row.id))) };
 }
 
@@ -78,7 +80,7 @@ export async function expireOverdueGroups(ctx) {
   const overdue = await ctx.db
     .selectFrom("groups")
     .select("id")
-    .where("expiresAt", "<=", ctx.now)
+    .where((eb) => eb.or([eb("expiresAt", "<=", ctx.now), whereClosedUntold(eb, ctx.now)]))
     .execute();
   for (const { id } of overdue) await command(ctx, (tx) => lockGroup(tx, id));
 }

@@ -1,15 +1,16 @@
 import { sql } from "kysely";
-import { cityKey, isActive } from "#rules";
-import { requireOperator } from "../auth/operators.js";
+import { cityKey, isActive, isNamed } from "#rules";
+import { isOperator, requireOperator } from "../auth/operators.js";
 import { prepare } from "../db/prepare.js";
-import { expose, readPage } from "../db/rows.js";
-import { notFound } from "../http/refusal.js";
+import { expose, iso, readPage } from "../db/rows.js";
+import { forbidden, notFound } from "../http/refusal.js";
 import { PAYEE_FIELDS } from "./payee.js";
 import { currentGroup } from "./lock.js";
 import { may, ownAmong } from "./permit.js";
 import { selectMembers } from "./store.js";
 import {
   figuresView,
+  groupAsSeen,
   groupSummary,
   memberBalance,
   memberSummary,
@@ -18,8 +19,11 @@ import {
   settlementView,
 } from "./views.js";
 
+const LISTED = ["organizerName", "collectedCents", "completedAt", "cancelledAt"];
 const DETAIL = [
-  "organizerName",
+  ...LISTED,
+  "contactPhone",
+  "receivingAccountName",
   "agreementText",
   "agreementVersion",
   "agreementVersionHash",
@@ -34,47 +38,68 @@ const DETAIL = [
   "butcheredAt",
   "readyAt",
   "firstHandoverAt",
-  "completedAt",
-  "cancelledAt",
 ];
 
 /** For the caller's own membership alone, what its next step depends on. */
-function nextStepColumns(userId) {
-  const own = (table, column) =>
-    sql`case when memberships."userId" = ${userId} then
-      (select ${sql.ref(column)} from ${sql.table(table)} where "membershipId" = memberships.id) end`;
+function nextStepColumns({ userId, now }) {
+  const own = (query) => sql`case when memberships."userId" = ${userId} then (${query}) end`;
+  const booked = (column) =>
+    own(sql`select ${sql.ref(column)} from fulfilments left join slots on slots.id = "slotId"
+      where "membershipId" = memberships.id`);
   return [
-    own("portionRequests", "cuts").as("requestedCuts"),
-    own("fulfilments", "status").as("fulfilmentStatus"),
+    own(sql`select cuts from "portionRequests" where "membershipId" = memberships.id`).as(
+      "requestedCuts",
+    ),
+    own(sql`select 1 from slots
+      where slots."groupId" = memberships."groupId" and slots."end" > ${now} limit 1`).as(
+      "slotsOffered",
+    ),
+    booked("fulfilments.status").as("fulfilmentStatus"),
+    booked("slots.kind").as("slotKind"),
+    booked("slots.start").as("slotStart"),
+    booked("slots.end").as("slotEnd"),
+    booked("fulfilments.address").as("address"),
   ];
 }
+
+const ownView = (group, own) =>
+  Object.assign(membershipView(group, own), {
+    requestedCuts: JSON.parse(own.requestedCuts),
+    slotsOffered: isActive(own) && Boolean(own.slotsOffered),
+    fulfilmentStatus: own.fulfilmentStatus,
+    booking: own.slotKind && {
+      kind: own.slotKind,
+      start: iso(own.slotStart),
+      end: iso(own.slotEnd),
+      needsAddress: own.slotKind === "delivery" && own.address === null,
+    },
+  });
 
 /** The caller's own part in a group: their membership and, if they run it, what waits. */
 function ownPart(ctx, group, members) {
   const own = ownAmong(ctx, members);
   return {
-    membership: own
-      ? Object.assign(membershipView(group, own), {
-          requestedCuts: JSON.parse(own.requestedCuts),
-          fulfilmentStatus: own.fulfilmentStatus,
-        })
-      : null,
+    membership: own ? ownView(group, own) : null,
     tasks: may(ctx, "runGroup", { group }) ? organizerTasks(group, members) : null,
   };
 }
+
+const PAID = sql`"confirmedCents" - "refundedCents"`;
+const COLLECTED = sql`(select cast(coalesce(sum(${PAID}), 0) as bigint) from memberships
+  where "groupId" = groups.id and "leftAt" is null)`;
 
 const selectGroups = (db) =>
   db
     .selectFrom("groups")
     .innerJoin("users", "users.id", "groups.organizerId")
     .selectAll("groups")
-    .select("users.displayName as organizerName");
+    .select(["users.displayName as organizerName", COLLECTED.as("collectedCents")]);
 
 // One query, so that the group and its members are of the same moment.
 const selectDetail = prepare(
   (db, $, { jsonArrayFrom }) => {
     const members = selectMembers(db)
-      .select(nextStepColumns($.userId))
+      .select(nextStepColumns($))
       .where("groupId", "=", $.id)
       .orderBy("position");
     return selectGroups(db)
@@ -99,30 +124,49 @@ export const agreementText = async (db, groupId, hash) =>
       .executeTakeFirstOrThrow()
   ).text;
 
+/** A group that its viewer has left and that is no longer open: their own money, and who has it. */
+const leftBehind = (ctx, group, own) => ({
+  ...groupAsSeen(ctx, { group, membership: own.membership }),
+  organizerName: group.organizerName,
+  members: [],
+  ...own,
+});
+
+function memberLine(group, member, { insider, runner }) {
+  const line = memberSummary(group, member);
+  if (!insider) return line;
+  const { paidCents, remainingCents } = memberBalance(group, member);
+  Object.assign(line, { paidCents, remainingCents });
+  if (runner && isNamed(member)) line.phone = member.phone;
+  return line;
+}
+
 export async function groupDetail(ctx, id) {
-  const [row] = await selectDetail(ctx.db, { id, userId: ctx.userId });
+  const [row] = await selectDetail(ctx.db, { id, userId: ctx.userId, now: ctx.now });
   const group = await currentGroup(ctx, row ?? notFound());
   const { members } = row;
 
   const own = ownPart(ctx, group, members);
+  const held = { group, membership: own.membership };
+  if (!may(ctx, "seeGroup", held) && !(await isOperator(ctx)))
+    return own.membership ? leftBehind(ctx, group, own) : forbidden();
   if (own.membership?.mustAcceptAgreement)
     own.membership.acceptedText = await agreementText(
       ctx.db,
       id,
       own.membership.agreementVersionHash,
     );
-  const insider = may(ctx, "seeInside", { group, membership: own.membership });
-  if (!insider && !own.membership && group.status !== "open") await requireOperator(ctx);
-  const listed = members.filter(isActive).map((member) => {
-    const shown = memberSummary(group, member);
-    if (insider) shown.paidCents = memberBalance(group, member).paidCents;
-    return shown;
-  });
+
+  const viewer = { insider: may(ctx, "seeInside", held), runner: may(ctx, "runGroup", held) };
   // Spreading objects this wide was a tenth of the route's time.
   const detail = Object.assign(groupSummary(group), expose(group, DETAIL), own, {
-    members: listed,
+    members: members.filter(isActive).map((member) => memberLine(group, member, viewer)),
   });
-  if (!insider) return detail;
+  if (may(ctx, "readmit", held))
+    detail.released = members
+      .filter((member) => member.barredAt)
+      .map((member) => ({ ...memberSummary(group, member), barredAt: iso(member.barredAt) }));
+  if (!viewer.insider) return detail;
   return Object.assign(detail, expose(group, PAYEE_FIELDS), figuresView(group), {
     settlement: settlementView(group),
   });
@@ -137,7 +181,10 @@ async function chooseGroups(ctx, groups, { mine, past, all, status }) {
     const joined = ctx.db
       .selectFrom("memberships")
       .select("groupId")
-      .where("userId", "=", ctx.userId);
+      .where("userId", "=", ctx.userId)
+      .where((eb) =>
+        eb.or([eb("leftAt", "is", null), eb("pendingCents", ">", 0), eb(PAID, "<>", 0)]),
+      );
     const organized = ctx.db
       .selectFrom("groups")
       .select("id as groupId")
@@ -153,7 +200,10 @@ async function chooseGroups(ctx, groups, { mine, past, all, status }) {
       ? [groups.where("status", "=", status), { by: "closesAt" }]
       : [groups, { by: "groups.createdAt" }];
   }
-  const joinable = groups.where("status", "=", "open").where("closesAt", ">=", ctx.now);
+  const joinable = groups
+    .where("status", "=", "open")
+    .where("closesAt", ">=", ctx.now)
+    .where("listed", "=", 1);
   return [joinable, { by: "closesAt", direction: "asc" }];
 }
 
@@ -171,7 +221,7 @@ export async function listGroups(ctx, query) {
     .filter((group) => may(ctx, "runGroup", { group }))
     .map((group) => group.id);
   const members = await selectMembers(ctx.db)
-    .select(nextStepColumns(ctx.userId))
+    .select(nextStepColumns(ctx))
     .where((eb) =>
       eb.or([
         eb.and([eb("userId", "=", ctx.userId), eb("groupId", "in", ids)]),
@@ -179,14 +229,13 @@ export async function listGroups(ctx, query) {
       ]),
     )
     .execute();
-  const items = groups.map((group) => ({
-    ...groupSummary(group),
-    ...expose(group, ["organizerName", "completedAt", "cancelledAt"]),
-    ...ownPart(
-      ctx,
-      group,
-      members.filter((member) => member.groupId === group.id),
-    ),
-  }));
+  const items = groups.map((group) => {
+    const theirs = members.filter((member) => member.groupId === group.id);
+    const own = ownPart(ctx, group, theirs);
+    const held = { group, membership: own.membership };
+    if (query.mine === "true" && !may(ctx, "seeGroup", held)) return leftBehind(ctx, group, own);
+    const summary = may(ctx, "seeInside", held) ? groupAsSeen(ctx, held) : groupSummary(group);
+    return { ...summary, ...expose(group, LISTED), ...own };
+  });
   return { items, nextCursor };
 }

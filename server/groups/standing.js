@@ -1,12 +1,28 @@
-import { deliveryFeeFor, isActive, isCollecting, isCovered, membershipStatus } from "#rules";
+import {
+  amountToPay,
+  deliveryFeeFor,
+  isActive,
+  isCollecting,
+  isCovered,
+  membershipStatus,
+} from "#rules";
 import { asSystem } from "../db/command.js";
 import { changedFrom, updateRow } from "../db/rows.js";
 import { announce } from "../history/announce.js";
 import { aboutGroup, aboutShare } from "./about.js";
 import { saveGroup } from "./store.js";
+import { memberBalance } from "./views.js";
 
 const taken = (membership) => (isActive(membership) ? membership.shares : 0);
 const paid = (membership) => (membership.covered ? membership.shares : 0);
+
+/** A rejection needs its payer's eye until they pay again, or have nothing left to pay. */
+function rejectionStaysOpen(group, before, after) {
+  if (after.rejectedCount === 0 || amountToPay(memberBalance(group, after)) === 0) return false;
+  if (after.rejectedCount > before.rejectedCount) return true;
+  const reported = (bill) => bill.confirmedCents + bill.pendingCents;
+  return Boolean(before.rejectionOpen) && reported(after) <= reported(before);
+}
 
 async function saveShareTotals(tx, group, totals) {
   const changes = { ...totals };
@@ -32,6 +48,7 @@ async function saveShareTotals(tx, group, totals) {
 export async function saveMembership(tx, { group, membership }, changes, { justRefunded } = {}) {
   const next = { ...membership, ...changes };
   next.covered = Number(isCovered(group, next));
+  next.rejectionOpen = Number(rejectionStaysOpen(group, membership, next));
   next.status = membershipStatus(group, next, justRefunded);
   const totals = {
     sharesTaken: group.sharesTaken - taken(membership) + taken(next),

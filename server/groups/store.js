@@ -37,6 +37,7 @@ const MEMBER_COLUMNS = [
   "refundedCents",
   "pendingCount",
   "rejectedCount",
+  "rejectionOpen",
   "agreementAcceptedAt",
   "agreementVersionHash",
   "leftAt",

@@ -9,6 +9,7 @@ import {
   toKg,
 } from "#rules";
 import { expose } from "../db/rows.js";
+import { may } from "./permit.js";
 
 const SUMMARY = [
   "id",
@@ -27,10 +28,27 @@ const SUMMARY = [
   "pickupPoint",
   "closesAt",
   "expiresAt",
+  "slaughterAt",
 ];
 
 /** What any signed-in user may see of an open group, in a list or beside another resource. */
-export const groupSummary = (group) => expose(group, SUMMARY);
+export const groupSummary = (group) =>
+  Object.assign(expose(group, SUMMARY), { listed: Boolean(group.listed) });
+
+/** All that is left to someone outside a group that is no longer open: which one it is. */
+const groupLabel = (group) => ({
+  ...expose(group, ["id", "organizerId", "title", "animal", "status", "sharePriceCents", "city"]),
+  coOrganizerIds: [],
+  restricted: true,
+});
+
+/** The group beside a share, for a caller who may have left it. */
+export function groupAsSeen(ctx, held) {
+  const { group } = held;
+  if (may(ctx, "seeInside", held))
+    return Object.assign(groupSummary(group), { contactPhone: group.contactPhone });
+  return may(ctx, "seeGroup", held) ? groupSummary(group) : groupLabel(group);
+}
 
 const kgOrNull = (weight) => (weight === null ? null : toKg(weight));
 
@@ -90,6 +108,7 @@ export const membershipView = (group, membership) =>
     {
       charges: membershipCharges(group, membership),
       mustAcceptAgreement: mustAcceptAgreement(group, membership),
+      rejectionOpen: Boolean(membership.rejectionOpen),
     },
   );
 

@@ -4,10 +4,11 @@ import { lockGroup } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { groupDetail } from "../groups/read.js";
 import { thenRead } from "../http/routes.js";
-import { cancelGroup } from "./cancel.js";
+import { cancelGroup, previewCancellation } from "./cancel.js";
+import { createGroup } from "./create.js";
 import { correctFigures } from "./figures.js";
 import { advanceGroup } from "./progress.js";
-import { createGroup, editTerms } from "./terms.js";
+import { editTerms } from "./terms.js";
 
 const editGroup = (ctx, id, body) =>
   command(ctx, async (tx) => {
@@ -33,6 +34,10 @@ export const organizingRoutes = {
     summary: "Record the purchase, the butchering, or that the meat is ready",
     body: advanceSchema,
     run: thenRead(advanceGroup, groupDetail),
+  },
+  "GET /groups/:id/cancel": {
+    summary: "What cancelling would make due back, and what is already spent or handed over",
+    run: (ctx, { id }) => previewCancellation(ctx, id),
   },
   "POST /groups/:id/cancel": {
     summary: "Cancel a group",

@@ -133,6 +133,7 @@ export const REQUESTS = [
     RUNNERS,
     on("group", { to: "purchased", actualPriceCents: 2_900_000, liveWeightKg: 310.5 }),
   ),
+  row("GET /groups/:id/cancel", "open", [...ORGANIZER, ...OPERATOR], on("group")),
   row("POST /groups/:id/cancel", "open", [...ORGANIZER, ...OPERATOR], on("group", REASON)),
   {
     ...row("POST /groups/:id/join", "open", NOT_MEMBERS, withHash("group", { shares: 1 })),

@@ -63,6 +63,8 @@ export default {
   agreement_changed: "ስምምነቱ ተቀይሯል። አዲሱን አንብበው ይቀበሉ።",
   agreement_frozen: "የቡድኑ መዋጮ ከተሟላ በኋላ ስምምነቱ አይቀየርም።",
   terms_frozen: "ሰው ከተቀላቀለ በኋላ እንስሳው፣ ዋጋው፣ ድርሻዎቹ እና የማድረሻ ክፍያው አይቀየሩም።",
+  too_many_open_groups: "{{max}} ክፍት ቡድኖች አሉዎት። ሌላ ከመፍጠርዎ በፊት አንዱን ያሟሉ ወይም ይሰርዙ።",
+  too_many_versions: "ስምምነቱና ዋጋው ቢበዛ {{max}} እትሞች ሊኖሯቸው ይችላል።",
   extension_used: "የመዝጊያው ቀን የሚራዘመው አንድ ጊዜ ብቻ ነው።",
   extension_range: "ቢበዛ በ14 ቀናት የሚዘገይ ቀን ይምረጡ።",
   cannot_release: "የከፈለን ወይም ክፍያው በመጠባበቅ ላይ ያለን አባል ማሰናበት አይቻልም።",

@@ -20,6 +20,10 @@ export default {
     group_ready: "ሥጋዎ ዝግጁ ነው",
     group_completed: "ቅርጫው ተጠናቋል",
     group_cancelled: "ቡድኑ ተሰርዟል",
+    group_repeated: "ከ«{{earlierTitle}}» ቀጥሎ አዲስ ቡድን ተከፍቷል። መቀላቀል ይችላሉ",
+    place_changed: "መረከቢያው ቦታ ወደ {{place}} ተቀይሯል",
+    day_changed: "እርዱ {{when}} ይሆናል",
+    closing_passed: "ድርሻዎች ሳይሞሉ የመዝጊያው ቀን አልፏል። ካልተራዘመ ቡድኑ {{when}} ይሰረዛል",
     group_extended: "ቡድኑ የሚዘጋበት ቀን ወደ {{date}} ተራዝሟል",
     group_corrected: "ዋጋ ወይም ክብደት ተስተካክሏል",
     agreement_changed: "ስምምነቱ ተቀይሯል",
@@ -55,5 +59,6 @@ export default {
     delivered: "ትዕዛዝዎን ተረክበዋል",
     cancelled: "ትዕዛዝዎ ተሰርዟል",
   },
+  dayRemoved: "የእርዱ ቀን ተነስቷል፤ ገና አልተወሰነም",
   otherAmount: "ያሳወቁት {{claimed}} ሳይሆን {{amount}} ተረጋግጧል",
 };

@@ -20,6 +20,11 @@ export default {
     group_ready: "Your meat is ready",
     group_completed: "The group is completed",
     group_cancelled: "The group was cancelled",
+    group_repeated: "A new group follows “{{earlierTitle}}”. You can join it",
+    place_changed: "The pickup point is now {{place}}",
+    day_changed: "The slaughter is now on {{when}}",
+    closing_passed:
+      "The closing date has passed with shares free. Unless extended, the group is cancelled on {{when}}",
     group_extended: "The group now closes on {{date}}",
     group_corrected: "A price or weight was corrected",
     agreement_changed: "The agreement has changed",
@@ -58,5 +63,6 @@ export default {
     delivered: "Your order was delivered",
     cancelled: "Your order was cancelled",
   },
+  dayRemoved: "The slaughter day is no longer set",
   otherAmount: "{{amount}} was confirmed, not the {{claimed}} that you reported",
 };

@@ -15,6 +15,10 @@ const KINDS = {
   group_ready: ["bag-check-outline", "success"],
   group_completed: ["checkmark-done-outline", "success"],
   group_cancelled: ["close-circle-outline", "error"],
+  group_repeated: ["refresh-outline", "success"],
+  place_changed: ["location-outline", "warning"],
+  day_changed: ["calendar-outline", "warning"],
+  closing_passed: ["time-outline", "warning"],
   group_extended: ["calendar-outline", "info"],
   group_corrected: ["create-outline", "info"],
   agreement_changed: ["document-text-outline", "warning"],
@@ -45,6 +49,7 @@ const KINDS = {
 
 function headlineKey({ type, data }) {
   if (type === "order_updated") return `notices.order.${data.status}`;
+  if (type === "day_changed" && !data.slaughterAt) return "notices.dayRemoved";
   if (data.claimedCents) return "notices.otherAmount";
   if (type === "portions_marked" && typeof data.met === "boolean")
     return data.met ? "notices.portions.met" : "notices.portions.unmet";
@@ -59,6 +64,7 @@ function explanation({ type, data }, t) {
 /** A notice in words, with the `[route, params]` that it opens. */
 export function describeNotice(notice, t, format) {
   const { type, data, orderId } = notice;
+  const when = data.slaughterAt ?? data.expiresAt;
   // A newer server may send kinds that this app does not know.
   const [icon = "notifications-outline", tone = "neutral", open = group("GroupDetail")] =
     KINDS[type] ?? [];
@@ -68,6 +74,9 @@ export function describeNotice(notice, t, format) {
     headline: t([headlineKey(notice), "notices.other"], {
       name: data.name,
       newName: data.newName,
+      earlierTitle: data.earlierTitle,
+      place: data.city && `${data.pickupPoint}, ${format.city(data.city)}`,
+      when: when && format.dateTime(when),
       shares: data.shares,
       amount: data.amountCents === undefined ? undefined : format.birr(data.amountCents),
       claimed: data.claimedCents && format.birr(data.claimedCents),

@@ -1,10 +1,12 @@
 import { firstRelease } from "./001-first-release.js";
 import { holders } from "./002-holders.js";
+import { groupDay } from "./004-group-day.js";
 import { notices } from "./009-notices.js";
 
 /** In order. Each is `(db, columnTypes)` and runs in a transaction. A released one never changes. */
 export const MIGRATIONS = {
   "001-first-release": firstRelease,
   "002-holders": holders,
+  "004-group-day": groupDay,
   "009-notices": notices,
 };

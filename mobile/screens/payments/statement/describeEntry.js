@@ -51,6 +51,9 @@ function fieldWriters(t, format) {
     deliveryFeeCents: format.birr,
     city: format.city,
     pickupPoint: String,
+    slaughterAt: format.dateTime,
+    contactPhone: String,
+    listed: (listed) => t(`payments.history.${listed ? "listed" : "unlisted"}`),
     acceptedMethods: (ids) => listOrDash(ids.map(method)),
     receivingAccountName: String,
     receivingAccounts: (bills) =>
