@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { MINUTE, contactKind } from "#rules";
 import { countDown, countUp } from "../db/counters.js";
 import { refuse, refuseField } from "../http/refusal.js";
+import { codeMessage } from "./senders.js";
 
 const CODE_LIFE = 10 * MINUTE;
 const CODES_PER_CONTACT_AN_HOUR = 6;
@@ -23,7 +24,7 @@ export async function sendCode(ctx, { contact, language = "en" }, log) {
 
   const code = randomCode();
   try {
-    await send({ contact, code, language });
+    await send(codeMessage({ contact, code, language, validFor: CODE_LIFE }));
   } catch (error) {
     // A mail server's own message repeats the address, so only its code is logged.
     log.error({ kind, code: error.code }, "a sign-in code could not be sent");

@@ -1,5 +1,6 @@
+import { MINUTE, contactKind } from "#rules";
+
 const TIMEOUT_MS = 10_000;
-const SMS_VALIDITY_MINUTES = 10;
 
 // Each text fits one SMS: 160 Latin characters, or 70 once any is Ethiopic.
 const WORDING = {
@@ -13,7 +14,11 @@ const WORDING = {
   },
 };
 
-const wordingIn = (language) => (language === "am" ? WORDING.am : WORDING.en);
+/** A sign-in code as a message for `sendText`. */
+export function codeMessage({ contact, code, language, validFor }) {
+  const { subject, text } = WORDING[language];
+  return { contact, code, subject, text: text(code), validFor };
+}
 
 // A gateway's own words can repeat the recipient or the URL's password, and errors are logged.
 // Only its error codes are passed on.
@@ -31,26 +36,24 @@ async function mailSender({ smtpUrl, mailFrom, timeoutMs }) {
   }
   const transport = createTransport(url.href);
 
-  return async ({ contact, code, language }) => {
-    const { subject, text } = wordingIn(language);
+  return async ({ contact, subject, text }) => {
     // As an object the address is one recipient; a string would be parsed as a list.
     const to = { name: "", address: contact };
-    await transport.sendMail({ from: mailFrom, to, subject, text: text(code) }).catch((error) => {
+    await transport.sendMail({ from: mailFrom, to, subject, text }).catch((error) => {
       throw notSent("SMTP_URL", error.code, error.command, error.responseCode);
     });
   };
 }
 
 function smsSender({ kannelUrl, timeoutMs }) {
-  return async ({ contact, code, language }) => {
-    const text = wordingIn(language).text(code);
+  return async ({ contact, text, validFor }) => {
     const url = new URL(kannelUrl);
     url.searchParams.set("to", contact);
     url.searchParams.set("text", text);
     url.searchParams.set("charset", "UTF-8");
     // Coding 2 is UCS-2. In the default 7-bit coding, Ethiopic letters arrive as question marks.
     url.searchParams.set("coding", /^[ -~]*$/.test(text) ? "0" : "2");
-    url.searchParams.set("validity", SMS_VALIDITY_MINUTES);
+    if (validFor) url.searchParams.set("validity", Math.ceil(validFor / MINUTE));
 
     const signal = AbortSignal.timeout(timeoutMs);
     const response = await fetch(url, { signal, redirect: "manual" }).catch((error) => {
@@ -71,11 +74,19 @@ export async function createSenders(
 ) {
   const { smtpUrl, mailFrom, kannelUrl } = settings;
   if (!smtpUrl && !kannelUrl) {
-    const printCode = async ({ contact, code }) => print(`Sign-in code for ${contact}: ${code}`);
-    return { phone: printCode, email: printCode };
+    const show = async ({ contact, code, text }) =>
+      print(code ? `Sign-in code for ${contact}: ${code}` : `Message for ${contact}: ${text}`);
+    return { phone: show, email: show };
   }
   return {
     ...(kannelUrl && { phone: smsSender({ kannelUrl, timeoutMs }) }),
     ...(smtpUrl && { email: await mailSender({ smtpUrl, mailFrom, timeoutMs }) }),
   };
 }
+
+/**
+ * Sends `{ contact, subject, text, validFor? }` by SMS, which has no subject and is dropped if it
+ * is still undelivered after `validFor` milliseconds, or by e-mail. Throws if the gateway did not
+ * take it. The contact's kind must have a sender.
+ */
+export const sendText = (senders, message) => senders[contactKind(message.contact)](message);

@@ -7,10 +7,12 @@ import { SMTPServer } from "smtp-server";
 import { startKannel } from "../../scripts/lib/kannel.js";
 import { waitFor } from "../../scripts/lib/wait.js";
 import { readSettings } from "../settings.js";
-import { createSenders } from "./senders.js";
+import { codeMessage, createSenders, sendText } from "./senders.js";
 
-const PHONE = { contact: "+251911000001", code: "012345", language: "en" };
-const EMAIL = { contact: "abel@example.org", code: "012345", language: "en" };
+const codeTo = (contact, language = "en") =>
+  codeMessage({ contact, code: "012345", language, validFor: 600_000 });
+const PHONE = codeTo("+251911000001");
+const EMAIL = codeTo("abel@example.org");
 
 const sendersFor = (env, options) => createSenders(readSettings(env), options);
 
@@ -99,7 +101,7 @@ describe("through an SMTP server", () => {
   });
 
   test("Amharic arrives intact", async () => {
-    await (await mailer()).email({ ...EMAIL, language: "am" });
+    await (await mailer()).email(codeTo(EMAIL.contact, "am"));
     const { headers, body } = inbox.pop();
     assert.match(headers, /charset=utf-8/);
     assert.match(Buffer.from(body, "base64").toString(), /ኮድዎ 012345 ነው።/);
@@ -118,8 +120,7 @@ describe("through Kannel and its fake SMS centre", () => {
   after(() => kannel?.stop());
 
   async function delivered(message) {
-    const { phone } = await sendersFor({ KANNEL_URL: kannel.url });
-    await phone(message);
+    await sendText(await sendersFor({ KANNEL_URL: kannel.url }), message);
     return waitFor("the SMS", () => kannel.messages().find(({ to }) => to === message.contact));
   }
 
@@ -133,7 +134,7 @@ describe("through Kannel and its fake SMS centre", () => {
   });
 
   test("Amharic goes whole, as one UCS-2 message", async () => {
-    assert.deepEqual(await delivered({ ...PHONE, contact: "+251711000002", language: "am" }), {
+    assert.deepEqual(await delivered(codeTo("+251711000002", "am")), {
       from: "Kircha",
       to: "+251711000002",
       coding: "ucs-2",

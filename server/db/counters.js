@@ -3,13 +3,13 @@ import { HOUR } from "#rules";
 
 // Limits live in the database, so that they hold across processes and restarts.
 
-/** Counts one more and returns the total since the counter's hour began. */
-export async function countUp({ db, now }, name) {
+/** Counts one more and returns the total since the counter's `span` began. */
+export async function countUp({ db, now }, name, span = HOUR) {
   const unlessLapsed = (fresh, running) =>
     sql`case when counters."resetsAt" <= ${now} then ${fresh} else ${running} end`;
   const { count } = await db
     .insertInto("counters")
-    .values({ name, count: 1, resetsAt: now + HOUR })
+    .values({ name, count: 1, resetsAt: now + span })
     .onConflict((clash) =>
       clash.column("name").doUpdateSet({
         count: unlessLapsed(sql`1`, sql`counters.count + 1`),

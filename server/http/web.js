@@ -22,9 +22,9 @@ export async function serveWebBuild(app, { webDir }) {
     root: webDir,
     preCompressed: true,
     cacheControl: false,
-    setHeaders(response, file) {
+    setHeaders(reply, file) {
       const forGood = "public, max-age=31536000, immutable";
-      response.setHeader("cache-control", HASHED_NAME.test(file) ? forGood : "no-cache");
+      reply.header("cache-control", HASHED_NAME.test(file) ? forGood : "no-cache");
     },
   });
   for (const url of ["/app", "/app/*"])
