@@ -107,9 +107,15 @@ export const ERROR_TEXT = {
   slot_passed: "This slot has already ended.",
   slot_mismatch: "Choose one of the slots offered for this kind of collection.",
   slot_in_use: "This slot has bookings.",
+  slot_too_small: "More people than this have booked the slot.",
+  change_the_booking: "A slot is booked. Change the booking instead.",
+  code_or_collector: "Give the code or the collector's name, not both.",
+  share_changed_hands: "This share has been passed on to someone else meanwhile.",
+  too_many_unpaid_orders: "You have {{max}} unpaid orders. Pay for one, or cancel one, first.",
   already_handed_over: "This has already been handed over.",
-  wrong_handover_code: "That is not this member's code.",
-  too_many_guesses: "Too many wrong codes for this member. Try again in an hour.",
+  wrong_handover_code: "That is not this member's code. Tries left: {{left}}.",
+  too_many_guesses:
+    "Too many wrong codes for this member. Hand over by the collector's name, or wait an hour.",
   item_unavailable: "This item is no longer sold.",
   price_changed: "A price has changed. Check the new total.",
 };

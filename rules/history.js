@@ -5,8 +5,17 @@
 //   owed        those who have left and are still owed money
 //   holder      whoever holds the share, or placed the order
 //   confirmers  those who run the group; for an order, the operators
+//   booked      the members who have booked the slot concerned
+//   waiting     the other members who do not have their meat yet
+//   formerHolders   those who passed the share on while its handover waited to be sent
 
 const NOBODY = {};
+
+// Of several slots added, moved or removed in one sitting, only the first is news.
+const slotNews =
+  (type) =>
+  ({ again }) =>
+    again ? NOBODY : { waiting: type };
 
 const WHO_IS_TOLD = {
   // The group's terms
@@ -58,14 +67,32 @@ const WHO_IS_TOLD = {
   refund_voided: { holder: "refund_voided" },
 
   // Collecting
+  slot_added: slotNews("slot_added"),
+  slot_moved: (data) => ({ booked: "booking_moved", ...slotNews("slots_changed")(data) }),
+  slot_removed: slotNews("slots_changed"),
+  slot_booked: { confirmers: "slot_booked" },
+  booking_changed: { confirmers: "booking_changed" },
+  pickup_recorded: { holder: "pickup_recorded" },
+  missed_undone: { holder: "missed_undone" },
+  handover_doubted: {
+    holder: "handover_doubted",
+    formerHolders: "handover_doubted",
+    confirmers: "handover_doubted",
+  },
   handed_over: { holder: "handed_over" },
   handover_missed: { holder: "handover_missed" },
 
   // The Shop
   order_placed: { confirmers: "order_placed" },
   // Placed and Paid follow from a payment, which has its own notice.
-  order_updated: ({ status }) =>
-    status === "placed" || status === "paid" ? NOBODY : { holder: "order_updated" },
+  order_updated: ({ status, byBuyer }) => {
+    if (status === "cancelled" && byBuyer) return { confirmers: "order_cancelled" };
+    return status === "placed" || status === "paid" ? NOBODY : { holder: "order_updated" };
+  },
+  booking_moved: { holder: "booking_moved" },
+  booking_lapsed: { holder: "booking_lapsed" },
+  shop_accounts_changed: { holder: "shop_accounts_changed" },
+  shop_pickup_changed: { holder: "shop_pickup_changed" },
 };
 
 export const HISTORY_TYPES = Object.keys(WHO_IS_TOLD);

@@ -18,4 +18,5 @@ export const LIMITS = {
 
   // Times
   shareLinkLifetime: 3 * DAY,
+  unpaidSlotHold: DAY,
 };

@@ -42,19 +42,34 @@ export const NOTICE_TYPES = {
   refund_voided: ["amountCents", "reason"],
   portions_reminder: [],
   portions_marked: ["met"],
-  handed_over: [],
+  slot_added: [],
+  slots_changed: [],
+  slot_booked: ["name", "start", "end"],
+  booking_changed: ["name", "start", "end"],
+  booking_moved: ["start", "end"],
+  booking_lapsed: [],
+  handed_over: ["collectedBy?"],
+  // Why is "code" for a wrong code, or "passed" for a share that had changed hands.
+  handover_doubted: ["name", "why"],
+  missed_undone: [],
+  pickup_recorded: [],
   handover_missed: [],
   order_placed: ["name"],
+  order_cancelled: ["name", "reason"],
+  shop_accounts_changed: [],
+  shop_pickup_changed: ["place"],
   order_updated: ["status", "reason?"],
 };
 
 /**
  * People need no notice of what they did themselves, except these: the first three are not always
- * the actor's aim, and a change of accounts may have been made on a lost phone.
+ * the actor's aim, a change of accounts may have been made on a lost phone, and a handover is
+ * checked long after it was typed.
  */
 export const TOLD_TO_THE_ACTOR_TOO = [
   "group_funded",
   "group_completed",
   "group_cancelled",
   "accounts_changed",
+  "handover_doubted",
 ];

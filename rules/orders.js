@@ -1,6 +1,8 @@
 export const ORDER_STAGES = ["placed", "paid", "preparing", "ready", "delivered"];
 export const ORDER_STATUSES = [...ORDER_STAGES, "cancelled"];
 
+export const isFinishedOrder = ({ status }) => status === "delivered" || status === "cancelled";
+
 /** The unit that each catalogue category is sold in. */
 export const UNITS = { livestock: "head", processed: "kg" };
 

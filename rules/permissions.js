@@ -48,6 +48,13 @@ const notHandedOver = unless(
   ({ membership }) => membership.fulfilmentStatus !== "handed_over",
   "already_handed_over",
 );
+const notBooked = unless(({ membership }) => !membership.fulfilmentStatus, "change_the_booking");
+// A booking outlasts the group's reopening, and can still be changed.
+const bookingOpen = unless(
+  ({ group, membership }) =>
+    hasReached(group.status, membership.fulfilmentStatus ? "open" : "funded"),
+  "wrong_stage",
+);
 
 // Each action has the roles that may ever do it, and then what must hold, in the order checked.
 const ACTIONS = {
@@ -79,8 +86,8 @@ const ACTIONS = {
   actForShare: [[holder]],
   editShare: [[holder], stillIn],
   addShares: [[holder], stillIn, joinable, sharesLeft],
-  // From Butchered on, the choice is made by booking a slot.
-  changeCollection: [[holder], stillIn, notCancelled, beforeButchering()],
+  // Once a slot is booked, and from Butchered on, the choice is made by booking.
+  changeCollection: [[holder], stillIn, notCancelled, beforeButchering(), notBooked],
   editNamedMember: [[(situation) => runner(situation) && isNamed(situation.membership)], stillIn],
   withdraw: [[holder], stillIn, whileOpen],
   release: [
@@ -111,8 +118,9 @@ const ACTIONS = {
   markRequests: [[runner], notCancelled],
 
   // Collecting
-  keepSlots: [[runner], notOver],
-  book: [[holder], stillIn, from("butchered")],
+  keepSlots: [[runner], notCancelled],
+  book: [[holder], stillIn, bookingOpen, notHandedOver],
+  seeCode: [[member]],
   handOver: [[runner], stillIn, from("ready")],
 };
 

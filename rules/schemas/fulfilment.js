@@ -2,20 +2,26 @@ import * as v from "valibot";
 import * as field from "./fields.js";
 import { onePayerCheck, payerFields } from "./payments.js";
 
+const slotFields = {
+  kind: field.collectionField,
+  start: field.instantField,
+  end: field.instantField,
+  capacity: field.countField(1, 1000),
+};
+
 export const slotSchema = v.pipe(
   v.strictObject({
     id: v.optional(field.idField),
     groupId: v.nullish(field.idField),
-    kind: field.collectionField,
-    start: field.instantField,
-    end: field.instantField,
-    capacity: field.countField(1, 1000),
+    ...slotFields,
   }),
   v.forward(
     v.partialCheck([["start"], ["end"]], ({ start, end }) => start < end, "end_before_start"),
     ["end"],
   ),
 );
+
+export const editSlotSchema = v.partial(v.strictObject(slotFields));
 
 /** A pickup or a delivery, with any further fields. Only a delivery needs an address and a phone. */
 export const bookingSchema = (more = {}) =>
@@ -38,4 +44,28 @@ export const bookingSchema = (more = {}) =>
 
 export const fulfilmentSchema = v.pipe(bookingSchema(payerFields), onePayerCheck);
 
-export const handoverSchema = v.strictObject({ code: field.codeField });
+const stepFields = {
+  // As the roster gave it. The step is refused if the share has changed hands since.
+  timesPassed: v.optional(field.countField(0, 100_000)),
+  // When it took place, for a step that is sent afterwards.
+  happenedAt: v.optional(field.instantField),
+};
+
+export const missedSchema = v.strictObject(stepFields);
+
+export const handoverSchema = v.pipe(
+  v.strictObject({
+    code: v.optional(field.codeField),
+    collectedBy: v.optional(field.lineField(2, 40)),
+    asPickup: v.optional(v.boolean()),
+    ...stepFields,
+  }),
+  v.forward(
+    v.check(({ code, collectedBy }) => Boolean(code || collectedBy), "required"),
+    ["code"],
+  ),
+  v.forward(
+    v.check(({ code, collectedBy }) => !code || !collectedBy, "code_or_collector"),
+    ["collectedBy"],
+  ),
+);

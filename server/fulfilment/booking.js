@@ -1,29 +1,46 @@
 import { command } from "../db/command.js";
+import { changedFrom } from "../db/rows.js";
+import { aboutShare } from "../groups/about.js";
 import { lockMembership } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { changeCollection } from "../groups/standing.js";
+import { announce } from "../history/announce.js";
 import { conflict, forbidden } from "../http/refusal.js";
-import { lockOrder } from "../orders/store.js";
-import { leavePlace, movePlace } from "./slots.js";
-import { fulfilmentOf, fulfilmentView, saveFulfilment } from "./store.js";
+import { aboutOrder } from "../orders/about.js";
+import { lockOrder, saveOrder } from "../orders/store.js";
+import { leavePlace, movePlace } from "./places.js";
+import { slotFacts } from "./slot-news.js";
+import { fulfilmentOf, fulfilmentView, saveFulfilment, shareKeys, withStatusOf } from "./store.js";
 
-/** Books, or changes the booking of, a locked membership or order. */
-export async function book(tx, keys, request, status = "scheduled") {
-  const existing = await fulfilmentOf(tx.db, keys);
-  if (existing?.status === "handed_over") conflict("already_handed_over");
-  await movePlace(tx, keys.groupId ?? null, request, existing?.slotId);
+export const SCHEDULED = { status: "scheduled", settledAt: null, settledBy: null };
+
+/**
+ * Books for a locked membership or order, or changes its `existing` booking. With `about`, a
+ * change goes into the history.
+ */
+export async function book(tx, keys, request, { existing, about, standing = SCHEDULED } = {}) {
+  const slot = await movePlace(tx, keys.groupId ?? null, request, existing?.slotId);
   const { kind, slotId } = request;
   const { address = null, phone = null } = kind === "delivery" ? request : {};
-  await saveFulfilment(tx, keys, existing, { kind, slotId, address, phone, status }, request.id);
+  const booking = { kind, slotId, address, phone };
+  const isNews = Object.keys(changedFrom(existing ?? {}, booking)).length > 0;
+  if (about && isNews)
+    await announce(
+      tx,
+      about,
+      existing?.slotId ? "booking_changed" : "slot_booked",
+      slotFacts(slot),
+    );
+  await saveFulfilment(tx, keys, existing, { ...booking, ...standing }, request.id);
 }
 
 async function bookForMember(tx, request) {
   const held = await lockMembership(tx, request.membershipId);
-  const { group, membership } = held;
-  permit(tx, "book", held);
+  const existing = await fulfilmentOf(tx.db, request);
+  permit(tx, "book", withStatusOf(held, existing));
   // In a completed group only a member who missed is left, and the group stays completed.
-  const status = group.status === "completed" ? "missed" : "scheduled";
-  await book(tx, { groupId: group.id, membershipId: membership.id }, request, status);
+  const standing = held.group.status === "completed" ? {} : SCHEDULED;
+  await book(tx, shareKeys(held), request, { existing, about: aboutShare(held), standing });
   await changeCollection(tx, held, request.kind);
 }
 
@@ -32,7 +49,10 @@ async function bookForOrder(tx, request) {
   if (order.userId !== tx.userId) forbidden();
   if (order.status === "delivered") conflict("already_handed_over");
   if (order.status === "cancelled") conflict("wrong_stage");
-  await book(tx, { orderId: order.id }, request);
+  const existing = await fulfilmentOf(tx.db, request);
+  await book(tx, { orderId: order.id }, request, { existing, about: aboutOrder(order) });
+  // An unpaid order's day starts when it takes a place. Changing the slot does not lengthen it.
+  if (!existing) await saveOrder(tx, order, { slotHeldUntil: null });
 }
 
 export const bookFulfilment = (ctx, request) =>
@@ -41,12 +61,13 @@ export const bookFulfilment = (ctx, request) =>
     return fulfilmentView(await fulfilmentOf(tx.db, request));
   });
 
-/** Gives up the booking of a locked membership or order, if it has one. */
+/** Gives up the booking of a locked membership or order, and tells whether it had one. */
 export async function releaseBooking(tx, keys) {
   const booking = await fulfilmentOf(tx.db, keys);
-  if (!booking) return;
+  if (!booking) return false;
   await tx.db.deleteFrom("fulfilments").where("id", "=", booking.id).execute();
   await leavePlace(tx, booking.slotId);
+  return true;
 }
 
 /** An address and a phone are their giver's own, and do not go with the share. */

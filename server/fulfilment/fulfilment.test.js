@@ -39,15 +39,15 @@ test("of three after two places, one hears Slot full; changing gives a place bac
   assert.deepEqual((await roster()).slots.map(({ booked }) => booked).sort(), [1, 2]);
 });
 
-test("booking opens at Butchered, in the group's own coming slots", async () => {
-  const [early, butchered] = [await scene("purchased"), await scene("butchered")];
-  const [foreign, slot] = [await early.slot(), await butchered.slot()];
+test("booking opens at Funded, in the group's own coming slots", async () => {
+  const [early, funded] = [await scene("open"), await scene("funded")];
+  const [foreign, slot] = [await early.slot(), await funded.slot()];
   await refused(early.book(1, foreign), 409, "wrong_stage");
-  await refused(butchered.book(1, foreign), 400, "slot_mismatch");
-  await butchered.book(0, slot);
-  await refused(butchered.organizer.try.delete(`/slots/${slot.id}`), 409, "slot_in_use");
+  await refused(funded.book(1, foreign), 400, "slot_mismatch");
+  await funded.book(0, slot);
+  await refused(funded.organizer.try.delete(`/slots/${slot.id}`), 409, "slot_in_use");
   server.clock.advance(2 * DAY);
-  await refused(butchered.book(1, slot), 409, "slot_passed");
+  await refused(funded.book(1, slot), 409, "slot_passed");
 });
 
 test("delivery needs an address and a phone, and pickup credits the fee", async () => {

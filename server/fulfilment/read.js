@@ -1,51 +1,57 @@
 import { toKg } from "#rules";
-import { codeOf } from "../groups/codes.js";
+import { codeOf, codeRecordsOf } from "../groups/codes.js";
 import { readGroup, readMembership } from "../groups/lock.js";
-import { permit } from "../groups/permit.js";
+import { may, permit } from "../groups/permit.js";
 import { activeMembersOf } from "../groups/store.js";
-import { groupSummary, memberBalance, memberSummary } from "../groups/views.js";
+import { groupAsSeen, groupSummary, memberBalance, memberSummary } from "../groups/views.js";
 import { heapsOf } from "../portions/heaps.js";
 import { slotsOf } from "./slots.js";
-import { fulfilmentOf, fulfilmentView, selectFulfilments } from "./store.js";
+import { fulfilmentOf, fulfilmentView, fulfilmentsOf } from "./store.js";
 
-/** The active members in heap order, with their kg once it is known and any balance. */
+/** The active members, with their heap and kg once those are known, and any balance. */
 async function linesOf(db, group) {
   return heapsOf(group, await activeMembersOf(db, group.id)).heaps.map((member) => ({
     ...memberSummary(group, member),
     ...memberBalance(group, member),
     userId: member.userId,
+    phone: member.phone,
     collection: member.collection,
     heap: member.heap,
     kg: member.weight === null ? null : toKg(member.weight),
   }));
 }
 
-/** A member's own booking, code and choice of slots. */
+/** A share's booking and choice of slots, and for its own user the code. */
 export async function memberFulfilment(ctx, membershipId) {
-  const { group, membership } = await readMembership(ctx, membershipId);
-  permit(ctx, "actForShare", { group, membership });
+  const held = await readMembership(ctx, membershipId);
+  const { group } = held;
+  permit(ctx, "actForShare", held);
   const own = (await linesOf(ctx.db, group)).find((line) => line.id === membershipId) ?? null;
   return {
-    group: groupSummary(group),
+    group: groupAsSeen(ctx, held),
     membership: own,
-    confirmationCode: await codeOf(ctx.db, membershipId),
+    confirmationCode: may(ctx, "seeCode", held) ? await codeOf(ctx.db, membershipId) : null,
     fulfilment: fulfilmentView(await fulfilmentOf(ctx.db, { membershipId })),
     slots: own ? await slotsOf(ctx.db, group.id, ctx.now) : [],
   };
 }
 
-/** The organizer's slots and handover list. It never holds a code. */
+const byMembership = (rows) => new Map(rows.map((row) => [row.membershipId, row]));
+
+/** The slots and the handover list of those who run the group. It never holds a code. */
 export async function groupRoster(ctx, groupId) {
   const group = await readGroup(ctx, groupId);
   permit(ctx, "runGroup", { group });
-  const booked = await selectFulfilments(ctx.db)
-    .where("fulfilments.groupId", "=", groupId)
-    .execute();
-  const bookingOf = new Map(booked.map((fulfilment) => [fulfilment.membershipId, fulfilment]));
-  const heaps = await linesOf(ctx.db, group);
+  const bookings = byMembership(await fulfilmentsOf(ctx.db, groupId));
+  const records = byMembership(await codeRecordsOf(ctx.db, groupId));
+  const lines = await linesOf(ctx.db, group);
   return {
     group: groupSummary(group),
     slots: await slotsOf(ctx.db, groupId),
-    members: heaps.map((line) => ({ ...line, fulfilment: fulfilmentView(bookingOf.get(line.id)) })),
+    members: lines.map((line) => ({
+      ...line,
+      timesPassed: records.get(line.id)?.formerHolderIds.length ?? 0,
+      fulfilment: fulfilmentView(bookings.get(line.id)),
+    })),
   };
 }

@@ -1,11 +1,11 @@
-import { sql } from "kysely";
-import { LIMITS } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { command, createOnce } from "../db/command.js";
-import { expose, findRow, iso, selectRow } from "../db/rows.js";
+import { changedFrom, expose, findRow, iso } from "../db/rows.js";
 import { lockGroup } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { conflict, refuseField } from "../http/refusal.js";
+import { lockShop } from "../orders/store.js";
+import { announceSlot } from "./slot-news.js";
 
 export const slotView = (slot) => ({
   ...expose(slot, ["id", "groupId", "kind", "capacity", "booked"]),
@@ -26,25 +26,71 @@ export async function slotsOf(db, groupId, since = 0) {
   return slots.map(slotView);
 }
 
-async function requireSlotKeeper(tx, groupId) {
-  if (!groupId) return requireOperator(tx);
-  permit(tx, "keepSlots", { group: await lockGroup(tx, groupId) });
+/** Locks the group whose slots the caller keeps, and returns it; or the shop, and returns null. */
+async function lockKeeper(tx, groupId) {
+  if (!groupId) {
+    await requireOperator(tx);
+    await lockShop(tx);
+    return null;
+  }
+  const group = await lockGroup(tx, groupId);
+  permit(tx, "keepSlots", { group });
+  return group;
+}
+
+/** Locks the slot's group or the shop, and only then trusts the slot. */
+async function lockSlot(tx, id) {
+  const group = await lockKeeper(tx, (await findRow(tx.db, "slots", id)).groupId);
+  return { group, slot: await findRow(tx.db, "slots", id) };
+}
+
+async function checkRoomForAnother(tx, groupId) {
+  const max = tx.limits.comingSlots;
+  if ((await slotsOf(tx.db, groupId, tx.now)).length >= max) conflict("limit_reached", { max });
 }
 
 export const addSlot = (ctx, body) =>
   createOnce(ctx, "slots", body, async (tx, insert) => {
     const { groupId = null, kind, capacity } = body;
-    await requireSlotKeeper(tx, groupId);
+    const group = await lockKeeper(tx, groupId);
     const [start, end] = [body.start, body.end].map(Date.parse);
     if (end <= tx.now) refuseField("end", "time_in_past");
-    const coming = await slotsOf(tx.db, groupId, tx.now);
-    if (coming.length >= LIMITS.comingSlots) conflict("limit_reached", { max: LIMITS.comingSlots });
-    return insert({ groupId, kind, start, end, capacity });
+    await checkRoomForAnother(tx, groupId);
+    const slot = await insert({ groupId, kind, start, end, capacity });
+    await announceSlot(tx, group, "slot_added", slot);
+    return slot;
+  });
+
+/** Corrects a slot. Its bookings move with it. */
+export const editSlot = (ctx, id, { start, end, ...rest }) =>
+  command(ctx, async (tx) => {
+    const { group, slot } = await lockSlot(tx, id);
+    const times = { start: start && Date.parse(start), end: end && Date.parse(end) };
+    const changes = changedFrom(slot, { ...rest, ...times });
+    if (Object.keys(changes).length === 0) return slot;
+    const next = { ...slot, ...changes };
+    const moved = Boolean(changes.start || changes.end);
+    if (next.end <= next.start) refuseField("end", "end_before_start");
+    if (moved && next.end <= tx.now) refuseField("end", "time_in_past");
+    if (moved && slot.end <= tx.now) await checkRoomForAnother(tx, slot.groupId);
+
+    // A new order takes its place with no lock, so the bookings are counted by the write itself.
+    const saved = await tx.db
+      .updateTable("slots")
+      .set(changes)
+      .where("id", "=", id)
+      .where("booked", "<=", changes.kind ? 0 : next.capacity)
+      .returningAll()
+      .executeTakeFirst();
+    if (!saved && changes.kind) refuseField("kind", "slot_in_use", undefined, 409);
+    if (!saved) refuseField("capacity", "slot_too_small", undefined, 409);
+    if (moved || changes.kind) await announceSlot(tx, group, "slot_moved", saved);
+    return saved;
   });
 
 export const removeSlot = (ctx, id) =>
   command(ctx, async (tx) => {
-    await requireSlotKeeper(tx, (await findRow(tx.db, "slots", id)).groupId);
+    const { group, slot } = await lockSlot(tx, id);
     const removed = await tx.db
       .deleteFrom("slots")
       .where("id", "=", id)
@@ -52,35 +98,5 @@ export const removeSlot = (ctx, id) =>
       .returning("id")
       .executeTakeFirst();
     if (!removed) conflict("slot_in_use");
+    await announceSlot(tx, group, "slot_removed", slot);
   });
-
-export const leavePlace = (tx, slotId) =>
-  tx.db
-    .updateTable("slots")
-    .set({ booked: sql`booked - 1` })
-    .where("id", "=", slotId)
-    .execute();
-
-async function takePlace(tx, slotId) {
-  // Orders share the shop's slots and no lock, so the capacity is checked by the write itself.
-  const taken = await tx.db
-    .updateTable("slots")
-    .set({ booked: sql`booked + 1` })
-    .where("id", "=", slotId)
-    .whereRef("booked", "<", "capacity")
-    .returning("id")
-    .executeTakeFirst();
-  if (!taken) refuseField("slotId", "slot_full", undefined, 409);
-}
-
-/** Takes a place in the slot asked for, and gives up the one in `heldSlotId`. */
-export async function movePlace(tx, groupId, { slotId, kind }, heldSlotId) {
-  const slot = await selectRow(tx.db, "slots", slotId);
-  if (slot?.groupId !== groupId || slot.kind !== kind) refuseField("slotId", "slot_mismatch");
-  if (slotId === heldSlotId) return;
-  if (slot.end <= tx.now) refuseField("slotId", "slot_passed", undefined, 409);
-  // In id order, so that two people who swap slots cannot deadlock.
-  for (const id of [slotId, heldSlotId].filter(Boolean).sort()) {
-    await (id === slotId ? takePlace(tx, id) : leavePlace(tx, id));
-  }
-}

@@ -1,24 +1,31 @@
 import { randomUUID } from "node:crypto";
 import { randomCode } from "../auth/codes.js";
+import { updateRow } from "../db/rows.js";
 import { activeMembersOf } from "./store.js";
 
-export const codeOf = async (db, membershipId) =>
-  (
-    await db
-      .selectFrom("allocations")
-      .select("confirmationCode")
-      .where("membershipId", "=", membershipId)
-      .executeTakeFirst()
-  )?.confirmationCode ?? null;
+// A share's handover code is kept in `allocations`, with the users who held the share before.
 
-async function codesOf(db, groupId) {
+const decode = (row) => ({ ...row, formerHolderIds: JSON.parse(row.formerHolderIds) });
+
+async function selectCodes(db, keys) {
   const rows = await db
     .selectFrom("allocations")
     .selectAll()
-    .where("groupId", "=", groupId)
+    .where((eb) => eb.and(keys))
     .execute();
-  return new Map(rows.map((row) => [row.membershipId, row.confirmationCode]));
+  return rows.map(decode);
 }
+
+/** The record of a share's code, if it has one yet. */
+export const codeRecordOf = async (db, membershipId) =>
+  (await selectCodes(db, { membershipId }))[0];
+
+export const codeRecordsOf = (db, groupId) => selectCodes(db, { groupId });
+
+export const codeOf = async (db, membershipId) =>
+  (await codeRecordOf(db, membershipId))?.confirmationCode ?? null;
+
+const takenAmong = (records) => new Set(records.map((record) => record.confirmationCode));
 
 /** A code that is not among `taken`, and now is. */
 function freshCode(taken) {
@@ -30,10 +37,10 @@ function freshCode(taken) {
 
 /** Gives a handover code to each member of a locked group who has none. */
 export async function issueCodes(tx, group) {
-  const codes = await codesOf(tx.db, group.id);
-  const taken = new Set(codes.values());
+  const records = await codeRecordsOf(tx.db, group.id);
+  const taken = takenAmong(records);
   const rows = (await activeMembersOf(tx.db, group.id))
-    .filter((member) => !codes.has(member.id))
+    .filter((member) => !records.some((record) => record.membershipId === member.id))
     .map((member) => ({
       id: randomUUID(),
       groupId: group.id,
@@ -43,12 +50,13 @@ export async function issueCodes(tx, group) {
   if (rows.length > 0) await tx.db.insertInto("allocations").values(rows).execute();
 }
 
-/** Changes a share's code, if it has one. */
-export async function replaceCode(tx, { id, groupId }) {
-  const taken = new Set((await codesOf(tx.db, groupId)).values());
-  await tx.db
-    .updateTable("allocations")
-    .set({ confirmationCode: freshCode(taken) })
-    .where("membershipId", "=", id)
-    .execute();
+/** Changes the code, if there is one, of a share that its holder is giving up. */
+export async function replaceCode(tx, { id, groupId, userId }) {
+  const records = await codeRecordsOf(tx.db, groupId);
+  const record = records.find(({ membershipId }) => membershipId === id);
+  if (!record) return;
+  await updateRow(tx.db, "allocations", record, {
+    confirmationCode: freshCode(takenAmong(records)),
+    formerHolderIds: [...record.formerHolderIds, userId],
+  });
 }

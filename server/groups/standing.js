@@ -10,6 +10,7 @@ import { asSystem } from "../db/command.js";
 import { changedFrom, updateRow } from "../db/rows.js";
 import { announce } from "../history/announce.js";
 import { aboutGroup, aboutShare } from "./about.js";
+import { issueCodes } from "./codes.js";
 import { saveGroup } from "./store.js";
 import { memberBalance } from "./views.js";
 
@@ -37,6 +38,7 @@ async function saveShareTotals(tx, group, totals) {
       fundedAt: funded ? tx.now : null,
     });
   await saveGroup(tx, group, changes);
+  if (flips && funded) await issueCodes(tx, group);
   if (flips)
     await announce(asSystem(tx), aboutGroup(group), funded ? "group_funded" : "group_reopened");
 }
@@ -61,13 +63,13 @@ export async function saveMembership(tx, { group, membership }, changes, { justR
 }
 
 /** While Open the fee counts towards Paid. Later, a change is only a charge or a credit. */
-export async function changeCollection(tx, held, collection) {
+export async function changeCollection(tx, held, collection, type = "collection_changed") {
   const { group, membership } = held;
   if (collection === membership.collection) return;
   const fee = deliveryFeeFor(group, collection);
   const feeChangeCents = fee - deliveryFeeFor(group, membership.collection);
   if (feeChangeCents !== 0)
-    await announce(tx, aboutShare(held), "collection_changed", { collection, feeChangeCents });
+    await announce(tx, aboutShare(held), type, { collection, feeChangeCents });
   const requiredFeeCents =
     group.status === "open" ? fee : Math.min(fee, membership.requiredFeeCents);
   await saveMembership(tx, held, { collection, requiredFeeCents });

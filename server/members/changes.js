@@ -1,4 +1,5 @@
 import { updateRow } from "../db/rows.js";
+import { withHandover } from "../fulfilment/store.js";
 import { aboutShare } from "../groups/about.js";
 import { permit } from "../groups/permit.js";
 import { changeCollection, saveMembership } from "../groups/standing.js";
@@ -40,7 +41,7 @@ export const editMembership = (ctx, id, { shares, collection, name, phone }) =>
     permit(tx, "editShare", held);
     if (shares !== undefined && shares !== membership.shares) await addShares(tx, held, shares);
     if (collection !== undefined && collection !== membership.collection) {
-      permit(tx, "changeCollection", held);
+      permit(tx, "changeCollection", await withHandover(tx, held));
       await changeCollection(tx, held, collection);
     }
     if (name !== undefined || phone !== undefined) await editNamedMember(tx, held, { name, phone });

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from "node:crypto";
 import { LIMITS } from "#rules";
 import { iso } from "../db/rows.js";
-import { fulfilmentOf } from "../fulfilment/store.js";
+import { withHandover } from "../fulfilment/store.js";
 import { permit } from "../groups/permit.js";
 import { refuse } from "../http/refusal.js";
 import { shareCommand } from "./store.js";
@@ -10,13 +10,6 @@ import { shareCommand } from "./store.js";
 // that has ended stays, so that its link can say why it no longer works.
 
 const hashOf = (token) => hash("sha256", token, "base64url");
-
-/** The share and its group, with what the rules need to know of its handover. */
-export async function withHandover({ db }, { group, membership }) {
-  const fulfilmentStatus =
-    (await fulfilmentOf(db, { membershipId: membership.id }))?.status ?? null;
-  return { group, membership: { ...membership, fulfilmentStatus } };
-}
 
 const openOffers = (query, membership) =>
   query.where("membershipId", "=", membership.id).where("endedAs", "is", null);

@@ -1,6 +1,7 @@
 import { isNamed, membershipCharges, whyNot } from "#rules";
 import { expose, findRow, iso, updateRow } from "../db/rows.js";
 import { clearAddress } from "../fulfilment/booking.js";
+import { withHandover } from "../fulfilment/store.js";
 import { aboutShare } from "../groups/about.js";
 import { replaceCode } from "../groups/codes.js";
 import { readMembership } from "../groups/lock.js";
@@ -13,7 +14,7 @@ import { conflict } from "../http/refusal.js";
 import { leavePaymentsBehind } from "../payments/holders.js";
 import { clearNote } from "../portions/requests.js";
 import { checkJoiningLimits, findOwn } from "./joining.js";
-import { endOffers, findOffer, withHandover } from "./offers.js";
+import { endOffers, findOffer } from "./offers.js";
 import { endCoOrganizing } from "./roles.js";
 import { acceptance, shareCommand } from "./store.js";
 

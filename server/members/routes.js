@@ -9,13 +9,14 @@ import {
   takeSchema,
 } from "#rules";
 import { findRow } from "../db/rows.js";
+import { withHandover } from "../fulfilment/store.js";
 import { groupDetail } from "../groups/read.js";
 import { thenRead } from "../http/routes.js";
 import { membershipDetail } from "../payments/read.js";
 import { acceptAgreement, editMembership } from "./changes.js";
 import { addNamedMembers, joinGroup } from "./joining.js";
 import { readmit, releaseMember, withdraw } from "./leaving.js";
-import { offerExpiry, offerShare, withHandover, withdrawOffer } from "./offers.js";
+import { offerExpiry, offerShare, withdrawOffer } from "./offers.js";
 import { previewShare, takeShare } from "./passing.js";
 import { appointCoOrganizer, dismissCoOrganizer } from "./roles.js";
 

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { balanceOf, orderCharges, orderStatus } from "#rules";
+import { balanceOf, isFinishedOrder, orderCharges, orderStatus } from "#rules";
 import { updateRow } from "../db/rows.js";
 import { notFound } from "../http/refusal.js";
 
@@ -14,29 +14,31 @@ export const selectOrders = (db) =>
 export const readOrder = async ({ db }, id) =>
   (await selectOrders(db).where("orders.id", "=", id).executeTakeFirst()) ?? notFound();
 
+const locking = (db) => db.updateTable("orders").set({ version: sql`version + 1` });
+
 /** Takes the order's row lock, which every command on an order does first. */
 export async function lockOrder(tx, id) {
-  await tx.db
-    .updateTable("orders")
-    .set({ version: sql`version + 1` })
-    .where("id", "=", id)
-    .execute();
+  await locking(tx.db).where("id", "=", id).execute();
   return readOrder(tx, id);
 }
 
 export const orderBalance = (order) => balanceOf(orderCharges(order), order);
 
-/** Changes a locked order, and keeps its status and its place in the operator's queue in step. */
+/**
+ * Changes a locked order, and keeps in step its status, its place in the operator's queue and the
+ * time at which, with nothing paid or pending, it gives up its slot.
+ */
 export function saveOrder(tx, order, changes) {
   const next = { ...order, ...changes };
   const balance = orderBalance(next);
   const status = orderStatus(next.status, balance);
-  const finished = status === "delivered" || status === "cancelled";
   const settled = balance.pendingCents + balance.remainingCents + balance.refundDueCents === 0;
+  const idle = status === "placed" && balance.paidCents <= 0 && balance.pendingCents === 0;
   return updateRow(tx.db, "orders", order, {
     ...changes,
     status,
-    needsOperator: Number(!finished || !settled),
+    slotHeldUntil: idle ? (next.slotHeldUntil ?? tx.now + tx.limits.unpaidSlotHold) : null,
+    needsOperator: Number(!isFinishedOrder({ status }) || !settled),
   });
 }
 
@@ -58,11 +60,23 @@ export async function shopSettings(db) {
   return row ? JSON.parse(row.value) : CASH_ONLY;
 }
 
-export function saveShopSettings(db, settings) {
-  const value = JSON.stringify(settings);
-  return db
+/**
+ * Takes the lock that every change to the shop's settings or slots takes first. The orders still in
+ * hand show both, so they are locked too, which raises their versions.
+ */
+export async function lockShop({ db }) {
+  await db
     .insertInto("settings")
-    .values({ name: "shop", value })
-    .onConflict((clash) => clash.column("name").doUpdateSet({ value }))
+    .values({ name: "shop", value: JSON.stringify(CASH_ONLY) })
+    .onConflict((clash) => clash.column("name").doUpdateSet({ name: "shop" }))
     .execute();
+  await locking(db).where("needsOperator", "=", 1).execute();
 }
+
+/** Changes the settings of the locked shop. */
+export const saveShopSettings = ({ db }, settings) =>
+  db
+    .updateTable("settings")
+    .set({ value: JSON.stringify(settings) })
+    .where("name", "=", "shop")
+    .execute();

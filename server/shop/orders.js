@@ -8,6 +8,7 @@ import {
   toHundredths,
 } from "#rules";
 import { command, createOnce } from "../db/command.js";
+import { countUp } from "../db/counters.js";
 import { expose, updateRow } from "../db/rows.js";
 import { book, releaseBooking } from "../fulfilment/booking.js";
 import { fulfilmentOf } from "../fulfilment/store.js";
@@ -39,8 +40,23 @@ async function priceLines(db, wanted) {
   });
 }
 
+async function checkUnpaidOrders(tx) {
+  // The counter's row stays locked, so one buyer's orders take turns and the count below is true.
+  await countUp(tx, `orders:${tx.userId}`);
+  const max = tx.limits.unpaidOrdersPerUser;
+  const unpaid = await tx.db
+    .selectFrom("orders")
+    .select("id")
+    .where("userId", "=", tx.userId)
+    .where("status", "=", "placed")
+    .limit(max)
+    .execute();
+  if (unpaid.length >= max) conflict("too_many_unpaid_orders", { max });
+}
+
 export const placeOrder = (ctx, { expectedTotalCents, ...body }) =>
   createOnce(ctx, "orders", body, async (tx, insert) => {
+    await checkUnpaidOrders(tx);
     const items = await priceLines(tx.db, body.items);
     const totalCents = sum(items, (line) => line.lineCents);
     if (totalCents > MAX_CENTS) refuseField("items", "number_too_large");
@@ -52,6 +68,7 @@ export const placeOrder = (ctx, { expectedTotalCents, ...body }) =>
       items,
       totalCents,
       status: "placed",
+      slotHeldUntil: tx.now + tx.limits.unpaidSlotHold,
       createdAt: tx.now,
     });
     const bill = orderBill(tx, await readOrder(tx, id));
@@ -63,7 +80,8 @@ export const placeOrder = (ctx, { expectedTotalCents, ...body }) =>
 async function moveOrder(tx, order, status, reason) {
   const bill = orderBill(tx, order);
   await saveOrder(tx, order, { status, cancelReason: reason ?? null });
-  await announce(tx, bill.about, "order_updated", { status, reason });
+  const byBuyer = order.userId === tx.userId;
+  await announce(tx, bill.about, "order_updated", { status, reason, byBuyer });
   return fulfilmentOf(tx.db, bill.keys);
 }
 

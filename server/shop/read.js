@@ -20,6 +20,7 @@ const FIELDS = [
   "rejectedCount",
   "cancelReason",
   "createdAt",
+  "version",
 ];
 
 const orderSummary = (order) => ({
@@ -44,6 +45,7 @@ export async function orderDetail(ctx, id) {
     payee,
     ...(await recordsOf(ctx, bill)),
     fulfilment: fulfilmentView(await fulfilmentOf(ctx.db, bill.keys)),
+    slotHeldUntil: iso(order.slotHeldUntil),
     pickupPoint,
     slots,
     history: (await historyPage(ctx, { orderId: id }, true, { limit: 100 })).items,

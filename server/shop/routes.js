@@ -8,13 +8,12 @@ import {
   reasonSchema,
   shopSchema,
 } from "#rules";
-import { requireOperator } from "../auth/operators.js";
+import { afterLapses } from "../fulfilment/lapses.js";
 import { thenRead } from "../http/routes.js";
-import { checkedPayee, formerMethodsAfter } from "../groups/payee.js";
 import { addItem, editItem, listItems, readItem } from "./catalog.js";
 import { advanceOrder, cancelOrder, placeOrder } from "./orders.js";
 import { listOrders, orderDetail, shopDetail } from "./read.js";
-import { saveShopSettings, shopSettings } from "../orders/store.js";
+import { editShop } from "./settings.js";
 
 export const shopRoutes = {
   "GET /catalog-items": {
@@ -30,7 +29,10 @@ export const shopRoutes = {
   },
   "GET /catalog-items/:id": {
     summary: "An item, with the shop's slots and ways to pay",
-    run: async (ctx, { id }) => ({ ...(await readItem(ctx, id)), shop: await shopDetail(ctx) }),
+    run: afterLapses(async (ctx, { id }) => ({
+      ...(await readItem(ctx, id)),
+      shop: await shopDetail(ctx),
+    })),
   },
   "PATCH /catalog-items/:id": {
     summary: "Edit, archive or restore an item",
@@ -39,39 +41,30 @@ export const shopRoutes = {
   },
   "GET /shop": {
     summary: "The shop's receiving accounts, pickup point and coming slots",
-    run: shopDetail,
+    run: afterLapses(shopDetail),
   },
   "PUT /shop": {
     summary: "Set the shop's receiving accounts and pickup point. Cash is always accepted",
     body: shopSchema,
     async run(ctx, { body }) {
-      await requireOperator(ctx);
-      const acceptedMethods = [
-        ...body.acceptedMethods.filter((method) => method !== "cash"),
-        "cash",
-      ];
-      await saveShopSettings(ctx.db, {
-        ...checkedPayee({ ...body, acceptedMethods }),
-        formerMethods: formerMethodsAfter(await shopSettings(ctx.db), { acceptedMethods }),
-        pickupPoint: body.pickupPoint,
-      });
+      await editShop(ctx, body);
       return shopDetail(ctx);
     },
   },
   "GET /orders": {
     summary: "The caller's orders; for an operator, the `queue`",
     query: ordersQuery,
-    run: (ctx, { query }) => listOrders(ctx, query),
+    run: afterLapses((ctx, { query }) => listOrders(ctx, query)),
   },
   "POST /orders": {
     summary: "Place an order and book its pickup or delivery",
     body: orderSchema,
     status: 201,
-    run: async (ctx, { body }) => orderDetail(ctx, (await placeOrder(ctx, body)).id),
+    run: afterLapses(async (ctx, { body }) => orderDetail(ctx, (await placeOrder(ctx, body)).id)),
   },
   "GET /orders/:id": {
     summary: "An order with its balance, payments, refunds and fulfilment",
-    run: (ctx, { id }) => orderDetail(ctx, id),
+    run: afterLapses((ctx, { id }) => orderDetail(ctx, id)),
   },
   "POST /orders/:id/advance": {
     summary: "Move a paid order to preparing, ready or delivered",

@@ -73,6 +73,7 @@ function moneyRows(scene, account, confirmer) {
     row("POST /refunds", scene, confirmer, transfer()),
     row("POST /refunds/:id/void", scene, confirmer, on("refund", REASON)),
     row("POST /slots", scene, confirmer, slotIn),
+    row("PATCH /slots/:id", scene, confirmer, on("slot", { capacity: 7 })),
     row("DELETE /slots/:id", scene, confirmer, on("emptySlot")),
   ];
 }
@@ -204,6 +205,8 @@ export const REQUESTS = [
   row("POST /fulfilments/:id/handover", "ready", RUNNERS, withCode("fulfilment")),
   row("POST /memberships/:id/handover", "ready", RUNNERS, withCode("membership")),
   row("POST /memberships/:id/missed", "ready", RUNNERS, on("membership")),
+  row("DELETE /memberships/:id/missed", "ready", RUNNERS, on("membership")),
+  row("POST /memberships/:id/pickup", "ready", RUNNERS, on("membership")),
   row("GET /memberships/:id/fulfilment", "ready", OWNER, on("membership")),
   row("GET /groups/:id/roster", "ready", RUNNERS, on("group")),
 

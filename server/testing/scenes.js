@@ -137,10 +137,10 @@ export function createScenes({ app, db, codes, now }) {
       ready: () => advance("ready"),
       completed: () =>
         eachMember(async (member, { id }) => {
-          const { confirmationCode } = await (isName(member) ? organizer : member).get(
-            `/memberships/${id}/fulfilment`,
-          );
-          await organizer.post(`/memberships/${id}/handover`, { code: confirmationCode });
+          const proof = isName(member)
+            ? { collectedBy: member }
+            : { code: (await member.get(`/memberships/${id}/fulfilment`)).confirmationCode };
+          await organizer.post(`/memberships/${id}/handover`, proof);
         }),
     };
     for (const step of STAGES.slice(1)) if (hasReached(stage, step)) await steps[step]();
