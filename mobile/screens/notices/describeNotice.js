@@ -43,6 +43,18 @@ const KINDS = {
   portions_marked: ["restaurant-outline", "info", group("MyAllocation")],
   handed_over: ["bag-check-outline", "success"],
   handover_missed: ["time-outline", "warning", membership("Fulfilment")],
+  handover_doubted: ["alert-circle-outline", "error"],
+  missed_undone: ["time-outline", "info", membership("Fulfilment")],
+  pickup_recorded: ["walk-outline", "success", PAYMENTS],
+  slot_added: ["calendar-outline", "info"],
+  slots_changed: ["calendar-outline", "info"],
+  slot_booked: ["calendar-outline", "neutral", group("Slots")],
+  booking_changed: ["calendar-outline", "neutral", group("Slots")],
+  booking_moved: ["calendar-outline", "warning"],
+  booking_lapsed: ["time-outline", "warning"],
+  order_cancelled: ["close-circle-outline", "warning"],
+  shop_accounts_changed: ["wallet-outline", "warning"],
+  shop_pickup_changed: ["location-outline", "warning"],
   order_placed: ["receipt-outline", "info"],
   order_updated: ["receipt-outline", "info"],
 };
@@ -50,6 +62,8 @@ const KINDS = {
 function headlineKey({ type, data }) {
   if (type === "order_updated") return `notices.order.${data.status}`;
   if (type === "day_changed" && !data.slaughterAt) return "notices.dayRemoved";
+  if (data.collectedBy) return "notices.type.handed_over_collector";
+  if (data.why === "passed") return "notices.type.handover_doubted_passed";
   if (data.claimedCents) return "notices.otherAmount";
   if (type === "portions_marked" && typeof data.met === "boolean")
     return data.met ? "notices.portions.met" : "notices.portions.unmet";
@@ -57,6 +71,7 @@ function headlineKey({ type, data }) {
 }
 
 function explanation({ type, data }, t) {
+  if (type === "shop_pickup_changed") return data.place;
   if (data.reason) return t("notices.reason", { reason: data.reason });
   return type === "group_cancelled" ? t("notices.closingPassed") : null;
 }
@@ -76,7 +91,8 @@ export function describeNotice(notice, t, format) {
       newName: data.newName,
       earlierTitle: data.earlierTitle,
       place: data.city && `${data.pickupPoint}, ${format.city(data.city)}`,
-      when: when && format.dateTime(when),
+      when: data.start ? format.window(data.start, data.end) : when && format.dateTime(when),
+      collector: data.collectedBy,
       shares: data.shares,
       amount: data.amountCents === undefined ? undefined : format.birr(data.amountCents),
       claimed: data.claimedCents && format.birr(data.claimedCents),

@@ -28,6 +28,8 @@ const LOOKS = {
   member_released: PERSON,
   handed_over: MONEY_IN,
   handover_missed: CLAIM,
+  handover_doubted: { icon: "alert-circle-outline", tone: "error" },
+  missed_undone: { ...UNDONE, tone: "neutral" },
   group_created: STAGE,
   group_funded: STAGE,
   group_reopened: { ...STAGE, tone: "warning" },
@@ -90,6 +92,8 @@ function variantOf({ type, data }) {
   if (type === "payment_confirmed") return data.selfConfirmed ? "own" : undefined;
   if (type === "group_cancelled") return data.by;
   if (type === "order_updated") return data.status;
+  if (type === "handed_over") return data.collectedBy && "collector";
+  if (type === "handover_doubted") return data.why;
   return data.collection;
 }
 
@@ -109,6 +113,8 @@ export function describeEntry(entry, t, format) {
     actor: entry.actorName,
     name: entry.subjectName,
     newName: data.newName,
+    collector: data.collectedBy,
+    when: data.start && format.window(data.start, data.end),
     amount: format.birr(cents),
     method: data.method && t(`payments.method.${data.method}`),
     shares: shares && t("payments.history.shares", { count: shares }),
@@ -132,5 +138,6 @@ export function describeEntry(entry, t, format) {
   let label = null;
   if (data.selfConfirmed) label = say("selfConfirmed");
   else if (type === "cash_recorded") label = say("recordedCash");
+  else if (data.collectedBy) label = say("withoutCode");
   return { ...(LOOKS[type] ?? EDIT), sentence, details, label };
 }

@@ -15,6 +15,8 @@ const DATA = {
   costs: [],
 };
 const VARIANTS = {
+  handed_over: [{}, { collectedBy: "Abel" }],
+  handover_doubted: [{ why: "code" }, { why: "passed" }],
   collection_changed: [{ collection: "pickup" }, { collection: "delivery" }],
   group_cancelled: [{ by: "organizer" }, { by: "operator" }, { by: "deadline" }],
   order_updated: ORDER_STATUSES.map((status) => ({ status })),
