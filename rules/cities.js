@@ -1,3 +1,5 @@
+import { matchesSearch } from "./names.js";
+import { respell, romanize } from "./spelling.js";
 import { cleanLine } from "./text.js";
 
 const city = (name, am, ...spellings) => ({ name, am, spellings: [name, am, ...spellings] });
@@ -20,29 +22,11 @@ export const CITIES = [
   city("Debre Birhan", "ደብረ ብርሃን", "Debre Berhan"),
 ];
 
-// Amharic has several rows of letters for one sound (ሐ and ኀ for ሀ, ሠ for ሰ, ዐ for አ, ፀ for ጸ).
-const SAME_SOUND = {
-  0x1210: 0x1200,
-  0x1280: 0x1200,
-  0x1220: 0x1230,
-  0x12d0: 0x12a0,
-  0x1340: 0x1338,
-};
-
-function foldLetter(letter) {
-  const code = letter.charCodeAt(0);
-  const order = code % 8;
-  return String.fromCharCode((SAME_SOUND[code - order] ?? code - order) + order);
-}
-
+// Ethiopic often leaves an inner "e" or "i" unwritten, and Latin spellings swap the two.
 const fold = (text) =>
-  cleanLine(text)
-    .toLowerCase()
-    .replace(/[\s.,'’\-፡።]/g, "")
-    .replace(/([a-z])\1+/g, "$1")
-    .replace(/[\u1200-\u1357]/g, foldLetter)
-    .replace(/ሃ/g, "ሀ")
-    .replace(/ኣ/g, "አ");
+  respell(romanize(text).replace(/[\s.,\-፡።]/g, ""))
+    .replace(/wo/g, "we")
+    .replace(/(?!^)[ei](?!$)/g, "");
 
 const KNOWN = new Map(
   CITIES.flatMap(({ name, spellings }) => spellings.map((spelling) => [fold(spelling), name])),
@@ -53,3 +37,10 @@ export const canonicalCity = (text) => KNOWN.get(fold(text)) ?? cleanLine(text);
 
 /** Equal for two spellings of one place. Groups are found by it, so it is stored. */
 export const cityKey = (text) => fold(canonicalCity(text));
+
+/** The known cities that a search finds by any of their spellings. */
+export const searchCities = (search) =>
+  CITIES.filter(
+    ({ name, spellings }) =>
+      name === canonicalCity(search) || spellings.some((each) => matchesSearch(each, search)),
+  );

@@ -10,6 +10,7 @@ export * from "./memberList.js";
 export * from "./messages/index.js";
 export * from "./methods.js";
 export * from "./money.js";
+export * from "./names.js";
 export * from "./notices.js";
 export * from "./orders.js";
 export * from "./permissions.js";

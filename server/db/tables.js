@@ -13,6 +13,7 @@ export const TABLES = [
   "catalogItems",
   "orders",
   "contributions",
+  "messageKeys",
   "receipts",
   "refunds",
   "portionRequests",

@@ -1,4 +1,4 @@
-import { canonicalCity, CITIES } from "@kircha/rules";
+import { canonicalCity, CITIES, searchCities } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../utils/format";
@@ -12,13 +12,10 @@ export default function CityList({ label, value, anyLabel, onChoose }) {
 
   const typed = canonicalCity(search);
   const isUnlisted = (name) => name && !CITIES.some((city) => city.name === name);
-  const matches = CITIES.filter(({ spellings }) =>
-    spellings.some((spelling) => spelling.toLowerCase().includes(typed.toLowerCase())),
-  );
   const options = [
     !typed && anyLabel && { value: "", label: anyLabel },
     !typed && isUnlisted(value) && { value, label: value },
-    ...matches.map(({ name }) => ({ value: name, label: format.city(name) })),
+    ...searchCities(search).map(({ name }) => ({ value: name, label: format.city(name) })),
     isUnlisted(typed) && { value: typed, label: t("ui.city.use", { name: typed }), icon: "add" },
   ].filter(Boolean);
 
