@@ -1,31 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY, HOUR } from "#rules";
-import { has, noticeTypes, refused, statusesOf, useServer } from "../testing/suite.js";
+import { useHandoverScene } from "../testing/handover.js";
+import { has, noticeTypes, refused, statusesOf } from "../testing/suite.js";
 
-const server = useServer();
-
-async function scene(stage, options) {
-  const made = await server.groupAt(stage, options);
-  const { group, organizer, members, memberships } = made;
-  const own = (index) => members[index].get(`/memberships/${memberships[index].id}/fulfilment`);
-  return {
-    ...made,
-    own,
-    slot: (more) => server.addSlot(organizer, group, more),
-    book: (index, { id, kind }, more) =>
-      members[index].try.post("/fulfilments", {
-        membershipId: memberships[index].id,
-        kind,
-        slotId: id,
-        ...more,
-      }),
-    codeOf: async (index) => (await own(index)).confirmationCode,
-    act: (index, verb, body) =>
-      organizer.try.post(`/memberships/${memberships[index].id}/${verb}`, body),
-    roster: () => organizer.get(`/groups/${group.id}/roster`),
-  };
-}
+const { server, scene } = useHandoverScene();
 
 test("of three after two places, one hears Slot full; changing gives a place back", async () => {
   const { slot, book, roster } = await scene("butchered");

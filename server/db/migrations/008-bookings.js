@@ -4,7 +4,7 @@ import { sql } from "kysely";
 const DAY = 86_400_000;
 
 // Codes used to be issued at Butchered, and now exist from Funded.
-async function issueEarlyCodes(db) {
+export async function issueEarlyCodes(db) {
   const members = await db
     .selectFrom("memberships")
     .innerJoin("groups", "groups.id", "memberships.groupId")
