@@ -1,9 +1,11 @@
+import { releaseUnpaidSlots } from "./fulfilment/lapses.js";
 import { expireOverdueGroups } from "./groups/lock.js";
 
 const INTERVAL = 15_000;
 
 async function tidy(ctx) {
   await expireOverdueGroups(ctx);
+  await releaseUnpaidSlots(ctx);
   const lapsing = { sessions: "expiresAt", signInCodes: "expiresAt", counters: "resetsAt" };
   for (const [table, column] of Object.entries(lapsing)) {
     await ctx.db.deleteFrom(table).where(column, "<=", ctx.now).execute();

@@ -15,10 +15,12 @@ export async function requireSameHolder(tx, { membership }, step) {
 }
 
 /** Counts a wrong code, and gives the tries that are then left; or null for the right one. */
-async function triesLeftAfter(tx, record, code) {
+async function triesLeftAfter(tx, record, { code, happenedAt }) {
   const max = tx.limits.wrongHandoverCodesPerHour;
   const guesses = `guesses:${record.membershipId}:${record.formerHolderIds.length}`;
-  if ((await countOf(tx, guesses)) >= max) refuseField("code", "too_many_guesses", undefined, 429);
+  // A 429 would keep a step that waited, and all those behind it, waiting for another hour.
+  if ((await countOf(tx, guesses)) >= max)
+    refuseField("code", "too_many_guesses", undefined, happenedAt ? 409 : 429);
   return code === record.confirmationCode ? null : max - (await countUp(tx, guesses));
 }
 
@@ -42,7 +44,7 @@ export async function checkProof(tx, held, step) {
     await announceDoubt(tx, held, record, step, "passed");
     return () => conflict("share_changed_hands");
   }
-  const left = step.code ? await triesLeftAfter(tx, record, step.code) : null;
+  const left = step.code ? await triesLeftAfter(tx, record, step) : null;
   if (left === null) return null;
   await announceDoubt(tx, held, record, step, "code");
   return () => refuseField("code", "wrong_handover_code", { left });
