@@ -1,6 +1,20 @@
 import { sum } from "./money.js";
 import { isCollecting } from "./stages.js";
 
+/** A payment's `status`, with the ways of being "rejected" told apart. */
+export function paymentState({ status, retractedAt, reversedAt, freedReason }) {
+  if (retractedAt) return freedReason ? "freed" : "retracted";
+  return reversedAt ? "reversed" : status;
+}
+
+/**
+ * Whether a payment was turned down, and correcting it is still the way to pay. It is superseded
+ * once its bill has been paid in full without it.
+ */
+export const needsFixing = (payment) =>
+  payment.status === "rejected" &&
+  !(payment.retractedAt || payment.freedReason || payment.supersededAt || payment.formerHolder);
+
 /** What a membership's or an order's payment records add up to. */
 export function totalsOf(contributions, refunds) {
   const withStatus = (status) => contributions.filter((payment) => payment.status === status);
@@ -10,21 +24,27 @@ export function totalsOf(contributions, refunds) {
     pendingCents: sum(pending, (payment) => payment.amountCents),
     pendingCount: pending.length,
     rejectedCount: withStatus("rejected").filter((payment) => !payment.retractedAt).length,
+    toFixCount: contributions.filter(needsFixing).length,
+    reportedCount: contributions.filter((payment) => payment.createdBy === payment.userId).length,
     refundedCents: sum(refunds, (refund) => (refund.voidedAt ? 0 : refund.amountCents)),
   };
 }
 
+/** `movedCents` is what a share got from other shares, less what it gave to them. */
+const paidOf = ({ confirmedCents, movedCents = 0, refundedCents }) =>
+  confirmedCents + movedCents - refundedCents;
+
 /**
- * The one balance. Charges and credits net against each other, paid is confirmed money less
- * refunds, and always `owed - paid = remaining - refundDue` with at most one of those above zero.
+ * The one balance. Charges and credits net against each other, and always
+ * `owed - paid = remaining - refundDue` with at most one of those above zero.
  */
-export function balanceOf(charges, { confirmedCents, pendingCents, refundedCents }) {
+export function balanceOf(charges, totals) {
   const owedCents = sum(charges, (charge) => charge.amountCents);
-  const paidCents = confirmedCents - refundedCents;
+  const paidCents = paidOf(totals);
   return {
     owedCents,
     paidCents,
-    pendingCents,
+    pendingCents: totals.pendingCents,
     remainingCents: Math.max(0, owedCents - paidCents),
     refundDueCents: Math.max(0, paidCents - owedCents),
   };
@@ -62,17 +82,15 @@ export const neededForPaid = (group, { shares, requiredFeeCents }) =>
 export function isCovered(group, membership) {
   if (membership.leftAt) return false;
   const needed = neededForPaid(group, membership);
-  if (isCollecting(group.status)) {
-    return membership.confirmedCents - membership.refundedCents >= needed;
-  }
+  if (isCollecting(group.status)) return paidOf(membership) >= needed;
   if (!membership.covered || membership.status === "refunded") return false;
-  return group.actualPriceCents !== null || membership.confirmedCents >= needed;
+  return group.actualPriceCents !== null || paidOf({ ...membership, refundedCents: 0 }) >= needed;
 }
 
 /** `justRefunded` tells that a refund is what has changed. */
 export function membershipStatus(group, membership, justRefunded = false) {
   const isOut = membership.leftAt || group.status === "cancelled";
-  const nothingDue = membership.confirmedCents <= membership.refundedCents;
+  const nothingDue = paidOf(membership) <= 0;
   if (isOut && nothingDue && (justRefunded || membership.status === "refunded")) return "refunded";
   if (membership.leftAt) return "withdrawn";
   return membership.covered ? "paid" : "joined";

@@ -92,7 +92,7 @@ export const ERROR_TEXT = {
   link_withdrawn: "This link was withdrawn.",
   link_ended: "This share can no longer be passed on.",
   wrong_stage: "This cannot be done at the current stage.",
-  handover_started: "Prices and weights cannot change after the first handover.",
+  handover_started: "Weights cannot change after the first handover.",
   portions_locked: "Choices are locked once the animal is butchered.",
 
   // Payments
@@ -101,6 +101,15 @@ export const ERROR_TEXT = {
   claim_changed: "This payment was changed after you opened it. Check it again.",
   claim_retracted: "This payment was taken back.",
   refund_too_large: "This is more than the {{amount}} ETB that is due.",
+  too_many_pending: "{{max}} payments are already waiting. Wait for a decision, or take one back.",
+  too_many_payments:
+    "{{max}} payments have been reported here. Ask whoever confirms them to record this one.",
+  too_many_edits: "This payment has been changed {{max}} times. Take it back and report it anew.",
+  reference_freed: "Kircha staff freed this reference for someone else, so you cannot use it.",
+  cannot_move_there: "Choose another current member of this group.",
+  move_to_own_share: "You cannot move someone else's money to your own share.",
+  move_too_large: "This is more than that share still owes.",
+  income_too_large: "The income cannot be more than the price and the costs together.",
 
   // Handover and the shop
   slot_full: "Slot full",

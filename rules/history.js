@@ -4,6 +4,7 @@
 //   group       the organizer and the current members
 //   owed        those who have left and are still owed money
 //   holder      whoever holds the share, or placed the order
+//   receiver    whoever holds the share that money is moved to
 //   confirmers  those who run the group; for an order, the operators
 //   booked      the members who have booked the slot concerned
 //   waiting     the other members who do not have their meat yet
@@ -32,6 +33,8 @@ const WHO_IS_TOLD = {
   // Its stages
   group_funded: { group: "group_funded" },
   group_reopened: { group: "group_reopened" },
+  // Each member is told of their own part.
+  price_expected: NOBODY,
   group_purchased: { group: "group_purchased" },
   group_butchered: { group: "group_butchered" },
   group_corrected: { group: "group_corrected" },
@@ -62,9 +65,11 @@ const WHO_IS_TOLD = {
   cash_recorded: { holder: "payment_confirmed" },
   payment_rejected: { holder: "payment_rejected" },
   payment_reversed: { holder: "payment_reversed" },
-  reference_freed: { holder: "payment_rejected" },
+  reference_freed: { holder: "reference_freed", confirmers: "reference_freed" },
   refund_recorded: { holder: "refund_recorded" },
   refund_voided: { holder: "refund_voided" },
+  money_moved: { holder: "money_moved", receiver: "money_received", confirmers: "money_moved" },
+  move_voided: { holder: "move_voided", receiver: "received_money_voided" },
 
   // Collecting
   slot_added: slotNews("slot_added"),

@@ -5,6 +5,8 @@ export const LIMITS = {
   // Quotas, refused with 409
   pendingPaymentsPerBill: 10,
   paymentsPerBill: 200,
+  editsPerPayment: 10,
+  movesPerBill: 100,
   openGroupsPerUser: 20,
   unpaidMembershipsPerUser: 20,
   unpaidOrdersPerUser: 10,

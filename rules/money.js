@@ -14,7 +14,7 @@ const PLAIN = /^(\d*)(?:[.,](\d{0,2}))?$/;
 // Thousands are marked one way throughout, and the decimal mark is another sign.
 const GROUPED = /^([1-9]\d{0,2}([, '’.])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{0,2}))?$/;
 
-function readHundredths(typed, unit, limit) {
+function readHundredths(typed, unit, limit, threeDecimals = "ambiguous_number") {
   const line = plainLine(typed);
   // In "Br.45" the full stop could belong to the unit or to the number.
   if (/^br\.\d{1,2}$/i.test(line)) return { error: "ambiguous_number" };
@@ -23,7 +23,7 @@ function readHundredths(typed, unit, limit) {
   if (text.length > 24) return { error: "not_a_number" };
   if (/^[-−–] ?[\d.,]/.test(text)) return { error: "negative" };
   // "30.000" is thirty thousand to some people and thirty to others.
-  if (/^[1-9]\d{0,2}\.\d{3}$/.test(text)) return { error: "ambiguous_number" };
+  if (/^[1-9]\d{0,2}\.\d{3}$/.test(text)) return { error: threeDecimals };
 
   const plain = /\d/.test(text) && PLAIN.exec(text);
   const grouped = GROUPED.exec(text);
@@ -37,8 +37,8 @@ function readHundredths(typed, unit, limit) {
 
 /** Typed birr as `{ value }` in santim, or `{ error }` with a code that says why not. */
 export const readBirr = (text) => readHundredths(text, BIRR, MAX_CENTS);
-/** Typed kg as `{ value }` in hundredths, or `{ error }`. */
-export const readKg = (text) => readHundredths(text, KG, MAX_WEIGHT);
+/** Typed kg as `{ value }` in hundredths, or `{ error }`. "12.250" comes from a scale with grams. */
+export const readKg = (text) => readHundredths(text, KG, MAX_WEIGHT, "too_many_decimals");
 
 /** A typed count of shares, heads or places as `{ value }`, or `{ error }`. */
 export function readCount(text) {

@@ -1,7 +1,8 @@
 /**
  * Every kind of notice, with the fields of its `data`. A notice about a group has `groupId` and
  * `data.title`, and `data.membershipId` when it concerns one member; one about an order has
- * `orderId`. `name` is the member concerned.
+ * `orderId`. `name` is the member concerned. A notice to a share's new holder about an earlier
+ * payment or refund has `data.formerHolder`, and no reason.
  */
 export const NOTICE_TYPES = {
   group_funded: [],
@@ -33,13 +34,21 @@ export const NOTICE_TYPES = {
   payment_submitted: ["name", "amountCents"],
   // With what was claimed, if another amount arrived.
   payment_confirmed: ["amountCents", "claimedCents?", "reason?"],
-  payment_rejected: ["amountCents", "reason"],
-  payment_reversed: ["amountCents", "reason"],
-  // The member's part of the difference between the share money and what was spent.
-  shortfall_shared: ["amountCents"],
-  surplus_shared: ["amountCents"],
+  payment_rejected: ["amountCents", "reason?"],
+  payment_reversed: ["amountCents", "reason?"],
+  reference_freed: ["name", "amountCents", "stillCounts", "reason?"],
+  // The member's part of the difference between the share money and what was spent, or is
+  // `expected` to be, and the balance that it leaves them with.
+  shortfall_shared: ["amountCents", "remainingCents?", "refundDueCents?", "expected?"],
+  surplus_shared: ["amountCents", "remainingCents?", "refundDueCents?"],
+  settlement_cleared: ["remainingCents", "refundDueCents"],
   refund_recorded: ["amountCents"],
-  refund_voided: ["amountCents", "reason"],
+  refund_voided: ["amountCents", "reason?"],
+  money_moved: ["name", "toName", "amountCents"],
+  move_voided: ["name", "toName", "amountCents", "reason"],
+  // The same two for the share that the money went to.
+  money_received: ["membershipId", "name", "amountCents"],
+  received_money_voided: ["membershipId", "name", "amountCents", "reason"],
   portions_reminder: [],
   portions_marked: ["met"],
   slot_added: [],

@@ -36,6 +36,7 @@ const whileOpen = inStage((status) => status === "open", "group_not_open");
 const notCancelled = inStage((status) => status !== "cancelled");
 const notOver = inStage((status) => !isOver(status));
 const beforeButchering = (code) => inStage((status) => !hasReached(status, "butchered"), code);
+const beforeHandover = unless(({ group }) => !group.firstHandoverAt, "handover_started");
 const joinable = ({ group, now }) => joiningProblem(group, now);
 const sharesLeft = unless(({ group }) => group.sharesTaken < group.shareCount, "group_full");
 const notYetIn = unless(({ membership }) => !membership || !isActive(membership), "already_member");
@@ -112,6 +113,23 @@ const ACTIONS = {
 
   // Payments
   decidePayments: [[runner]],
+  moveMoney: [[holder, runner], notCancelled],
+  // `to` is the share that would get the money of `membership`.
+  moveMoneyTo: [
+    [holder, runner],
+    notCancelled,
+    unless(({ membership, to }) => to.id !== membership.id && isActive(to), "cannot_move_there"),
+    unless(
+      ({ userId, membership, to }) => to.userId !== userId || membership.userId === userId,
+      "move_to_own_share",
+    ),
+  ],
+
+  // Prices and weights
+  expectPrice: [[runner], inStage((status) => status === "funded")],
+  correctPrices: [[runner], from("purchased")],
+  correctLiveWeight: [[runner], from("purchased"), beforeHandover],
+  correctButchering: [[runner], from("butchered"), beforeHandover],
 
   // Portions
   choosePortions: [[holder], stillIn, notCancelled, beforeButchering("portions_locked")],

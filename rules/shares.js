@@ -25,18 +25,43 @@ export function sharesProblem({ shareCount, sharesTaken }, shares, held = 0) {
 }
 
 /** The group's statement. A positive difference is a surplus, a negative one a shortfall. */
-export function settlementOf({ shareCount, sharePriceCents, actualPriceCents, costs }) {
+export function settlementOf({
+  shareCount,
+  sharePriceCents,
+  actualPriceCents,
+  costs,
+  income = [],
+}) {
   const shareMoneyCents = shareCount * sharePriceCents;
-  const costsCents = sum(costs, (cost) => cost.amountCents);
+  const [costsCents, incomeCents] = [costs, income].map((lines) =>
+    sum(lines, (line) => line.amountCents),
+  );
   return {
     shareMoneyCents,
     actualPriceCents,
     costs,
     costsCents,
-    differenceCents: shareMoneyCents - actualPriceCents - costsCents,
+    income,
+    incomeCents,
+    differenceCents: shareMoneyCents + incomeCents - actualPriceCents - costsCents,
   };
+}
+
+/** Income lowers what the members pay, but never to below nothing. */
+export function incomeFits(group) {
+  const { differenceCents, shareMoneyCents } = settlementOf(group);
+  return differenceCents <= shareMoneyCents;
+}
+
+/** What an expected price asks of all members together. A lower one than they paid asks nothing. */
+export const expectedTopUp = ({ expectedPriceCents, shareCount, sharePriceCents }) =>
+  Math.max(0, (expectedPriceCents ?? 0) - shareCount * sharePriceCents);
+
+function toSettle(group) {
+  if (group.actualPriceCents !== null) return 0 - settlementOf(group).differenceCents;
+  return group.status === "funded" ? expectedTopUp(group) : 0;
 }
 
 /** What each member, in joining order, adds to their bill: a top-up, or a negative credit. */
 export const settlementCharges = (group, shares) =>
-  splitByLargestRemainder(0 - settlementOf(group).differenceCents, shares);
+  splitByLargestRemainder(toSettle(group), shares);

@@ -54,6 +54,12 @@ export const transferSchema = v.pipe(
   referenceCheck,
 );
 
+export const moveSchema = v.strictObject({
+  id: v.optional(field.idField),
+  toMembershipId: field.idField,
+  amountCents: field.centsField,
+});
+
 export const resubmitSchema = v.strictObject({
   amountCents: v.optional(field.centsField),
   method: v.optional(field.methodField),

@@ -1,14 +1,19 @@
 import * as v from "valibot";
 import * as field from "./fields.js";
 
+export const MAX_MONEY_LINES = 20;
+
+const moneyLines = field.listField(
+  v.strictObject({ label: field.lineField(1, 40), amountCents: field.centsField }),
+  0,
+  MAX_MONEY_LINES,
+);
+
 const purchaseFields = {
   actualPriceCents: field.centsField,
   liveWeightKg: field.kgField,
-  costs: field.listField(
-    v.strictObject({ label: field.lineField(1, 40), amountCents: field.centsField }),
-    0,
-    20,
-  ),
+  costs: moneyLines,
+  income: moneyLines,
 };
 
 const butcheringFields = {
@@ -17,13 +22,18 @@ const butcheringFields = {
 };
 
 /** The prices and weights that can be corrected. */
-export const figureFields = { ...purchaseFields, ...butcheringFields };
+export const figureFields = {
+  expectedPriceCents: v.nullable(field.centsField),
+  ...purchaseFields,
+  ...butcheringFields,
+};
 
 export const advanceSchema = v.variant("to", [
   v.strictObject({
     to: v.literal("purchased"),
     ...purchaseFields,
     costs: v.optional(purchaseFields.costs, []),
+    income: v.optional(purchaseFields.income),
   }),
   v.strictObject({
     to: v.literal("butchered"),

@@ -16,6 +16,7 @@ export const TABLES = [
   "messageKeys",
   "receipts",
   "refunds",
+  "moves",
   "portionRequests",
   "allocations",
   "slots",

@@ -9,6 +9,7 @@ import { mustAcceptAgreement } from "./views.js";
 export function membershipBill(ctx, held) {
   const { group, membership } = held;
   return {
+    ctx,
     keys: {
       groupId: group.id,
       membershipId: membership.id,

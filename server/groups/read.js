@@ -84,7 +84,7 @@ function ownPart(ctx, group, members) {
   };
 }
 
-const PAID = sql`"confirmedCents" - "refundedCents"`;
+const PAID = sql`"confirmedCents" + "movedCents" - "refundedCents"`;
 const COLLECTED = sql`(select cast(coalesce(sum(${PAID}), 0) as bigint) from memberships
   where "groupId" = groups.id and "leftAt" is null)`;
 

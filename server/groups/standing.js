@@ -1,29 +1,14 @@
-import {
-  amountToPay,
-  deliveryFeeFor,
-  isActive,
-  isCollecting,
-  isCovered,
-  membershipStatus,
-} from "#rules";
+import { deliveryFeeFor, isActive, isCollecting, isCovered, membershipStatus } from "#rules";
 import { asSystem } from "../db/command.js";
 import { changedFrom, updateRow } from "../db/rows.js";
 import { announce } from "../history/announce.js";
 import { aboutGroup, aboutShare } from "./about.js";
 import { issueCodes } from "./codes.js";
+import { settle } from "./settle.js";
 import { saveGroup } from "./store.js";
-import { memberBalance } from "./views.js";
 
 const taken = (membership) => (isActive(membership) ? membership.shares : 0);
 const paid = (membership) => (membership.covered ? membership.shares : 0);
-
-/** A rejection needs its payer's eye until they pay again, or have nothing left to pay. */
-function rejectionStaysOpen(group, before, after) {
-  if (after.rejectedCount === 0 || amountToPay(memberBalance(group, after)) === 0) return false;
-  if (after.rejectedCount > before.rejectedCount) return true;
-  const reported = (bill) => bill.confirmedCents + bill.pendingCents;
-  return Boolean(before.rejectionOpen) && reported(after) <= reported(before);
-}
 
 async function saveShareTotals(tx, group, totals) {
   const changes = { ...totals };
@@ -41,6 +26,8 @@ async function saveShareTotals(tx, group, totals) {
   if (flips && funded) await issueCodes(tx, group);
   if (flips)
     await announce(asSystem(tx), aboutGroup(group), funded ? "group_funded" : "group_reopened");
+  // The top-up for an expected price is owed only while the group is funded.
+  if (flips && group.expectedPriceCents) await settle(asSystem(tx), group);
 }
 
 /**
@@ -50,7 +37,6 @@ async function saveShareTotals(tx, group, totals) {
 export async function saveMembership(tx, { group, membership }, changes, { justRefunded } = {}) {
   const next = { ...membership, ...changes };
   next.covered = Number(isCovered(group, next));
-  next.rejectionOpen = Number(rejectionStaysOpen(group, membership, next));
   next.status = membershipStatus(group, next, justRefunded);
   const totals = {
     sharesTaken: group.sharesTaken - taken(membership) + taken(next),

@@ -7,6 +7,7 @@ const JSON_COLUMNS = [
   "formerMethods",
   "receivingAccounts",
   "costs",
+  "income",
   "cutWeights",
   "coOrganizerIds",
 ];
@@ -37,7 +38,9 @@ const MEMBER_COLUMNS = [
   "refundedCents",
   "pendingCount",
   "rejectedCount",
-  "rejectionOpen",
+  "toFixCount",
+  "reportedCount",
+  "movedCents",
   "agreementAcceptedAt",
   "agreementVersionHash",
   "leftAt",

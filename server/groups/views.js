@@ -53,9 +53,11 @@ export function groupAsSeen(ctx, held) {
 const kgOrNull = (weight) => (weight === null ? null : toKg(weight));
 
 export const figuresView = (group) => ({
+  expectedPriceCents: group.expectedPriceCents,
   actualPriceCents: group.actualPriceCents,
   liveWeightKg: kgOrNull(group.liveWeight),
   costs: group.costs,
+  income: group.income,
   meatKg: kgOrNull(group.meat),
   cutWeights: Object.fromEntries(
     Object.entries(group.cutWeights).map(([id, weight]) => [id, toKg(weight)]),
@@ -89,6 +91,8 @@ const MEMBERSHIP = [
   "agreementVersionHash",
   "pendingCount",
   "rejectedCount",
+  "toFixCount",
+  "movedCents",
   "leftAt",
   "releaseReason",
   "barredAt",
@@ -108,7 +112,6 @@ export const membershipView = (group, membership) =>
     {
       charges: membershipCharges(group, membership),
       mustAcceptAgreement: mustAcceptAgreement(group, membership),
-      rejectionOpen: Boolean(membership.rejectionOpen),
     },
   );
 

@@ -11,6 +11,7 @@ export function orderBill(ctx, order) {
   const about = aboutOrder(order);
   let confirmer;
   return {
+    ctx,
     keys,
     about,
     totals: order,

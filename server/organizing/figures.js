@@ -1,14 +1,23 @@
-import { sql } from "kysely";
-import { cutWeights, hasReached, settlementCharges, toHundredths } from "#rules";
+import { cutWeights, incomeFits, toHundredths } from "#rules";
 import { changedFrom } from "../db/rows.js";
-import { aboutGroup, aboutShare } from "../groups/about.js";
-import { activeMembersOf, saveGroup } from "../groups/store.js";
+import { aboutGroup } from "../groups/about.js";
+import { permit } from "../groups/permit.js";
+import { settle } from "../groups/settle.js";
+import { saveGroup } from "../groups/store.js";
 import { figuresView } from "../groups/views.js";
-import { announce, tell } from "../history/announce.js";
-import { conflict, refuseField } from "../http/refusal.js";
+import { announce } from "../history/announce.js";
+import { refuseField } from "../http/refusal.js";
 
-export const PURCHASE = ["actualPriceCents", "liveWeight", "costs"];
+const PRICES = ["actualPriceCents", "costs", "income"];
 const BUTCHERING = ["meat", "cutWeights"];
+
+/** The figures that each action of rules/permissions.js covers. */
+const COVERED_BY = {
+  expectPrice: ["expectedPriceCents"],
+  correctPrices: PRICES,
+  correctLiveWeight: ["liveWeight"],
+  correctButchering: BUTCHERING,
+};
 
 const weightOf = (kg) => (kg === undefined ? undefined : toHundredths(kg));
 
@@ -17,9 +26,11 @@ export function changedFigures(group, body) {
   const cuts =
     body.cutWeights && Object.entries(body.cutWeights).map(([id, kg]) => [id, toHundredths(kg)]);
   return changedFrom(group, {
+    expectedPriceCents: body.expectedPriceCents,
     actualPriceCents: body.actualPriceCents,
     liveWeight: weightOf(body.liveWeightKg),
     costs: body.costs,
+    income: body.income,
     meat: weightOf(body.meatKg),
     cutWeights: cuts && Object.fromEntries(cuts.sort()),
   });
@@ -27,53 +38,31 @@ export function changedFigures(group, body) {
 
 export const touches = (changes, names) => names.some((name) => name in changes);
 
-async function settle(tx, group) {
-  const members = await activeMembersOf(tx.db, group.id);
-  const charges = settlementCharges(
-    group,
-    members.map((member) => member.shares),
-  );
-  const cases = members.map(
-    ({ id }, index) => sql`when ${id} then cast(${charges[index]} as bigint)`,
-  );
-  await tx.db
-    .updateTable("memberships")
-    .set({ settlementCents: sql`case id ${sql.join(cases, sql` `)} else 0 end` })
-    .where("groupId", "=", group.id)
-    .execute();
-}
-
-/** Tells each member of their top-up or credit. */
-export async function announceSettlement(tx, group) {
-  for (const membership of await activeMembersOf(tx.db, group.id)) {
-    const cents = membership.settlementCents;
-    if (cents === 0) continue;
-    const type = cents > 0 ? "shortfall_shared" : "surplus_shared";
-    await tell(tx, aboutShare({ group, membership }), "holder", type, {
-      amountCents: Math.abs(cents),
-    });
-  }
-}
-
 export async function saveFigures(tx, group, changes) {
   await saveGroup(tx, group, changes);
-  if (touches(changes, PURCHASE)) await settle(tx, group);
+  if (touches(changes, PRICES) && !incomeFits(group)) refuseField("income", "income_too_large");
   if (touches(changes, BUTCHERING)) {
     const { problem } = cutWeights(group.animal, group.meat, group.cutWeights);
     if (problem) refuseField("cutWeights", problem.code, problem.params);
   }
 }
 
-/** Corrects the prices and weights of a locked group, until the first handover. */
+/** Follows the announcement of new figures, so that a member's own part is their latest notice. */
+export async function shareOutPrices(tx, group, changes) {
+  if (touches(changes, [...PRICES, "expectedPriceCents"])) await settle(tx, group);
+}
+
+/** Sets the expected price of a locked group, or corrects its prices and weights. */
 export async function correctFigures(tx, group, body) {
   const changes = changedFigures(group, body);
   if (Object.keys(changes).length === 0) return;
-  if (!hasReached(group.status, touches(changes, BUTCHERING) ? "butchered" : "purchased")) {
-    conflict("wrong_stage");
-  }
-  if (group.firstHandoverAt) conflict("handover_started");
+  for (const [action, names] of Object.entries(COVERED_BY))
+    if (touches(changes, names)) permit(tx, action, { group });
   const from = figuresView(group);
   await saveFigures(tx, group, changes);
-  await announce(tx, aboutGroup(group), "group_corrected", { from, to: figuresView(group) });
-  if (touches(changes, ["actualPriceCents", "costs"])) await announceSettlement(tx, group);
+  const { expectedPriceCents } = changes;
+  await (expectedPriceCents === undefined
+    ? announce(tx, aboutGroup(group), "group_corrected", { from, to: figuresView(group) })
+    : announce(tx, aboutGroup(group), "price_expected", { expectedPriceCents }));
+  await shareOutPrices(tx, group, changes);
 }

@@ -8,7 +8,7 @@ import { activeMembersOf } from "../groups/store.js";
 import { figuresView } from "../groups/views.js";
 import { announce, tell } from "../history/announce.js";
 import { conflict } from "../http/refusal.js";
-import { PURCHASE, announceSettlement, changedFigures, saveFigures, touches } from "./figures.js";
+import { changedFigures, saveFigures, shareOutPrices } from "./figures.js";
 
 async function remindAboutPortions(tx, group) {
   const requests = await tx.db
@@ -39,5 +39,5 @@ export const advanceGroup = (ctx, id, body) =>
     await saveFigures(tx, group, { ...figures, status: to, [`${to}At`]: tx.now });
     await announce(tx, aboutGroup(group), `group_${to}`, figuresView(group));
     await ON_REACHING[to]?.(tx, group);
-    if (touches(figures, PURCHASE)) await announceSettlement(tx, group);
+    await shareOutPrices(tx, group, figures);
   });

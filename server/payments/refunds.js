@@ -1,26 +1,24 @@
 import { balanceOf, formatBirr } from "#rules";
 import { command, createOnce } from "../db/command.js";
 import { updateRow } from "../db/rows.js";
-import { announce } from "../history/announce.js";
 import { conflict, refuseField } from "../http/refusal.js";
-import { lockBill, lockRecord, rebalance, requireConfirmer } from "./bills.js";
+import { lockBill, lockRecord, onBill, rebalance, requireConfirmer } from "./bills.js";
+import { announceRecord } from "./holders.js";
 import { referenceOf } from "./reports.js";
 
-const announceRefund = (tx, bill, type, { id, amountCents, method, reference }, reason) =>
-  announce(
-    tx,
-    bill.about,
-    type,
-    { refundId: id, amountCents, method },
-    { secret: { reference, reason } },
-  );
+function announceRefund(tx, bill, type, refund, reason) {
+  const { id: refundId, amountCents, method, reference } = refund;
+  const shown = { refundId, amountCents, method };
+  return announceRecord(tx, bill, refund, type, shown, { secret: { reference, reason } });
+}
 
 /** One transfer written down twice would wipe out a debt that was never paid. */
-function isRecorded(tx, { keys: { groupId, membershipId, orderId } }, transfer) {
+function isRecorded(tx, bill, transfer) {
   return tx.db
     .selectFrom("refunds")
     .select("id")
-    .where((eb) => eb.and({ ...(orderId ? { orderId } : { groupId, membershipId }), ...transfer }))
+    .where(onBill(bill))
+    .where((eb) => eb.and(transfer))
     .where("voidedAt", "is", null)
     .executeTakeFirst();
 }

@@ -3,10 +3,11 @@ import { readReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { command, createOnce } from "../db/command.js";
 import { isUniqueViolation } from "../db/connect.js";
+import { prepare } from "../db/prepare.js";
 import { changedFrom, updateRow } from "../db/rows.js";
-import { announce } from "../history/announce.js";
 import { conflict, forbidden, refuseField } from "../http/refusal.js";
-import { isPayer, lockBill, lockRecord, rebalance, requireParty, requirePayer } from "./bills.js";
+import { isPayer, lockBill, lockRecord, rebalance, requireEditor, requireParty } from "./bills.js";
+import { announceRecord } from "./holders.js";
 
 /** The reference in its stored form. Cash without one gets one made up. */
 export function referenceOf(method, text) {
@@ -19,7 +20,10 @@ export function referenceOf(method, text) {
 export function announcePayment(tx, bill, type, payment, { data, words, notice } = {}) {
   const { id: contributionId, amountCents, receivedCents, method, reference } = payment;
   const shown = { contributionId, amountCents, receivedCents, method, ...data };
-  return announce(tx, bill.about, type, shown, { secret: { reference, ...words }, notice });
+  return announceRecord(tx, bill, payment, type, shown, {
+    secret: { reference, ...words },
+    notice,
+  });
 }
 
 /** Changes a contribution of a locked bill, and the bill's sums with it. */
@@ -37,6 +41,29 @@ async function checkMethod(bill, method) {
     refuseField("method", "method_not_accepted");
 }
 
+const selectFreed = prepare((db, $) =>
+  db
+    .selectFrom("contributions")
+    .select("id")
+    .where("reference", "=", $.reference)
+    .where("freedAt", "is not", null)
+    .where("freedReason", "is not", null)
+    .where("userId", "=", $.userId),
+);
+
+/** Whoever an operator took a reference from cannot use it again, under any method. */
+async function checkNotFreed(tx, bill, reference) {
+  const freed = await selectFreed(tx.db, { reference, userId: bill.keys.userId });
+  if (freed.length > 0) conflict("reference_freed");
+}
+
+function checkQuota(count, max, code) {
+  if (count >= max) conflict(code, { max });
+}
+
+const checkRoomToWait = (tx, bill) =>
+  checkQuota(bill.totals.pendingCount, tx.limits.pendingPaymentsPerBill, "too_many_pending");
+
 const UNDECIDED = {
   status: "pending",
   receivedCents: null,
@@ -46,10 +73,10 @@ const UNDECIDED = {
   decidedBy: null,
   decidedAt: null,
   reversedAt: null,
-  freedAt: null,
+  supersededAt: null,
 };
 
-/** The payer's claim, which waits; or cash that the confirmer records, which counts at once. */
+/** The payer's report, which waits; or cash that the confirmer records, which counts at once. */
 export function submitContribution(ctx, body) {
   const { amountCents, method } = body;
   async function submit(tx, insert) {
@@ -81,7 +108,10 @@ export function submitContribution(ctx, body) {
       await announcePayment(tx, bill, "cash_recorded", payment);
     } else {
       await checkMethod(bill, method);
+      await checkNotFreed(tx, bill, reference);
       bill.checkPayable();
+      checkRoomToWait(tx, bill);
+      checkQuota(bill.totals.reportedCount, tx.limits.paymentsPerBill, "too_many_payments");
       await announcePayment(tx, bill, "payment_submitted", payment);
     }
     await rebalance(bill, {}, { contributions: [payment] });
@@ -90,11 +120,12 @@ export function submitContribution(ctx, body) {
   return createOnce(ctx, "contributions", body, submit);
 }
 
-/** Corrects a rejected claim, or one that still waits, on the same record. */
+/** Corrects a rejected payment, or one that still waits, on the same record. */
 export const resubmitContribution = (ctx, id, body) =>
   command(ctx, async (tx) => {
     const [bill, payment] = await lockRecord(tx, "contributions", id);
-    requirePayer(tx, bill);
+    await requireEditor(tx, bill, payment);
+    if (payment.freedReason) conflict("reference_freed");
     if (payment.retractedAt) conflict("claim_retracted");
     const method = body.method ?? payment.method;
     const keepsCashReference = method === "cash" && payment.method === "cash" && !body.reference;
@@ -106,11 +137,15 @@ export const resubmitContribution = (ctx, id, body) =>
     if (!edited && payment.status !== "rejected") return;
     if (payment.status === "confirmed") conflict("already_decided");
     if (edits.method) await checkMethod(bill, method);
+    if (edits.reference) await checkNotFreed(tx, bill, reference);
+    if (payment.status === "rejected") checkRoomToWait(tx, bill);
+    checkQuota(payment.version - 1, tx.limits.editsPerPayment, "too_many_edits");
 
     const changes = {
       ...edits,
       ...UNDECIDED,
       version: payment.version + 1,
+      everReversed: payment.reversedAt ? 1 : payment.everReversed,
       editedAt: edited ? tx.now : payment.editedAt,
     };
     await announcePayment(tx, bill, "payment_resubmitted", { ...payment, ...changes });
@@ -126,11 +161,16 @@ const retraction = (tx) => ({ status: "rejected", retractedAt: tx.now, freedAt: 
 export const retractContribution = (ctx, id) =>
   command(ctx, async (tx) => {
     const [bill, payment] = await lockRecord(tx, "contributions", id);
-    requirePayer(tx, bill);
+    await requireEditor(tx, bill, payment);
     if (payment.retractedAt) return;
     if (payment.status === "confirmed") conflict("already_decided");
+    if (payment.freedReason) conflict("reference_freed");
     await announcePayment(tx, bill, "payment_retracted", payment);
-    await saveContribution(tx, bill, payment, retraction(tx));
+    // The photo that a confirmation once rested on stays.
+    const keepsPhoto = payment.reversedAt || payment.everReversed;
+    if (!keepsPhoto) await tx.db.deleteFrom("receipts").where("contributionId", "=", id).execute();
+    const receiptAt = keepsPhoto ? payment.receiptAt : null;
+    await saveContribution(tx, bill, payment, { ...retraction(tx), receiptAt });
   });
 
 /** Lets a wrongly claimed reference be used again. Money that was confirmed stays confirmed. */
@@ -139,10 +179,11 @@ export const freeReference = (ctx, id, { reason }) =>
     await requireOperator(tx);
     const [bill, payment] = await lockRecord(tx, "contributions", id);
     if (payment.freedAt) return;
-    await announcePayment(tx, bill, "reference_freed", payment, { words: { reason } });
-    const changes =
-      payment.status === "confirmed"
-        ? { freedAt: tx.now }
-        : { ...retraction(tx), rejectReason: reason };
-    await saveContribution(tx, bill, payment, changes);
+    const stillCounts = payment.status === "confirmed";
+    await announcePayment(tx, bill, "reference_freed", payment, {
+      words: { reason },
+      notice: { amountCents: payment.receivedCents ?? payment.amountCents, stillCounts },
+    });
+    const changes = stillCounts ? { freedAt: tx.now } : { ...retraction(tx), rejectReason: reason };
+    await saveContribution(tx, bill, payment, { ...changes, freedReason: reason });
   });

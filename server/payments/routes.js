@@ -1,6 +1,7 @@
 import {
   confirmManySchema,
   confirmSchema,
+  moveSchema,
   pageQuery,
   reasonSchema,
   referenceQuery,
@@ -21,11 +22,19 @@ import {
   rejectContribution,
   reverseContribution,
 } from "./decisions.js";
-import { claimDetail, contributionDetail, findClaims, groupPayments } from "./read.js";
+import {
+  contributionDetail,
+  earlierRecords,
+  findReference,
+  groupPayments,
+  referenceDetail,
+} from "./read.js";
+import { moveMoney, voidMove } from "./moves.js";
 import { attachReceipt, readReceipt } from "./receipts.js";
 import { recordRefund, voidRefund } from "./refunds.js";
-import { groupStatement, ledgerCsv } from "./statement.js";
-import { contributionView, refundView } from "./views.js";
+import { ledgerCsv } from "./export.js";
+import { groupStatement } from "./statement.js";
+import { contributionView, moveView, refundView } from "./views.js";
 
 export const paymentRoutes = {
   "POST /contributions": {
@@ -39,17 +48,17 @@ export const paymentRoutes = {
     run: (ctx, { id }) => contributionDetail(ctx, id),
   },
   "POST /contributions/:id/confirm": {
-    summary: "Confirm a claim, or the amount that really arrived",
+    summary: "Confirm a payment, or the amount that really arrived",
     body: confirmSchema,
     run: thenRead(confirmContribution, contributionDetail),
   },
   "POST /contributions/confirm": {
-    summary: "Confirm several claims in full, each with its own result",
+    summary: "Confirm several payments in full, each with its own result",
     body: confirmManySchema,
     run: (ctx, { body }) => confirmMany(ctx, body.items),
   },
   "POST /contributions/:id/reject": {
-    summary: "Reject a claim",
+    summary: "Reject a payment",
     body: rejectSchema,
     run: thenRead(rejectContribution, contributionDetail),
   },
@@ -59,12 +68,12 @@ export const paymentRoutes = {
     run: thenRead(reverseContribution, contributionDetail),
   },
   "POST /contributions/:id/resubmit": {
-    summary: "Correct a rejected or pending claim",
+    summary: "Correct a rejected or pending payment",
     body: resubmitSchema,
     run: thenRead(resubmitContribution, contributionDetail),
   },
   "POST /contributions/:id/retract": {
-    summary: "Take back a claim, which frees its reference",
+    summary: "Take back a payment, which frees its reference",
     run: thenRead(retractContribution, contributionDetail),
   },
   "POST /contributions/:id/receipt": {
@@ -81,14 +90,14 @@ export const paymentRoutes = {
     run: (ctx, { id }) => readReceipt(ctx, id),
   },
   "GET /references": {
-    summary: "For an operator, the claims that hold a reference",
+    summary: "For an operator, the payments that hold a reference",
     query: referenceQuery,
-    run: (ctx, { query }) => findClaims(ctx, query),
+    run: (ctx, { query }) => findReference(ctx, query),
   },
   "POST /contributions/:id/free": {
     summary: "For an operator, free a wrongly claimed reference",
     body: reasonSchema,
-    run: thenRead(freeReference, claimDetail),
+    run: thenRead(freeReference, referenceDetail),
   },
   "POST /refunds": {
     summary: "Record a refund that was paid",
@@ -100,6 +109,21 @@ export const paymentRoutes = {
     summary: "Void a refund that was recorded wrongly",
     body: reasonSchema,
     run: async (ctx, { id, body }) => refundView(await voidRefund(ctx, id, body)),
+  },
+  "POST /memberships/:id/move": {
+    summary: "Move money that is due back to another share of the group",
+    body: moveSchema,
+    status: 201,
+    run: async (ctx, { id, body }) => moveView(await moveMoney(ctx, id, body)),
+  },
+  "POST /moves/:id/void": {
+    summary: "Void a move that was made wrongly",
+    body: reasonSchema,
+    run: async (ctx, { id, body }) => moveView(await voidMove(ctx, id, body)),
+  },
+  "GET /memberships/:id/earlier-payments": {
+    summary: "The caller's payments and refunds on a share that they have passed on",
+    run: (ctx, { id }) => earlierRecords(ctx, id),
   },
   "GET /groups/:id/payments": {
     summary: "For the organizer, every balance, contribution and refund",

@@ -9,6 +9,7 @@ const TRANSFER = [
   "method",
   "reference",
   "createdAt",
+  "formerHolder",
 ];
 const CONTRIBUTION = [
   ...TRANSFER,
@@ -20,6 +21,8 @@ const CONTRIBUTION = [
   "decidedAt",
   "reversedAt",
   "retractedAt",
+  "supersededAt",
+  "freedReason",
 ];
 
 /** Whether the charges are void, so that what was confirmed has to go back. */
@@ -46,3 +49,16 @@ export const contributionView = (payment, beingRefunded = false) => ({
 });
 
 export const refundView = (refund) => expose(refund, [...TRANSFER, "voidedAt", "voidReason"]);
+
+export const moveView = (move) =>
+  expose(move, [
+    "id",
+    "fromMembershipId",
+    "toMembershipId",
+    "fromName",
+    "toName",
+    "amountCents",
+    "createdAt",
+    "voidedAt",
+    "voidReason",
+  ]);

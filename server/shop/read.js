@@ -18,6 +18,7 @@ const FIELDS = [
   "status",
   "pendingCount",
   "rejectedCount",
+  "toFixCount",
   "cancelReason",
   "createdAt",
   "version",

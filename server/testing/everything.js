@@ -97,6 +97,11 @@ export async function furnishGroup(
     slot,
     emptySlot,
   };
+  if (stage === "open")
+    made.move = await owner.post(`/memberships/${membership.id}/move`, {
+      toMembershipId: fellowMembership.id,
+      amountCents: 50,
+    });
   if (stage !== "ready") return made;
 
   const advance = (body) => organizer.post(`/groups/${group.id}/advance`, body);

@@ -178,6 +178,12 @@ export const REQUESTS = [
 
   ...moneyRows("open", "membership", RUNNERS),
   ...moneyRows("order", "order", OPERATOR),
+  row("POST /memberships/:id/move", "open", [...OWNER, ...RUNNERS], (scene) => ({
+    id: scene.membership.id,
+    body: { toMembershipId: scene.fellowMembership.id, amountCents: 100 },
+  })),
+  row("POST /moves/:id/void", "open", RUNNERS, on("move", REASON)),
+  row("GET /memberships/:id/earlier-payments", "ready", SIGNED_IN, on("membership")),
   row("GET /references", "open", OPERATOR, ({ pending }) => ({
     query: { reference: pending.reference },
   })),

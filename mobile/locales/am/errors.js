@@ -83,7 +83,7 @@ export default {
   link_withdrawn: "ይህ ማስፈንጠሪያ ተሰርዟል።",
   link_ended: "ይህ ድርሻ ከእንግዲህ ሊተላለፍ አይችልም።",
   wrong_stage: "ይህ አሁን ባለው ደረጃ ሊደረግ አይችልም።",
-  handover_started: "ከመጀመሪያው ርክክብ በኋላ ዋጋ እና ክብደት አይቀየሩም።",
+  handover_started: "ከመጀመሪያው ርክክብ በኋላ ክብደት አይቀየርም።",
   portions_locked: "እንስሳው ከታረደ በኋላ ምርጫዎች ይቆለፋሉ።",
 
   duplicate_reference: "ይህ የማመሳከሪያ ቁጥር ከዚህ በፊት ገብቷል።",
@@ -91,6 +91,14 @@ export default {
   claim_changed: "ይህ ክፍያ ከከፈቱት በኋላ ተቀይሯል። እንደገና ይመልከቱት።",
   claim_retracted: "ይህን ክፍያ ላኪው አንስቶታል።",
   refund_too_large: "ይህ መመለስ ካለበት {{amount}} ብር ይበልጣል።",
+  too_many_pending: "{{max}} ክፍያዎች ውሳኔ እየጠበቁ ነው። ውሳኔ ይጠብቁ ወይም አንዱን ያንሱ።",
+  too_many_payments: "እዚህ {{max}} ክፍያዎች ቀርበዋል። ይህን ክፍያ አረጋጋጩ እንዲመዘግቡልዎ ይጠይቁ።",
+  too_many_edits: "ይህ ክፍያ {{max}} ጊዜ ተስተካክሏል። አንስተው እንደ አዲስ ያሳውቁ።",
+  reference_freed: "የቅርጫ ሠራተኞች ይህን ማመሳከሪያ ለሌላ ሰው ነፃ ስላደረጉት ሊጠቀሙበት አይችሉም።",
+  cannot_move_there: "የዚህን ቡድን ሌላ አባል ይምረጡ።",
+  move_to_own_share: "የሌላን ሰው ገንዘብ ወደ ራስዎ ድርሻ ማዛወር አይችሉም።",
+  move_too_large: "ይህ ያ ድርሻ ከሚቀርበት ይበልጣል።",
+  income_too_large: "ገቢው ከዋጋውና ከወጪዎቹ ድምር መብለጥ አይችልም።",
 
   slot_full: "ሰዓቱ ሞልቷል",
   slot_passed: "ይህ ሰዓት አልፏል።",

@@ -27,7 +27,7 @@ const KINDS = {
   member_withdrew: ["person-remove-outline", "neutral"],
   member_readmitted: ["person-add-outline", "success"],
   shares_added: ["person-add-outline", "neutral"],
-  share_passed: ["person-outline", "info"],
+  share_passed: ["person-outline", "info", PAYMENTS],
   co_organizer_appointed: ["person-outline", "info"],
   co_organizer_ended: ["person-outline", "neutral"],
   member_released: ["person-remove-outline", "warning"],
@@ -39,6 +39,12 @@ const KINDS = {
   surplus_shared: ["wallet-outline", "success", PAYMENTS],
   refund_recorded: ["arrow-undo-outline", "success", PAYMENTS],
   refund_voided: ["arrow-undo-outline", "warning", PAYMENTS],
+  reference_freed: ["alert-circle-outline", "warning", PAYMENTS],
+  settlement_cleared: ["wallet-outline", "success", PAYMENTS],
+  money_moved: ["cash-outline", "info", PAYMENTS],
+  money_received: ["cash-outline", "success", PAYMENTS],
+  move_voided: ["arrow-undo-outline", "warning", PAYMENTS],
+  received_money_voided: ["arrow-undo-outline", "warning", PAYMENTS],
   portions_reminder: ["restaurant-outline", "warning", membership("Portions")],
   portions_marked: ["restaurant-outline", "info", group("MyAllocation")],
   handed_over: ["bag-check-outline", "success"],
@@ -64,15 +70,27 @@ function headlineKey({ type, data }) {
   if (type === "day_changed" && !data.slaughterAt) return "notices.dayRemoved";
   if (data.collectedBy) return "notices.type.handed_over_collector";
   if (data.why === "passed") return "notices.type.handover_doubted_passed";
+  if (data.formerHolder && type !== "reference_freed") return `notices.type.${type}_earlier`;
+  if (data.expected) return `notices.type.${type}_expected`;
   if (data.claimedCents) return "notices.otherAmount";
   if (type === "portions_marked" && typeof data.met === "boolean")
     return data.met ? "notices.portions.met" : "notices.portions.unmet";
   return `notices.type.${type}`;
 }
 
-function explanation({ type, data }, t) {
+function newBalance({ remainingCents, refundDueCents }, t, format) {
+  const amount = format.birr(remainingCents + refundDueCents);
+  if (remainingCents > 0) return t("notices.balance.remaining", { amount });
+  return t(`notices.balance.${refundDueCents > 0 ? "refundDue" : "settled"}`, { amount });
+}
+
+function explanation({ type, data }, t, format) {
   if (type === "shop_pickup_changed") return data.place;
-  if (data.reason) return t("notices.reason", { reason: data.reason });
+  const reason = data.reason && t("notices.reason", { reason: data.reason });
+  if (type === "reference_freed")
+    return [t(`notices.freed.${data.stillCounts ? "counts" : "void"}`), reason].join(" ").trim();
+  if (reason) return reason;
+  if (data.remainingCents !== undefined) return newBalance(data, t, format);
   return type === "group_cancelled" ? t("notices.closingPassed") : null;
 }
 
@@ -89,6 +107,7 @@ export function describeNotice(notice, t, format) {
     headline: t([headlineKey(notice), "notices.other"], {
       name: data.name,
       newName: data.newName,
+      toName: data.toName,
       earlierTitle: data.earlierTitle,
       place: data.city && `${data.pickupPoint}, ${format.city(data.city)}`,
       when: data.start ? format.window(data.start, data.end) : when && format.dateTime(when),
@@ -99,7 +118,7 @@ export function describeNotice(notice, t, format) {
       date: data.closesAt && format.date(data.closesAt),
     }),
     subject: orderId ? t("notices.shopOrder") : data.title,
-    explanation: explanation(notice, t),
+    explanation: explanation(notice, t, format),
     target: orderId ? ["OrderDetail", { orderId }] : open(notice),
   };
 }

@@ -9,9 +9,6 @@ export async function groupDay(db, { integer }) {
     `alter table groups add column "contactPhone" text`,
     // The closing date whose passing the members have been told of.
     `alter table groups add column "toldClosesAt" ${integer} not null default 0`,
-    `alter table memberships add column "rejectionOpen" ${integer} not null default 0`,
-    `update memberships set "rejectionOpen" = 1
-      where "rejectedCount" > 0 and covered = 0 and "leftAt" is null`,
     // Only the organizer edits the agreement, and need not accept their own words.
     `update memberships
       set "agreementVersionHash" = (select "agreementVersionHash" from groups where id = "groupId")

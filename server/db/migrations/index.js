@@ -1,6 +1,7 @@
 import { firstRelease } from "./001-first-release.js";
 import { holders } from "./002-holders.js";
 import { groupDay } from "./004-group-day.js";
+import { moves } from "./005-moves.js";
 import { messageKeys } from "./006-message-keys.js";
 import { bookings } from "./008-bookings.js";
 import { notices } from "./009-notices.js";
@@ -10,6 +11,7 @@ export const MIGRATIONS = {
   "001-first-release": firstRelease,
   "002-holders": holders,
   "004-group-day": groupDay,
+  "005-moves": moves,
   "006-message-keys": messageKeys,
   "008-bookings": bookings,
   "009-notices": notices,

@@ -3,15 +3,15 @@ import { sum } from "@kircha/rules";
 import { shownReference } from "../paymentState";
 
 const MONEY_IN = { icon: "checkmark", tone: "success" };
-const CLAIM = { icon: "time-outline", tone: "warning" };
+const WAITING = { icon: "time-outline", tone: "warning" };
 const UNDONE = { icon: "arrow-undo-outline", tone: "error" };
 const PERSON = { icon: "person-outline", tone: "neutral" };
 const STAGE = { icon: "flag-outline", tone: "success" };
 const EDIT = { icon: "create-outline", tone: "neutral" };
 
 const LOOKS = {
-  payment_submitted: CLAIM,
-  payment_resubmitted: CLAIM,
+  payment_submitted: WAITING,
+  payment_resubmitted: WAITING,
   payment_confirmed: MONEY_IN,
   cash_recorded: MONEY_IN,
   payment_rejected: { icon: "close", tone: "error" },
@@ -20,6 +20,8 @@ const LOOKS = {
   receipt_attached: { icon: "receipt-outline", tone: "neutral" },
   refund_recorded: { icon: "return-down-back-outline", tone: "info" },
   refund_voided: UNDONE,
+  money_moved: { icon: "arrow-forward", tone: "info" },
+  move_voided: UNDONE,
   member_joined: PERSON,
   member_added: PERSON,
   shares_added: PERSON,
@@ -27,7 +29,7 @@ const LOOKS = {
   member_withdrew: PERSON,
   member_released: PERSON,
   handed_over: MONEY_IN,
-  handover_missed: CLAIM,
+  handover_missed: WAITING,
   handover_doubted: { icon: "alert-circle-outline", tone: "error" },
   missed_undone: { ...UNDONE, tone: "neutral" },
   group_created: STAGE,
@@ -45,6 +47,8 @@ const listOrDash = (items) => items.join(", ") || "–";
 /** How each field that an entry can report as changed is written. */
 function fieldWriters(t, format) {
   const method = (id) => t(`payments.method.${id}`);
+  const lines = (all) =>
+    listOrDash(all.map(({ label, amountCents }) => `${label} ${format.birr(amountCents)}`));
   return {
     title: String,
     animal: (animal) => t(`ui.animal.${animal}`),
@@ -62,8 +66,8 @@ function fieldWriters(t, format) {
       listOrDash(Object.entries(bills).map(([id, number]) => `${method(id)} ${number}`)),
     actualPriceCents: format.birr,
     liveWeightKg: format.apiKg,
-    costs: (costs) =>
-      listOrDash(costs.map((cost) => `${cost.label} ${format.birr(cost.amountCents)}`)),
+    costs: lines,
+    income: lines,
     meatKg: format.apiKg,
     cutWeights: (weights) =>
       listOrDash(
@@ -90,6 +94,7 @@ function changesOf({ from, to }, t, format) {
 /** i18next's context, for the types that have more than one sentence. */
 function variantOf({ type, data }) {
   if (type === "payment_confirmed") return data.selfConfirmed ? "own" : undefined;
+  if (type === "price_expected") return data.expectedPriceCents === null ? "none" : undefined;
   if (type === "group_cancelled") return data.by;
   if (type === "order_updated") return data.status;
   if (type === "handed_over") return data.collectedBy && "collector";
@@ -97,14 +102,27 @@ function variantOf({ type, data }) {
   return data.collection;
 }
 
+/** Whether someone who runs the group did what the sentence puts down to a member. Staff stay unnamed. */
+const actedForAnother = ({ type, actorName, subjectName }, sentence) =>
+  Boolean(actorName && subjectName) &&
+  !["reference_freed", "order_updated"].includes(type) &&
+  !sentence.includes(actorName);
+
 /** A history entry as `{ icon, tone, sentence, details, label }`, in the reader's language. */
 export function describeEntry(entry, t, format) {
   const { type, data } = entry;
   const say = (key, more) => t(`payments.history.${key}`, more);
   const cents =
-    data.receivedCents ?? data.amountCents ?? data.actualPriceCents ?? data.totalCents ?? 0;
+    data.receivedCents ??
+    data.amountCents ??
+    data.actualPriceCents ??
+    data.expectedPriceCents ??
+    data.totalCents ??
+    0;
   const shares = data.added ?? data.shares ?? data.shareCount;
-  const costsCents = type === "group_purchased" ? sum(data.costs, (cost) => cost.amountCents) : 0;
+  const [costsCents, incomeCents] = [data.costs, data.income].map((lines = []) =>
+    type === "group_purchased" ? sum(lines, (line) => line.amountCents) : 0,
+  );
   const reference = data.reference && shownReference(data);
 
   // A newer server may write a type that this app does not know.
@@ -113,6 +131,7 @@ export function describeEntry(entry, t, format) {
     actor: entry.actorName,
     name: entry.subjectName,
     newName: data.newName,
+    toName: data.toName,
     collector: data.collectedBy,
     when: data.start && format.window(data.start, data.end),
     amount: format.birr(cents),
@@ -124,11 +143,13 @@ export function describeEntry(entry, t, format) {
   });
 
   const details = [
+    actedForAnother(entry, sentence) && say("by", { actor: entry.actorName }),
     data.receivedCents &&
       data.receivedCents !== data.amountCents &&
       say("claimed", { amount: format.birr(data.amountCents) }),
     data.feeChangeCents && say("fee", { amount: format.signedBirr(data.feeChangeCents) }),
     costsCents && say("costs", { amount: format.birr(costsCents) }),
+    incomeCents && say("income", { amount: format.birr(incomeCents) }),
     reference && say("reference", { reference }),
     data.reason && say("reason", { reason: data.reason }),
     data.note && say("note", { note: data.note }),

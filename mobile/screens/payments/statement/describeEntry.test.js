@@ -9,6 +9,7 @@ const DATA = {
   method: "cbe",
   shares: 2,
   newName: "Almaz",
+  toName: "Almaz",
   agreementVersion: 2,
   closesAt: "2027-01-07T20:59:59.999Z",
   meatKg: 100,
