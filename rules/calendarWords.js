@@ -1,5 +1,5 @@
 // The words of dates, times and units. They are lists and patterns, not sentences, so
-// utils/format.js reads them directly.
+// format.js reads them directly.
 const list = (words) => words.split(" ");
 
 export default {
