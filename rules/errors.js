@@ -46,6 +46,8 @@ export const ERROR_TEXT = {
   too_large: "This is too large to send.",
   too_often: "Too many requests. Wait a minute and try again.",
   server_error: "Something went wrong on the server. Try again.",
+  busy: "The server cannot do this just now. Try again in a moment.",
+  too_many_uploads: "Other photos of yours are still being sent. Try again when they are done.",
   id_reused: "This was already saved with other details.",
   limit_reached: "No more than {{max}} of these can be added.",
 
@@ -53,6 +55,8 @@ export const ERROR_TEXT = {
   wrong_code: "That code is wrong or has expired.",
   too_many_codes: "Too many codes were requested. Try again in an hour.",
   too_many_tries: "Too many wrong tries. Ask for a new code.",
+  too_many_wrong_codes: "Too many wrong codes. Try again in an hour.",
+  account_suspended: "This account is suspended. Ask whoever runs this Kircha server.",
   contact_not_offered: "Codes cannot be sent to this kind of contact here.",
   code_send_failed: "The code could not be sent. Try again.",
 

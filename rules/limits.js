@@ -1,4 +1,6 @@
-import { DAY } from "./calendar.js";
+import { DAY, MINUTE } from "./calendar.js";
+
+const MB = 1024 * 1024;
 
 /** Every limit on size, number and rate. docs/running.md lists the same. */
 export const LIMITS = {
@@ -15,10 +17,38 @@ export const LIMITS = {
   comingSlots: 200,
 
   // Rates, refused with 429
+  requestsPerMinute: 12_000,
+  codesInAllPerHour: 1000,
+  percentOfCodesForAddress: 10,
+  percentOfCodesForNewContacts: 50,
+  codesForContactPerHour: 12,
+  codesForContactFromAddressPerHour: 6,
+  triesPerCode: 5,
+  wrongCodesForContactPerHour: 30,
+  wrongCodesFromAddressPerHour: 15,
+  uploadsAtOncePerUser: 4,
   joinsPerHour: 30,
   wrongHandoverCodesPerHour: 5,
 
+  // Sizes, refused with 413
+  jsonBytes: 1 * MB,
+  receiptBytes: 16 * MB,
+  receiptPixels: 64_000_000,
+  receiptSide: 20_000,
+  receiptScans: 100,
+  receiptDecodingBytes: 100 * MB,
+
+  // Work in flight in one process
+  uploadsAtOnce: 48,
+  bytesInTransit: 24 * MB,
+
   // Times
+  codeLifetime: 10 * MINUTE,
+  tokenLifetime: 15 * MINUTE,
+  sessionLifetime: 180 * DAY,
+  requestTime: 5 * MINUTE,
+  lockWait: 4000,
+  statementTime: 10_000,
   shareLinkLifetime: 3 * DAY,
   unpaidSlotHold: DAY,
 };

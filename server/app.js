@@ -2,7 +2,6 @@ import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import cors from "@fastify/cors";
 import multipart from "@fastify/multipart";
-import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
 import { LIMITS } from "#rules";
 import { authRoutes } from "./auth/routes.js";
@@ -12,6 +11,7 @@ import { organizingRoutes } from "./organizing/routes.js";
 import { memberRoutes } from "./members/routes.js";
 import { groupRoutes } from "./groups/routes.js";
 import { startHousekeeping } from "./housekeeping.js";
+import { identifyCallers } from "./http/callers.js";
 import { handleError } from "./http/errors.js";
 import { registerOpenApi } from "./http/openapi.js";
 import { notFound } from "./http/refusal.js";
@@ -23,10 +23,14 @@ import { paymentRoutes } from "./payments/routes.js";
 import { portionRoutes } from "./portions/routes.js";
 import { shopRoutes } from "./shop/routes.js";
 
-const MAX_JSON_BYTES = 1024 * 1024;
-
 export const ROUTES = {
-  "GET /health": { summary: "Answers while the server is up", open: true, status: 204, run() {} },
+  "GET /health": {
+    summary: "Answers while the server is up",
+    open: true,
+    unlimited: true,
+    status: 204,
+    run() {},
+  },
   "GET /openapi.json": {
     summary: "This document",
     open: true,
@@ -43,7 +47,7 @@ export const ROUTES = {
   ...noticeRoutes,
 };
 
-async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
+async function registerPlugins(app, { tokens, rateLimitPerMinute, corsOrigins }) {
   // Data is never a page, so it needs few headers, and they outweigh most replies on a metered link.
   app.addHook("onRequest", (request, reply, done) => {
     reply.header("x-content-type-options", "nosniff");
@@ -57,15 +61,7 @@ async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
       exposedHeaders: ["etag"],
     });
   }
-  await app.register(rateLimit, {
-    global: false,
-    addHeadersOnExceeding: {
-      "x-ratelimit-limit": false,
-      "x-ratelimit-remaining": false,
-      "x-ratelimit-reset": false,
-    },
-  });
-  app.addHook("onRequest", app.rateLimit({ max: rateLimitPerMinute, timeWindow: 60_000 }));
+  await identifyCallers(app, { tokens, requestsPerMinute: rateLimitPerMinute });
   // Replies are small, and a compression stream costs more to set up than to run.
   await app.register(compress, {
     globalDecompression: false,
@@ -87,10 +83,10 @@ async function registerPlugins(app, { rateLimitPerMinute, corsOrigins }) {
 export async function buildApp({
   db,
   senders,
-  rateLimitPerMinute = 12_000,
-  codesPerHour = 500,
+  rateLimitPerMinute = LIMITS.requestsPerMinute,
+  codesPerHour = LIMITS.codesInAllPerHour,
   limits = LIMITS,
-  trustProxy = false,
+  trustProxy = "loopback",
   corsOrigins = [],
   webDir,
   logger = false,
@@ -99,16 +95,15 @@ export async function buildApp({
   const app = Fastify({
     logger,
     trustProxy,
-    bodyLimit: MAX_JSON_BYTES,
-    requestTimeout: 300_000,
+    bodyLimit: limits.jsonBytes,
+    requestTimeout: limits.requestTime,
     frameworkErrors: handleError,
   });
-  app.decorateRequest("userId", null);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(notFound);
-  await registerPlugins(app, { rateLimitPerMinute, corsOrigins });
-
   const tokens = await createTokens(db, clock);
+  await registerPlugins(app, { tokens, rateLimitPerMinute, corsOrigins });
+
   const noticeWatcher = createNoticeWatcher(db);
   addRoutes(app, { db, clock, limits, tokens, senders, codesPerHour, noticeWatcher }, ROUTES);
   if (webDir) await app.register(serveWebBuild, { webDir });

@@ -10,6 +10,16 @@ const OPTIONS = {
   version: { type: "boolean", short: "v" },
 };
 
+/** A command that calls a function of auth/administer.js with the contacts that were typed. */
+const onContacts = (action, outcome) => async (typed) => {
+  const { ERROR_TEXT, parseContact } = await import("#rules");
+  const contacts = typed.map(parseContact);
+  if (contacts.includes(null)) throw new UsageError(ERROR_TEXT.bad_contact);
+  const actions = await import("./auth/administer.js");
+  await withDatabase((db) => actions[action](db, ...contacts));
+  console.log(outcome(...contacts));
+};
+
 // Commands load their own code, so that help is instant and the server holds only what it uses.
 const COMMANDS = [
   {
@@ -19,23 +29,39 @@ const COMMANDS = [
   },
   {
     name: "operator add",
-    argument: "CONTACT",
-    allowsSpaces: true,
+    takes: ["CONTACT"],
     help: "Make a phone number or e-mail an operator, also before its first sign-in",
-    async run(typed) {
-      const { ERROR_TEXT, parseContact } = await import("#rules");
-      const contact = parseContact(typed);
-      if (!contact) throw new UsageError(ERROR_TEXT.bad_contact);
-      const { addOperator } = await import("./auth/operators.js");
-      await withDatabase((db) => addOperator(db, contact));
-      console.log(`${contact} is an operator.`);
-    },
+    run: onContacts("addOperator", (contact) => `${contact} is an operator.`),
+  },
+  {
+    name: "operator remove",
+    takes: ["CONTACT"],
+    help: "Take that role away",
+    run: onContacts("removeOperator", (contact) => `${contact} is not an operator.`),
+  },
+  {
+    name: "user suspend",
+    takes: ["CONTACT"],
+    help: "Sign a user out everywhere, and keep them from signing in",
+    run: onContacts("suspendUser", (contact) => `${contact} is suspended.`),
+  },
+  {
+    name: "user restore",
+    takes: ["CONTACT"],
+    help: "Let a suspended user sign in again",
+    run: onContacts("restoreUser", (contact) => `${contact} can sign in.`),
+  },
+  {
+    name: "user move",
+    takes: ["OLD", "NEW"],
+    help: "Give a user another contact to sign in with, and sign them out everywhere",
+    run: onContacts("moveUser", (from, to) => `The user of ${from} now signs in as ${to}.`),
   },
   {
     name: "backup",
-    argument: "FILE",
+    takes: ["FILE"],
     help: "Save all records and receipts, while the server runs; --force replaces FILE",
-    async run(file, { force }) {
+    async run([file], { force }) {
       const { backup } = await import("./db/backup.js");
       const rows = await withDatabase((db) => backup(db, file, { force }));
       console.log(`Saved ${rows} records to ${file}.`);
@@ -43,9 +69,9 @@ const COMMANDS = [
   },
   {
     name: "restore",
-    argument: "FILE",
+    takes: ["FILE"],
     help: "Load a backup into an empty database; --force replaces what it holds",
-    async run(file, { force }) {
+    async run([file], { force }) {
       const { restore } = await import("./db/backup.js");
       const rows = await withDatabase((db) => restore(db, file, { force }));
       console.log(`Restored ${rows} records from ${file}. Now start or restart the server.`);
@@ -53,8 +79,8 @@ const COMMANDS = [
   },
 ];
 
-const usageOf = ({ name, argument }) => (argument ? `${name} ${argument}` : name);
-const row = (left, right) => `  ${left.padEnd(23)}${right}`;
+const usageOf = ({ name, takes = [] }) => [name, ...takes].join(" ");
+const row = (left, right) => `  ${left.padEnd(25)}${right}`;
 
 function help() {
   return [
@@ -88,16 +114,19 @@ async function main(args) {
   if (values.help || positionals[0] === "help") return console.log(help());
   if (positionals.length === 0) throw new UsageError(help());
 
-  const command = COMMANDS.find(({ name }) => name.split(" ")[0] === positionals[0]);
-  if (!command) throw new UsageError(`There is no command "${positionals[0]}". See kircha --help.`);
-  const words = command.name.split(" ");
-  const rest = positionals.slice(words.length);
-  const mostWords = command.allowsSpaces ? Infinity : 1;
-  const fits = command.argument ? rest[0] && rest.length <= mostWords : rest.length === 0;
-  if (!fits || words.some((word, i) => word !== positionals[i])) {
-    throw new UsageError(`Usage: kircha ${usageOf(command)}`);
+  const family = COMMANDS.filter(({ name }) => name.split(" ")[0] === positionals[0]);
+  if (family.length === 0) {
+    throw new UsageError(`There is no command "${positionals[0]}". See kircha --help.`);
   }
-  await command.run(rest.join(" "), values);
+  for (const { name, takes = [], run } of family) {
+    const words = name.split(" ");
+    if (words.some((word, i) => word !== positionals[i])) continue;
+    const rest = positionals.slice(words.length);
+    // A phone number may be typed with spaces, and without quotes.
+    const given = takes[0] === "CONTACT" ? [rest.join(" ")] : rest;
+    if (given.length === takes.length && given.every(Boolean)) return run(given, values);
+  }
+  throw new UsageError(family.map((command) => `Usage: kircha ${usageOf(command)}`).join("\n"));
 }
 
 await main(process.argv.slice(2)).catch((error) => {

@@ -27,7 +27,9 @@ test("a mistyped command says what is wrong, without a stack trace", async () =>
   await assertRefused(["srve"], {}, /no command "srve"/);
   await assertRefused(["serve", "--port=1"], {}, /--port.*kircha --help/);
   await assertRefused(["backup"], {}, /Usage: kircha backup FILE/);
-  await assertRefused(["operator", "remove", "0911000001"], {}, /Usage: kircha operator add/);
+  await assertRefused(["operator", "ban", "0911000001"], {}, /Usage: kircha operator add/);
+  await assertRefused(["user", "move", "0911000001"], {}, /Usage: kircha user move OLD NEW/);
+  await assertRefused(["user", "suspend", "0911000001"], {}, /Nobody signs in as \+251911000001/);
   await assertRefused(["operator", "add", "Abel"], {}, /phone|mobile/i);
   await assertRefused(["restore", path.join(scratchFolder(), "gone")], {}, /no such file.*gone/);
 });
@@ -70,4 +72,29 @@ test("an operator is added, and a running server is backed up and restored", asy
   const restored = await startServerProcess(spare);
   t.after(() => restored.stop());
   assert.deepEqual(await through(restored, operator).get(`/groups/${group.id}`), group);
+});
+
+test("a running server obeys the commands on users at once", async (t) => {
+  const settings = { DATA_DIR: scratchFolder() };
+  const server = await startServerProcess(settings);
+  t.after(() => server.stop());
+  const scenes = scenesOn(server);
+  const run = async (...args) => assert.equal((await runCommand(args, settings)).status, 0);
+  const signIn = (contact) => scenes.signIn("Sample Member", { contact });
+  const write = async (client) => (await client.try.patch("/users/me", { city: "Adama" })).status;
+
+  await run("operator", "add", "0911000001");
+  const first = await signIn("0911000001");
+  await run("operator", "remove", "0911000001");
+  assert.equal((await first.get("/users/me")).role, "member");
+
+  await run("user", "suspend", "0911", "000", "001");
+  assert.equal(await write(first), 401);
+  await assert.rejects(signIn("0911000001"), /account_suspended/);
+  await run("user", "restore", "0911000001");
+  const second = await signIn("0911000001");
+
+  await run("user", "move", "0911000001", "0922 000 002");
+  assert.equal(await write(second), 401);
+  assert.equal((await signIn("0922000002")).user.id, first.user.id);
 });

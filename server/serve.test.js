@@ -52,7 +52,7 @@ test("SIGTERM finishes a request in flight, answers a long poll, and takes no mo
   assert.equal((await stopped).status, 0);
 });
 
-test("a forwarded address or scheme is believed only from a configured proxy", async (t) => {
+test("a forwarded address or scheme is believed only from loopback or a configured proxy", async (t) => {
   async function seenBy(TRUST_PROXY) {
     const server = await start(t, { TRUST_PROXY, RATE_LIMIT_PER_MINUTE: "1" });
     const signOutFrom = (addresses) =>
@@ -70,8 +70,8 @@ test("a forwarded address or scheme is believed only from a configured proxy", a
   }
   const ignored = { secureCookie: false, otherClient: 429, sameClientInDisguise: 429 };
   const believed = { secureCookie: true, otherClient: 204, sameClientInDisguise: 429 };
-  const seen = await Promise.all(["", "10.0.0.0/8", "127.0.0.1"].map(seenBy));
-  assert.deepEqual(seen, [ignored, ignored, believed]);
+  const seen = await Promise.all(["none", "10.0.0.0/8", "127.0.0.1", ""].map(seenBy));
+  assert.deepEqual(seen, [ignored, ignored, believed, believed]);
 });
 
 test("with a gateway, a failed send can be retried, and the log holds nothing private", async (t) => {

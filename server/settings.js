@@ -1,6 +1,7 @@
 import { isIP } from "node:net";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { LIMITS } from "../rules/limits.js";
 
 /** A mistake that the person at the command line can mend. It is shown without a stack trace. */
 export class UsageError extends Error {}
@@ -83,22 +84,23 @@ export const SETTINGS = {
   },
   CODES_PER_HOUR: {
     key: "codesPerHour",
-    help: "Most codes sent by SMS, and most by e-mail (1000 once either is set)",
+    help: `Most codes sent by SMS, and most by e-mail (${LIMITS.codesInAllPerHour} once either is set)`,
     expects: "a whole number above 0",
     read: wholeNumber(1, Number.MAX_SAFE_INTEGER),
   },
   RATE_LIMIT_PER_MINUTE: {
     key: "rateLimitPerMinute",
-    help: "Requests from one client address",
-    fallback: "12000",
+    help: "Requests from one user, or from one address before sign-in",
+    fallback: String(LIMITS.requestsPerMinute),
     expects: "a whole number above 0",
     read: wholeNumber(1, Number.MAX_SAFE_INTEGER),
   },
   TRUST_PROXY: {
     key: "trustProxy",
-    help: "Reverse proxies whose X-Forwarded-* headers are believed",
-    expects: "the proxies' addresses or ranges, like 127.0.0.1,10.0.0.0/8 or loopback",
-    read: listOf(matching(isProxy)),
+    help: "Reverse proxies whose X-Forwarded-* headers are believed, or none",
+    fallback: "loopback",
+    expects: "the proxies' addresses or ranges, like 127.0.0.1,10.0.0.0/8 or loopback, or none",
+    read: (text) => text !== "none" && listOf(matching(isProxy))(text),
   },
   CORS_ORIGINS: {
     key: "corsOrigins",
@@ -133,6 +135,6 @@ export function readSettings(env) {
   if (problems.length > 0) throw new UsageError(problems.join("\n"));
 
   // The overall limit guards a bill, and printed codes cost nothing.
-  const codesPerHour = settings.smtpUrl || settings.kannelUrl ? 1000 : NO_LIMIT;
-  return { codesPerHour, trustProxy: false, corsOrigins: [], webDir: BUILT_WEB_APP, ...settings };
+  const codesPerHour = settings.smtpUrl || settings.kannelUrl ? LIMITS.codesInAllPerHour : NO_LIMIT;
+  return { codesPerHour, corsOrigins: [], webDir: BUILT_WEB_APP, ...settings };
 }

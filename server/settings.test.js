@@ -3,13 +3,14 @@ import path from "node:path";
 import { test } from "node:test";
 import { readSettings, UsageError } from "./settings.js";
 
-test("with nothing set, the server is local, on SQLite, and trusts no proxy", () => {
+test("with nothing set, the server is local, on SQLite, and trusts only a proxy beside it", () => {
   const settings = readSettings({});
   assert.equal(settings.host, "127.0.0.1");
   assert.equal(settings.port, 3000);
   assert.equal(settings.dataDir, path.resolve("data"));
   assert.equal(settings.databaseUrl, undefined);
-  assert.equal(settings.trustProxy, false);
+  assert.deepEqual(settings.trustProxy, ["loopback"]);
+  assert.equal(readSettings({ TRUST_PROXY: "none" }).trustProxy, false);
 });
 
 test("an empty setting is an unset one, and stray spaces are dropped", () => {

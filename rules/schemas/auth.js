@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { parseContact } from "../contacts.js";
-import { cityField, codeField, lineField, parsedField, phoneField } from "./fields.js";
+import { cityField, codeField, idField, lineField, parsedField, phoneField } from "./fields.js";
 
 const contact = parsedField(parseContact, "bad_contact");
 const language = v.optional(v.picklist(["en", "am"]));
@@ -10,9 +10,14 @@ export const requestCodeSchema = v.strictObject({
   language,
 });
 
-export const verifySchema = v.strictObject({ contact, code: codeField });
+export const verifySchema = v.strictObject({ id: v.optional(idField), contact, code: codeField });
 
 export const refreshSchema = v.strictObject({ refreshToken: v.optional(lineField(1, 200)) });
+
+export const signOutSchema = v.strictObject({
+  ...refreshSchema.entries,
+  everywhere: v.optional(v.boolean()),
+});
 
 export const profileSchema = v.strictObject({
   displayName: v.optional(lineField(2, 40)),

@@ -1,17 +1,35 @@
-import { profileSchema, refreshSchema, requestCodeSchema, verifySchema } from "#rules";
+import {
+  profileSchema,
+  refreshSchema,
+  requestCodeSchema,
+  signOutSchema,
+  verifySchema,
+} from "#rules";
 import { findRow, updateRow } from "../db/rows.js";
-import { redeemCode, sendCode } from "./codes.js";
-import { SESSION_LIFE, endSession, renewSession, startSession } from "./sessions.js";
-import { ensureUser, userView } from "./users.js";
+import { addressOf } from "../http/callers.js";
+import { sendCode } from "./codes.js";
+import { endSession, endSessionsOf, renewSession, requireSession, signIn } from "./sessions.js";
+import { userView } from "./users.js";
 
 const COOKIE = "kircha_session";
 const COOKIE_OPTIONS = { path: "/auth", httpOnly: true, sameSite: "strict", secure: "auto" };
 
 const credentialOf = ({ body, request }) => body.refreshToken ?? request.cookies[COOKIE] ?? "";
 
-function signedIn(ctx, reply, user, credential) {
-  reply.setCookie(COOKIE, credential, { ...COOKIE_OPTIONS, maxAge: SESSION_LIFE / 1000 });
-  return { token: ctx.tokens.issue(user.id), user: userView(user) };
+// Counters and codes keep an address only as its digest.
+const storedAddress = ({ tokens }, request) => tokens.digest(addressOf(request));
+
+function signedIn({ limits, tokens }, reply, user, credential) {
+  reply.setCookie(COOKIE, credential, { ...COOKIE_OPTIONS, maxAge: limits.sessionLifetime / 1000 });
+  return { token: tokens.issue(user.id, tokens.digest(credential)), user: userView(user) };
+}
+
+async function signOut(ctx, input) {
+  const credential = credentialOf(input);
+  const id = credential ? ctx.tokens.digest(credential) : (input.request.sessionId ?? "");
+  if (input.body.everywhere) await endSessionsOf(ctx, (await requireSession(ctx, id)).userId);
+  else await endSession(ctx, id);
+  input.reply.clearCookie(COOKIE, COOKIE_OPTIONS);
 }
 
 export const authRoutes = {
@@ -25,16 +43,15 @@ export const authRoutes = {
     open: true,
     body: requestCodeSchema,
     status: 204,
-    run: (ctx, { body, request }) => sendCode(ctx, body, request.log),
+    run: (ctx, { body, request }) =>
+      sendCode(ctx, body, { address: storedAddress(ctx, request), log: request.log }),
   },
   "POST /auth/verify": {
     summary: "Sign in with a one-time code",
     open: true,
     body: verifySchema,
-    async run(ctx, { body, reply }) {
-      await redeemCode(ctx, body);
-      const user = await ensureUser(ctx, body.contact);
-      const refreshToken = await startSession(ctx, user.id);
+    async run(ctx, { body, request, reply }) {
+      const { user, refreshToken } = await signIn(ctx, body, storedAddress(ctx, request));
       return { ...signedIn(ctx, reply, user, refreshToken), refreshToken };
     },
   },
@@ -44,20 +61,17 @@ export const authRoutes = {
     body: refreshSchema,
     async run(ctx, input) {
       const credential = credentialOf(input);
-      const user = await renewSession(ctx, credential);
+      const user = await renewSession(ctx, ctx.tokens.digest(credential), input.request.log);
       // A credential that came in the cookie stays out of the page's reach.
       return { ...signedIn(ctx, input.reply, user, credential), ...input.body };
     },
   },
   "POST /auth/sign-out": {
-    summary: "Revoke the refresh credential",
+    summary: "End this session, or with `everywhere` all of the user's",
     open: true,
-    body: refreshSchema,
+    body: signOutSchema,
     status: 204,
-    async run(ctx, input) {
-      await endSession(ctx, credentialOf(input));
-      input.reply.clearCookie(COOKIE, COOKIE_OPTIONS);
-    },
+    run: signOut,
   },
   "GET /users/me": {
     summary: "The signed-in user",

@@ -1,19 +1,17 @@
 import { createHmac, randomBytes } from "node:crypto";
 import { createSigner, createVerifier } from "fast-jwt";
-import { MINUTE } from "#rules";
-import { refuse } from "../http/refusal.js";
-
-const TOKEN_LIFE = 15 * MINUTE;
+import { LIMITS } from "#rules";
 
 /** Kept in the database, so that tokens hold in every process and across restarts. */
 async function loadSecret(db) {
-  const { value } = await db
+  // Read first, so that a server can start on a full disk.
+  const stored = db.selectFrom("settings").select("value").where("name", "=", "secret");
+  const making = db
     .insertInto("settings")
     .values({ name: "secret", value: randomBytes(32).toString("hex") })
     .onConflict((clash) => clash.column("name").doUpdateSet({ name: "secret" }))
-    .returning("value")
-    .executeTakeFirstOrThrow();
-  return value;
+    .returning("value");
+  return ((await stored.executeTakeFirst()) ?? (await making.executeTakeFirst())).value;
 }
 
 export async function createTokens(db, clock) {
@@ -22,7 +20,7 @@ export async function createTokens(db, clock) {
   // Expiry is checked below, by the server's own clock.
   const verify = createVerifier({ key, algorithms: ["HS256"], ignoreExpiration: true });
 
-  function claimsOf(header = "") {
+  function claimsOf(header) {
     try {
       return verify(header.replace(/^bearer +/i, ""));
     } catch {
@@ -31,10 +29,16 @@ export async function createTokens(db, clock) {
   }
 
   return {
-    issue: (userId) => sign({ sub: userId, exp: Math.ceil((clock() + TOKEN_LIFE) / 1000) }),
-    userOf(header) {
-      const claims = claimsOf(header);
-      return claims?.exp * 1000 > clock() ? claims.sub : refuse(401, "signed_out");
+    issue: (userId, sessionId) =>
+      sign({
+        sub: userId,
+        sid: sessionId,
+        exp: Math.ceil((clock() + LIMITS.tokenLifetime) / 1000),
+      }),
+    /** `{ userId, sessionId }` from an Authorization header, or null unless its token is valid. */
+    read(header) {
+      const claims = header && claimsOf(header);
+      return claims?.exp * 1000 > clock() ? { userId: claims.sub, sessionId: claims.sid } : null;
     },
     /** The form in which a code or a refresh credential is stored. */
     digest: (text) => createHmac("sha256", key).update(`stored:${text}`).digest("base64url"),

@@ -17,6 +17,9 @@ export const userView = (user) => ({
   wantsMessages: Boolean(user.wantsMessages),
 });
 
+export const findUser = (db, contact) =>
+  db.selectFrom("users").selectAll().where("authId", "=", contact).executeTakeFirst();
+
 /** The user who signs in as `contact`, made if there is none, with `changes` applied. */
 export function ensureUser({ db, now }, contact, changes = {}) {
   const phone = contactKind(contact) === "phone" ? contact : null;

@@ -26,7 +26,11 @@ export const countDown = ({ db }, name) =>
     .updateTable("counters")
     .set({ count: sql`count - 1` })
     .where("name", "=", name)
+    .where("count", ">", 0)
     .execute();
+
+export const clearCount = ({ db }, name) =>
+  db.deleteFrom("counters").where("name", "=", name).execute();
 
 export async function countOf({ db, now }, name) {
   const counter = await db

@@ -2,6 +2,7 @@
 export const TABLES = [
   "settings",
   "counters",
+  "uptimes",
   "signInCodes",
   "users",
   "sessions",

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import { idField, validate } from "#rules";
+import { requireSession } from "../auth/sessions.js";
 import { notFound, refuse } from "./refusal.js";
 
 function checked(schema, input) {
@@ -32,7 +33,7 @@ export function addRoutes(app, services, routes) {
       url,
       config: { api: route },
       onRequest: async (request) => {
-        if (!route.open) request.userId = services.tokens.userOf(request.headers.authorization);
+        if (!route.open && !request.userId) refuse(401, "signed_out");
       },
       async handler(request, reply) {
         const { id } = request.params;
@@ -43,7 +44,10 @@ export function addRoutes(app, services, routes) {
           request,
           reply,
         };
+        // What was sent can be far larger than what was kept of it.
+        request.body = undefined;
         const ctx = { now: services.clock(), userId: request.userId, ...services };
+        if (!route.open && method !== "GET") await requireSession(ctx, request.sessionId);
         const result = await route.run(ctx, input);
         // The app keeps its own copy and clears it at sign-out, which a browser's cache would not.
         reply.code(route.status ?? 200).header("cache-control", "no-store");

@@ -1,5 +1,6 @@
 import { firstRelease } from "./001-first-release.js";
 import { holders } from "./002-holders.js";
+import { signIn } from "./003-sign-in.js";
 import { groupDay } from "./004-group-day.js";
 import { moves } from "./005-moves.js";
 import { messageKeys } from "./006-message-keys.js";
@@ -10,6 +11,7 @@ import { notices } from "./009-notices.js";
 export const MIGRATIONS = {
   "001-first-release": firstRelease,
   "002-holders": holders,
+  "003-sign-in": signIn,
   "004-group-day": groupDay,
   "005-moves": moves,
   "006-message-keys": messageKeys,
