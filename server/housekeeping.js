@@ -6,7 +6,12 @@ const INTERVAL = 15_000;
 async function tidy(ctx) {
   await expireOverdueGroups(ctx);
   await releaseUnpaidSlots(ctx);
-  const lapsing = { sessions: "expiresAt", signInCodes: "expiresAt", counters: "resetsAt" };
+  const lapsing = {
+    sessions: "expiresAt",
+    signInCodes: "expiresAt",
+    requests: "expiresAt",
+    counters: "resetsAt",
+  };
   for (const [table, column] of Object.entries(lapsing)) {
     await ctx.db.deleteFrom(table).where(column, "<=", ctx.now).execute();
   }

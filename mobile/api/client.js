@@ -69,10 +69,23 @@ function refresh() {
   return refreshing;
 }
 
+let addedHeaders;
+
+/** Adds `headers` to the requests that `start` makes before it returns. */
+export function withHeaders(headers, start) {
+  addedHeaders = headers;
+  try {
+    return start();
+  } finally {
+    addedHeaders = undefined;
+  }
+}
+
 /** A request as the signed-in user. Resolves to the whole response. */
 export async function request(config) {
+  const headers = { ...config.headers, ...addedHeaders };
   const attempt = () =>
-    send({ ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } });
+    send({ ...config, headers: { ...headers, Authorization: `Bearer ${token}` } });
   if (!token) await refresh();
   const tried = token;
   try {

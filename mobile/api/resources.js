@@ -9,7 +9,15 @@ let serial = 0;
 const savedSerials = new Map();
 const startingLoads = new Map();
 
-async function load(address) {
+const changeListeners = new Set();
+
+/** Calls `listener` when a screen finds that its saved copy was out of date. */
+export function onOutdatedCopy(listener) {
+  changeListeners.add(listener);
+  return () => changeListeners.delete(listener);
+}
+
+async function load(address, stamp) {
   const userId = currentUserId();
   const mine = ++serial;
   const saved = cache.get(address);
@@ -25,11 +33,12 @@ async function load(address) {
   try {
     const headers = { "If-None-Match": saved?.etag };
     const reply = await request({ url: address, headers });
-    if (reply.status === 304) keep(saved);
-    else if (reply.data && typeof reply.data === "object")
-      keep({ data: reply.data, etag: reply.headers.etag });
+    if (reply.status === 304) return keep(stamp ? { ...saved, stamp } : saved);
     // A Wi-Fi login page answers 200 to anything.
-    else throw new ApiError({ code: "unexpected", status: 502 });
+    if (!reply.data || typeof reply.data !== "object")
+      throw new ApiError({ code: "unexpected", status: 502 });
+    keep({ data: reply.data, etag: reply.headers.etag, stamp });
+    if (saved?.etag && !stamp) changeListeners.forEach((listener) => listener());
   } catch (error) {
     if (error.status === 403 || error.status === 404) keep(null);
     throw error;
@@ -50,6 +59,9 @@ export function loadResource(address) {
   }
   return startingLoads.get(address);
 }
+
+/** The same, noting on the copy which state of the server it is at least as new as. */
+export const loadCopy = load;
 
 /** Saves what an action returned as a resource's data, so that the next screen draws at once. */
 export function primeResource(address, data) {

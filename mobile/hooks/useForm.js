@@ -1,11 +1,11 @@
 import { validate } from "@kircha/rules";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { errorText } from "../utils/errorText";
-import { useAction } from "./useAction";
 import { useDraft } from "./useDraft";
+import { useSending } from "./useSending";
 
 const within = (path, name) => path === name || path.startsWith(`${name}.`);
 
@@ -29,14 +29,19 @@ function examine(values, { read = {}, toInput = (typed) => typed, schema, check 
  * A form from typing to the server's answer.
  *
  * - `draft`: the key under which typing is saved. `initial`: the values before any typing.
+ * - `resume: "ask"`: opens with `initial`, and only offers what was typed on an earlier visit.
  * - `read`: field → reader of typed text. `toInput`: read values → request body.
  * - `schema` checks the body; `check` adds `{field: {code, params}}` or `{field: "text"}`.
- * - `creates`: adds the draft's own `id` to the body.
+ * - `creates`: adds the draft's own `id` to the body. `openSaved(id)` leads to that record.
  * - `submit(input)` sends it. `onSuccess`, `onError` and `success` are as in useAction.
+ * - `offline`: `submit` takes a step of the outbox, and so needs no connection.
+ * - `onArrived(input)`: a request whose reply was lost turns out to have been saved.
  */
 export function useForm(options) {
   const { t } = useTranslation();
-  const draft = useDraft(options.draft, options.initial);
+  const draft = useDraft(options.draft, options.initial, options);
+  // The request that the user last looked over, as `{input, values}`.
+  const checked = useRef(null);
   const [problems, setProblems] = useState({});
   // The fields on screen, by name. FormControl registers them.
   const [controls] = useState(() => new Map());
@@ -50,47 +55,44 @@ export function useForm(options) {
     wrong[tops.indexOf(Math.min(...tops))]?.reveal();
   }
 
-  const action = useAction(
-    (input) => options.submit(options.creates ? { ...input, id: draft.takeId() } : input),
-    {
-      success: options.success,
-      onSuccess(result, input) {
-        draft.discard();
-        return options.onSuccess?.(result, input);
-      },
-      onError(error) {
-        // The first attempt was saved, so sending again is knowingly a new record.
-        if (error.code === "id_reused") draft.renewId();
-        if (error.fields) showProblems(error.fields);
-        options.onError?.(error);
-      },
+  const sending = useSending(draft, {
+    ...options,
+    onError(error) {
+      if (error.fields) showProblems(error.fields);
+      options.onError?.(error);
     },
-  );
+  });
 
   /** Shows any problems. Returns the request body, or null. */
   function check() {
-    const { input, fields } = examine(draft.latestValues(), options);
-    action.clearError();
+    const values = draft.latestValues();
+    const { input, fields } = examine(values, options);
+    sending.clear();
     showProblems(fields ?? {});
     if (fields) return null;
     Keyboard.dismiss();
+    checked.current = { input, values };
     return input;
   }
 
+  /** Sends what `check` last passed, whatever has changed on the server since. */
+  const confirm = async () => checked.current !== null && sending.send(checked.current);
+
   async function submit() {
-    const input = check();
-    return input !== null && action.run(input);
+    const isRetry = sending.retryable && checked.current !== null;
+    return (isRetry || check() !== null) && confirm();
   }
 
   function update(changes) {
     draft.update(changes);
+    checked.current = null;
     const changed = Object.keys(changes);
     setProblems((old) => {
       const kept = Object.entries(old).filter(([path]) => !changed.some((n) => within(path, n)));
       return kept.length === Object.keys(old).length ? old : Object.fromEntries(kept);
     });
     // What was changed is a new request, to be reviewed and not just retried.
-    action.clearError();
+    sending.clear();
   }
 
   const say = (problem) => (typeof problem === "string" ? problem : errorText(t, problem));
@@ -102,20 +104,28 @@ export function useForm(options) {
   const homeless = find((path) => ![...controls.keys()].some((name) => within(path, name)));
 
   return {
-    values: draft.values,
+    values: sending.frozen ?? draft.values,
     dirty: draft.dirty,
+    edited: draft.edited,
+    unsaved: draft.unsaved,
+    resume: draft.resume,
+    earlier: sending.earlier,
+    openSaved: sending.openSaved,
+    sendAsNew: sending.forgetEarlier,
+    offline: Boolean(options.offline),
     set: (name, value) => update({ [name]: value }),
     update,
     errorFor: (name) => find((path) => within(path, name)),
-    error: homeless ?? (action.failure?.fields ? null : action.error),
-    retry: action.retry && submit,
-    busy: action.busy,
+    error: homeless ?? sending.error,
+    retry: sending.retryable ? submit : undefined,
+    busy: sending.busy,
     check,
+    confirm,
     submit,
     reset() {
       draft.discard();
       setProblems({});
-      action.clearError();
+      sending.clear();
     },
     controls,
   };

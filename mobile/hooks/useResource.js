@@ -1,7 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useRef, useState, useSyncExternalStore } from "react";
 
 import { loadResource } from "../api/resources";
+import { drawnReply, onDrawnChange } from "../outbox/overlay";
 import { cache } from "../store/userData";
 import { whileVisible } from "../store/visible";
 
@@ -12,10 +13,11 @@ const SLOW = { code: "slow", retryable: true };
 
 /**
  * The data at `address` (from api/; null to load nothing): the saved copy at once, then the
- * server's. It reloads whenever its screen is shown, and on `refreshVisible` while it is.
+ * server's, both as the outbox's waiting steps will leave them. It reloads whenever its screen is
+ * shown, and on `refreshVisible` while it is.
  */
 export function useResource(address) {
-  const data = cache.useValue(address)?.data;
+  const data = useSyncExternalStore(onDrawnChange, () => drawnReply(address));
   const [failure, setFailure] = useState(null);
   const attempts = useRef(0);
 

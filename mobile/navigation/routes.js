@@ -3,6 +3,7 @@ import groups from "../screens/groups/routes";
 import members from "../screens/members/routes";
 import notices from "../screens/notices/routes";
 import operator from "../screens/operator/routes";
+import outbox from "../screens/outbox/routes";
 import payments from "../screens/payments/routes";
 import portions from "../screens/portions/routes";
 import profile from "../screens/profile/routes";
@@ -16,6 +17,7 @@ export const ROUTES = [
   ...fulfilment,
   ...members,
   ...notices,
+  ...outbox,
   ...shop,
   ...profile,
   ...operator,

@@ -1,8 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 
-// A full disk must not break the screen: the value is still in memory and on the server.
 const ignore = () => {};
+
+/** By store, the keys whose latest value is in memory only, because the disk refused it. */
+const useUnwritten = create(() => ({}));
+
+export const useStorageFailed = () =>
+  useUnwritten((stores) => Object.values(stores).some((keys) => keys.length > 0));
 
 function parseRecord(text, version) {
   try {
@@ -27,8 +32,15 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
   const savedKeys = async (start) =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
 
+  function noteWrite(key, written) {
+    const keys = useUnwritten.getState()[name] ?? [];
+    if (keys.includes(key) !== written) return;
+    useUnwritten.setState({ [name]: written ? keys.filter((k) => k !== key) : [...keys, key] });
+  }
+
   function remove(key) {
     sizes.delete(key);
+    noteWrite(key, true);
     useStore.setState(({ [key]: _removed, ...rest }) => rest, true);
     if (prefix) AsyncStorage.removeItem(prefix + key).catch(ignore);
   }
@@ -47,19 +59,33 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
     }
   }
 
-  function set(key, value) {
-    useStore.setState({ [key]: value });
-    if (!prefix) return;
+  async function write(key, value) {
     const text = JSON.stringify({ version, savedAt: Date.now(), value });
-    AsyncStorage.setItem(prefix + key, text).catch(ignore);
+    const writing = AsyncStorage.setItem(prefix + key, text);
     markUsed(key, text.length);
     trim();
+    const written = await writing.then(
+      () => true,
+      () => false,
+    );
+    if (useStore.getState()[key] === value) noteWrite(key, written);
+    return written;
+  }
+
+  /** Resolves once the disk has answered. A write that works is the cue to repeat failed ones. */
+  async function set(key, value) {
+    useStore.setState({ [key]: value });
+    if (!prefix || !(await write(key, value))) return;
+    for (const failed of useUnwritten.getState()[name] ?? []) {
+      write(failed, useStore.getState()[failed]);
+    }
   }
 
   /** Forgets the values in memory and leaves those on disk. */
   function close() {
     prefix = null;
     sizes.clear();
+    useUnwritten.setState({ [name]: [] });
     useStore.setState({}, true);
   }
 
@@ -87,7 +113,10 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
 
   return {
     useValue: (key) => useStore((values) => (key ? values[key] : undefined)),
+    useAll: () => useStore(),
     get: (key) => useStore.getState()[key],
+    all: useStore.getState,
+    subscribe: useStore.subscribe,
     touch: (key) => sizes.has(key) && markUsed(key, sizes.get(key)),
     set,
     remove,

@@ -2,9 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import { cache, choices, drafts } from "./userData";
+import { cache, choices, drafts, outbox } from "./userData";
 
-const USER_DATA = [cache, drafts, choices];
+const USER_DATA = [cache, drafts, outbox, choices];
 
 /** Who is signed in. It is saved, without any token, so that a start with no network works. */
 export const useSession = create(
@@ -36,10 +36,11 @@ export function updateUser(user) {
   if (user.id === currentUserId()) useSession.setState({ user });
 }
 
-/** The server no longer knows us. Drafts stay on disk for the same user's next sign-in. */
+/** The server no longer knows us. What is unsent stays on disk for the same user's next sign-in. */
 export async function expireSession() {
   useSession.setState({ user: null, expired: true });
   drafts.close();
+  outbox.close();
   choices.close();
   await cache.erase();
 }

@@ -24,4 +24,5 @@ export const TABLES = [
   "fulfilments",
   "history",
   "notices",
+  "requests",
 ];

@@ -108,6 +108,8 @@ export const REQUESTS = [
   row("GET /users/me", "none", SIGNED_IN),
   row("PATCH /users/me", "none", SIGNED_IN, withBody({ city: "Addis Ababa" })),
   row("GET /notices", "ready", SIGNED_IN),
+  row("GET /versions", "ready", SIGNED_IN),
+  row("GET /requests/:id", "ready", SIGNED_IN, on("group")),
   row("POST /notices/read", "none", SIGNED_IN),
 
   row(

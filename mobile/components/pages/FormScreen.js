@@ -1,34 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOnline } from "../../hooks/useOnline";
 import ActionError from "../feedback/ActionError";
+import DraftBanner from "../feedback/DraftBanner";
 import Button from "../buttons/Button";
 import ConfirmSheet from "../sheets/ConfirmSheet";
 import Screen from "./Screen";
 
 /**
  * A Screen whose pinned button submits a useForm. `review(input)` gives the ConfirmSheet props of a
- * summary to show first. `footer` is drawn above the button.
+ * summary to show first, if it needs one. `footer` is drawn above the button.
  */
 export default function FormScreen({ form, submitLabel, disabled, review, footer, ...screen }) {
   const { t } = useTranslation();
-  const online = useOnline();
+  const navigation = useNavigation();
+  const canSend = useOnline() || form.offline;
   const [summary, setSummary] = useState(null);
   const [reviewing, setReviewing] = useState(false);
 
   function openReview() {
     const input = form.check();
     if (input === null) return;
-    setSummary(review(input));
+    const next = review(input);
+    if (!next) return form.confirm();
+    setSummary(next);
     setReviewing(true);
   }
 
   // The sheet closes first, so that errors are seen beside their fields and Retry.
   function confirm() {
     setReviewing(false);
-    form.submit();
+    form.confirm();
   }
+
+  const openSaved = () => form.openSaved(() => navigation.goBack());
 
   return (
     <>
@@ -38,12 +45,17 @@ export default function FormScreen({ form, submitLabel, disabled, review, footer
           <>
             {typeof footer === "function" ? footer(data) : footer}
             <ActionError action={{ error: form.error }} />
-            <Button
-              label={form.retry ? t("ui.retry") : submitLabel}
-              busy={form.busy}
-              disabled={disabled || !online}
-              onPress={review && !form.retry ? openReview : () => form.submit()}
-            />
+            <DraftBanner form={form} />
+            {form.earlier?.changed ? (
+              <Button label={t("common.draft.openSaved")} onPress={openSaved} />
+            ) : (
+              <Button
+                label={form.retry ? t("ui.retry") : submitLabel}
+                busy={form.busy}
+                disabled={(disabled && !form.retry) || !canSend}
+                onPress={review && !form.retry ? openReview : () => form.submit()}
+              />
+            )}
           </>
         )}
       />
@@ -51,7 +63,7 @@ export default function FormScreen({ form, submitLabel, disabled, review, footer
         <ConfirmSheet
           {...summary}
           visible={reviewing}
-          disabled={!online}
+          disabled={!canSend}
           onClose={() => setReviewing(false)}
           onConfirm={confirm}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useForm } from "../../hooks/useForm";
 import { useOnline } from "../../hooks/useOnline";
 import { refreshVisible } from "../../store/visible";
+import DraftBanner from "../feedback/DraftBanner";
 import ConfirmSheet from "./ConfirmSheet";
 import { ScrollContext } from "../pages/screenContexts";
 
@@ -19,17 +20,21 @@ export default function ActionSheet({
   ...sheet
 }) {
   const { t } = useTranslation();
-  const online = useOnline();
+  const canSend = useOnline() || options.offline;
   const form = useForm({
     ...options,
     onSuccess(result, input) {
       onClose();
       return options.onSuccess?.(result, input);
     },
+    onArrived: onClose,
   });
+  const choosing = form.earlier?.changed;
   const draw = (part) => (typeof part === "function" ? part(form) : part);
   const failure =
     form.retry && options.creates ? `${form.error} ${t("common.retryIsSafe")}` : form.error;
+
+  const confirmLabel = form.retry ? t("ui.retry") : sheet.confirmLabel;
 
   function close() {
     // The server may have saved what it could not answer.
@@ -42,13 +47,14 @@ export default function ActionSheet({
       {...sheet}
       visible
       rows={draw(rows)}
-      confirmLabel={form.retry ? t("ui.retry") : sheet.confirmLabel}
-      error={online ? failure : t("common.needsConnection")}
+      confirmLabel={choosing ? t("common.draft.openSaved") : confirmLabel}
+      error={canSend ? failure : t("common.needsConnection")}
       busy={form.busy}
-      disabled={disabled || !online}
-      onConfirm={() => form.submit()}
+      disabled={(disabled && !choosing) || !canSend}
+      onConfirm={() => (choosing ? form.openSaved(onClose) : form.submit())}
       onClose={close}
     >
+      <DraftBanner form={form} />
       <ScrollContext value={null}>{draw(children)}</ScrollContext>
     </ConfirmSheet>
   );

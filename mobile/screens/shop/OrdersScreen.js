@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { orderCopies } from "../../api/offline";
 import { myOrdersUrl } from "../../api/orders";
 import EmptyState from "../../components/feedback/EmptyState";
 import ListScreen from "../../components/pages/ListScreen";
-import { useOfflineCopies } from "../../hooks/useOfflineCopies";
 import { usePagedList } from "../../hooks/usePagedList";
 import MeatArt from "./MeatArt";
 import OrderCard from "./OrderCard";
@@ -12,7 +10,6 @@ import OrderCard from "./OrderCard";
 export default function OrdersScreen({ navigation }) {
   const { t } = useTranslation();
   const list = usePagedList(myOrdersUrl());
-  useOfflineCopies(list.items, orderCopies);
   return (
     <ListScreen
       title={t("common.tabs.orders")}

@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { placeOrder } from "../../api/orders";
+import { presetDraft } from "../../hooks/useDraft";
 import { useForm } from "../../hooks/useForm";
 import { useUser } from "../../hooks/useUser";
-import { drafts } from "../../store/userData";
 import {
   bookingDraftKey,
   bookingInput,
@@ -49,13 +49,14 @@ export function useCheckout(item) {
     }),
     creates: true,
     submit: placeOrder,
+    openSaved: (orderId) => navigation.replace("OrderDetail", { orderId }),
     success: t("shop.checkout.placed"),
     onSuccess(order) {
       const orderId = order.id;
       const { method, [`${BOOKING}kind`]: kind } = form.values;
       // Choices that an order does not hold start the drafts of the forms that come next.
-      drafts.set(payDraftKey(order), { edits: { method } });
-      if (!order.fulfilment) drafts.set(bookingDraftKey({ orderId }), { edits: { kind } });
+      presetDraft(payDraftKey(order), { method });
+      if (!order.fulfilment) presetDraft(bookingDraftKey({ orderId }), { kind });
       navigation.replace("OrderDetail", { orderId });
       // Cash is reported once it has changed hands.
       if (method !== "cash") navigation.navigate("Pay", { orderId });

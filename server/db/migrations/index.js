@@ -6,6 +6,7 @@ import { moves } from "./005-moves.js";
 import { messageKeys } from "./006-message-keys.js";
 import { bookings } from "./008-bookings.js";
 import { notices } from "./009-notices.js";
+import { requests } from "./010-requests.js";
 
 /** In order. Each is `(db, columnTypes)` and runs in a transaction. A released one never changes. */
 export const MIGRATIONS = {
@@ -17,4 +18,5 @@ export const MIGRATIONS = {
   "006-message-keys": messageKeys,
   "008-bookings": bookings,
   "009-notices": notices,
+  "010-requests": requests,
 };

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { advanceGroup, editGroup } from "../../../api/groups";
-import { groupCopies, saveCopies } from "../../../api/offline";
 import { useForm } from "../../../hooks/useForm";
 
 /** A form that takes the group to `stage`, or with `correcting` mends what was recorded there. */
@@ -29,11 +28,7 @@ export function useStageForm(
     schema: editGroupSchema,
     submit: (input) => editGroup(group.id, input),
     success: t("groups.progress.corrected"),
-    onSuccess(corrected) {
-      // The status stays, so nothing else would renew the saved cut sheet.
-      saveCopies(groupCopies(corrected));
-      navigation.goBack();
-    },
+    onSuccess: () => navigation.goBack(),
   };
   return useForm({ ...options, ...(correcting ? correction : recording) });
 }

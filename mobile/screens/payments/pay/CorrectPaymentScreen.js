@@ -8,6 +8,7 @@ import FormScreen from "../../../components/pages/FormScreen";
 import Screen from "../../../components/pages/Screen";
 import Text from "../../../components/display/Text";
 import { useResource } from "../../../hooks/useResource";
+import { correctionDraftKey } from "../../../store/receipts";
 import PasteMessage from "./PasteMessage";
 import { shownReference, wordingFor } from "../paymentState";
 import ReceiptField from "../receipts/ReceiptField";
@@ -41,7 +42,7 @@ function Correction({ resource, payment, onDone }) {
   const bill = resource.data;
   const { form, screen, paste, receipt } = useTransfer(bill, {
     corrected: payment,
-    draft: `correct:${payment.id}`,
+    draft: correctionDraftKey(payment),
     initial: {
       amountCents: toDecimal(payment.amountCents),
       method: payment.method,
@@ -50,6 +51,7 @@ function Correction({ resource, payment, onDone }) {
     submit: ({ amountCents, method, reference }) =>
       resubmitContribution(payment.id, { amountCents, method, reference }),
     onDone,
+    onArrived: onDone,
   });
 
   return (

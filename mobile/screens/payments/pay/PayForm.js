@@ -18,7 +18,6 @@ import ReceiptField from "../receipts/ReceiptField";
 import StandingBanners from "../track/StandingBanners";
 import { payDraftKey, usualMethod } from "./transfer";
 import TransferFields from "./TransferFields";
-import { useLostReply } from "./useLostReply";
 import { useTransfer } from "./useTransfer";
 
 export default function PayForm({ resource }) {
@@ -49,15 +48,11 @@ export default function PayForm({ resource }) {
     creates: true,
     submit: submitContribution,
     onDone: leave,
-  });
-
-  useLostReply(bill, {
-    paused: form.busy,
-    onFound(payment) {
-      form.reset();
+    onArrived(payment) {
       setAnother(false);
       setRecovered(payment);
     },
+    openSaved: openRecords,
   });
 
   const standing = (

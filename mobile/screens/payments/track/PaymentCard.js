@@ -12,7 +12,7 @@ import CopyRow from "../../../components/buttons/CopyRow";
 import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
 import { useOnline } from "../../../hooks/useOnline";
-import { queueReceipt, usePhoto } from "../../../store/receipts";
+import { queueReceipt } from "../../../store/receipts";
 import { space } from "../../../theme";
 import { useFormat } from "../../../utils/format";
 import PaymentNotes from "./PaymentNotes";
@@ -23,6 +23,7 @@ import ReceiptUpload from "../receipts/ReceiptUpload";
 import ReceiptViewer from "../receipts/ReceiptViewer";
 import { transferRows } from "../pay/transfer";
 import { usePhotoPicker } from "../receipts/usePhotoPicker";
+import { useWaitingPhoto } from "../receipts/useWaitingPhoto";
 
 /** One of the payer's own payments, with everything that they can do about it. */
 export default function PaymentCard({ payment, bill }) {
@@ -32,7 +33,7 @@ export default function PaymentCard({ payment, bill }) {
   const navigation = useNavigation();
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
-  const photo = usePhoto(payment.id);
+  const photo = useWaitingPhoto(payment.id);
   const picker = usePhotoPicker(payment.id, (picked) => {
     queueReceipt(payment.id, picked);
     close();

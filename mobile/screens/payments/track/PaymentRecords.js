@@ -7,13 +7,11 @@ import Text from "../../../components/display/Text";
 import PaymentCard from "./PaymentCard";
 import { shownReference } from "../paymentState";
 import RefundRow from "./RefundRow";
-import { useLostReply } from "../pay/useLostReply";
 
 /** A payer's own payments and refunds, for a membership or an order. */
 export default function PaymentRecords({ bill }) {
   const { t } = useTranslation();
   const { contributions, refunds } = bill;
-  useLostReply(bill);
 
   return (
     <>

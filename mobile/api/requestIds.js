@@ -1,0 +1,11 @@
+import { get, url, withHeaders } from "./client";
+
+/** Gives an id to the request that `send` starts, so that `wasSaved` can ask about it later. */
+export const sendAs = (id, send) => withHeaders({ "Request-Id": id }, send);
+
+/** Whether the request with this id, in its header or its body, was carried out. */
+export const wasSaved = (id) =>
+  get(url("/requests/:id", { id })).then(
+    ({ saved }) => saved === true,
+    (error) => (error.retryable || error.status === 401 ? Promise.reject(error) : false),
+  );

@@ -1,0 +1,2 @@
+/** The files that call `defineStep`. They load at a start that finds steps waiting. */
+export const STEP_KINDS = [];
