@@ -42,6 +42,10 @@ export const LIMITS = {
   uploadsAtOnce: 48,
   bytesInTransit: 24 * MB,
 
+  // Messages to a closed app, which wait for the next day
+  messagesADayForAMember: 5,
+  messagesADayForAGroup: 120,
+
   // Times
   codeLifetime: 10 * MINUTE,
   tokenLifetime: 15 * MINUTE,
@@ -50,5 +54,7 @@ export const LIMITS = {
   lockWait: 4000,
   statementTime: 10_000,
   shareLinkLifetime: 3 * DAY,
+  messageDelay: 10 * MINUTE,
+  messageLifetime: 14 * DAY,
   unpaidSlotHold: DAY,
 };

@@ -82,3 +82,18 @@ export const TOLD_TO_THE_ACTOR_TOO = [
   "accounts_changed",
   "handover_doubted",
 ];
+
+/** The notices that also go by SMS or e-mail if they stay unread, with the topic of the message. */
+export const MESSAGE_TOPICS = {
+  payment_rejected: "rejected",
+  payment_reversed: "rejected",
+  shortfall_shared: "top_up",
+  accounts_changed: "accounts",
+  shop_accounts_changed: "accounts",
+  day_changed: "day",
+  booking_moved: "day",
+  place_changed: "place",
+  shop_pickup_changed: "place",
+  group_cancelled: "cancelled",
+  group_ready: "ready",
+};

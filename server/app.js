@@ -17,6 +17,7 @@ import { registerOpenApi } from "./http/openapi.js";
 import { notFound } from "./http/refusal.js";
 import { addRoutes } from "./http/routes.js";
 import { serveWebBuild } from "./http/web.js";
+import { startMessages } from "./notices/messages.js";
 import { noticeRoutes } from "./notices/routes.js";
 import { createNoticeWatcher } from "./notices/watcher.js";
 import { paymentRoutes } from "./payments/routes.js";
@@ -85,6 +86,7 @@ export async function buildApp({
   senders,
   rateLimitPerMinute = LIMITS.requestsPerMinute,
   codesPerHour = LIMITS.codesInAllPerHour,
+  smsPerDay = 0,
   limits = LIMITS,
   trustProxy = "loopback",
   corsOrigins = [],
@@ -109,9 +111,11 @@ export async function buildApp({
   if (webDir) await app.register(serveWebBuild, { webDir });
 
   const stopHousekeeping = await startHousekeeping({ db, clock, log: app.log });
+  const stopMessages = startMessages({ db, clock, limits, senders, smsPerDay }, app.log);
   app.addHook("preClose", async () => {
     await noticeWatcher.close();
     await stopHousekeeping();
+    await stopMessages();
   });
   return app;
 }

@@ -62,6 +62,7 @@ export async function serve(db, settings, { onListening } = {}) {
     senders: await createSenders(settings),
     rateLimitPerMinute,
     codesPerHour,
+    smsPerDay: settings.smsPerDay,
     trustProxy,
     corsOrigins,
     webDir: hasWebApp ? settings.webDir : undefined,

@@ -88,6 +88,12 @@ export const SETTINGS = {
     expects: "a whole number above 0",
     read: wholeNumber(1, Number.MAX_SAFE_INTEGER),
   },
+  NOTICE_SMS_PER_DAY: {
+    key: "smsPerDay",
+    help: "Most unread notices sent by SMS in a day, apart from codes; unset sends none",
+    expects: "a whole number",
+    read: wholeNumber(0, Number.MAX_SAFE_INTEGER),
+  },
   RATE_LIMIT_PER_MINUTE: {
     key: "rateLimitPerMinute",
     help: "Requests from one user, or from one address before sign-in",

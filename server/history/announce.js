@@ -1,4 +1,4 @@
-import { NOTICE_TYPES, TOLD_TO_THE_ACTOR_TOO, whoIsTold } from "#rules";
+import { LIMITS, MESSAGE_TOPICS, NOTICE_TYPES, TOLD_TO_THE_ACTOR_TOO, whoIsTold } from "#rules";
 import { encode } from "../db/rows.js";
 
 // `about` says what an event concerns. groups/about.js and orders/about.js make it:
@@ -15,12 +15,13 @@ export async function tell(tx, about, audiences, type, facts = {}) {
     data[name] = facts[name] ?? data[name];
   }
   const { groupId = null, orderId = null } = about;
+  const sendAt = type in MESSAGE_TOPICS ? tx.now + LIMITS.messageDelay : null;
   const userIds = [];
   for (const name of [audiences].flat()) userIds.push(...(await about.audiences[name](tx.db)));
   for (const userId of new Set(userIds)) {
     if (userId === null || (userId === tx.userId && !TOLD_TO_THE_ACTOR_TOO.includes(type)))
       continue;
-    tx.notices.push(encode({ userId, groupId, orderId, type, data, createdAt: tx.now }));
+    tx.notices.push(encode({ userId, groupId, orderId, type, data, sendAt, createdAt: tx.now }));
   }
 }
 
