@@ -68,7 +68,18 @@ async function logo() {
     .replace(/<rect id="background"[^>]*>/, "")
     .replace('viewBox="0 0 120 120"', 'viewBox="-30 -30 180 180"');
   const rounded = full.replace('id="background"', 'rx="26"');
+  // A browser may crop an installed icon to a circle of four fifths.
+  const maskable = foreground.replace('viewBox="-30 -30 180 180"', 'viewBox="-15 -15 150 150"');
+  const [, green] = /<rect id="background"[^>]*fill="([^"]+)"/.exec(full);
+  await sharp(Buffer.from(maskable))
+    .resize(512)
+    .flatten({ background: green })
+    .png({ palette: true })
+    .toFile(asset("../public/icon-maskable.png"));
   const pictures = [
+    ["../public/icon-192.png", full, 192],
+    ["../public/icon-512.png", full, 512],
+    ["splash.png", rounded, 512],
     ["icon.png", full, 1024],
     ["adaptive-icon.png", foreground, 1024],
     ["logo.png", rounded, 240],

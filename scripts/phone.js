@@ -30,7 +30,7 @@ function startExpo(address) {
     cwd: MOBILE,
     stdio: "inherit",
     env: {
-      EXPO_OFFLINE: "1",
+      // Not offline: Expo Go on an iPhone opens only a project whose `expo login` it can check.
       EXPO_NO_TELEMETRY: "1",
       ...process.env,
       EXPO_PUBLIC_API_URL: address,

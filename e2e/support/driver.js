@@ -20,19 +20,33 @@ export function createDriver(page, server) {
   const control = (name, options) =>
     CONTROLS.map((kind) => role(kind, name, options)).reduce((all, one) => all.or(one));
   const field = (label) => role("textbox", label);
-  // A hidden tab or a dismissed toast stays in the page, marked aria-hidden.
-  const inUse = page.locator(':not([aria-hidden="true"] *)');
+  // A hidden tab or a dismissed toast stays in the page, marked aria-hidden. The launch
+  // screen is not yet the app.
+  const inUse = page.locator(':not([aria-hidden="true"] *, #launch *)');
   const text = (content) => page.getByText(content).and(inUse).filter(VISIBLE);
 
   const refuseApi = (route) =>
-    ["xhr", "fetch"].includes(route.request().resourceType())
+    ["xhr", "fetch"].includes(route.request().resourceType()) && !route.request().serviceWorker()
       ? route.abort("internetdisconnected")
       : route.fallback();
 
-  /** A phone holds its code, so the page itself loads even while the API is out of reach. */
+  const isInstalled = () => Boolean(navigator.serviceWorker.controller);
+
+  /** Does what the app would have done while online, with the API kept out of its reach. */
+  async function installLate() {
+    await context.route("**/*", refuseApi);
+    await context.setOffline(false);
+    await page.evaluate(() =>
+      ServiceWorkerContainer.prototype.register.call(navigator.serviceWorker, "/sw.js"),
+    );
+    await page.waitForFunction(isInstalled);
+    await context.setOffline(true);
+    await context.unroute("**/*", refuseApi);
+  }
+
   async function load(navigate) {
     await context.clock.setSystemTime(server.clock.now());
-    if (offline) await context.setOffline(false);
+    if (offline && !(await page.evaluate(isInstalled))) await installLate();
     await navigate();
   }
 
@@ -60,14 +74,16 @@ export function createDriver(page, server) {
         .first()
         .click(),
 
+    /** Waits until the app has saved itself for use offline. */
+    installed: () => page.waitForFunction(isInstalled),
+
+    /** Nothing reaches the network, the page and its code included. */
     async goOffline() {
       offline = true;
-      await context.route("**/*", refuseApi);
       await context.setOffline(true);
     },
     async goOnline() {
       offline = false;
-      await context.unroute("**/*", refuseApi);
       await context.setOffline(false);
     },
 

@@ -15,7 +15,7 @@ const isPageError = (message) =>
 
 /**
  * A test of the built app against a fresh, real server. `body` gets `server` (see server/testing)
- * and `open(client or null, {path, language, timezoneId, width, height, notices, unread})`, which gives a
+ * and `open(client or null, {path, language, timezoneId, width, height, notices, unread, installs})`, which gives a
  * driver on that user's own phone. Any error in a page fails the test.
  */
 export function e2e(name, body, serverOptions) {

@@ -25,7 +25,12 @@ function storageFor(origin, client, { language, notices }) {
   return { cookies, origins: [{ origin, localStorage }] };
 }
 
-/** A browser context the size of a small phone. */
+// Saving the whole app takes a second, which only a test that restarts it offline needs to spend.
+function holdInstallation() {
+  if (navigator.serviceWorker) navigator.serviceWorker.register = () => new Promise(() => {});
+}
+
+/** A browser context the size of a small phone. With `installs`, the app saves itself as it would. */
 export async function createPhone(browser, server, client, options = {}) {
   const { language = "en", notices = true, width = 360, height = 740 } = options;
   const context = await browser.newContext({
@@ -38,5 +43,6 @@ export async function createPhone(browser, server, client, options = {}) {
     storageState: storageFor(server.url, client, { language, notices }),
   });
   context.setDefaultTimeout(WAIT_MS);
+  if (!options.installs) await context.addInitScript(holdInstallation);
   return context;
 }

@@ -2,8 +2,9 @@ import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { useSettings } from "../store/settings";
-import am from "./am";
-import en from "./en";
+import { BUNDLED, fetchWords } from "./words";
+
+const RETRY_MS = 2000;
 
 /** Each language under its own name, so that anyone can find theirs. */
 export const LANGUAGES = [
@@ -14,7 +15,7 @@ export const LANGUAGES = [
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, am: { translation: am } },
+  resources: BUNDLED,
   lng: useSettings.getState().language,
   fallbackLng: "en",
   initAsync: false,
@@ -23,11 +24,21 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-// Screen readers in a browser pick their voice by the page's language.
-i18n.on("languageChanged", (language) =>
-  globalThis.document?.documentElement.setAttribute("lang", language),
-);
+const hasWords = (language) => i18n.hasResourceBundle(language, "translation");
 
-useSettings.subscribe(({ language }) => {
-  if (language !== i18n.language) i18n.changeLanguage(language);
-});
+export async function loadWords(language) {
+  if (hasWords(language)) return;
+  i18n.addResourceBundle(language, "translation", await fetchWords(language));
+}
+
+/** Resolves once the app speaks the language of the settings, however long its words take. */
+export async function speakChosenLanguage() {
+  const chosen = () => useSettings.getState().language;
+  while (!hasWords(chosen()))
+    await loadWords(chosen()).catch(() => new Promise((retry) => setTimeout(retry, RETRY_MS)));
+  if (chosen() !== i18n.language) i18n.changeLanguage(chosen());
+  // Screen readers in a browser pick their voice by the page's language.
+  globalThis.document?.documentElement.setAttribute("lang", chosen());
+}
+
+useSettings.subscribe(speakChosenLanguage);

@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 
 import Screen from "../components/pages/Screen";
+import { reloadIfOutdated } from "../utils/installation";
+import { loadCode } from "../utils/loadCode";
 
 const prefetchers = [];
 
@@ -11,7 +13,7 @@ const prefetchers = [];
 export function lazyScreen(load) {
   let loaded = null;
   const fetchCode = async () => {
-    loaded ??= await load();
+    loaded ??= await loadCode(load);
     return loaded;
   };
   prefetchers.push(fetchCode);
@@ -26,7 +28,8 @@ export function lazyScreen(load) {
         (module) => setState({ module }),
         (error) => {
           const unreachable = error.name === "AsyncRequireError";
-          if (!unreachable) console.error(error);
+          if (unreachable) reloadIfOutdated();
+          else console.error(error);
           setState({ error: { code: unreachable ? "network" : "unexpected" } });
         },
       );

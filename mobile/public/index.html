@@ -1,0 +1,89 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Kircha</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+
+      /* What shows until the script has run, in the colours of theme.js. */
+      #launch {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        overflow: auto;
+        padding: 0 max(20px, 50% - 260px);
+        background: #f9fafb;
+        color: #111827;
+        font: 14px/20px sans-serif;
+      }
+      #launch header {
+        display: flex;
+        align-items: center;
+        gap: 8px;
+        height: 60px;
+        margin-bottom: 8px;
+        font-size: 18px;
+        font-weight: 600;
+      }
+      #launch header img {
+        border-radius: 7px;
+      }
+      #launch article {
+        padding: 16px;
+        border: 1px solid #f3f4f6;
+        border-radius: 16px;
+        background: #ffffff;
+        box-shadow: 0 2px 8px rgba(17, 24, 39, 0.05);
+      }
+      #launch h1 {
+        margin: 2px 0 12px;
+        font-size: 22px;
+        line-height: 30px;
+        overflow-wrap: anywhere;
+      }
+      #launch dl {
+        display: grid;
+        grid-template-columns: 1fr fit-content(62%);
+        gap: 10px 12px;
+        margin: 0;
+      }
+      #launch p,
+      #launch dt {
+        margin: 0;
+        color: #666d7b;
+      }
+      #launch dd {
+        margin: 0;
+        font-weight: 600;
+        text-align: right;
+      }
+      #launch progress {
+        width: 100%;
+        margin-top: 16px;
+        accent-color: #047857;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="launch">
+      <header><img src="/favicon.ico" width="32" height="32" alt="" />Kircha · ቅርጫ</header>
+      <!-- invitation -->
+      <progress aria-label="Kircha"></progress>
+      <noscript>Kircha needs JavaScript. ቅርጫ ጃቫስክሪፕት ያስፈልገዋል።</noscript>
+    </div>
+    <div id="root"></div>
+  </body>
+</html>
