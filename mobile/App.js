@@ -1,19 +1,26 @@
-import "./locales";
-
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { watchConnection } from "./api/reachability";
-import ToastHost from "./components/feedback/ToastHost";
+import { speakChosenLanguage } from "./locales";
 import AppNavigator from "./navigation/AppNavigator";
 import AuthNavigator from "./navigation/AuthNavigator";
-import { holdLinks } from "./navigation/linking";
+import { isAtRest } from "./navigation/navigationRef";
+import { findPlace, watchPlace } from "./navigation/resume";
 import { restoreSession, useSession } from "./store/session";
 import { useSettings } from "./store/settings";
 import { colors, MAX_WIDTH } from "./theme";
 import { useAppFonts } from "./utils/fonts";
+import { watchUpdates } from "./utils/installation";
+import { hideLaunchScreen } from "./utils/launchScreen";
+
+/** Storage that cannot be read leaves the app as if newly installed. */
+async function restore() {
+  await Promise.allSettled([useSettings.persist.rehydrate(), restoreSession()]);
+  await Promise.allSettled([speakChosenLanguage(), findPlace()]);
+}
 
 export default function App() {
   const fontsReady = useAppFonts();
@@ -22,12 +29,10 @@ export default function App() {
   const named = useSession(({ user }) => Boolean(user?.displayName));
 
   useEffect(watchConnection, []);
-  useEffect(holdLinks, []);
+  useEffect(watchPlace, []);
+  useEffect(() => watchUpdates(isAtRest), []);
   useEffect(() => {
-    // Storage that cannot be read leaves the app as if newly installed.
-    Promise.allSettled([useSettings.persist.rehydrate(), restoreSession()]).then(() =>
-      setRestored(true),
-    );
+    restore().then(() => setRestored(true));
   }, []);
 
   return (
@@ -36,8 +41,11 @@ export default function App() {
       <View style={styles.column}>
         {fontsReady &&
           restored &&
-          (named ? <AppNavigator /> : <AuthNavigator signedIn={signedIn} />)}
-        <ToastHost />
+          (named ? (
+            <AppNavigator onReady={hideLaunchScreen} />
+          ) : (
+            <AuthNavigator signedIn={signedIn} onReady={hideLaunchScreen} />
+          ))}
       </View>
     </SafeAreaProvider>
   );

@@ -1,14 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { Linking, Share } from "react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Share } from "react-native";
 
 import { forgetTokens } from "./api/client";
-import App from "./App";
 import { linking } from "./navigation/linking";
 import { ROUTES } from "./navigation/routes";
 import { readCredential, saveCredential } from "./store/credential";
-import { answerRequests, currentRoute, reply, settle, signIn, toasts, USER } from "./testing";
+import { currentRoute, reply, settle, signIn, toasts, USER } from "./testing";
+import { launch, NEVER, notices } from "./testing/launch";
 import { shareText } from "./utils/share";
 
 jest.mock("./utils/fonts", () => ({
@@ -16,7 +16,6 @@ jest.mock("./utils/fonts", () => ({
   useAppFonts: () => true,
 }));
 
-const NEVER = () => new Promise(() => {});
 const FUNDED = {
   id: 1,
   type: "group_funded",
@@ -25,22 +24,6 @@ const FUNDED = {
   read: false,
   createdAt: "2027-01-04T06:00:00Z",
 };
-const notices = (items) => ({ items, nextCursor: null, marker: "m", unreadCount: items.length });
-
-async function launch(link, replies) {
-  Linking.getInitialURL.mockResolvedValue(link);
-  const server = answerRequests({
-    "GET /auth/options": { phone: true, email: false },
-    "GET /groups": { items: [], nextCursor: null },
-    "GET /notices": notices([]),
-    "GET /notices?after=m": NEVER,
-    "PATCH /users/me": ({ body }) => ({ ...USER, ...body }),
-    ...replies,
-  });
-  render(<App />);
-  await settle();
-  return server;
-}
 
 test("screens have their own names and addresses", () => {
   expect(new Set(ROUTES.map(({ name }) => name)).size).toBe(ROUTES.length);
@@ -63,7 +46,9 @@ test("signing in opens the waiting link, and only the keychain gets the credenti
   fireEvent.changeText(await screen.findByLabelText("6-digit code"), "012 345");
 
   expect(await screen.findByText("No past groups yet")).toBeOnTheScreen();
-  expect(server.sent("POST /auth/verify")).toEqual([{ contact: "+251911000001", code: "012345" }]);
+  expect(server.sent("POST /auth/verify")).toEqual([
+    { contact: "+251911000001", code: "012345", id: expect.any(String) },
+  ]);
   expect(await readCredential()).toBe("refresh-9");
   const saved = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(saved)).not.toMatch(/bearer-9|refresh-9/);

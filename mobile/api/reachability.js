@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 
 import { setOnline } from "../store/connection";
 import { API_URL } from "./address";
@@ -40,8 +41,15 @@ export function watchConnection() {
     if (isConnected && isInternetReachable === false) checkReachable();
     else if (typeof isInternetReachable === "boolean") setOnline(isInternetReachable);
   });
+  // On iOS netinfo reports nothing of what happened while the app was away.
+  const returns = AppState.addEventListener("change", (state) => {
+    if (state !== "active") return;
+    NetInfo.refresh();
+    checkReachable();
+  });
   return () => {
     unsubscribe();
+    returns?.remove();
     clearTimeout(recheck);
   };
 }

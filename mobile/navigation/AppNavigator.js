@@ -1,18 +1,21 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLiveUpdates } from "../screens/notices/useLiveUpdates";
 import { useOnline } from "../hooks/useOnline";
 import { startReceiptUploads } from "../store/receipts";
 import { navigationTheme } from "../theme";
+import { install } from "../utils/installation";
 import { lazyScreen, prefetchScreens } from "./lazyScreen";
 import { linking } from "./linking";
 import { navigationRef } from "./navigationRef";
+import { placeReached, resumedState } from "./resume";
 import { ROUTES } from "./routes";
 import StackPlace from "./StackPlace";
 import TabNavigator from "./TabNavigator";
+import { withToasts } from "./withToasts";
 
 const Stack = createNativeStackNavigator();
 const SCREENS = ROUTES.map((route) => ({ ...route, component: lazyScreen(route.load) }));
@@ -20,15 +23,16 @@ const SCREENS = ROUTES.map((route) => ({ ...route, component: lazyScreen(route.l
 // Long enough for the first screen to have the connection to itself.
 const PREFETCH_DELAY_MS = 1000;
 
-export default function AppNavigator() {
+export default function AppNavigator({ onReady }) {
   const { t } = useTranslation();
   const online = useOnline();
+  const [initialState] = useState(resumedState);
   useLiveUpdates();
   useEffect(startReceiptUploads, []);
 
   useEffect(() => {
     if (!online) return;
-    const timer = setTimeout(prefetchScreens, PREFETCH_DELAY_MS);
+    const timer = setTimeout(() => prefetchScreens().then(install), PREFETCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [online]);
 
@@ -38,10 +42,15 @@ export default function AppNavigator() {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={initialState}
+      onReady={() => {
+        placeReached();
+        onReady();
+      }}
       theme={navigationTheme}
       documentTitle={{ formatter }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator layout={withToasts} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {SCREENS.map(({ name, title, component }) => (
           <Stack.Screen

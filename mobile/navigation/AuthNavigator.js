@@ -9,6 +9,7 @@ import WelcomeScreen from "../screens/auth/WelcomeScreen";
 import { awaitedContact } from "../store/settings";
 import { navigationTheme } from "../theme";
 import StackPlace from "./StackPlace";
+import { withToasts } from "./withToasts";
 
 const Stack = createNativeStackNavigator();
 
@@ -20,16 +21,17 @@ function resumedState() {
 }
 
 /** Sign-in has no addresses of its own, so that the link that led here opens after it. */
-export default function AuthNavigator({ signedIn }) {
+export default function AuthNavigator({ signedIn, onReady }) {
   const { t } = useTranslation();
   const [initialState] = useState(resumedState);
   return (
     <NavigationContainer
       theme={navigationTheme}
       initialState={initialState}
+      onReady={onReady}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator layout={withToasts} screenOptions={{ headerShown: false }}>
         {signedIn ? (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         ) : (

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
+import { PlaceContext } from "../components/pages/screenContexts";
 import TabBar from "../components/tabs/TabBar";
 import HomeScreen from "../screens/groups/HomeScreen";
 import { lazyScreen } from "./lazyScreen";
 import ScreenBoundary from "./ScreenBoundary";
 
 const Tab = createBottomTabNavigator();
+const OVER_TABS = { overTabs: true };
 
 const TABS = [
   {
@@ -41,7 +43,11 @@ export default function TabNavigator() {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => (
+        <PlaceContext value={OVER_TABS}>
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </PlaceContext>
+      )}
     >
       {TABS.map(({ name, title, icons, component }) => (
         <Tab.Screen

@@ -1,20 +1,6 @@
-import { Linking } from "react-native";
-
 import { API_URL } from "../api/address";
+import { waitingLink } from "../store/link";
 import { ROUTES } from "./routes";
-
-// The link that a phone is yet to open. It waits here through sign-in, and is used once.
-let waitingLink = null;
-let navigatorListening = false;
-
-/** Keeps links that arrive while nobody is signed in. Returns the function that stops it. */
-export function holdLinks() {
-  waitingLink = Linking.getInitialURL();
-  const subscription = Linking.addEventListener("url", ({ url }) => {
-    if (!navigatorListening) waitingLink = url;
-  });
-  return () => subscription?.remove();
-}
 
 export const linking = {
   prefixes: ["kircha://", API_URL].filter(Boolean),
@@ -38,15 +24,6 @@ export const linking = {
       ),
     },
   },
-  // A browser keeps the link in its address bar, and React Navigation calls neither of these there.
-  getInitialURL: () => waitingLink,
-  subscribe(listener) {
-    waitingLink = null;
-    navigatorListening = true;
-    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
-    return () => {
-      navigatorListening = false;
-      subscription?.remove();
-    };
-  },
+  // A browser keeps the link in its address bar, and React Navigation does not call this there.
+  getInitialURL: waitingLink,
 };

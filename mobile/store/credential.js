@@ -1,12 +1,27 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "kircha.refreshToken";
+import { ApiError } from "../api/ApiError";
 
-// Some phones' keystores fail. Their owners then sign in at every start, and are not locked out.
+const KEY = "kircha.refreshToken";
+const RETRY_DELAYS_MS = [100, 400];
+
+// Some phones' keystores cannot save. Their owners then sign in at every start, and are not locked out.
 let held = null;
 const ignore = () => null;
 
-export const readCredential = async () => held ?? SecureStore.getItemAsync(KEY).catch(ignore);
+/**
+ * The credential, or null if there is none. A keystore can be busy or locked for a moment, which
+ * says nothing of the session, so that fails like a lost connection and can be tried again.
+ */
+export async function readCredential(attempt = 0) {
+  try {
+    return held ?? (await SecureStore.getItemAsync(KEY));
+  } catch {
+    if (attempt === RETRY_DELAYS_MS.length) throw new ApiError({ code: "keystore" });
+    await new Promise((retry) => setTimeout(retry, RETRY_DELAYS_MS[attempt]));
+    return readCredential(attempt + 1);
+  }
+}
 
 export function saveCredential(refreshToken) {
   held = refreshToken;

@@ -1,10 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import { newId } from "../utils/newId";
+
+const phoneLanguage = () =>
+  getLocales().find(({ languageCode }) => ["en", "am"].includes(languageCode))?.languageCode ??
+  "en";
+
 /** Settings of the phone itself, which apply before anyone signs in. */
 export const useSettings = create(
-  persist(() => ({ language: "en", codeSent: null }), {
+  persist(() => ({ language: phoneLanguage(), codeSent: null }), {
     name: "kircha:settings",
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
@@ -16,9 +23,12 @@ const CODE_WAIT_MS = 10 * 60_000;
 
 export const setLanguage = (language) => useSettings.setState({ language });
 
-/** Remembers whom a sign-in code was just sent to; null forgets. */
+/**
+ * Remembers whom a sign-in code was just sent to; null forgets. With the same `id`, the server
+ * takes a code again whose first reply was lost.
+ */
 export const awaitCode = (contact) =>
-  useSettings.setState({ codeSent: contact && { contact, at: Date.now() } });
+  useSettings.setState({ codeSent: contact && { contact, at: Date.now(), id: newId() } });
 
 export function awaitedContact() {
   const { codeSent } = useSettings.getState();

@@ -11,7 +11,11 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
+jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "en" }]) }));
 
 jest.mock("expo-crypto", () => ({
   getRandomValues: (array) => require("node:crypto").randomFillSync(array),
@@ -25,7 +29,7 @@ jest.mock("expo-secure-store", () => {
     return key;
   };
   return {
-    getItemAsync: async (key) => items.get(checked(key)) ?? null,
+    getItemAsync: jest.fn(async (key) => items.get(checked(key)) ?? null),
     setItemAsync: jest.fn(async (key, value) => void items.set(checked(key, value), value)),
     deleteItemAsync: async (key) => void items.delete(checked(key)),
   };

@@ -1,13 +1,18 @@
+import { useEffect } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
-import { space, TOUCH } from "../../theme";
-import toastConfig from "./toastConfig";
+import { carryToast } from "../../utils/toast";
+import { toastConfig } from "./toastConfig";
 
-// Under the header, so that Back stays in reach.
-const CLEAR_OF_HEADER = TOUCH + space.md;
+const CONFIGS = { wide: toastConfig({}), besideBack: toastConfig({ besideBack: true }) };
 
-export default function ToastHost() {
+/**
+ * Toasts take the place of a screen's title, so that they cover none of its content. A sheet lies
+ * over everything, and so has a host of its own, which hands its toast down when it closes.
+ */
+export default function ToastHost({ besideBack }) {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + CLEAR_OF_HEADER} />;
+  useEffect(carryToast, []);
+  return <Toast config={besideBack ? CONFIGS.besideBack : CONFIGS.wide} topOffset={insets.top} />;
 }

@@ -11,9 +11,22 @@ const LENGTH = 6;
 const CELLS = Array.from({ length: LENGTH }, (_, index) => index);
 const WHOLE_CODE = /(?:^|\D)(\d{3})[\s-]?(\d{3})(?!\d)/;
 
-/** A pasted message may hold other numbers, so six digits that stand alone win over the rest. */
-function digitsOf(text) {
-  const whole = WHOLE_CODE.exec(text);
+/** What was put into `before` to give `text`. The caret is most likely at the end. */
+function inserted(before, text) {
+  for (let at = before.length; at >= 0; at -= 1) {
+    const [head, tail] = [before.slice(0, at), before.slice(at)];
+    if (text.startsWith(head) && text.endsWith(tail))
+      return text.slice(at, text.length - tail.length);
+  }
+  return text;
+}
+
+/**
+ * A pasted code replaces what was there. A pasted message may hold other numbers, so six digits
+ * that stand alone win over the rest.
+ */
+function digitsOf(text, before) {
+  const whole = WHOLE_CODE.exec(inserted(before, text)) ?? WHOLE_CODE.exec(text);
   return whole ? whole[1] + whole[2] : text.replace(/\D/g, "").slice(0, LENGTH);
 }
 
@@ -33,7 +46,7 @@ export default function CodeField({
   const activeCell = Math.min(value.length, LENGTH - 1);
 
   function change(text) {
-    const code = digitsOf(plainLine(text));
+    const code = digitsOf(plainLine(text), value);
     onChangeText(code);
     if (code.length === LENGTH && code !== value) onComplete?.(code);
   }

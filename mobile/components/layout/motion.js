@@ -1,26 +1,28 @@
-// All of the app's motion. Reanimated skips it when the phone is set to reduce motion.
-import { useEffect } from "react";
+// All of the app's motion. It is skipped when the phone is set to reduce motion.
 import { Pressable } from "react-native";
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withSpring,
-  withTiming,
 } from "react-native-reanimated";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { damping: 18, stiffness: 320, mass: 0.6 };
 
+// An animation can be dropped or halted when the app is put away. So the view's own style is its
+// final one, and even the first frame can be read.
+const entrance = (from) => ({
+  animationName: { from: { opacity: 0.6, ...from } },
+  animationDuration: 220,
+  animationTimingFunction: "ease-out",
+});
+const FADE = entrance();
+const RISE = entrance({ transform: [{ translateY: 12 }] });
+
 export function FadeIn({ rise = true, style, ...props }) {
-  const shown = useSharedValue(0);
-  useEffect(() => {
-    shown.set(withTiming(1, { duration: 220 }));
-  }, [shown]);
-  const entrance = useAnimatedStyle(() => ({
-    opacity: shown.get(),
-    transform: [{ translateY: rise ? 12 * (1 - shown.get()) : 0 }],
-  }));
-  return <Animated.View style={[style, entrance]} {...props} />;
+  const still = useReducedMotion();
+  return <Animated.View style={[style, !still && (rise ? RISE : FADE)]} {...props} />;
 }
 
 export function PressScale({ style, ...props }) {

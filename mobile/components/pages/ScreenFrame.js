@@ -26,17 +26,21 @@ export default function ScreenFrame({ title, header, headerRight, top, footer, c
   if (place.nested) return <View style={styles.page}>{content}</View>;
 
   const onStack = place.title !== undefined;
+  const bottom = place.overTabs ? 0 : insets.bottom;
   const heading = title ?? place.title;
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // The room that is kept for the home bar goes under the keyboard.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
       <View style={[styles.fill, { paddingTop: insets.top }]}>
         {header ??
           (heading ? <ScreenHeader title={heading} back={onStack} right={headerRight} /> : null)}
         <OfflineBanner />
         {content}
       </View>
-      {onStack && <View style={[footer && styles.underFooter, { height: insets.bottom }]} />}
+      {bottom > 0 && (
+        <View testID="home-bar" style={[footer && styles.underFooter, { height: bottom }]} />
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -2,7 +2,7 @@ import { createContext } from "react";
 
 /**
  * Where a screen is drawn: `{title}` on the stack, `{nested: true}` inside another screen's
- * frame, and neither at the root of a tab.
+ * frame, `{overTabs: true}` at the root of a tab, and none of these before sign-in.
  */
 export const PlaceContext = createContext({});
 

@@ -2,8 +2,10 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useEntered } from "../../hooks/useEntered";
+import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { colors, MAX_WIDTH, radius, space } from "../../theme";
 import IconButton from "../buttons/IconButton";
+import ToastHost from "../feedback/ToastHost";
 import { FadeIn } from "../layout/motion";
 import Row from "../layout/Row";
 import Stack from "../layout/Stack";
@@ -17,6 +19,8 @@ function OpenSheet({ onClose, title, children, footer, scroll = true, testID }) 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const entered = useEntered();
+  // Above a small phone's keyboard every point counts, and the home bar is under it.
+  const typing = useKeyboardShown();
 
   return (
     <Modal
@@ -29,13 +33,13 @@ function OpenSheet({ onClose, title, children, footer, scroll = true, testID }) 
       {/* Android draws edge to edge and no longer resizes the window, so both systems pad. */}
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.holder, { paddingTop: insets.top + space.xxl }]}
+        style={[styles.holder, { paddingTop: insets.top + (typing ? 0 : space.xxl) }]}
       >
         {entered && (
           <FadeIn
             accessibilityViewIsModal
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, { paddingBottom: insets.bottom }]}
+            style={[styles.sheet, { paddingBottom: typing ? 0 : insets.bottom }]}
             testID={testID}
           >
             <Row style={styles.header}>
@@ -68,6 +72,11 @@ function OpenSheet({ onClose, title, children, footer, scroll = true, testID }) 
       <FadeIn rise={false} style={styles.backdrop}>
         {entered && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />}
       </FadeIn>
+      {entered && (
+        <View style={styles.toasts}>
+          <ToastHost />
+        </View>
+      )}
     </Modal>
   );
 }
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.overlay },
+  toasts: { position: "absolute", inset: 0, zIndex: 2, pointerEvents: "box-none" },
   holder: { flex: 1, zIndex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,

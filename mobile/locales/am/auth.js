@@ -3,6 +3,7 @@ export default {
   headline: "አብረን እንግዛ፣ በእኩል እንካፈል።",
   pitch: "ለበሬ፣ ለፍየል ወይም ለበግ ገንዘብ ያዋጡ፤ እያንዳንዱን ብር እና ኪሎ ይከታተሉ።",
   expired: "ከመለያዎ ወጥተዋል። ለመቀጠል እንደገና ይግቡ፤ የጻፉት አልጠፋም።",
+  shareWaits: "አንድ ድርሻ ለእርስዎ እየተላለፈ ነው። ለማየት ይግቡ።",
   kind: { phone: "ስልክ", email: "ኢሜይል" },
   contact: { phone: "ስልክ ቁጥር", email: "የኢሜይል አድራሻ" },
   example: { phone: "0911 234 567", email: "name@example.org" },

@@ -3,6 +3,7 @@ export default {
   headline: "Buy together. Share fairly.",
   pitch: "Pool money for an ox, goat or sheep, and see every birr and every kilo.",
   expired: "You were signed out. Sign in again to carry on; what you typed is kept.",
+  shareWaits: "A share is being passed to you. Sign in to see it.",
   kind: { phone: "Phone", email: "E-mail" },
   contact: { phone: "Phone number", email: "E-mail address" },
   example: { phone: "0911 234 567", email: "name@example.org" },

@@ -12,6 +12,10 @@ export default {
   notices: "Show notices",
   noticesHint: "A short message while the app is open, when a payment or group changes.",
   signOut: "Sign out",
+  everywhere: "Sign out everywhere",
+  everywhereTitle: "Sign out everywhere?",
+  everywhereMessage:
+    "Use this if a phone is lost. Every phone is signed out, this one too, and needs a new code to come back.",
   signOutTitle: "Sign out?",
   signOutMessage:
     "Saved data and unsent forms are removed from this phone. Your groups and payments stay in your account.",

@@ -10,9 +10,9 @@ import PillSwitch from "../../components/tabs/PillSwitch";
 import { useForm } from "../../hooks/useForm";
 import { useOnline } from "../../hooks/useOnline";
 import { useSession } from "../../store/session";
-import { awaitedContact } from "../../store/settings";
+import { useSettings } from "../../store/settings";
 import BrandBar from "./BrandBar";
-import Hero from "./Hero";
+import Greeting from "./Greeting";
 
 const KINDS = ["phone", "email"];
 
@@ -34,12 +34,13 @@ export default function SignInScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const expired = useSession((state) => state.expired);
   const offered = useOfferedKinds();
-  const [chosen, setChosen] = useState("phone");
+  const lastContact = useSettings(({ codeSent }) => codeSent?.contact ?? "");
+  const [chosen, setChosen] = useState(lastContact.includes("@") ? "email" : "phone");
   const kind = offered.includes(chosen) ? chosen : (offered[0] ?? chosen);
 
   const form = useForm({
     // Coming back from the code screen to mend a digit finds the number still there.
-    initial: { contact: awaitedContact() ?? "" },
+    initial: { contact: lastContact },
     toInput: ({ contact }) => ({ contact, language: i18n.language }),
     schema: requestCodeSchema,
     submit: requestCode,
@@ -49,7 +50,7 @@ export default function SignInScreen({ navigation }) {
   return (
     <FormScreen form={form} header={<BrandBar />} submitLabel={t("auth.sendCode")}>
       {expired ? <Banner tone="info" message={t("auth.expired")} /> : null}
-      <Hero />
+      <Greeting />
       {offered.length > 1 && (
         <PillSwitch
           options={offered.map((value) => ({ value, label: t(`auth.kind.${value}`) }))}

@@ -1,12 +1,9 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { signOut } from "../../api/auth";
 import { meUrl } from "../../api/users";
 import Avatar from "../../components/art/Avatar";
-import Button from "../../components/buttons/Button";
 import Card from "../../components/layout/Card";
-import ConfirmSheet from "../../components/sheets/ConfirmSheet";
 import Divider from "../../components/layout/Divider";
 import ListRow from "../../components/layout/ListRow";
 import Row from "../../components/layout/Row";
@@ -14,25 +11,19 @@ import Screen from "../../components/pages/Screen";
 import Stack from "../../components/layout/Stack";
 import SwitchRow from "../../components/fields/SwitchRow";
 import Text from "../../components/display/Text";
-import { useAction } from "../../hooks/useAction";
 import { useNoticeChoice } from "../notices/useNoticeChoice";
 import { useResource } from "../../hooks/useResource";
 import { useUser } from "../../hooks/useUser";
 import { updateUser } from "../../store/session";
 import { useFormat } from "../../utils/format";
 import LanguageSwitch from "./LanguageSwitch";
+import SignOut from "./SignOut";
 
 export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const user = useUser();
   const notices = useNoticeChoice();
-  const [leaving, setLeaving] = useState(false);
-  // Home first, so that a browser's address does not send the next user to Profile.
-  const leave = useAction(() => {
-    navigation.navigate("Home");
-    return signOut();
-  });
 
   // The role can change on the server, and the name on another phone.
   const latest = useResource(meUrl()).data;
@@ -91,23 +82,7 @@ export default function ProfileScreen({ navigation }) {
           onChange={notices.choose}
         />
       </Card>
-      <Button
-        variant="dangerQuiet"
-        icon="log-out-outline"
-        label={t("profile.signOut")}
-        onPress={() => setLeaving(true)}
-      />
-      <ConfirmSheet
-        danger
-        visible={leaving}
-        title={t("profile.signOutTitle")}
-        message={t("profile.signOutMessage")}
-        confirmLabel={t("profile.signOut")}
-        busy={leave.busy}
-        error={leave.error}
-        onConfirm={() => leave.run()}
-        onClose={() => setLeaving(false)}
-      />
+      <SignOut />
     </Screen>
   );
 }
