@@ -6,6 +6,7 @@ export const billUrl = ({ membershipId, orderId }) =>
   membershipId
     ? url("/memberships/:id", { id: membershipId })
     : url("/orders/:id", { id: orderId });
+export const earlierPaymentsUrl = (id) => url("/memberships/:id/earlier-payments", { id });
 export const groupPaymentsUrl = (id) => url("/groups/:id/payments", { id });
 export const statementUrl = (id) => url("/groups/:id/statement", { id });
 export const referencesUrl = (reference) => url("/references", { reference });
@@ -23,6 +24,9 @@ export const freeReference = act("free");
 
 export const recordRefund = (input) => post("/refunds", input);
 export const voidRefund = (id, input) => post(url("/refunds/:id/void", { id }), input);
+
+export const moveMoney = (id, input) => post(url("/memberships/:id/move", { id }), input);
+export const voidMove = (id, input) => post(url("/moves/:id/void", { id }), input);
 
 export const uploadReceipt = (id, base64, onProgress) =>
   withReceiptPart(id, base64, (part) => {

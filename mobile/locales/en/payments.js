@@ -21,6 +21,8 @@ export default {
     retracted: "Taken back",
     refunded: "Refunded",
     voided: "Voided",
+    freed: "Freed by staff",
+    moved: "Moved",
   },
   field: { amount: "Amount", method: "Method", reference: "Reference" },
   balance: {
@@ -33,14 +35,18 @@ export default {
     owed: "Total owed",
     paid: "Paid",
     pending: "Pending",
+    payBack: "To pay back",
+    toSettle: "Paid before the cancellation",
   },
   charge: {
     shares_one: "{{count}} share: {{amount}}",
     shares_other: "{{count}} shares: {{amount}}",
     delivery: "Delivery: {{amount}}",
-    top_up: "Top-up for the shortfall: {{amount}}",
-    credit: "Your part of the surplus: {{amount}}",
     order: "Order total: {{amount}}",
+    top_up: "Top-up: {{amount}}",
+    credit: "Less, from the surplus: {{amount}}",
+    movedIn: "Paid by other shares: {{amount}}",
+    movedOut: "Moved to other shares: {{amount}}",
   },
   standing: {
     pending: "{{amount}} is waiting for the organizer",
@@ -56,6 +62,12 @@ export default {
     groupCancelled: "This group is cancelled",
     orderCancelled: "This order is cancelled",
     sendNoMore: "Send no more money. Report anything that you already sent, to have it refunded.",
+    payBack:
+      "{{amount}} was refunded or moved for a payment that no longer counts. Return it to the organizer, and report that here.",
+    payBack_shop:
+      "{{amount}} was refunded for a payment that no longer counts. Return it to the shop, and report that here.",
+    collected:
+      "You collected your meat before that. Agree with the organizer whether anything comes back.",
   },
   pay: {
     title: "Pay",
@@ -87,6 +99,7 @@ export default {
     short_shop: "This leaves {{amount}} to pay. The order waits until that arrives too.",
     over: "This is {{amount}} more than you owe. The extra will be due back to you.",
     refunded: "Once confirmed, this will be due back to you.",
+    shortTopUp: "This leaves {{amount}} to pay.",
   },
   reference: {
     where: "The transaction number in the bank's message, or its receipt link.",
@@ -168,6 +181,9 @@ export default {
     selfConfirmed_shop: "You confirmed this yourself.",
     refundDue: "Marked for refund.",
     voided: "Voided: {{reason}}",
+    freed: "Kircha staff freed this reference",
+    earlier: "From {{name}}, who held the share then.",
+    earlierRefund: "To {{name}}, who held the share then.",
   },
   correct: {
     title: "Correct payment",
@@ -207,7 +223,7 @@ export default {
     pending: "Reported, not yet confirmed",
     refundsDue: "Refunds due",
     purchase: "The purchase",
-    shareMoney: "Share money\n{{shares}} × {{price}}",
+    shareMoney: "Share money",
     surplus: "Surplus",
     shortfall: "Shortfall",
     even: "Difference",
@@ -217,9 +233,14 @@ export default {
       surplus: "It goes back to members by shares, to the santim.",
       shortfall: "Members top it up by shares, to the santim. Nobody's meat changes.",
       even: "The share money covered the purchase exactly.",
+      cancelledLate:
+        "The group was cancelled after this was spent. Payments are marked for refund, but the organizer may no longer hold the money. Whoever has collected meat settles that with the organizer.",
+      expected:
+        "The animal is expected to cost {{amount}}. Members top that up by shares, until the real price replaces it.",
+      expectedWaits:
+        "The animal is expected to cost {{amount}}. That top-up is owed again once the group is funded.",
     },
     members: "Members",
-    you: "{{name}} (you)",
     paid: "Paid {{amount}}",
     left: "No longer a member",
     topUp: "Top-up {{amount}}",
@@ -228,6 +249,22 @@ export default {
     getsBack: "Refund due",
     settled: "Settled",
     toReturn: "The organizer has to return",
+    animal: "The animal",
+    shares: "{{shares}} shares of {{price}}",
+    income: "Other income",
+    deliveryFees: "Delivery fees, kept for delivering",
+    delivery: "Delivery {{amount}}",
+    movedIn: "Including {{amount}} from other shares",
+    movedOut: "After {{amount}} went to other shares",
+    collected: "Has the meat",
+    handedOver: "Meat handed over to",
+    people_one: "{{count}} member",
+    people_other: "{{count}} members",
   },
   history,
+  earlier: {
+    title: "This share is not yours now",
+    kept: "What you paid stays on the share. Only you and those who run the group see its references and receipts.",
+    none: "You made no payment on it.",
+  },
 };

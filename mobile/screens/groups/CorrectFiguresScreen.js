@@ -1,29 +1,29 @@
-import { hasReached } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import EmptyState from "../../components/feedback/EmptyState";
-import Screen from "../../components/pages/Screen";
 import Permitted from "../../components/pages/Permitted";
+import Screen from "../../components/pages/Screen";
+import { permissionsOf } from "../../hooks/usePermissions";
+import { useUser } from "../../hooks/useUser";
 import ButcheringForm from "./progress/ButcheringForm";
+import { CORRECTIONS } from "./progress/figures";
+import LiveWeightForm from "./progress/LiveWeightForm";
 import PurchaseForm from "./progress/PurchaseForm";
+
+const FORMS = { purchased: PurchaseForm, animal: LiveWeightForm, butchered: ButcheringForm };
 
 export default function CorrectFiguresScreen({ route }) {
   const { t } = useTranslation();
-  const [stage, Form] =
-    route.params.stage === "butchered"
-      ? ["butchered", ButcheringForm]
-      : ["purchased", PurchaseForm];
+  const user = useUser();
+  const part = Object.keys(FORMS).find((name) => name === route.params.stage) ?? "purchased";
+  const Form = FORMS[part];
 
   function draw(resource) {
-    const { status, firstHandoverAt } = resource.data;
-    if (hasReached(status, stage) && !firstHandoverAt)
-      return <Form resource={resource} correcting />;
+    const problem = permissionsOf(user, resource.data).whyNot(CORRECTIONS[part]);
+    if (!problem) return <Form resource={resource} correcting />;
     return (
       <Screen resource={resource}>
-        <EmptyState
-          icon="lock-closed-outline"
-          title={t(firstHandoverAt ? "errors.handover_started" : "errors.wrong_stage")}
-        />
+        <EmptyState icon="lock-closed-outline" title={t(`errors.${problem}`)} />
       </Screen>
     );
   }

@@ -1,4 +1,4 @@
-import { amountToPay } from "@kircha/rules";
+import { amountToPay, paymentState } from "@kircha/rules";
 
 export const STATE_TONES = {
   pending: "warning",
@@ -6,17 +6,14 @@ export const STATE_TONES = {
   rejected: "error",
   reversed: "error",
   retracted: "neutral",
+  freed: "neutral",
 };
 
-/** A payment's status, with the three ways of being rejected told apart. */
-export function stateOf({ status, retractedAt, reversedAt }) {
-  if (retractedAt) return "retracted";
-  return reversedAt ? "reversed" : status;
-}
+export const stateOf = paymentState;
 
-/** Null for the reference that the server makes up for cash, which means nothing to anyone. */
+/** Null for the reference that the server makes up for cash, which means nothing to anyone, and for a private one. */
 export const shownReference = ({ method, reference }) =>
-  method === "cash" && reference.startsWith("CASH-") ? null : reference;
+  method === "cash" && reference?.startsWith("CASH-") ? null : reference;
 
 /** The route params and request fields that name a membership or an order. */
 export const payerOf = ({ id, groupId }) => (groupId ? { membershipId: id } : { orderId: id });
@@ -28,4 +25,23 @@ export const wordingFor = ({ groupId }) => ({ context: groupId ? undefined : "sh
 export const isClosed = ({ charges }) => charges.length === 0;
 
 /** A rejected payment is usually a slip in its report, so correcting it comes before paying again. */
-export const leadsToPay = (bill) => amountToPay(bill) > 0 && bill.rejectedCount === 0;
+export const leadsToPay = (bill) => amountToPay(bill) > 0 && !bill.toFixCount && !isClosed(bill);
+
+/** Whether the meat was handed over before the group was cancelled, so that no full refund is certain. */
+export const collectedAnyway = (bill) =>
+  isClosed(bill) && Boolean(bill.hasCollected || bill.fulfilmentStatus === "handed_over");
+
+/** Why a bill stands as it does, a line for each charge and one for money moved. */
+export const billLines = ({ charges, shares, movedCents }, t, format) =>
+  [
+    ...charges,
+    ...(movedCents
+      ? [{ kind: movedCents > 0 ? "movedIn" : "movedOut", amountCents: movedCents }]
+      : []),
+  ].map(({ kind, amountCents }) =>
+    t(`payments.charge.${kind}`, {
+      count: shares,
+      // A sum never parts from its unit at the end of a line.
+      amount: format.birr(Math.abs(amountCents)).replace(" ", "\u00a0"),
+    }),
+  );

@@ -13,6 +13,12 @@ export default [
     load: () => import("./track/MyPaymentsScreen"),
   },
   {
+    name: "EarlierPayments",
+    path: "membership/:membershipId/earlier-payments",
+    title: "payments.mine.title",
+    load: () => import("./track/EarlierPaymentsScreen"),
+  },
+  {
     name: "Statement",
     path: "group/:groupId/statement",
     title: "payments.statement.title",

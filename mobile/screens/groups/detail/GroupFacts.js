@@ -7,7 +7,7 @@ import Section from "../../../components/layout/Section";
 import SummaryRows from "../../../components/display/SummaryRows";
 import { useFormat } from "../../../utils/format";
 import { closingDateLines } from "../closing";
-import { differenceRow } from "../progress/figures";
+import { differenceRow } from "../../payments/statement/settlementRows";
 import { activeMembership, organizes } from "../../members/standing";
 import ActionRows from "../../../components/layout/ActionRows";
 

@@ -1,46 +1,27 @@
 import { readBirr, toDecimal, toHundredths } from "@kircha/rules";
 
+/** The parts of the recorded figures, each with the action of rules/permissions.js that mends it. */
+export const CORRECTIONS = {
+  purchased: "correctPrices",
+  animal: "correctLiveWeight",
+  butchered: "correctButchering",
+};
+
 export const kgText = (kg) => (kg ? toDecimal(toHundredths(kg)) : "");
 
-export const purchaseValues = ({ actualPriceCents, liveWeightKg, costs }) => ({
-  actualPriceCents: actualPriceCents ? toDecimal(actualPriceCents) : "",
-  liveWeightKg: kgText(liveWeightKg),
-  costs: costs.map(({ label, amountCents }) => ({ label, amount: toDecimal(amountCents) })),
-});
+export const birrText = (cents) => (cents ? toDecimal(cents) : "");
 
-export const readCosts = (costs) =>
-  costs.map(({ label, amount }) => ({ label, amountCents: readBirr(amount).value }));
+/** Costs or income as they are typed, and back. */
+export const typedLines = (lines = []) =>
+  lines.map(({ label, amountCents }) => ({ label, amount: toDecimal(amountCents) }));
+export const readLines = (typed) =>
+  typed.map(({ label, amount }) => ({ label, amountCents: readBirr(amount).value }));
 
-/** Why each unreadable amount cannot be read, by its path in the request. */
-export const costProblems = (costs) =>
+/** Why each unreadable amount of the list `name` cannot be read, by its path in the request. */
+export const lineProblems = (values, name) =>
   Object.fromEntries(
-    costs.map(({ amount }, index) => {
+    values[name].map(({ amount }, index) => {
       const { error } = readBirr(amount);
-      return [`costs.${index}.amountCents`, error && { code: error }];
+      return [`${name}.${index}.amountCents`, error && { code: error }];
     }),
   );
-
-export function differenceRow({ differenceCents }, t, format) {
-  const short = differenceCents < 0;
-  return {
-    label: t(short ? "groups.progress.shortfall" : "groups.progress.surplus"),
-    value: format.birr(Math.abs(differenceCents)),
-    color: short ? "errorText" : "primary",
-    strong: true,
-  };
-}
-
-export const settlementRows = (settlement, t, format) => [
-  { label: t("groups.progress.shareMoney"), value: format.birr(settlement.shareMoneyCents) },
-  { label: t("groups.progress.actualPrice"), value: format.birr(0 - settlement.actualPriceCents) },
-  ...settlement.costs.map(({ label, amountCents }) => ({
-    label,
-    value: format.birr(0 - amountCents),
-  })),
-  differenceRow(settlement, t, format),
-];
-
-export function settlementNote({ differenceCents }, t) {
-  if (differenceCents === 0) return t("groups.progress.evenNote");
-  return t(differenceCents < 0 ? "groups.progress.shortfallNote" : "groups.progress.surplusNote");
-}

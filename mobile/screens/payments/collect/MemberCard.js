@@ -8,7 +8,9 @@ import ProgressBar from "../../../components/display/ProgressBar";
 import Row from "../../../components/layout/Row";
 import StatusPill from "../../../components/display/StatusPill";
 import Text from "../../../components/display/Text";
+import { useUser } from "../../../hooks/useUser";
 import { useFormat } from "../../../utils/format";
+import { describeMember } from "../../members/MemberRow";
 
 function standingOf(member) {
   const { remainingCents, refundDueCents, owedCents, status, leftAt } = member;
@@ -23,12 +25,9 @@ function standingOf(member) {
 export default function MemberCard({ member, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { displayName, shares, owedCents, paidCents, pendingCents, remainingCents } = member;
+  const { displayName, owedCents, paidCents, pendingCents, remainingCents } = member;
   const { key, cents, tone } = standingOf(member);
-  const about = [
-    member.leftAt ? t("ledger.standing.left") : t("ledger.member.shares", { count: shares }),
-    member.isOrganizer && t("ledger.member.you"),
-  ];
+  const isOwn = useUser().id === member.userId;
   const progress = t("ledger.member.paidOf", {
     paid: formatBirr(paidCents),
     total: formatBirr(owedCents),
@@ -39,7 +38,7 @@ export default function MemberCard({ member, onPress }) {
       <ListRow
         left={<Avatar name={displayName} />}
         title={displayName}
-        subtitle={about.filter(Boolean).join(" · ")}
+        subtitle={member.leftAt ? t("ledger.standing.left") : describeMember(member, isOwn, t)}
         value={cents && format.birr(cents)}
         badge={<StatusPill label={t(`ledger.standing.${key}`)} tone={tone} />}
       />
@@ -47,7 +46,7 @@ export default function MemberCard({ member, onPress }) {
         <>
           <ProgressBar
             height={6}
-            value={paidCents}
+            value={Math.max(0, paidCents)}
             pending={pendingCents}
             max={owedCents}
             label={progress}

@@ -9,8 +9,10 @@ import CopyRow from "../../../components/buttons/CopyRow";
 import EmptyState from "../../../components/feedback/EmptyState";
 import ListRow from "../../../components/layout/ListRow";
 import ListScreen from "../../../components/pages/ListScreen";
+import StatusPill from "../../../components/display/StatusPill";
 import Row from "../../../components/layout/Row";
 import { useOnline } from "../../../hooks/useOnline";
+import { useUser } from "../../../hooks/useUser";
 import { useFormat } from "../../../utils/format";
 import { shareText } from "../../../utils/share";
 import BillCard from "./BillCard";
@@ -32,9 +34,12 @@ export default function MemberPaymentsScreen({ route, navigation }) {
   const ledger = resource.data;
   const member = ledger?.bills.find(({ id }) => id === membershipId);
 
+  const user = useUser();
+  const isOwn = member?.userId === user.id;
+
   const actions = () => (
     <Row wrap>
-      {member.isOrganizer ? (
+      {isOwn ? (
         <Button
           compact
           variant="light"
@@ -46,7 +51,7 @@ export default function MemberPaymentsScreen({ route, navigation }) {
       ) : (
         <RecordCashButton bill={member} variant="light" onOpen={setSheet} style={styles.action} />
       )}
-      {needsReminder(member) && (
+      {needsReminder(member, user) && (
         <Button
           compact
           variant="light"
@@ -68,8 +73,9 @@ export default function MemberPaymentsScreen({ route, navigation }) {
           message={member.releaseReason}
         />
       ) : null}
+      {member.isNamed && <StatusPill icon="person-outline" label={t("members.named")} />}
       <BillCard bill={member}>{member.remainingCents > 0 && actions()}</BillCard>
-      {member.phone && !member.isOrganizer ? (
+      {member.phone && !isOwn ? (
         <Card>
           <CopyRow spaced label={t("ledger.member.phone")} value={member.phone} />
         </Card>
@@ -77,7 +83,7 @@ export default function MemberPaymentsScreen({ route, navigation }) {
     </>
   );
 
-  const share = (
+  const share = () => (
     <Card>
       <ListRow
         icon="person-outline"

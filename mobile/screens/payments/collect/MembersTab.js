@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/buttons/Button";
 import EmptyState from "../../../components/feedback/EmptyState";
 import ListScreen from "../../../components/pages/ListScreen";
+import { useUser } from "../../../hooks/useUser";
 import { useFormat } from "../../../utils/format";
 import { shareText } from "../../../utils/share";
 import { byDebt, needsReminder } from "../manage/ledger";
@@ -14,12 +15,13 @@ import StatementCard from "../statement/StatementCard";
 export default function MembersTab({ resource }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const user = useUser();
   const navigation = useNavigation();
   const open = ({ id, groupId }) =>
     navigation.navigate("MemberPayments", { groupId, membershipId: id });
 
   function remindAll({ group, bills }) {
-    const late = byDebt(bills).filter(needsReminder);
+    const late = byDebt(bills).filter((member) => needsReminder(member, user));
     return (
       late.length > 0 && (
         <Button
@@ -35,6 +37,7 @@ export default function MembersTab({ resource }) {
     <ListScreen
       list={resource}
       items={({ bills }) => byDebt(bills)}
+      rowsInView={5}
       renderItem={(member) => <MemberCard member={member} onPress={() => open(member)} />}
       empty={
         <EmptyState

@@ -4,6 +4,7 @@ import Section from "../../../components/layout/Section";
 import { space } from "../../../theme";
 import PendingCard from "../decide/PendingCard";
 import DecidedCard from "../decide/DecidedCard";
+import MoveCard from "../refund/MoveCard";
 import RefundDueCard from "../refund/RefundDueCard";
 import RefundMadeCard from "../refund/RefundMadeCard";
 
@@ -13,9 +14,10 @@ export default function LedgerRow({ ledger, row, named, onOpen }) {
   if (kind === "heading") {
     return <Section title={row.title} subtitle={row.subtitle} style={styles.heading} />;
   }
-  if (kind === "claim") return <PendingCard ledger={ledger} payment={item} onOpen={onOpen} />;
+  if (kind === "pending") return <PendingCard ledger={ledger} payment={item} onOpen={onOpen} />;
   if (kind === "refundDue") return <RefundDueCard ledger={ledger} bill={item} onOpen={onOpen} />;
-  const title = named ? ledger.billOf(item).displayName : undefined;
+  if (kind === "move") return <MoveCard move={item} onOpen={onOpen} />;
+  const title = named || item.formerHolder ? ledger.nameOn(item) : undefined;
   if (kind === "refund") return <RefundMadeCard refund={item} title={title} onOpen={onOpen} />;
   return <DecidedCard payment={item} title={title} onOpen={onOpen} />;
 }

@@ -2,6 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import Button from "../../../components/buttons/Button";
+import Row from "../../../components/layout/Row";
 import ScreenFrame from "../../../components/pages/ScreenFrame";
 import UnderlineTabs from "../../../components/tabs/UnderlineTabs";
 import { useEntered } from "../../../hooks/useEntered";
@@ -53,12 +55,21 @@ export default function PaymentsScreen({ route, navigation }) {
     </>
   );
 
+  const tools = ledger && (
+    <Row gap={0}>
+      <Button
+        compact
+        variant="quiet"
+        icon="chatbubbles"
+        label={t("ledger.match")}
+        onPress={() => navigation.navigate("MatchMessages", { groupId: ledger.group.id })}
+      />
+      <ExportButton group={ledger.group} />
+    </Row>
+  );
+
   return (
-    <ScreenFrame
-      title={t("ledger.title")}
-      top={top}
-      headerRight={ledger && <ExportButton group={ledger.group} />}
-    >
+    <ScreenFrame title={t("ledger.title")} top={top} headerRight={tools}>
       <Tab resource={resource} onOpen={open} onTab={showTab} />
       <OpenSheet ledger={ledger} sheet={sheet} onChange={setSheet} />
     </ScreenFrame>

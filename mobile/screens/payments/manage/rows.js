@@ -9,7 +9,7 @@ const rowsOf = (kind, items) =>
 
 /** All that stands on one bill, with what needs a decision first. */
 export const billRows = (t, ledger, bill) => [
-  ...section("claim", recordsOf(bill, ledger.pending), { title: t("ledger.section.pending") }),
+  ...section("pending", recordsOf(bill, ledger.pending), { title: t("ledger.section.pending") }),
   ...section("refundDue", bill.refundDueCents > 0 ? [bill] : [], {
     title: t("ledger.section.refundDue"),
   }),
@@ -17,4 +17,9 @@ export const billRows = (t, ledger, bill) => [
   ...section("refund", recordsOf(bill, ledger.refunds), {
     title: t("ledger.section.refundsMade"),
   }),
+  ...section(
+    "move",
+    ledger.moves.filter((move) => [move.fromMembershipId, move.toMembershipId].includes(bill.id)),
+    { title: t("ledger.section.moves") },
+  ),
 ];

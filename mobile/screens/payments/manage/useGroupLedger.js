@@ -24,6 +24,7 @@ export function useGroupLedger(groupId) {
         bills: data.members,
         payments: items,
         refunds: data.refunds,
+        moves: data.moves,
       }),
     [data, items],
   );

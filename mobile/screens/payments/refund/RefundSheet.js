@@ -1,13 +1,15 @@
-import { formatBirr, readBirr, toDecimal, transferSchema } from "@kircha/rules";
+import { formatBirr, normalizeReference, readBirr, toDecimal, transferSchema } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { recordRefund } from "../../../api/payments";
 import ActionSheet from "../../../components/sheets/ActionSheet";
 import AmountField from "../../../components/fields/AmountField";
+import Banner from "../../../components/feedback/Banner";
 import CopyRow from "../../../components/buttons/CopyRow";
 import FormChoice from "../../../components/fields/FormChoice";
 import FormField from "../../../components/fields/FormField";
+import { useUser } from "../../../hooks/useUser";
 import { useFormat } from "../../../utils/format";
 import MethodField from "../pay/MethodField";
 import { payerOf } from "../paymentState";
@@ -17,16 +19,29 @@ export default function RefundSheet({ ledger, bill, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [refundCount] = useState(() => recordsOf(bill, ledger.refunds).length);
+  const isOwn = useUser().id === bill.userId;
   const due = bill.refundDueCents;
   const lastPaid = recordsOf(bill, ledger.decided).find(({ status }) => status === "confirmed");
   const toOthers = bill.phone ? "sendFirst" : "askWhere";
-  const [advice, method] = bill.isOrganizer ? ["own", "cash"] : [toOthers, lastPaid?.method];
+  const [advice, method] = isOwn ? ["own", "cash"] : [toOthers, lastPaid?.method];
 
   function afterwards({ amountCents }) {
     const { value } = readBirr(amountCents);
     if (value === due) return t("ledger.refund.inFull");
     const isPart = value > 0 && value < due;
     return isPart ? t("ledger.refund.inPart", { amount: format.birr(due - value) }) : undefined;
+  }
+
+  // One transfer can repay a son and his mother, so this only warns.
+  function usedForAnother({ method: chosen, reference }) {
+    const typed = chosen && chosen !== "cash" && normalizeReference(chosen, reference);
+    const other = ledger.refunds.find(
+      (refund) =>
+        refund.reference === typed && !refund.voidedAt && ledger.billOf(refund).id !== bill.id,
+    );
+    return (
+      other && <Banner message={t("ledger.refund.sameReference", { name: ledger.nameOn(other) })} />
+    );
   }
 
   return (
@@ -79,6 +94,7 @@ export default function RefundSheet({ ledger, bill, onClose }) {
               autoCorrect={false}
             />
           )}
+          {usedForAnother(form.values)}
         </>
       )}
     </ActionSheet>

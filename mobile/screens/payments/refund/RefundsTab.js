@@ -11,7 +11,7 @@ import StatementCard from "../statement/StatementCard";
 export default function RefundsTab({ resource, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const rows = ({ refundsDue, refunds }) => [
+  const rows = ({ refundsDue, refunds, moves }) => [
     ...section("refundDue", refundsDue, {
       title: t("ledger.section.refundsDue"),
       subtitle: t("ledger.refund.dueTotal", {
@@ -23,11 +23,13 @@ export default function RefundsTab({ resource, onOpen }) {
       title: t("ledger.section.refundsMade"),
       subtitle: refundsDue.length === 0 ? t("ledger.refund.allDone") : undefined,
     }),
+    ...section("move", moves, { title: t("ledger.section.moves") }),
   ];
   return (
     <ListScreen
       list={resource}
       items={rows}
+      rowsInView={4}
       keyOf={(row) => row.key}
       renderItem={(row) => <LedgerRow named ledger={resource.data} row={row} onOpen={onOpen} />}
       empty={

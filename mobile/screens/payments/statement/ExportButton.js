@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { downloadLedger } from "../../../api/payments";
-import Button from "../../../components/buttons/Button";
+import IconButton from "../../../components/buttons/IconButton";
 import { useAction } from "../../../hooks/useAction";
 import { useOnline } from "../../../hooks/useOnline";
 import { errorText } from "../../../utils/errorText";
@@ -25,13 +25,11 @@ export default function ExportButton({ group }) {
     },
   );
   return (
-    <Button
-      compact
-      variant="quiet"
+    <IconButton
+      color="primary"
       icon="download-outline"
       label={t("ledger.export.action")}
-      busy={exporting.busy}
-      disabled={!online}
+      disabled={!online || exporting.busy}
       onPress={() => exporting.run()}
     />
   );

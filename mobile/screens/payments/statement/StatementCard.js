@@ -6,6 +6,7 @@ import Divider from "../../../components/layout/Divider";
 import ListRow from "../../../components/layout/ListRow";
 import SummaryRows from "../../../components/display/SummaryRows";
 import { useFormat } from "../../../utils/format";
+import { settlementRows } from "./settlementRows";
 
 /** The way to the statement, with the settlement at a glance once the animal is bought. */
 export default function StatementCard({ group: { id, settlement } }) {
@@ -13,24 +14,9 @@ export default function StatementCard({ group: { id, settlement } }) {
   const format = useFormat();
   const navigation = useNavigation();
 
-  function rows({ shareMoneyCents, actualPriceCents, costsCents, differenceCents }) {
-    const row = (key, value) => ({ label: t(`ledger.settlement.${key}`), value });
-    const outcome = ["shortfall", "even", "surplus"][Math.sign(differenceCents) + 1];
-    return [
-      row("shareMoney", format.birr(shareMoneyCents)),
-      row("animal", format.signedBirr(-actualPriceCents)),
-      costsCents > 0 && row("costs", format.signedBirr(-costsCents)),
-      {
-        ...row(outcome, format.birr(Math.abs(differenceCents))),
-        strong: true,
-        color: differenceCents < 0 ? "errorText" : "primary",
-      },
-    ];
-  }
-
   return (
     <Card>
-      {settlement ? <SummaryRows rows={rows(settlement)} /> : null}
+      {settlement ? <SummaryRows rows={settlementRows(settlement, t, format)} /> : null}
       {settlement ? <Divider /> : null}
       <ListRow
         icon="document-text-outline"

@@ -1,32 +1,42 @@
+import { expectedTopUp } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
-import Card from "../../../components/layout/Card";
 import MoneyCard from "../../../components/display/MoneyCard";
-import Section from "../../../components/layout/Section";
 import SummaryRows from "../../../components/display/SummaryRows";
 import Text from "../../../components/display/Text";
+import Card from "../../../components/layout/Card";
+import Section from "../../../components/layout/Section";
 import { useFormat } from "../../../utils/format";
+import { outcomeOf, purchaseRows, settlementRows } from "./settlementRows";
 
-function differenceKind(cents) {
-  if (cents === 0) return "even";
-  return cents > 0 ? "surplus" : "shortfall";
+function explanationOf({ group, settlement, purchase }) {
+  if (settlement) return outcomeOf(settlement);
+  if (group.status === "cancelled") return purchase ? "cancelledLate" : "cancelled";
+  if (expectedTopUp(group) === 0) return "notYet";
+  return group.status === "funded" ? "expected" : "expectedWaits";
 }
 
 /** What came in, what went out, and how the purchase compares with the share money. */
-export default function StatementFigures({ statement: { group, totals, settlement } }) {
+export default function StatementFigures({ statement }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { group, totals, settlement, purchase, members } = statement;
   const say = (key, more) => t(`payments.statement.${key}`, more);
   const row = (key, cents) => ({ label: say(key), value: format.birr(cents) });
-  const cost = (label, cents) => ({ label, value: format.signedBirr(-cents) });
   const open = [
     ["toCome", totals.remainingCents],
-    ["pending", totals.pendingCents],
     ["refundsDue", totals.refundDueCents],
+    ["deliveryFees", totals.deliveryFeesCents],
+    ["pending", totals.pendingCents],
   ].filter(([, cents]) => cents > 0);
-  // A cancellation voids the purchase, though the money may have been spent.
-  const held = group.status === "cancelled" ? "toReturn" : "held";
-  const kind = settlement && differenceKind(settlement.differenceCents);
+  const held = group.status === "cancelled" && !purchase ? "toReturn" : "held";
+  const collectors = members.filter((member) => member.hasCollected).length;
+  const rows = settlement
+    ? settlementRows(settlement, t, format)
+    : purchase && [
+        ...purchaseRows(purchase, t, format),
+        collectors > 0 && { label: say("handedOver"), value: say("people", { count: collectors }) },
+      ];
 
   return (
     <>
@@ -36,6 +46,7 @@ export default function StatementFigures({ statement: { group, totals, settlemen
         caption={group.title}
         figures={[
           row("cameIn", totals.confirmedCents),
+          totals.incomeCents > 0 && row("income", totals.incomeCents),
           row("spent", totals.spentCents),
           row("refunded", totals.refundedCents),
         ]}
@@ -45,30 +56,19 @@ export default function StatementFigures({ statement: { group, totals, settlemen
           <SummaryRows rows={open.map(([key, cents]) => row(key, cents))} />
         </Card>
       )}
-      <Section title={say("purchase")}>
+      <Section
+        title={say("purchase")}
+        subtitle={say("shares", {
+          shares: group.shareCount,
+          price: format.birr(group.sharePriceCents),
+        })}
+      >
         <Card>
-          {settlement && (
-            <SummaryRows
-              rows={[
-                {
-                  label: say("shareMoney", {
-                    shares: group.shareCount,
-                    price: format.birr(group.sharePriceCents),
-                  }),
-                  value: format.birr(settlement.shareMoneyCents),
-                },
-                cost(t(`ui.animal.${group.animal}`), settlement.actualPriceCents),
-                ...settlement.costs.map(({ label, amountCents }) => cost(label, amountCents)),
-                {
-                  ...row(kind, Math.abs(settlement.differenceCents)),
-                  strong: true,
-                  color: kind === "shortfall" ? "errorText" : "primary",
-                },
-              ]}
-            />
-          )}
+          {rows && <SummaryRows rows={rows} />}
           <Text variant="small" color="textSecondary">
-            {say(`why.${kind ?? (group.status === "cancelled" ? "cancelled" : "notYet")}`)}
+            {say(`why.${explanationOf(statement)}`, {
+              amount: format.birr(group.expectedPriceCents ?? 0),
+            })}
           </Text>
         </Card>
       </Section>

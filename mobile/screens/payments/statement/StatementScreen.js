@@ -2,19 +2,20 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { statementUrl } from "../../../api/payments";
+import Section from "../../../components/layout/Section";
 import ListScreen from "../../../components/pages/ListScreen";
 import PillSwitch from "../../../components/tabs/PillSwitch";
-import Screen from "../../../components/pages/Screen";
 import ScreenFrame from "../../../components/pages/ScreenFrame";
 import { usePagedList } from "../../../hooks/usePagedList";
 import HistoryEntry from "./HistoryEntry";
 import StatementFigures from "./StatementFigures";
-import StatementMembers from "./StatementMembers";
+import StatementMember from "./StatementMember";
 
 /** The one statement that every member sees, and the history behind it. */
 export default function StatementScreen({ route }) {
   const { t } = useTranslation();
   const list = usePagedList(statementUrl(route.params.groupId));
+  const { data, error, refresh } = list;
   const [part, setPart] = useState("summary");
   const parts = ["summary", "history"].map((value) => ({
     value,
@@ -24,16 +25,22 @@ export default function StatementScreen({ route }) {
   return (
     <ScreenFrame top={<PillSwitch options={parts} value={part} onChange={setPart} />}>
       {part === "summary" ? (
-        <Screen resource={list}>
-          {(statement) => (
+        <ListScreen
+          key="summary"
+          list={{ data, error, refresh }}
+          items={({ members }) => members}
+          rowsInView={2}
+          above={(statement) => (
             <>
               <StatementFigures statement={statement} />
-              <StatementMembers statement={statement} />
+              {statement.members.length > 0 && <Section title={t("payments.statement.members")} />}
             </>
           )}
-        </Screen>
+          renderItem={(member) => <StatementMember member={member} />}
+        />
       ) : (
         <ListScreen
+          key="history"
           list={list}
           renderItem={(entry, index) => (
             <HistoryEntry entry={entry} newer={list.items[index - 1]} />

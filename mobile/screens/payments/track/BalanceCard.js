@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import MoneyCard from "../../../components/display/MoneyCard";
 import StatusPill from "../../../components/display/StatusPill";
 import { useFormat } from "../../../utils/format";
+import { billLines, collectedAnyway, isClosed } from "../paymentState";
 
 /** The one figure that matters now. Money that is on its way is never shown as still to send. */
 function headline(bill) {
   const { owedCents, paidCents, pendingCents, remainingCents, refundDueCents } = bill;
-  if (refundDueCents > 0) return ["refundDue", refundDueCents];
+  if (refundDueCents > 0) return [collectedAnyway(bill) ? "toSettle" : "refundDue", refundDueCents];
+  if (isClosed(bill) && amountToPay(bill) > 0) return ["payBack", amountToPay(bill)];
   if (amountToPay(bill) > 0) {
     return [pendingCents > 0 ? "afterPending" : "remaining", amountToPay(bill)];
   }
@@ -21,13 +23,6 @@ export default function BalanceCard({ bill, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [kind, cents] = headline(bill);
-  const why = bill.charges.map(({ kind: charge, amountCents }) =>
-    t(`payments.charge.${charge}`, {
-      count: bill.shares,
-      // A sum never parts from its unit at the end of a line.
-      amount: format.birr(amountCents).replace(" ", "\u00a0"),
-    }),
-  );
 
   const badge = kind === "paidInFull" && (
     <StatusPill tone="success" icon="checkmark" label={t("payments.balance.paid")} />
@@ -39,7 +34,7 @@ export default function BalanceCard({ bill, children }) {
       label={t(`payments.balance.${kind}`)}
       amount={format.birr(cents)}
       badge={badge}
-      caption={why.join("\n")}
+      caption={billLines(bill, t, format).join("\n")}
       figures={["owed", "paid", "pending"].map((name) => ({
         label: t(`payments.balance.${name}`),
         value: format.birr(bill[`${name}Cents`]),

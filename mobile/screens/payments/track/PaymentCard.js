@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 
 import { retractContribution } from "../../../api/payments";
 import ActionSheet from "../../../components/sheets/ActionSheet";
-import Banner from "../../../components/feedback/Banner";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import CopyRow from "../../../components/buttons/CopyRow";
@@ -17,7 +16,7 @@ import { space } from "../../../theme";
 import { useFormat } from "../../../utils/format";
 import PaymentNotes from "./PaymentNotes";
 import PaymentRow from "./PaymentRow";
-import { payerOf, shownReference, stateOf, wordingFor } from "../paymentState";
+import { payerOf, shownReference, stateOf } from "../paymentState";
 import PhotoButtons from "../receipts/PhotoButtons";
 import ReceiptUpload from "../receipts/ReceiptUpload";
 import ReceiptViewer from "../receipts/ReceiptViewer";
@@ -25,7 +24,7 @@ import { transferRows } from "../pay/transfer";
 import { usePhotoPicker } from "../receipts/usePhotoPicker";
 import { useWaitingPhoto } from "../receipts/useWaitingPhoto";
 
-/** One of the payer's own payments, with everything that they can do about it. */
+/** A payment on the payer's bill, with all that they can do about it. An earlier holder's is only read. */
 export default function PaymentCard({ payment, bill }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -40,7 +39,9 @@ export default function PaymentCard({ payment, bill }) {
   });
 
   const state = stateOf(payment);
-  const turnedDown = state === "rejected" || state === "reversed";
+  const editable = !payment.formerHolder && !payment.freedReason;
+  const waits = editable && state === "pending";
+  const turnedDown = editable && (state === "rejected" || state === "reversed");
   const reference = shownReference(payment);
   const hasReceipt = Boolean(photo || payment.receiptUrl);
   const correct = () =>
@@ -53,17 +54,18 @@ export default function PaymentCard({ payment, bill }) {
       onPress: () => setOpen("receipt"),
     },
     !hasReceipt &&
+      editable &&
       state !== "retracted" && {
         icon: "camera-outline",
         label: t("payments.receipt.add"),
         onPress: () => setOpen(open === "photo" ? null : "photo"),
       },
-    state === "pending" && {
+    waits && {
       label: t("payments.correct.short"),
       disabled: !online,
       onPress: correct,
     },
-    (state === "pending" || turnedDown) && {
+    (waits || turnedDown) && {
       variant: "dangerQuiet",
       label: t("payments.retract.action"),
       disabled: !online,
@@ -76,15 +78,14 @@ export default function PaymentCard({ payment, bill }) {
       <PaymentRow payment={payment} />
       {reference && <CopyRow label={t("payments.field.reference")} value={reference} />}
       <PaymentNotes payment={payment} bill={bill} />
-      {payment.rejectReason && (
-        <Banner
-          tone={turnedDown ? "error" : "neutral"}
-          title={t("payments.record.reason", wordingFor(bill))}
-          message={payment.rejectReason}
-        />
-      )}
       {turnedDown && (
-        <Button compact label={t("payments.correct.action")} disabled={!online} onPress={correct} />
+        <Button
+          compact
+          variant={payment.supersededAt ? "secondary" : "primary"}
+          label={t("payments.correct.action")}
+          disabled={!online}
+          onPress={correct}
+        />
       )}
       <ReceiptUpload paymentId={payment.id} />
       {actions.length > 0 && (

@@ -1,17 +1,22 @@
+import { needsFixing } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
+import Banner from "../../../components/feedback/Banner";
 import SummaryRows from "../../../components/display/SummaryRows";
 import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
-import { wordingFor } from "../paymentState";
+import { stateOf, wordingFor } from "../paymentState";
+import FreedBanner from "./FreedBanner";
 
-/** What the confirmer added to a payment: another amount, a note, or the record itself. */
+/** What others added to a payment: another amount, a note, a reason, or the record itself. */
 export default function PaymentNotes({ payment, bill }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { amountCents, receivedCents, note } = payment;
   const say = (key, more) => t(`payments.record.${key}`, { ...wordingFor(bill), ...more });
+  const state = stateOf(payment);
   const lines = [
+    payment.formerHolder && say("earlier", { name: payment.formerHolder }),
     note && say("note", { note }),
     payment.recordedByConfirmer && say("recorded"),
     payment.selfConfirmed && !payment.recordedByConfirmer && say("selfConfirmed"),
@@ -33,6 +38,14 @@ export default function PaymentNotes({ payment, bill }) {
           {line}
         </Text>
       ))}
+      {payment.rejectReason && state !== "freed" && (
+        <Banner
+          tone={needsFixing(payment) ? "error" : "neutral"}
+          title={say("reason")}
+          message={payment.rejectReason}
+        />
+      )}
+      <FreedBanner payment={payment} />
     </>
   );
 }

@@ -11,6 +11,7 @@ const ICONS = {
   rejected: "close",
   reversed: "arrow-undo-outline",
   retracted: "arrow-undo-outline",
+  freed: "flag-outline",
 };
 const AMOUNT_COLORS = { pending: "text", confirmed: "primary" };
 

@@ -3,12 +3,17 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "../../../components/feedback/Banner";
 import { useFormat } from "../../../utils/format";
-import { isClosed, wordingFor } from "../paymentState";
+import { collectedAnyway, isClosed, wordingFor } from "../paymentState";
 
 function closedKind({ groupId, leftAt, releaseReason }) {
   if (!groupId) return "orderCancelled";
   if (!leftAt) return "groupCancelled";
   return releaseReason ? "released" : "left";
+}
+
+function closedAdvice(bill) {
+  if (amountToPay(bill) > 0) return "payBack";
+  return collectedAnyway(bill) ? "collected" : "sendNoMore";
 }
 
 /** Says whether more money should be sent. `onOpenRecords` leads to the payer's own payments. */
@@ -25,7 +30,7 @@ export default function StandingBanners({ bill, onOpenRecords }) {
         <Banner
           tone="neutral"
           title={say(closedKind(bill), { reason: bill.releaseReason })}
-          message={say("sendNoMore")}
+          message={say(closedAdvice(bill), { amount: format.birr(rest) })}
         />
       )}
       {bill.pendingCents > 0 && (
@@ -37,10 +42,12 @@ export default function StandingBanners({ bill, onOpenRecords }) {
           onPress={onOpenRecords}
         />
       )}
-      {bill.rejectedCount > 0 && rest > 0 && (
+      {bill.toFixCount > 0 && rest > 0 && (
         <Banner title={say("rejected")} message={say("rejectedNext")} onPress={onOpenRecords} />
       )}
-      {bill.refundDueCents > 0 && <Banner tone="info" message={say("refundDue")} />}
+      {bill.refundDueCents > 0 && !collectedAnyway(bill) && (
+        <Banner tone="info" message={say("refundDue")} />
+      )}
     </>
   );
 }
