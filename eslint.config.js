@@ -17,8 +17,10 @@ const SERVER_FEATURES = [
   "organizing",
   "shop",
   "notices",
+  "catchup",
 ];
 const APP_FEATURES = [
+  "outbox",
   "notices",
   "members",
   "payments",
@@ -30,7 +32,7 @@ const APP_FEATURES = [
   "profile",
   "auth",
 ];
-const BELOW_SCREENS = ["api", "components", "hooks", "locales", "store", "utils"];
+const BELOW_SCREENS = ["api", "components", "hooks", "locales", "outbox", "store", "utils"];
 
 // Hermes has few of the built-ins that came after ES2022, and Node and Chromium would hide that.
 const MISSING_IN_HERMES = {

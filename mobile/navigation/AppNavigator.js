@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 
 import { useLiveUpdates } from "../screens/notices/useLiveUpdates";
 import { useOnline } from "../hooks/useOnline";
-import { startReceiptUploads } from "../store/receipts";
 import { navigationTheme } from "../theme";
 import { install } from "../utils/installation";
 import { lazyScreen, prefetchScreens } from "./lazyScreen";
@@ -15,6 +14,7 @@ import { placeReached, resumedState } from "./resume";
 import { ROUTES } from "./routes";
 import StackPlace from "./StackPlace";
 import TabNavigator from "./TabNavigator";
+import { useBackgroundWork } from "./useBackgroundWork";
 import { withToasts } from "./withToasts";
 
 const Stack = createNativeStackNavigator();
@@ -28,7 +28,7 @@ export default function AppNavigator({ onReady }) {
   const online = useOnline();
   const [initialState] = useState(resumedState);
   useLiveUpdates();
-  useEffect(startReceiptUploads, []);
+  useBackgroundWork();
 
   useEffect(() => {
     if (!online) return;

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, space } from "../../theme";
 import OfflineBanner from "../feedback/OfflineBanner";
+import OutboxBanner from "../feedback/OutboxBanner";
 import { PlaceContext } from "./screenContexts";
 import ScreenHeader from "./ScreenHeader";
 
@@ -36,6 +37,7 @@ export default function ScreenFrame({ title, header, headerRight, top, footer, c
         {header ??
           (heading ? <ScreenHeader title={heading} back={onStack} right={headerRight} /> : null)}
         <OfflineBanner />
+        <OutboxBanner />
         {content}
       </View>
       {bottom > 0 && (
