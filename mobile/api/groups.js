@@ -2,6 +2,7 @@ import { patch, post, url } from "./client";
 import { primeResource } from "./resources";
 
 export const groupUrl = (id) => url("/groups/:id", { id });
+export const cancellationUrl = (id) => url("/groups/:id/cancel", { id });
 export const myGroupsUrl = () => url("/groups", { mine: "true" });
 export const discoverUrl = (city, animal) => url("/groups", { city, animal, sort: "closesAt" });
 
@@ -15,4 +16,4 @@ export const createGroup = (input) => post("/groups", input).then(keep);
 export const editGroup = (id, input) => patch(groupUrl(id), input).then(keep);
 export const advanceGroup = (id, input) =>
   post(url("/groups/:id/advance", { id }), input).then(keep);
-export const cancelGroup = (id, input) => post(url("/groups/:id/cancel", { id }), input).then(keep);
+export const cancelGroup = (id, input) => post(cancellationUrl(id), input).then(keep);

@@ -127,7 +127,7 @@ export const agreementText = async (db, groupId, hash) =>
 /** A group that its viewer has left and that is no longer open: their own money, and who has it. */
 const leftBehind = (ctx, group, own) => ({
   ...groupAsSeen(ctx, { group, membership: own.membership }),
-  organizerName: group.organizerName,
+  ...expose(group, ["organizerName", "completedAt", "cancelledAt"]),
   members: [],
   ...own,
 });

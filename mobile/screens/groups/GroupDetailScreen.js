@@ -2,48 +2,46 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { groupUrl } from "../../api/groups";
-import { groupCopies } from "../../api/offline";
-import EmptyState from "../../components/feedback/EmptyState";
+import Button from "../../components/buttons/Button";
 import IconButton from "../../components/buttons/IconButton";
+import EmptyState from "../../components/feedback/EmptyState";
+import Card from "../../components/layout/Card";
 import Screen from "../../components/pages/Screen";
-import { useOfflineCopies } from "../../hooks/useOfflineCopies";
+import { useNow } from "../../hooks/useNow";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useResource } from "../../hooks/useResource";
-import { useFormat } from "../../utils/format";
-import { groupLink } from "../../utils/links";
 import { shareText } from "../../utils/share";
+import MemberList from "../members/MemberList";
 import ReceiptUpload from "../payments/receipts/ReceiptUpload";
+import { announcement } from "./announcement";
 import CancelGroupSheet from "./CancelGroupSheet";
+import { takesMembers } from "./closing";
 import GroupBanners from "./detail/GroupBanners";
 import GroupFacts from "./detail/GroupFacts";
 import GroupHero from "./detail/GroupHero";
-import GroupTimeline from "./detail/GroupTimeline";
-import LeaveActions from "./detail/LeaveActions";
 import MainAction from "./detail/MainAction";
 import MemberActions from "./detail/MemberActions";
-import MemberList from "../members/MemberList";
+import MoreRows from "./detail/MoreRows";
 import MyMoney from "./detail/MyMoney";
 import OrganizerConsole from "./detail/OrganizerConsole";
 import ExtendSheet from "./ExtendSheet";
+import { meetingLeads } from "./meeting";
+import MeetingLines from "./MeetingLines";
 import { nextStep } from "./nextStep";
-import { organizes, takesMembers } from "../members/standing";
 import { STEPS, waitingText } from "./steps";
-import { useNow } from "../../hooks/useNow";
 
-const SHEETS = {
-  extend: ExtendSheet,
-  cancel: CancelGroupSheet,
-};
+const SHEETS = { extend: ExtendSheet, cancel: CancelGroupSheet };
 
 export default function GroupDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const now = useNow();
   const resource = useResource(groupUrl(route.params.groupId));
   const [sheet, setSheet] = useState(null);
   const group = resource.data;
-  useOfflineCopies(group ? [group] : [], groupCopies);
+  const { can } = usePermissions(group);
 
-  if (!group && [403, 404].includes(resource.error?.status)) {
+  // A saved copy is not shown to someone who has since been shut out, as by passing their share on.
+  if ([403, 404].includes(resource.error?.status)) {
     return (
       <Screen>
         <EmptyState
@@ -60,28 +58,16 @@ export default function GroupDetailScreen({ route, navigation }) {
   }
   if (!group) return <Screen resource={resource} />;
 
-  const invite = () =>
-    shareText(
-      t("groups.detail.invitation", {
-        title: group.title,
-        amount: format.birr(group.sharePriceCents),
-        date: format.date(group.closesAt),
-        link: groupLink(group.id),
-      }),
-    );
-
   /** Takes a step, or opens a sheet, by its name. */
   function act(name) {
-    if (name === "invite") invite();
+    if (name === "invite" || name === "tell") shareText(announcement(group));
     else if (SHEETS[name]) setSheet(name);
     else navigation.navigate(...STEPS[name].route(group));
   }
 
-  const step = nextStep(group, now);
-  const parts = { group, now, step, act };
+  const step = nextStep(group, can, now);
+  const parts = { group, can, now, step, act };
   const Sheet = SHEETS[sheet];
-  // Someone deciding whether to join needs the details first; a member knows them.
-  const involved = Boolean(group.membership) || organizes(group);
 
   return (
     <>
@@ -93,27 +79,41 @@ export default function GroupDetailScreen({ route, navigation }) {
             <IconButton
               icon="share-social-outline"
               label={t("groups.detail.share")}
-              onPress={invite}
+              onPress={() => act("invite")}
             />
           )
         }
-        footer={(step || waitingText(group, now, t)) && <MainAction {...parts} />}
+        footer={(step || waitingText(group, can, now, t)) && <MainAction {...parts} />}
       >
         <GroupBanners {...parts} />
         <ReceiptUpload />
+        {can("seeInside") && meetingLeads(group) && (
+          <Card tone="success" testID="meeting">
+            <MeetingLines group={group} callable />
+          </Card>
+        )}
         <GroupHero {...parts} />
-        {organizes(group) && <OrganizerConsole {...parts} />}
+        {can("runGroup") && <OrganizerConsole {...parts} />}
         <MyMoney {...parts} />
         <MemberActions {...parts} />
-        {!involved && <GroupFacts group={group} />}
-        <MemberList group={group} />
-        <GroupTimeline group={group} />
-        {involved && <GroupFacts group={group} />}
-        <LeaveActions {...parts} />
+        {!group.restricted && (
+          <>
+            {/* Someone deciding whether to join needs the details here; a member knows them. */}
+            {!can("seeInside") && <GroupFacts group={group} />}
+            <MemberList group={group} />
+            <MoreRows {...parts} />
+          </>
+        )}
+        {can("cancel") && (
+          <Button
+            compact
+            variant="dangerQuiet"
+            label={t("groups.cancel.action")}
+            onPress={() => act("cancel")}
+          />
+        )}
       </Screen>
-      {Sheet && (
-        <Sheet group={group} membership={group.membership} onClose={() => setSheet(null)} />
-      )}
+      {Sheet && <Sheet group={group} onClose={() => setSheet(null)} />}
     </>
   );
 }

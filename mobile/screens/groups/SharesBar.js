@@ -1,14 +1,16 @@
 import { useTranslation } from "react-i18next";
 
 import ProgressBar from "../../components/display/ProgressBar";
+import Text from "../../components/display/Text";
 import Row from "../../components/layout/Row";
 import Stack from "../../components/layout/Stack";
-import Text from "../../components/display/Text";
+import { useFormat } from "../../utils/format";
 
-/** Paid shares, with those taken but unpaid in a lighter green. `aside` stands at the right. */
-export default function SharesBar({ group, aside, asideColor = "textSecondary" }) {
+/** Paid shares, with those taken but unpaid in a lighter green, and the money that has come in. */
+export default function SharesBar({ group }) {
   const { t } = useTranslation();
-  const { sharesPaid, sharesTaken, shareCount } = group;
+  const format = useFormat();
+  const { sharesPaid, sharesTaken, shareCount, collectedCents, status } = group;
   const paid = t("groups.sharesPaid", { paid: sharesPaid, total: shareCount });
   return (
     <Stack gap="sm">
@@ -16,18 +18,18 @@ export default function SharesBar({ group, aside, asideColor = "textSecondary" }
         value={sharesPaid}
         pending={sharesTaken - sharesPaid}
         max={shareCount}
-        tone={group.status === "cancelled" ? "neutral" : "success"}
+        tone={status === "cancelled" ? "neutral" : "success"}
         label={paid}
       />
       <Row between wrap gap="xs">
         <Text variant="caption" weight="semibold">
           {paid}
         </Text>
-        {aside ? (
-          <Text variant="caption" color={asideColor}>
-            {aside}
+        {collectedCents > 0 && status !== "cancelled" && (
+          <Text variant="caption" color="textSecondary">
+            {t("groups.collected", { amount: format.birr(collectedCents) })}
           </Text>
-        ) : null}
+        )}
       </Row>
     </Stack>
   );

@@ -1,4 +1,18 @@
-import { DAY, addDays, addisDay, endOfAddisDay, extensionLimit } from "@kircha/rules";
+import {
+  DAY,
+  addDays,
+  addisDay,
+  endOfAddisDay,
+  extensionLimit,
+  joiningProblem,
+} from "@kircha/rules";
+
+export const sharesLeft = (group) => group.shareCount - group.sharesTaken;
+
+export const takesMembers = (group, now) => !joiningProblem(group, now) && sharesLeft(group) > 0;
+
+/** Still Open, though its closing date has passed. */
+export const isPastClosing = (group, now) => joiningProblem(group, now) === "group_closed";
 
 export const daysToClosing = (group, now) =>
   (Date.parse(addisDay(group.closesAt)) - Date.parse(addisDay(now))) / DAY;

@@ -12,6 +12,12 @@ export default [
     load: () => import("./GroupDetailScreen"),
   },
   {
+    name: "AboutGroup",
+    path: "group/:groupId/about",
+    title: "groups.step.about",
+    load: () => import("./AboutGroupScreen"),
+  },
+  {
     name: "EditGroup",
     path: "group/:groupId/edit",
     title: "groups.edit.title",

@@ -1,15 +1,17 @@
-import { addisDay, endOfAddisDay, settlementOf } from "@kircha/rules";
+import { addisDay, endOfAddisDay, readMemberList } from "@kircha/rules";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 
 import { NO_REPLY, currentRoute, goOffline, refusal, renderScreen, settle } from "../../testing";
+import { sampleReplies } from "../../testing/samples";
 import AgreementScreen from "../members/join/AgreementScreen";
 import CreateGroupScreen from "./CreateGroupScreen";
 import EditGroupScreen from "./EditGroupScreen";
 import GroupDetailScreen from "./GroupDetailScreen";
 import HomeScreen from "./HomeScreen";
 import ProgressScreen from "./ProgressScreen";
-import { NO_TASKS, sampleGroup, sampleMembership } from "./samples";
+
+const SAMPLES = sampleReplies("groups");
 
 const control = (role, name) => screen.getByRole(role, { name });
 const press = (name, role = "button") => fireEvent.press(control(role, name));
@@ -20,16 +22,30 @@ async function submit(name) {
   await settle();
 }
 
-const openGroup = (Screen, changes, replies) =>
-  renderScreen(Screen, {
-    params: { groupId: "g1" },
-    replies: { "GET /groups/g1": sampleGroup(changes), ...replies },
+const pathOf = (name) => `/groups/${SAMPLES[name].group.id}`;
+
+/** Draws a screen for the sample's viewer. Its group is the reply to each of the `writes` too. */
+function openGroup(Screen, name, { writes = [], replies, params } = {}) {
+  const { user, group } = SAMPLES[name];
+  const answered = [`GET ${pathOf(name)}`, ...writes].map((route) => [route, group]);
+  return renderScreen(Screen, {
+    user,
+    params: params ?? { groupId: group.id },
+    replies: { ...Object.fromEntries(answered), ...replies },
   });
+}
+
+async function chooseClosingToday() {
+  press(/^Closing date/);
+  fireEvent.press(await screen.findByTestId(`day-${addisDay(Date.now())}`));
+  await settle();
+}
 
 test("Home shows my next action, and Discover starts on my city", async () => {
-  const items = [sampleGroup({ membership: sampleMembership() })];
+  const { user, group } = SAMPLES.owing;
   const server = await renderScreen(HomeScreen, {
-    replies: { "GET /groups": { items, nextCursor: null } },
+    user,
+    replies: { "GET /groups": { items: [group], nextCursor: null } },
   });
   await screen.findByText("3,000.00 ETB left to pay");
   press("Discover", "tab");
@@ -39,7 +55,7 @@ test("Home shows my next action, and Discover starts on my city", async () => {
     sort: "closesAt",
   });
   await submit(/Sample Genna ox/);
-  expect(currentRoute()).toEqual({ name: "GroupDetail", params: { groupId: "g1" } });
+  expect(currentRoute()).toEqual({ name: "GroupDetail", params: { groupId: group.id } });
 });
 
 test("Create group sends santim and the end of the day, and a retry repeats its id", async () => {
@@ -49,23 +65,25 @@ test("Create group sends santim and the end of the day, and a retry repeats its 
   type("Target price", "30,000");
   type("Number of shares", "7");
   type("Pickup point", "Sample pickup point");
-  press(/^Closing date/);
-  fireEvent.press(await screen.findByTestId(`day-${today}`));
-  await settle();
+  await chooseClosingToday();
   press("CBE", "checkbox");
   type("CBE account number", "1000000000000");
   press("telebirr", "checkbox");
   type("telebirr phone number", "0900000000");
   press("CBE", "checkbox");
   await submit("Save");
+  screen.getByText("Choose who can join.");
+  press(/^People with the link/, "radio");
+  await submit("Save");
 
-  server.reply({ "POST /groups": sampleGroup() });
+  server.reply({ "POST /groups": SAMPLES.empty.group });
   await submit("Retry");
   const [first, second] = server.sent("POST /groups");
   expect(second).toEqual(first);
   expect(first).toMatchObject({
     targetPriceCents: 3_000_000,
     shareCount: 7,
+    listed: false,
     closesAt: endOfAddisDay(today),
   });
   expect(first.receivingAccounts).toEqual({ telebirr: "0900000000" });
@@ -75,7 +93,6 @@ test("Create group sends santim and the end of the day, and a retry repeats its 
 test("the template never replaces the organizer's own words unasked", async () => {
   await renderScreen(CreateGroupScreen);
   const text = () => screen.getByLabelText("Agreement text").props.value;
-  press("Both", "radio");
   type("Agreement text", `${text()}\nBring a bag.`);
   press("Muslim", "radio");
   expect(text()).toMatch(/ሐላል[^]*halal[^]*Bring a bag/);
@@ -88,11 +105,12 @@ test("the template never replaces the organizer's own words unasked", async () =
 });
 
 test("joining asks for pickup or delivery when there is a fee, and leads to Pay", async () => {
-  const server = await openGroup(
-    AgreementScreen,
-    { deliveryFeeCents: 20_000 },
-    { "POST /groups/g1/join": sampleMembership() },
-  );
+  const join = `POST ${pathOf("strangerWithFee")}/join`;
+  const { membership } = SAMPLES.owing.group;
+  const { agreementVersionHash } = SAMPLES.strangerWithFee.group;
+  const server = await openGroup(AgreementScreen, "strangerWithFee", {
+    replies: { [join]: membership },
+  });
   press("I accept", "checkbox");
   await submit("Join");
   await screen.findByText("Choose pickup or delivery.");
@@ -101,18 +119,18 @@ test("joining asks for pickup or delivery when there is a fee, and leads to Pay"
   press(/^Delivery/, "radio");
   screen.getByText("6,200.00 ETB");
   await submit("Join");
-  expect(server.sent("POST /groups/g1/join")).toEqual([
-    { id: expect.any(String), shares: 2, collection: "delivery", agreementVersionHash: "hash-1" },
+  expect(server.sent(join)).toEqual([
+    { id: expect.any(String), shares: 2, collection: "delivery", agreementVersionHash },
   ]);
-  expect(currentRoute()).toEqual({ name: "Pay", params: { membershipId: "m1" } });
+  expect(currentRoute()).toEqual({ name: "Pay", params: { membershipId: membership.id } });
 });
 
 test("an agreement that changed while it was read is shown again, unticked", async () => {
-  const server = await openGroup(AgreementScreen);
+  const server = await openGroup(AgreementScreen, "stranger");
   press("I accept", "checkbox");
   server.reply({
-    "POST /groups/g1/join": refusal(409, "agreement_changed"),
-    "GET /groups/g1": sampleGroup({ agreementText: "New terms.", agreementVersionHash: "hash-2" }),
+    [`POST ${pathOf("stranger")}/join`]: refusal(409, "agreement_changed"),
+    [`GET ${pathOf("stranger")}`]: SAMPLES.strangerAfterEdit.group,
   });
   await submit("Join");
   await screen.findByText("New terms.");
@@ -120,10 +138,8 @@ test("an agreement that changed while it was read is shown again, unticked", asy
   expect(control("button", "Join")).toBeDisabled();
 });
 
-test("Pay stays reachable while a claim is pending, and is disabled offline", async () => {
-  await openGroup(GroupDetailScreen, {
-    membership: sampleMembership({ pendingCents: 300_000, pendingCount: 1 }),
-  });
+test("Pay stays reachable while a payment is pending, and is disabled offline", async () => {
+  await openGroup(GroupDetailScreen, "allPending");
   expect(control("button", "Pay")).toBeEnabled();
   await goOffline();
   expect(control("button", "Pay")).toBeDisabled();
@@ -131,32 +147,64 @@ test("Pay stays reachable while a claim is pending, and is disabled offline", as
 
 test("the group's link goes to the phone's share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
-  await openGroup(GroupDetailScreen);
+  await openGroup(GroupDetailScreen, "stranger");
   await submit("Share the link");
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining("/app/group/g1") });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining(`/app/group/${SAMPLES.stranger.group.id}`),
+  });
 });
 
-test("editing leaves the frozen terms and the closing date out", async () => {
-  const server = await openGroup(
-    EditGroupScreen,
-    { tasks: NO_TASKS },
-    { "PATCH /groups/g1": sampleGroup() },
-  );
+test("a co-organizer has the console, but not the terms or cancelling", async () => {
+  await openGroup(GroupDetailScreen, "coOrganizer");
+  for (const name of [/^Payments/, /^Slots/, "Add members by name", "Match my bank messages"])
+    expect(control("button", name)).toBeEnabled();
+  expect(screen.queryByText(/Edit group|Cancel the group/)).toBeNull();
+});
+
+test("someone who left a group that has since ended sees only their money", async () => {
+  await openGroup(GroupDetailScreen, "leftBeforeCancelling");
+  screen.getByText("3,000.00 ETB is due back to you");
+  expect(screen.queryByText(/Members|Agreement|shares paid|NaN/)).toBeNull();
+});
+
+test("an edit sends only what changed, and an account only after its review", async () => {
+  const edit = `PATCH ${pathOf("organizer")}`;
+  const server = await openGroup(EditGroupScreen, "organizer", { writes: [edit] });
   expect(screen.queryByLabelText("Target price")).toBeNull();
   type("telebirr phone number", "0900000009");
   await submit("Save");
-  const [sent] = server.sent("PATCH /groups/g1");
-  expect(sent.receivingAccounts).toEqual({ telebirr: "0900000009" });
-  expect(sent).not.toHaveProperty("targetPriceCents");
-  expect(sent).not.toHaveProperty("closesAt");
+  screen.getByText(/Was: 0900000000/);
+  expect(server.sent(edit)).toEqual([]);
+  await submit("Change the accounts");
+  expect(server.sent(edit)).toEqual([
+    { receivingAccounts: { telebirr: "0900000009", cbe: "1000000000000" } },
+  ]);
+});
+
+test("repeating keeps the terms, and hands the named members on to be added", async () => {
+  const { group } = SAMPLES["organizerAt-completed"];
+  const server = await openGroup(CreateGroupScreen, "organizerAt-completed", {
+    params: { repeats: group.id },
+    replies: { "POST /groups": SAMPLES.empty.group },
+  });
+  await chooseClosingToday();
+  await submit("Save");
+  expect(server.sent("POST /groups")[0]).toMatchObject({
+    repeats: group.id,
+    targetPriceCents: group.targetPriceCents,
+    receivingAccounts: group.receivingAccounts,
+    agreementText: group.agreementText,
+    slaughterAt: null,
+  });
+  await waitFor(() => expect(currentRoute().name).toBe("AddMembers"));
+  expect(readMemberList(currentRoute().params.names).members).toEqual([
+    { name: "Sample Elder", shares: 2 },
+  ]);
 });
 
 test("the purchase shows its shortfall, and names a cost that cannot be read", async () => {
-  const server = await openGroup(
-    ProgressScreen,
-    { status: "funded", tasks: NO_TASKS },
-    { "POST /groups/g1/advance": sampleGroup() },
-  );
+  const advance = `POST ${pathOf("organizerAt-funded")}/advance`;
+  const server = await openGroup(ProgressScreen, "organizerAt-funded", { writes: [advance] });
   type("Actual price", "29,500");
   type("Live weight", "310,5");
   press("Butcher");
@@ -169,7 +217,7 @@ test("the purchase shows its shortfall, and names a cost that cannot be read", a
   screen.getByText("700.00 ETB");
   await submit("Record the purchase");
   await submit("Confirm");
-  expect(server.sent("POST /groups/g1/advance")).toEqual([
+  expect(server.sent(advance)).toEqual([
     {
       to: "purchased",
       actualPriceCents: 2_950_000,
@@ -180,16 +228,8 @@ test("the purchase shows its shortfall, and names a cost that cannot be read", a
 });
 
 test("the butchering refuses cuts that outweigh the meat, then sends both", async () => {
-  const server = await openGroup(
-    ProgressScreen,
-    {
-      status: "purchased",
-      tasks: NO_TASKS,
-      liveWeightKg: 300,
-      settlement: settlementOf(sampleGroup({ actualPriceCents: 3_000_000 })),
-    },
-    { "POST /groups/g1/advance": sampleGroup() },
-  );
+  const advance = `POST ${pathOf("organizerAt-purchased")}/advance`;
+  const server = await openGroup(ProgressScreen, "organizerAt-purchased", { writes: [advance] });
   type("Meat weight", "10");
   press("Add real weights of cuts");
   type("Ribs", "12,5");
@@ -200,12 +240,12 @@ test("the butchering refuses cuts that outweigh the meat, then sends both", asyn
   expect(screen.queryByText(/more than all the meat/)).toBeNull();
   await submit("Record the butchering");
   await submit("Confirm");
-  expect(server.sent("POST /groups/g1/advance")).toEqual([
+  expect(server.sent(advance)).toEqual([
     { to: "butchered", meatKg: 100, cutWeights: { ribs: 12.5 } },
   ]);
 });
 
 test("Progress is for the organizer alone", async () => {
-  await openGroup(ProgressScreen, { status: "funded", membership: sampleMembership() });
+  await openGroup(ProgressScreen, "memberAt-funded");
   expect(screen.getByText("Only the organizer can open this")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { amountToPay } from "@kircha/rules";
 
-import { activeMembership, isPastClosing, sharesLeft } from "../members/standing";
+import { isPastClosing, sharesLeft } from "./closing";
 
 const ofGroup = (screen) => (group) => [screen, { groupId: group.id }];
 const ofMembership = (screen) => (group) => [screen, { membershipId: group.membership.id }];
@@ -19,6 +19,7 @@ export const STEPS = {
   setPreferences: { icon: "restaurant-outline", route: ofMembership("Portions") },
   viewAllocation: { icon: "pie-chart-outline", route: ofGroup("MyAllocation") },
   book: { icon: "calendar-outline", route: ofMembership("Fulfilment"), urgent: true },
+  giveAddress: { icon: "bicycle-outline", route: ofMembership("Fulfilment"), urgent: true },
   collect: { icon: "key-outline", route: ofMembership("Fulfilment") },
   invite: { icon: "share-social-outline" },
   extend: { icon: "calendar-outline", urgent: true, online: true },
@@ -29,6 +30,21 @@ export const STEPS = {
   divideMeat: { icon: "pie-chart-outline", route: ofGroup("Allocation") },
   markReady: { icon: "checkmark-circle-outline", route: ofGroup("Progress") },
   handOver: { icon: "people-outline", route: ofGroup("Slots") },
+  matchMessages: { icon: "chatbubble-ellipses-outline", route: ofGroup("MatchMessages") },
+
+  // These are never the next step.
+  myPayments: { icon: "receipt-outline", route: ofMembership("MyPayments") },
+  myShare: {
+    icon: "person-outline",
+    route: ({ id, membership }) => ["Member", { groupId: id, membershipId: membership.id }],
+  },
+  addMembers: { icon: "person-add-outline", route: ofGroup("AddMembers") },
+  tell: { icon: "paper-plane-outline" },
+  repeat: { icon: "refresh-outline", route: ({ id }) => ["CreateGroup", { repeats: id }] },
+  about: { icon: "flag-outline", route: ofGroup("AboutGroup") },
+  agreement: { icon: "document-text-outline", route: ofGroup("Agreement") },
+  statement: { icon: "list-outline", route: ofGroup("Statement") },
+  edit: { icon: "create-outline", route: ofGroup("EditGroup") },
 };
 
 const FACTS = {
@@ -53,14 +69,19 @@ export function stepWords(step, group, t, format) {
   };
 }
 
+/** A step as a row of ActionRows. */
+export const plainRow = (name, act, t) => ({
+  icon: STEPS[name].icon,
+  title: t(`groups.step.${name}`),
+  onPress: () => act(name),
+});
+
 /** What the group is waiting for, for a viewer who has no step to take. */
-export function waitingText(group, now, t) {
+export function waitingText(group, can, now, t) {
   if (group.status === "cancelled" || group.status === "completed") return null;
   if (group.membership?.leftAt) return t("groups.waiting.left");
   if (group.status !== "open") return t(`groups.waiting.${group.status}`);
   if (sharesLeft(group) === 0)
-    return t(
-      activeMembership(group) || group.tasks ? "groups.waiting.payments" : "errors.group_full",
-    );
+    return t(can("seeInside") ? "groups.waiting.payments" : "errors.group_full");
   return isPastClosing(group, now) ? t("errors.group_closed") : null;
 }

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "../../../components/feedback/Banner";
 import { useFormat } from "../../../utils/format";
-import { closingText, daysToClosing } from "../closing";
-import { isPastClosing, organizes, takesMembers } from "../../members/standing";
+import { closingText, daysToClosing, isPastClosing, takesMembers } from "../closing";
 
 function cancellation(group, t) {
   const { cancelledBy, cancelReason } = group;
@@ -14,9 +13,9 @@ function cancellation(group, t) {
   };
 }
 
-function deadline(group, now, t, format) {
+function deadline(group, can, now, t, format) {
   if (isPastClosing(group, now) && group.expiresAt) {
-    const extensible = organizes(group) ? "graceOrganizer" : "grace";
+    const extensible = can("editTerms") ? "graceOrganizer" : "grace";
     const key = group.extendedAt ? "graceFinal" : extensible;
     return {
       icon: "time",
@@ -46,14 +45,14 @@ function departure({ membership, status }, t) {
 }
 
 /** What the viewer must know before anything else. */
-export default function GroupBanners({ group, now, act }) {
+export default function GroupBanners({ group, can, now, act }) {
   const { t } = useTranslation();
   const format = useFormat();
   const banners = [
-    group.status === "cancelled" && cancellation(group, t),
-    deadline(group, now, t, format),
+    group.cancelledBy && cancellation(group, t),
+    deadline(group, can, now, t, format),
     departure(group, t),
-    organizes(group) &&
+    can("runGroup") &&
       group.status === "butchered" && {
         tone: "success",
         icon: "pie-chart-outline",

@@ -1,47 +1,61 @@
+import { roundingSurplus } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import AnimalArt from "../../../components/art/AnimalArt";
-import Card from "../../../components/layout/Card";
-import Divider from "../../../components/layout/Divider";
 import Figures from "../../../components/display/Figures";
-import Row from "../../../components/layout/Row";
-import Stack from "../../../components/layout/Stack";
-import Text from "../../../components/display/Text";
-import { useFormat } from "../../../utils/format";
-import { closingText } from "../closing";
 import GroupStatusPill from "../../../components/display/GroupStatusPill";
 import SharePrice from "../../../components/display/SharePrice";
+import Text from "../../../components/display/Text";
+import Card from "../../../components/layout/Card";
+import Row from "../../../components/layout/Row";
+import Stack from "../../../components/layout/Stack";
+import { useFormat } from "../../../utils/format";
+import { closingText } from "../closing";
 import SharesBar from "../SharesBar";
+
+function figuresOf(group, t, format) {
+  const { targetPriceCents, shareCount, sharesTaken, meatKg, settlement } = group;
+  const figure = (key, value) => ({ label: t(`groups.${key}`), value });
+  const surplus = settlement ? 0 : roundingSurplus(targetPriceCents, shareCount);
+  return [
+    settlement
+      ? figure("progress.actualPrice", format.birr(settlement.actualPriceCents))
+      : figure("form.target", format.birr(targetPriceCents)),
+    meatKg
+      ? figure("detail.meat", format.apiKg(meatKg, group.meatEstimated))
+      : figure("detail.sharesTaken", t("groups.outOf", { part: sharesTaken, total: shareCount })),
+    surplus > 0 && figure("form.surplus", format.birr(surplus)),
+  ];
+}
 
 export default function GroupHero({ group, now }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const taken = t("groups.outOf", { part: group.sharesTaken, total: group.shareCount });
   return (
     <Card>
       <Row gap="md">
-        <AnimalArt animal={group.animal} size={88} />
+        <AnimalArt animal={group.animal} size={72} />
         <Stack gap="xs" flex>
-          <GroupStatusPill status={group.status} />
+          <Row wrap>
+            <GroupStatusPill status={group.status} />
+            {group.status === "open" && (
+              <Text variant="caption" color="textSecondary">
+                {closingText(group, now, t, format)}
+              </Text>
+            )}
+          </Row>
           <Text variant="small" color="textSecondary">
             {`${t(`ui.animal.${group.animal}`)} · ${format.city(group.city)}`}
           </Text>
-          <SharePrice variant="heading" amount={format.birr(group.sharePriceCents)} />
+          <SharePrice amount={format.birr(group.sharePriceCents)} />
         </Stack>
       </Row>
-      <SharesBar
-        group={group}
-        aside={group.status === "open" && closingText(group, now, t, format)}
-      />
-      <Divider />
-      <Figures
-        items={[
-          { label: t("groups.form.target"), value: format.birr(group.targetPriceCents) },
-          group.meatKg
-            ? { label: t("groups.progress.meat"), value: format.apiKg(group.meatKg) }
-            : { label: t("groups.detail.sharesTaken"), value: taken },
-        ]}
-      />
+      {!group.restricted && (
+        <>
+          <SharesBar group={group} />
+          <Figures items={figuresOf(group, t, format)} />
+        </>
+      )}
     </Card>
   );
 }

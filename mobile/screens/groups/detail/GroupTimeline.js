@@ -2,7 +2,6 @@ import { STAGES } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import Card from "../../../components/layout/Card";
-import Section from "../../../components/layout/Section";
 import Timeline from "../../../components/display/Timeline";
 import { useFormat } from "../../../utils/format";
 
@@ -30,10 +29,8 @@ export default function GroupTimeline({ group }) {
     state: stateOf(group, stage),
   }));
   return (
-    <Section title={t("groups.detail.timeline")}>
-      <Card>
-        <Timeline steps={steps} />
-      </Card>
-    </Section>
+    <Card>
+      <Timeline steps={steps} />
+    </Card>
   );
 }

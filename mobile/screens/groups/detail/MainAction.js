@@ -6,13 +6,13 @@ import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
 import { STEPS, stepWords, waitingText } from "../steps";
 
-export default function MainAction({ group, now, step, act }) {
+export default function MainAction({ group, can, now, step, act }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
   const { label, reason } = step
     ? stepWords(step, group, t, format)
-    : { reason: waitingText(group, now, t) };
+    : { reason: waitingText(group, can, now, t) };
   return (
     <>
       <Text variant="small" color="textSecondary" align="center">

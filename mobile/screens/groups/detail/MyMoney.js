@@ -8,14 +8,14 @@ import Text from "../../../components/display/Text";
 import { useOnline } from "../../../hooks/useOnline";
 import BalanceCard from "../../payments/track/BalanceCard";
 
-/** The viewer's balance, with Pay on it whenever something remains and Pay is not the main action. */
+/** The viewer's balance until it is settled, with Pay on it unless that is the main action. */
 export default function MyMoney({ group: { membership }, step, act }) {
   const { t } = useTranslation();
   const online = useOnline();
   if (!membership) return null;
-  const { owedCents, paidCents, pendingCents, remainingCents } = membership;
-  if (owedCents === 0 && paidCents === 0 && pendingCents === 0) return null;
-  if (remainingCents === 0 || step === "pay" || membership.mustAcceptAgreement)
+  const { pendingCents, remainingCents, refundDueCents } = membership;
+  if (remainingCents === 0 && refundDueCents === 0 && pendingCents === 0) return null;
+  if (remainingCents === 0 || step === "pay" || membership.leftAt || membership.mustAcceptAgreement)
     return <BalanceCard bill={membership} />;
 
   const pay = (
@@ -28,7 +28,7 @@ export default function MyMoney({ group: { membership }, step, act }) {
     />
   );
   if (amountToPay(membership) > 0) return <BalanceCard bill={membership}>{pay}</BalanceCard>;
-  // Pending claims cover it all. Pay stays in reach, but must not read as a call to pay twice.
+  // Pending payments cover it all. Pay stays in reach, but must not read as a call to pay twice.
   return (
     <BalanceCard bill={membership}>
       <Row gap="md">

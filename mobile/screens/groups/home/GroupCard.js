@@ -8,6 +8,8 @@ import Stack from "../../../components/layout/Stack";
 import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
 import { closingText, daysToClosing } from "../closing";
+import { meetingLeads } from "../meeting";
+import MeetingLines from "../MeetingLines";
 import SharesBar from "../SharesBar";
 
 /** What the cards of both Home tabs have in common. `summary` stands under the group's name. */
@@ -27,15 +29,20 @@ export default function GroupCard({ group, now, summary, children }) {
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {`${t(`ui.animal.${group.animal}`)} · ${format.city(group.city)}`}
             </Text>
+            {group.status === "open" && (
+              <Text
+                variant="caption"
+                color={daysToClosing(group, now) <= 1 ? "warningText" : "textSecondary"}
+              >
+                {closingText(group, now, t, format)}
+              </Text>
+            )}
           </Stack>
           {summary}
         </Stack>
       </Row>
-      <SharesBar
-        group={group}
-        aside={group.status === "open" && closingText(group, now, t, format)}
-        asideColor={daysToClosing(group, now) <= 1 ? "warningText" : "textSecondary"}
-      />
+      {meetingLeads(group) && <MeetingLines group={group} />}
+      {!group.restricted && <SharesBar group={group} />}
       {children}
     </Card>
   );

@@ -6,27 +6,32 @@ import Row from "../../../components/layout/Row";
 import Stack from "../../../components/layout/Stack";
 import StatusPill from "../../../components/display/StatusPill";
 import Text from "../../../components/display/Text";
+import { usePermissions } from "../../../hooks/usePermissions";
 import { radius, space, tones } from "../../../theme";
 import { useFormat } from "../../../utils/format";
 import GroupCard from "./GroupCard";
 import GroupStatusPill from "../../../components/display/GroupStatusPill";
 import { nextStep } from "../nextStep";
-import { organizes } from "../../members/standing";
 import { STEPS, stepWords, waitingText } from "../steps";
 
 export default function MyGroupCard({ group, now }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const step = nextStep(group, now);
+  const { can } = usePermissions(group);
+  const step = nextStep(group, can, now);
   const { label, reason } = step
     ? stepWords(step, group, t, format)
-    : { reason: waitingText(group, now, t) };
+    : { reason: waitingText(group, can, now, t) };
   const { soft, text } = tones[step ? (STEPS[step].urgent ? "warning" : "success") : "neutral"];
 
   const pills = (
     <Row gap="xs" wrap>
       <GroupStatusPill status={group.status} />
-      {organizes(group) && <StatusPill label={t("groups.organizer")} />}
+      {can("runGroup") && (
+        <StatusPill
+          label={t(can("editTerms") ? "groups.organizer" : "members.coOrganizer.label")}
+        />
+      )}
     </Row>
   );
 

@@ -18,7 +18,7 @@ export default function MyGroupsScreen() {
     <GroupList
       list={list}
       card={MyGroupCard}
-      above={!answered && <NoticesPrompt />}
+      above={!answered && list.items.length > 0 && <NoticesPrompt />}
       emptyAnimal="ox"
       emptyHint={t("groups.home.emptyHint")}
     />

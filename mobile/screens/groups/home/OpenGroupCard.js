@@ -1,3 +1,4 @@
+import { isActive } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -8,10 +9,11 @@ import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
 import GroupCard from "./GroupCard";
 import SharePrice from "../../../components/display/SharePrice";
-import { activeMembership, sharesLeft } from "../../members/standing";
+import { sharesLeft } from "../closing";
 
 function availability(group, t) {
-  if (activeMembership(group)) return { label: t("groups.discover.joined"), tone: "info" };
+  if (group.membership && isActive(group.membership))
+    return { label: t("groups.discover.joined"), tone: "info" };
   const count = sharesLeft(group);
   if (count === 0) return { label: t("groups.discover.full"), tone: "neutral" };
   return { label: t("groups.why.join", { count }), tone: "success" };

@@ -11,14 +11,16 @@ import Stack from "../../../components/layout/Stack";
 import PayeeFields from "../../payments/payee/PayeeFields";
 import AgreementFields from "./AgreementFields";
 import AnimalChoice from "./AnimalChoice";
+import DayFields from "./DayFields";
 import FrozenTerms from "./FrozenTerms";
+import ListingChoice from "./ListingChoice";
 import PriceFields from "./PriceFields";
 
 /** A new group's fields, or those of `group`. `closing` stands in for a date that is no longer free. */
 export default function TermsFields({ form, now, group, closing }) {
   const { t } = useTranslation();
   const joined = Boolean(group?.firstJoinAt);
-  const agreementFrozen = Boolean(group) && group.status !== "open";
+  const stillOpen = !group || group.status === "open";
   const agreementHint = joined ? "groups.edit.agreementHint" : "groups.form.agreementHint";
 
   return (
@@ -43,6 +45,7 @@ export default function TermsFields({ form, now, group, closing }) {
             <PriceFields form={form} />
           </>
         )}
+        {stillOpen && <FormChoice form={form} name="listed" as={ListingChoice} />}
       </Stack>
 
       <Section title={t("groups.form.whereWhen")} gap="lg">
@@ -63,6 +66,7 @@ export default function TermsFields({ form, now, group, closing }) {
             min={addisDay(now)}
           />
         )}
+        <DayFields form={form} now={now} />
       </Section>
 
       <Section
@@ -72,8 +76,8 @@ export default function TermsFields({ form, now, group, closing }) {
         <PayeeFields form={form} />
       </Section>
 
-      <Section title={t("members.agreement.title")} subtitle={!agreementFrozen && t(agreementHint)}>
-        {agreementFrozen ? (
+      <Section title={t("members.agreement.title")} subtitle={stillOpen && t(agreementHint)}>
+        {!stillOpen ? (
           <Banner
             tone="neutral"
             icon="lock-closed-outline"
