@@ -12,7 +12,7 @@ const RUNNING_STEPS = {
 /** What someone who owes does first. A changed agreement is brought up only here. */
 function payingStep(membership) {
   if (membership.mustAcceptAgreement) return "acceptAgreement";
-  return membership.rejectionOpen ? "fixPayment" : "pay";
+  return membership.toFixCount > 0 ? "fixPayment" : "pay";
 }
 
 // The candidates, most pressing first. A deadline leads, then money that others wait on.
@@ -28,7 +28,7 @@ function candidates(group, can, now) {
     can("editTerms") && stalled && extensionLimit(group, now) !== null && "extend",
     tasks?.pendingCount > 0 && "reviewPayments",
     own?.fulfilmentStatus === "missed" && "collect",
-    (isCollecting(status) || own?.rejectionOpen) && paying,
+    (isCollecting(status) || own?.toFixCount > 0) && paying,
     runs && RUNNING_STEPS[status],
     tasks?.refundsDueCount > 0 && "recordRefunds",
     // An organizer need not hold a share.
