@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "./calendar.js";
+import { DAY, HOUR, MINUTE } from "./calendar.js";
 
 const MB = 1024 * 1024;
 
@@ -32,6 +32,7 @@ export const LIMITS = {
 
   // Sizes, refused with 413
   jsonBytes: 1 * MB,
+  namedValues: 50,
   receiptBytes: 16 * MB,
   receiptPixels: 64_000_000,
   receiptSide: 20_000,
@@ -53,6 +54,7 @@ export const LIMITS = {
   requestTime: 5 * MINUTE,
   lockWait: 4000,
   statementTime: 10_000,
+  shortestOutage: HOUR,
   shareLinkLifetime: 3 * DAY,
   messageDelay: 10 * MINUTE,
   messageLifetime: 14 * DAY,

@@ -27,10 +27,23 @@ const graceEnd = ({ closesAt, lastFullAt }) =>
 
 /**
  * When the group cancels itself, or null if it will not: 48 hours after closing, or after it
- * stopped being full if that came later.
+ * stopped being full if that came later, or later still by what outages took of them.
  */
 export function expiryOf(group) {
-  return group.status === "open" && group.sharesTaken < group.shareCount ? graceEnd(group) : null;
+  if (group.status !== "open" || group.sharesTaken >= group.shareCount) return null;
+  return Math.max(graceEnd(group), group.graceUntil ?? 0);
+}
+
+/**
+ * When the 48 hours end if they stand still during the `outages`, which are `{ from, to }` in
+ * order; or null if none of them touches those hours.
+ */
+export function graceAfterOutages(group, outages) {
+  let end = graceEnd(group);
+  for (const { from, to } of outages) {
+    if (from < end && to > end - GRACE) end = to + Math.min(GRACE, end - from);
+  }
+  return end > graceEnd(group) ? end : null;
 }
 
 /**

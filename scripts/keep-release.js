@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "no
 import os from "node:os";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
+import { backup } from "../server/db/backup.js";
 import { furnishGroup, furnishOrder, signInCast } from "../server/testing/everything.js";
 import { REQUESTS, send } from "../server/testing/requests.js";
 import { startTestServer } from "../server/testing/server.js";
@@ -51,6 +52,7 @@ const rows = await server.db
   .select("name")
   .orderBy("name")
   .execute();
+await backup(server.db, `${target}.backup`);
 await server.close();
 
 writeFileSync(`${target}.sqlite.gz`, gzipSync(readFileSync(path.join(dataDir, "kircha.sqlite"))));

@@ -10,28 +10,26 @@ import { fulfilmentRoutes } from "./fulfilment/routes.js";
 import { organizingRoutes } from "./organizing/routes.js";
 import { memberRoutes } from "./members/routes.js";
 import { groupRoutes } from "./groups/routes.js";
+import { createWriteProbe, healthRoutes } from "./health.js";
 import { startHousekeeping } from "./housekeeping.js";
 import { identifyCallers } from "./http/callers.js";
 import { handleError } from "./http/errors.js";
 import { registerOpenApi } from "./http/openapi.js";
 import { notFound } from "./http/refusal.js";
 import { addRoutes } from "./http/routes.js";
+import { boundBytesInTransit } from "./http/transit.js";
+import { createUploads } from "./http/uploads.js";
 import { serveWebBuild } from "./http/web.js";
 import { startMessages } from "./notices/messages.js";
 import { noticeRoutes } from "./notices/routes.js";
 import { createNoticeWatcher } from "./notices/watcher.js";
 import { paymentRoutes } from "./payments/routes.js";
 import { portionRoutes } from "./portions/routes.js";
+import { createPresence } from "./presence.js";
 import { shopRoutes } from "./shop/routes.js";
 
 export const ROUTES = {
-  "GET /health": {
-    summary: "Answers while the server is up",
-    open: true,
-    unlimited: true,
-    status: 204,
-    run() {},
-  },
+  ...healthRoutes,
   "GET /openapi.json": {
     summary: "This document",
     open: true,
@@ -105,12 +103,16 @@ export async function buildApp({
   app.setNotFoundHandler(notFound);
   const tokens = await createTokens(db, clock);
   await registerPlugins(app, { tokens, rateLimitPerMinute, corsOrigins });
+  boundBytesInTransit(app, limits.bytesInTransit);
 
+  const presence = createPresence({ db, clock, log: app.log });
   const noticeWatcher = createNoticeWatcher(db);
-  addRoutes(app, { db, clock, limits, tokens, senders, codesPerHour, noticeWatcher }, ROUTES);
+  const services = { db, clock, limits, tokens, senders, codesPerHour, noticeWatcher, presence };
+  const helpers = { probeWrite: createWriteProbe(db), receiveUpload: createUploads(limits) };
+  addRoutes(app, { ...services, ...helpers }, ROUTES);
   if (webDir) await app.register(serveWebBuild, { webDir });
 
-  const stopHousekeeping = await startHousekeeping({ db, clock, log: app.log });
+  const stopHousekeeping = await startHousekeeping({ db, clock, presence, log: app.log });
   const stopMessages = startMessages({ db, clock, limits, senders, smsPerDay }, app.log);
   app.addHook("preClose", async () => {
     await noticeWatcher.close();

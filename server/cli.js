@@ -70,11 +70,14 @@ const COMMANDS = [
   {
     name: "restore",
     takes: ["FILE"],
-    help: "Load a backup into an empty database; --force replaces what it holds",
+    help: "Load a backup, with every server stopped; --force replaces any records",
     async run([file], { force }) {
-      const { restore } = await import("./db/backup.js");
-      const rows = await withDatabase((db) => restore(db, file, { force }));
-      console.log(`Restored ${rows} records from ${file}. Now start or restart the server.`);
+      const { refuseIfInUse, restore } = await import("./db/backup.js");
+      const rows = await withDatabase(async (db) => {
+        await refuseIfInUse(db);
+        return restore(db, file, { force });
+      });
+      console.log(`Restored ${rows} records from ${file}. Now start the server.`);
     },
   },
 ];

@@ -65,8 +65,9 @@ test("an operator is added, and a running server is backed up and restored", asy
 
   const file = path.join(scratchFolder(), "kircha.backup");
   assert.equal((await runCommand(["backup", file], live)).status, 0);
-  await assertRefused(["restore", file], live, /not empty/);
+  await assertRefused(["restore", file], live, /in use/);
   assert.equal((await runCommand(["restore", file], spare)).status, 0);
+  await assertRefused(["restore", file], spare, /not empty/);
   assert.equal((await runCommand(["restore", file, "--force"], spare)).status, 0);
 
   const restored = await startServerProcess(spare);

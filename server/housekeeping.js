@@ -1,13 +1,16 @@
+import { GRACE } from "#rules";
 import { releaseUnpaidSlots } from "./fulfilment/lapses.js";
 import { expireOverdueGroups } from "./groups/lock.js";
 
 const INTERVAL = 15_000;
 
-async function tidy(ctx) {
+async function tidy(ctx, presence) {
+  const sinceOutage = await presence.note();
   await expireOverdueGroups(ctx);
   await releaseUnpaidSlots(ctx);
   const lapsing = {
-    sessions: "expiresAt",
+    // What looks like an outage may be a wrong clock, which must not sign everyone out for good.
+    ...(sinceOutage > GRACE && { sessions: "expiresAt" }),
     signInCodes: "expiresAt",
     requests: "expiresAt",
     counters: "resetsAt",
@@ -18,10 +21,10 @@ async function tidy(ctx) {
 }
 
 /** Keeps deadlines with nobody online: once now, then on a timer. Returns what stops it. */
-export async function startHousekeeping({ db, clock, log }) {
+export async function startHousekeeping({ db, clock, presence, log }) {
   let running = null;
   const run = () =>
-    (running ??= tidy({ db, now: clock(), userId: null })
+    (running ??= tidy({ db, now: clock(), userId: null }, presence)
       .catch((error) => log.error({ stack: error.stack }, "housekeeping failed"))
       .finally(() => (running = null)));
 

@@ -119,19 +119,64 @@ test("a process that starts after a deadline keeps it, and honours older tokens"
   assert.equal((await cancellations(through(servers[1], members[1]))).length, 1);
 });
 
+function someoneWaits(trx) {
+  const waiters = sql`select pid from pg_locks where not granted`;
+  return waitFor("a waiter", async () => (await waiters.execute(trx)).rows.length > 0, {
+    everyMs: 5,
+  });
+}
+
+test("signing out everywhere in one process ends writes in the other at once", async () => {
+  const member = await scenes.signIn();
+  const write = () => through(servers[1], member).try.patch("/users/me", { city: "Adama" });
+  assert.equal((await write()).status, 200);
+  await member.post("/auth/sign-out", { everywhere: true });
+  assert.equal((await write()).status, 401);
+});
+
+test("a process that stops in mid-command holds up one group, and not for long", async () => {
+  const [stuck, other] = [await scenes.groupAt("open"), await scenes.groupAt("open")];
+  const payment = ({ memberships }) => scenes.paymentFor(memberships[1], { amountCents: 100 });
+  const pay = (scene) => scene.members[1].try.post("/contributions", payment(scene));
+
+  // A connection of Kircha's own, which takes the lock and then says nothing more.
+  let thaw;
+  const frozen = db.transaction().execute(async (trx) => {
+    await trx
+      .selectFrom("groups")
+      .selectAll()
+      .where("id", "=", stuck.group.id)
+      .forUpdate()
+      .execute();
+    await new Promise((resolve) => (thaw = resolve));
+  });
+  await waitFor("the lock", () => thaw);
+  let answered = 0;
+  const waiting = Array.from({ length: 30 }, () => pay(stuck).finally(() => (answered += 1)));
+  await someoneWaits(db);
+  assert.equal((await pay(other)).status, 201);
+  assert.equal((await stuck.members[1].try.get(`/groups/${stuck.group.id}`)).status, 200);
+  assert.equal(answered, 0);
+  for (const { status, body } of await Promise.all(waiting))
+    assert.deepEqual([status, body.code], [503, "busy"]);
+
+  await waitFor("the lock to be taken away", async () => (await pay(stuck)).status === 201);
+  thaw();
+  await assert.rejects(frozen);
+});
+
 test("both outlive a crash of the database, and an interrupted payment counts once", async () => {
   const { group, members, memberships } = await scenes.groupAt("open");
   const clients = servers.map((server) => through(server, members[1]));
   const payment = scenes.paymentFor(memberships[1], { id: randomUUID() });
   const pay = (client) => client.try.post("/contributions", payment);
 
-  // Holding the group's lock keeps both requests inside their transactions until the crash.
+  // Holding the group's lock keeps both requests waiting until the crash.
   let interrupted;
   const holding = db.transaction().execute(async (trx) => {
     await trx.selectFrom("groups").selectAll().where("id", "=", group.id).forUpdate().execute();
     interrupted = Promise.all(clients.map(pay));
-    const waiters = sql`select distinct pid from pg_locks where not granted`;
-    await waitFor("both to wait", async () => (await waiters.execute(trx)).rows.length === 2);
+    await someoneWaits(trx);
     await cluster.halt("immediate");
   });
   await assert.rejects(holding);

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { canonicalCity } from "../cities.js";
 import { parseCallablePhone, parseCode } from "../contacts.js";
+import { LIMITS } from "../limits.js";
 import { METHODS } from "../methods.js";
 import { MAX_CENTS, MAX_WEIGHT, toHundredths, toKg } from "../money.js";
 import { cleanLine, cleanText, countLetters } from "../text.js";
@@ -12,10 +13,14 @@ export const problem = (code, params) => (params ? `${code}?${JSON.stringify(par
 // eslint-disable-next-line no-control-regex
 const UNREADABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
 
+// Cleaning only shortens text by so much, and what is far too long is refused before that work.
+const rawLength = (max) => 4 * max + 1000;
+
 const cleaned = (clean, min, max) =>
   v.pipe(
     v.string(),
     v.description(`${min} to ${max} characters`),
+    v.check((text) => text.length <= rawLength(max), problem("too_long", { max })),
     v.check((text) => !UNREADABLE.test(text), "bad_characters"),
     v.transform(clean),
     v.check((text) => min === 0 || text !== "", "required"),
@@ -62,11 +67,14 @@ const kg = (min, code) =>
 export const kgField = kg(0.01, "not_positive");
 export const kgOrZeroField = kg(0, "negative");
 
+/** The length is checked first, so that a huge list is not gone through. */
 export const listField = (item, min, max) =>
   v.pipe(
+    v.unknown(),
+    v.check((items) => !Array.isArray(items) || items.length <= max, problem("too_many", { max })),
     v.array(item),
     v.minLength(min, problem("too_few", { min })),
-    v.maxLength(max, problem("too_many", { max })),
+    v.maxLength(max),
   );
 
 export const distinctListField = (item, min, max) =>
@@ -80,6 +88,9 @@ export const mapField = (schema) =>
   v.pipe(
     v.unknown(),
     v.check((value) => !Array.isArray(value)),
+    v.check(
+      (value) => typeof value !== "object" || Object.keys(value ?? {}).length <= LIMITS.namedValues,
+    ),
     schema,
   );
 

@@ -1,6 +1,9 @@
-import { PostgresAdapter, sql } from "kysely";
+import { sql } from "kysely";
 import { UsageError } from "../settings.js";
 import { damaged, readEntries, writeEntries } from "./backup-file.js";
+import { engineOf } from "./connect.js";
+import { MIGRATIONS } from "./migrations/index.js";
+import { isPostgres } from "./prepare.js";
 import { TABLES } from "./tables.js";
 
 // The entries of a backup: `{ format, migrations }`, then `{ table, rows }` for each batch of
@@ -8,7 +11,8 @@ import { TABLES } from "./tables.js";
 const FORMAT = "kircha-backup-1";
 
 // A server that nobody has signed in to has already written these.
-const BOOKKEEPING = ["settings", "counters", "signInCodes"];
+const BOOKKEEPING = ["settings", "counters", "uptimes", "signInCodes"];
+const RECORDS = TABLES.filter((table) => !BOOKKEEPING.includes(table));
 
 const batchSize = (table) => (table === "receipts" ? 4 : 200);
 
@@ -24,7 +28,7 @@ const POSTGRES = {
     await sql`close backup`.execute(db);
   },
   lock: (trx) => sql`lock table ${sql.join(TABLES.map(sql.table))}`.execute(trx),
-  clear: (trx) => sql`truncate ${sql.join(TABLES.map(sql.table))}`.execute(trx),
+  dropTables: (trx) => sql`drop table ${sql.join(TABLES.map(sql.table))}`.execute(trx),
   async resumeSequences(trx) {
     const { rows } = await sql`
       select table_name, column_name from information_schema.columns
@@ -52,12 +56,12 @@ const SQLITE = {
   // A write transaction already excludes every other, and autoincrement follows inserted ids.
   lock() {},
   resumeSequences() {},
-  async clear(trx) {
-    for (const table of TABLES.toReversed()) await trx.deleteFrom(table).execute();
+  async dropTables(trx) {
+    for (const table of TABLES.toReversed()) await trx.schema.dropTable(table).execute();
   },
 };
 
-const engineOf = (db) => (db.getExecutor().adapter instanceof PostgresAdapter ? POSTGRES : SQLITE);
+const stepsFor = (db) => (isPostgres(db) ? POSTGRES : SQLITE);
 
 const mapValues = (change) => (row) =>
   Object.fromEntries(Object.entries(row).map(([column, value]) => [column, change(value)]));
@@ -73,8 +77,8 @@ async function migrationsOf(db) {
   return rows.map(({ name }) => name);
 }
 
-async function holdsRows(db, tables) {
-  for (const table of tables) {
+async function holdsRecords(db) {
+  for (const table of RECORDS) {
     const row = await db.selectFrom(table).select(sql.lit(1).as("one")).limit(1).executeTakeFirst();
     if (row) return true;
   }
@@ -84,16 +88,17 @@ async function holdsRows(db, tables) {
 /** Writes one consistent snapshot while the server goes on working. Returns the count of rows. */
 export async function backup(db, file, { force = false } = {}) {
   // A scheduled job that lacks the server's settings would otherwise save nothing, night after night.
-  if (!(await holdsRows(db, TABLES))) {
-    throw new UsageError("This database has never been used. Check DATA_DIR and DATABASE_URL.");
+  if (!(await holdsRecords(db))) {
+    throw new UsageError("Nobody has used this database. Check DATA_DIR and DATABASE_URL.");
   }
-  const engine = engineOf(db);
+  const steps = stepsFor(db);
+  const { atLeisure } = await engineOf(db);
   let total = 0;
 
   async function* entries(snapshot) {
     yield { format: FORMAT, migrations: await migrationsOf(snapshot) };
     for (const table of TABLES) {
-      for await (const rows of engine.batches(snapshot, table)) {
+      for await (const rows of steps.batches(snapshot, table)) {
         total += rows.length;
         yield { table, rows: rows.map(pack) };
       }
@@ -101,8 +106,8 @@ export async function backup(db, file, { force = false } = {}) {
     yield { total };
   }
 
-  await db.connection().execute(async (snapshot) => {
-    await engine.beginSnapshot.execute(snapshot);
+  await atLeisure(db, async (snapshot) => {
+    await steps.beginSnapshot.execute(snapshot);
     const reading = entries(snapshot);
     try {
       await writeEntries(file, reading, { force });
@@ -115,54 +120,73 @@ export async function backup(db, file, { force = false } = {}) {
   return total;
 }
 
-async function checkHeader(db, file, header) {
-  if (header?.format !== FORMAT) throw damaged(file);
-  if (String(header.migrations) !== String(await migrationsOf(db))) {
-    throw new UsageError(
-      `${file} was made by a release of Kircha with other tables. ` +
-        "Restore it with that release, and then upgrade.",
-    );
+/** The migrations that the backup's release had, and those that have come since. */
+function migrationsAround(file, header) {
+  if (header?.format !== FORMAT || !header.migrations?.length) throw damaged(file);
+  const count = header.migrations.length;
+  if (String(header.migrations) !== String(Object.keys(MIGRATIONS).slice(0, count))) {
+    throw new UsageError(`${file} was made by a newer release of Kircha. Upgrade, then restore.`);
   }
+  const all = Object.values(MIGRATIONS);
+  return [all.slice(0, count), all.slice(count)];
 }
 
 async function loadRows(trx, file, entries) {
   let loaded = 0;
   let expected;
   for await (const entry of entries) {
-    if (TABLES.includes(entry?.table)) {
+    if (entry.table) {
       await trx.insertInto(entry.table).values(entry.rows.map(unpack)).execute();
       loaded += entry.rows.length;
     } else {
-      expected = entry?.total;
+      expected = entry.total;
     }
   }
   if (loaded !== expected) throw damaged(file);
   return loaded;
 }
 
-/** Loads a backup in one transaction: all of it or nothing. Returns the count of rows. */
+/** A running server holds the old key for tokens, so the sessions that it began would all die. */
+export async function refuseIfInUse(db) {
+  const { isUsedByOthers } = await engineOf(db);
+  if (await db.connection().execute(isUsedByOthers)) {
+    throw new UsageError(
+      "The database is in use, so nothing was restored. Stop every server first.",
+    );
+  }
+}
+
+/**
+ * Loads a backup into the tables that its release had, and then migrates them. That is one
+ * transaction: all of it or nothing. Returns the count of rows.
+ */
 export async function restore(db, file, { force = false } = {}) {
   // Damage shows only at the file's end, and until then would look like bad rows.
   for await (const entry of readEntries(file)) if (!entry) throw damaged(file);
 
-  const engine = engineOf(db);
+  const steps = stepsFor(db);
+  const { COLUMN_TYPES, atLeisure } = await engineOf(db);
   const entries = readEntries(file);
+
+  async function replaceAll(trx) {
+    const [before, since] = migrationsAround(file, (await entries.next()).value);
+    await steps.lock(trx);
+    if (!force && (await holdsRecords(trx))) {
+      throw new UsageError(
+        "The database is not empty, so nothing was restored. " +
+          "Restore into a new one, or add --force to replace all that it holds.",
+      );
+    }
+    await steps.dropTables(trx);
+    for (const migrate of before) await migrate(trx, COLUMN_TYPES);
+    const loaded = await loadRows(trx, file, entries);
+    await steps.resumeSequences(trx);
+    for (const migrate of since) await migrate(trx, COLUMN_TYPES);
+    return loaded;
+  }
+
   try {
-    await checkHeader(db, file, (await entries.next()).value);
-    return await db.transaction().execute(async (trx) => {
-      await engine.lock(trx);
-      const records = TABLES.filter((table) => !BOOKKEEPING.includes(table));
-      if (!force && (await holdsRows(trx, records))) {
-        throw new UsageError(
-          "The database is not empty, so nothing was restored. " +
-            "Restore into a new one, or add --force to replace all that it holds.",
-        );
-      }
-      await engine.clear(trx);
-      const loaded = await loadRows(trx, file, entries);
-      await engine.resumeSequences(trx);
-      return loaded;
-    });
+    return await atLeisure(db, (patient) => patient.transaction().execute(replaceAll));
   } finally {
     await entries.return();
   }

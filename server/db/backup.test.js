@@ -6,8 +6,10 @@ import { after, before, describe, test } from "node:test";
 import { gunzipSync, gzipSync } from "node:zlib";
 import { scratchFolder } from "../../scripts/lib/files.js";
 import { startPostgres } from "../../scripts/lib/postgres.js";
+import { runCommand, startServerProcess } from "../../scripts/lib/server-process.js";
 import { UsageError } from "../settings.js";
 import { createClient } from "../testing/client.js";
+import { scenesOn } from "../testing/remote.js";
 import { startTestServer } from "../testing/server.js";
 import { backup, restore } from "./backup.js";
 import { openDatabase } from "./connect.js";
@@ -130,11 +132,17 @@ for (const [name, newPlace] of Object.entries(PLACES)) {
       assert.deepEqual(readdirSync(path.dirname(taken)), ["kircha.backup"]);
     });
 
-    test("names a missing folder or file, and refuses a database never used", async (t) => {
+    test("names a missing folder or file, and refuses a database that nobody has used", async (t) => {
       const unused = await open(t, await newPlace());
       await assert.rejects(backup(server.db, path.join(newFile(), "x")), { code: "ENOENT" });
       await assert.rejects(restore(unused, newFile()), { code: "ENOENT" });
       await assert.rejects(backup(unused, newFile()), refusal(/DATA_DIR/));
+
+      const merelyStarted = await serverOn(t, await newPlace());
+      await merelyStarted.anonymous.post("/auth/request-code", { contact: "0911000001" });
+      const real = readFileSync(file);
+      await assert.rejects(backup(merelyStarted.db, file, { force: true }), refusal(/DATA_DIR/));
+      assert.deepEqual(readFileSync(file), real);
     });
 
     test("replaces records only when forced; a server nobody used has none", async (t) => {
@@ -146,6 +154,18 @@ for (const [name, newPlace] of Object.entries(PLACES)) {
       assert.deepEqual(await contents(other.db), held);
       await restore(other.db, file, { force: true });
       assert.deepEqual(await contents(other.db), saved);
+    });
+
+    test("is not restored while a server runs", async (t) => {
+      const place = await newPlace();
+      const settings = { DATA_DIR: place.dataDir, DATABASE_URL: place.databaseUrl };
+      const live = await startServerProcess(settings);
+      t.after(() => live.stop());
+      const { status, output } = await runCommand(["restore", file, "--force"], settings);
+      assert.deepEqual([status, /in use.*Stop every server/.test(output)], [1, true]);
+      await scenesOn(live).signIn();
+      await live.stop("SIGKILL");
+      assert.equal((await runCommand(["restore", file, "--force"], settings)).status, 0);
     });
 
     test("that is damaged changes nothing, even when forced", async (t) => {
@@ -165,7 +185,7 @@ for (const [name, newPlace] of Object.entries(PLACES)) {
         [gzipSync("null\n"), /not a Kircha backup/],
         [gzipSync(lines.toSpliced(-2, 1).join("\n")), /damaged/],
         [gzipSync(lines.toSpliced(-3, 1).join("\n")), /damaged/],
-        [gzipSync(lines.join("\n").replace("001-", "999-")), /other tables/],
+        [gzipSync(lines.join("\n").replace("001-", "999-")), /newer release/],
       ];
       for (const [bytes, words] of spoilt) {
         const bad = newFile();

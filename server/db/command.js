@@ -1,5 +1,8 @@
-import { hash, randomUUID } from "node:crypto";
+import { hash, randomInt, randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
+import { LIMITS } from "#rules";
 import { Refusal, conflict } from "../http/refusal.js";
+import { lostLock } from "./failures.js";
 import { prepare, prepareByShape, prepareWrite } from "./prepare.js";
 import { encode, selectRow } from "./rows.js";
 
@@ -19,12 +22,7 @@ async function insertRows(db, table, rows) {
   if (rows.length > 1) await db.insertInto(table).values(rows).execute();
 }
 
-/**
- * Runs `work(tx)` as one transaction. `tx` is the request's context with `db` swapped for the
- * transaction; the history entries and notices that the work adds to it commit along with it.
- * The work must begin by locking the group or order that it is about.
- */
-export const command = ({ db, now, userId, limits }, work) =>
+const attempt = ({ db, now, userId, limits }, work) =>
   db.transaction().execute(async (trx) => {
     const tx = { db: trx, now, userId, limits, history: [], notices: [] };
     const result = await work(tx);
@@ -32,6 +30,25 @@ export const command = ({ db, now, userId, limits }, work) =>
     await insertRows(trx, "notices", tx.notices);
     return result;
   });
+
+/**
+ * Runs `work(tx)` as one transaction. `tx` is the request's context with `db` swapped for the
+ * transaction; the history entries and notices that the work adds to it commit along with it.
+ * The work must begin by locking the group or order that it is about. While another holds that
+ * lock for long, the work is begun anew, so it must change nothing outside the database.
+ */
+export async function command(ctx, work) {
+  const giveUpAt = performance.now() + LIMITS.lockWait;
+  for (let pause = 100; ; pause *= 2) {
+    try {
+      return await attempt(ctx, work);
+    } catch (error) {
+      const timeLeft = giveUpAt - performance.now();
+      if (!lostLock(error) || timeLeft <= 0) throw error;
+      await sleep(Math.min(timeLeft, randomInt(pause, 2 * pause)));
+    }
+  }
+}
 
 /** The same command, for what follows by the rules and is nobody's own doing. */
 export const asSystem = (tx) => ({ ...tx, userId: null });

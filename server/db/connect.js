@@ -1,5 +1,11 @@
 import { Kysely, Migrator } from "kysely";
 import { MIGRATIONS } from "./migrations/index.js";
+import { isPostgres } from "./prepare.js";
+
+const loadEngine = (postgres) => import(postgres ? "./postgres.js" : "./sqlite.js");
+
+/** The module that holds what differs between the two databases. */
+export const engineOf = (db) => loadEngine(isPostgres(db));
 
 async function migrate(db, columnTypes, upTo) {
   const migrations = Object.fromEntries(
@@ -15,16 +21,13 @@ async function migrate(db, columnTypes, upTo) {
  * its tables up to date, or only as far as the migration `upTo`. `log` is Kysely's query hook.
  */
 export async function openDatabase({ databaseUrl, dataDir, log, upTo } = {}) {
-  const engine = await import(databaseUrl ? "./postgres.js" : "./sqlite.js");
+  const engine = await loadEngine(databaseUrl);
   const db = new Kysely({ dialect: engine.createDialect({ databaseUrl, dataDir }), log });
   try {
-    await migrate(db, engine.COLUMN_TYPES, upTo);
+    await engine.atLeisure(db, (patient) => migrate(patient, engine.COLUMN_TYPES, upTo));
   } catch (error) {
     await db.destroy();
     throw error;
   }
   return db;
 }
-
-export const isUniqueViolation = ({ code }) =>
-  ["23505", "SQLITE_CONSTRAINT_UNIQUE", "SQLITE_CONSTRAINT_PRIMARYKEY"].includes(code);

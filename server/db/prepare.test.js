@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { useServer } from "../testing/suite.js";
-import { isUniqueViolation } from "./connect.js";
+import { isUniqueViolation } from "./failures.js";
 import { prepare, prepareWrite } from "./prepare.js";
 
 const server = useServer();

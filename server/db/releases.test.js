@@ -1,14 +1,17 @@
 import assert from "node:assert/strict";
-import { mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from "node:fs";
-import os from "node:os";
+import { readFileSync, readdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
+import { fileURLToPath } from "node:url";
 import { gunzipSync } from "node:zlib";
 import Database from "better-sqlite3";
+import { scratchFolder } from "../../scripts/lib/files.js";
 import { assertBooksBalance } from "../testing/books.js";
 import { createClient } from "../testing/client.js";
 import { send } from "../testing/requests.js";
-import { createPostgresDatabase, startTestServer } from "../testing/server.js";
+import { newPlace } from "../testing/restarts.js";
+import { startTestServer } from "../testing/server.js";
+import { restore } from "./backup.js";
 import { openDatabase } from "./connect.js";
 import { TABLES } from "./tables.js";
 
@@ -45,22 +48,33 @@ function withFieldsOf(old, actual) {
   );
 }
 
-for (const release of releases) {
-  test(`the data of release ${release} opens whole`, async (t) => {
-    const { migration, reads } = JSON.parse(unpack(`${release}.json.gz`));
-    const dataDir = mkdtempSync(path.join(os.tmpdir(), "kircha-"));
-    writeFileSync(path.join(dataDir, "kircha.sqlite"), unpack(`${release}.sqlite.gz`));
-    const tables = readTables(path.join(dataDir, "kircha.sqlite"));
-    const cluster = process.env.TEST_DATABASE_URL;
-    const postgres = cluster && (await createPostgresDatabase(cluster));
-    if (postgres) await copyToPostgres(postgres.url, migration, tables);
+/** Each puts a release's data in `place`, as an operator who upgrades might. */
+const UPGRADES = {
+  async database(place, release, migration, tables) {
+    if (place.databaseUrl) return copyToPostgres(place.databaseUrl, migration, tables);
+    writeFileSync(path.join(place.dataDir, "kircha.sqlite"), unpack(`${release}.sqlite.gz`));
+  },
+  async backup(place, release) {
+    const db = await openDatabase(place);
+    await restore(db, fileURLToPath(new URL(`${release}.backup`, FOLDER))).finally(() =>
+      db.destroy(),
+    );
+  },
+};
 
-    const server = await startTestServer({ database: { dataDir, databaseUrl: postgres?.url } });
-    t.after(async () => {
-      await server.close();
-      await postgres?.drop();
-      rmSync(dataDir, { recursive: true });
-    });
+const cases = releases.flatMap((release) => Object.keys(UPGRADES).map((form) => [release, form]));
+
+for (const [release, form] of cases) {
+  test(`the ${form} of release ${release} opens whole`, async (t) => {
+    const { migration, reads } = JSON.parse(unpack(`${release}.json.gz`));
+    const kept = path.join(scratchFolder(), "kept.sqlite");
+    writeFileSync(kept, unpack(`${release}.sqlite.gz`));
+    const tables = readTables(kept);
+    const { place, drop } = await newPlace();
+    await UPGRADES[form](place, release, migration, tables);
+
+    const server = await startTestServer({ database: place });
+    t.after(() => server.close().then(drop));
     for (const [name, rows] of tables) {
       assert.ok(rows.length > 0 && TABLES.includes(name), name);
       assert.equal(

@@ -1,8 +1,9 @@
-import { mkdirSync } from "node:fs";
+import { chmodSync, mkdirSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from "kysely";
+import { LIMITS } from "#rules";
 
 export const COLUMN_TYPES = {
   key: "text",
@@ -18,6 +19,13 @@ class ImmediateDriver extends SqliteDriver {
   // A deferred transaction that reads first fails at once when another process is writing.
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+
+  // On a full disk SQLite has rolled back by itself, and saying so would hide the cause.
+  async rollbackTransaction(connection) {
+    await super.rollbackTransaction(connection).catch((error) => {
+      if (!/no transaction is active/.test(error.message)) throw error;
+    });
   }
 }
 
@@ -39,10 +47,23 @@ async function switchToWal(file) {
   }
 }
 
+/** The database's path. It holds the key that signs tokens, so only its owner may read it. */
+function privateFileIn(dataDir) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = path.join(dataDir, "kircha.sqlite");
+  const modeOf = (name) => statSync(name, { throwIfNoEntry: false })?.mode;
+  // Only if missing: closing a descriptor of an open database would drop SQLite's locks on it.
+  if (!modeOf(database)) writeFileSync(database, "", { flag: "a", mode: 0o600 });
+  // SQLite gives new companion files the database's mode.
+  for (const name of [database, `${database}-wal`, `${database}-shm`]) {
+    if (modeOf(name) & 0o077) chmodSync(name, 0o600);
+  }
+  return database;
+}
+
 async function open(dataDir) {
-  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Database(dataDir ? path.join(dataDir, "kircha.sqlite") : ":memory:");
-  file.pragma("busy_timeout = 10000");
+  const file = new Database(dataDir ? privateFileIn(dataDir) : ":memory:");
+  file.pragma(`busy_timeout = ${LIMITS.statementTime}`);
   await switchToWal(file);
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
@@ -64,4 +85,19 @@ export function createDialect({ dataDir }) {
     createDriver: () => new ImmediateDriver(config),
     createAdapter: () => new TransactionalDdlAdapter(),
   });
+}
+
+/** Runs `work` on one connection. SQLite has no timeouts to lift. */
+export const atLeisure = (db, work) => db.connection().execute(work);
+
+/** Whether another connection has the file open. If none has, none can until this one closes. */
+export async function isUsedByOthers(connection) {
+  const steps = ["pragma busy_timeout = 0", "pragma locking_mode = exclusive", "begin exclusive"];
+  try {
+    for (const step of [...steps, "commit"]) await sql.raw(step).execute(connection);
+    return false;
+  } catch (error) {
+    if (error.code === "SQLITE_BUSY") return true;
+    throw error;
+  }
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { asSystem, command } from "../db/command.js";
+import { isUnavailable } from "../db/failures.js";
 import { prepare, prepareWrite } from "../db/prepare.js";
 import { findRow } from "../db/rows.js";
 import { notFound } from "../http/refusal.js";
@@ -51,6 +52,9 @@ async function lockedGroup(tx, [row]) {
 /** Takes the group's row lock, which every command on a group does first. */
 export const lockGroup = async (tx, id) => lockedGroup(tx, await lockById(tx.db, { id }));
 
+/** The lock alone, for setting a deadline right before it is judged. */
+export const lockGroupRow = async (tx, id) => decodeGroup((await lockById(tx.db, { id }))[0]);
+
 /** Locks a membership's group, and only then reads both. */
 export async function lockMembership(tx, id) {
   const stamp = randomUUID();
@@ -61,10 +65,16 @@ export async function lockMembership(tx, id) {
   return { group: await lockedGroup(tx, [row]), membership };
 }
 
+/** Judges a group's deadlines and gives the group, or nothing if it cannot be written just now. */
+const keepDeadlines = (ctx, id) =>
+  command(ctx, (tx) => lockGroup(tx, id)).catch((error) => {
+    if (!isUnavailable(error)) throw error;
+  });
+
 /** A group's row as a reader must see it: cancelled, if its deadline has passed. */
 export async function currentGroup(ctx, row) {
   if (!isOverdue(row, ctx.now) && !closedUntold(row, ctx.now)) return decodeGroup(row);
-  return { ...row, ...(await command(ctx, (tx) => lockGroup(tx, row.id))) };
+  return { ...decodeGroup(row), ...(await keepDeadlines(ctx, row.id)) };
 }
 
 /** For reading, outside a command. */
@@ -82,5 +92,5 @@ export async function expireOverdueGroups(ctx) {
     .select("id")
     .where((eb) => eb.or([eb("expiresAt", "<=", ctx.now), whereClosedUntold(eb, ctx.now)]))
     .execute();
-  for (const { id } of overdue) await command(ctx, (tx) => lockGroup(tx, id));
+  for (const { id } of overdue) await keepDeadlines(ctx, id);
 }

@@ -1,4 +1,5 @@
 import { describeError } from "#rules";
+import { isUnavailable } from "../db/failures.js";
 import { Refusal } from "./refusal.js";
 
 const CODES = { 403: "forbidden", 404: "not_found", 413: "too_large", 429: "too_often" };
@@ -12,5 +13,6 @@ export function handleError(error, request, reply) {
   }
   // Not the whole error: a database error carries the row's values.
   request.log.error({ code: error.code, stack: error.stack }, "request failed");
+  if (isUnavailable(error)) return reply.code(503).send(describeError("busy"));
   return reply.code(500).send(describeError("server_error"));
 }

@@ -46,6 +46,9 @@ export function addRoutes(app, services, routes) {
         };
         // What was sent can be far larger than what was kept of it.
         request.body = undefined;
+        // If that fails the database takes no writes, and so no deadline is acted on either.
+        if (!route.unlimited && services.presence.isBehind())
+          await services.presence.note().catch(() => {});
         const ctx = { now: services.clock(), userId: request.userId, ...services };
         if (!route.open && method !== "GET") await requireSession(ctx, request.sessionId);
         const result = await route.run(ctx, input);

@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { readReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { command, createOnce } from "../db/command.js";
-import { isUniqueViolation } from "../db/connect.js";
+import { isUniqueViolation } from "../db/failures.js";
 import { prepare } from "../db/prepare.js";
 import { changedFrom, updateRow } from "../db/rows.js";
 import { conflict, forbidden, refuseField } from "../http/refusal.js";

@@ -97,6 +97,7 @@ const withHash = (record, more) => (scene) => ({
 
 export const REQUESTS = [
   row("GET /health", "none", ROLES),
+  row("GET /ready", "none", ROLES),
   row("GET /openapi.json", "none", ROLES),
   row("GET /auth/options", "none", ROLES),
   row("POST /auth/request-code", "none", ROLES, () => ({
