@@ -45,9 +45,14 @@ export function outcomeOf(bill, cents, corrected, t, format) {
   const gap = openCents(bill, corrected) - cents;
   const say = (key) =>
     t(`payments.outcome.${key}`, { ...wordingFor(bill), amount: format.birr(Math.abs(gap)) });
-  if (isClosed(bill)) return { tone: "info", message: say("refunded") };
+  if (isClosed(bill) && gap === -cents) return { tone: "info", message: say("refunded") };
   if (gap === 0) return { tone: "success", message: say("exact") };
-  return { tone: "warning", message: say(gap > 0 ? "short" : "over") };
+  if (gap < 0) return { tone: "warning", message: say("over") };
+  // A top-up, a later fee and money to pay back have no bearing on being Paid.
+  const decidesPaid = bill.status === "joined" || bill.status === "placed";
+  return decidesPaid
+    ? { tone: "warning", message: say("short") }
+    : { tone: "info", message: say("shortTopUp") };
 }
 
 /** A transfer as the rows of a summary sheet, with its reference as the server will store it. */
