@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 
 import { drafts } from "../store/userData";
 
-// A draft is `{edits, presets, id, sent, success}`. The last three describe a request that may have
+// A draft is `{edits, presets, id, sent, told}`. The last three describe a request that may have
 // been saved though no reply came: its id, its body until the next edit, and the words for it.
 
 const same = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);

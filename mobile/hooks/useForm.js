@@ -35,7 +35,8 @@ function examine(values, { read = {}, toInput = (typed) => typed, schema, check 
  * - `creates`: adds the draft's own `id` to the body. `openSaved(id)` leads to that record.
  * - `submit(input)` sends it. `onSuccess`, `onError` and `success` are as in useAction.
  * - `offline`: `submit` takes a step of the outbox, and so needs no connection.
- * - `onArrived(input)`: a request whose reply was lost turns out to have been saved.
+ * - `onArrived()`: a request whose reply was lost turns out to have been saved. The user is then
+ *   told `arrivedText(input)`, or else `success`.
  */
 export function useForm(options) {
   const { t } = useTranslation();
@@ -117,6 +118,7 @@ export function useForm(options) {
     update,
     errorFor: (name) => find((path) => within(path, name)),
     error: homeless ?? sending.error,
+    failure: sending.failure,
     retry: sending.retryable ? submit : undefined,
     busy: sending.busy,
     check,

@@ -10,7 +10,7 @@ const ARRIVED = { name: "ApiError", code: "arrived" };
 
 /**
  * The sending half of useForm. A request is `{input, values}`: the body, and what the user saw.
- * `earlier` is `{id, input, changed}` once a request whose reply was lost is known to be saved.
+ * `earlier` is `{id, changed}` once a request whose reply was lost is known to be saved.
  */
 export function useSending(draft, options) {
   const { creates, success } = options;
@@ -24,7 +24,7 @@ export function useSending(draft, options) {
   function arrived(found) {
     unanswered.current = null;
     if (creates || !found.changed) setEarlier(found);
-    if (!found.changed) options.onArrived?.(found.input);
+    if (!found.changed) options.onArrived?.();
   }
 
   async function deliver(request) {
@@ -43,7 +43,12 @@ export function useSending(draft, options) {
     const { input } = request;
     const record = creates ? { ...rest, edits: request.values } : rest;
     const inDoubt = id === lostId;
-    await draft.write({ ...record, id, sent: input, success });
+    await draft.write({
+      ...record,
+      id,
+      sent: input,
+      told: options.arrivedText?.(input) ?? success,
+    });
     unanswered.current = request;
     try {
       return await (creates
@@ -100,6 +105,7 @@ export function useSending(draft, options) {
     send: action.run,
     busy: action.busy,
     error: failure?.fields || failure === ARRIVED ? null : action.error,
+    failure,
     retryable,
     frozen: action.busy || retryable ? values : null,
     clear() {

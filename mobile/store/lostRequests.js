@@ -22,20 +22,22 @@ const savedDraft = (key) => ({
 
 /**
  * Ends a draft whose request turns out to be saved, and sends its photo on. One that was edited
- * afterwards is kept, for its form to ask about. Gives `{id, input, changed}`.
+ * afterwards is kept, for its form to ask about. Gives `{id, changed}`.
  */
 export function settleArrived({ key, read, write }, { keepEdits = true } = {}) {
-  const { id, sent, success } = read();
+  const { id, sent, told } = read();
   const changed = !sent && keepEdits;
   if (!changed) {
     if (key) queueFormPhoto(key, id);
     write(undefined);
   }
   if (sent) {
-    showToast(getI18n().t("common.draft.arrived"), { message: success, duration: TOAST_MS });
+    const { t } = getI18n();
+    const message = t("common.draft.arrivedWhy");
+    showToast(told ?? t("common.draft.arrived"), { message, duration: TOAST_MS });
   }
   refreshVisible();
-  return { id, input: sent, changed };
+  return { id, changed };
 }
 
 /** Asks the server about a draft's unanswered request, and settles the draft if it was saved. */

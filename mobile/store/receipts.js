@@ -40,5 +40,3 @@ export function adoptOlderPhotos() {
   for (const paymentId of drafts.get(list)) queueFormPhoto(paymentId, paymentId);
   drafts.remove(list);
 }
-
-export { startOutbox as startReceiptUploads } from "../outbox/sender";

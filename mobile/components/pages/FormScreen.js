@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOnline } from "../../hooks/useOnline";
-import ActionError from "../feedback/ActionError";
+import Banner from "../feedback/Banner";
 import DraftBanner from "../feedback/DraftBanner";
 import Button from "../buttons/Button";
 import ConfirmSheet from "../sheets/ConfirmSheet";
@@ -11,9 +11,17 @@ import Screen from "./Screen";
 
 /**
  * A Screen whose pinned button submits a useForm. `review(input)` gives the ConfirmSheet props of a
- * summary to show first, if it needs one. `footer` is drawn above the button.
+ * summary to show first, if it needs one. `footer` is drawn above the button, and `advice` under an error.
  */
-export default function FormScreen({ form, submitLabel, disabled, review, footer, ...screen }) {
+export default function FormScreen({
+  form,
+  submitLabel,
+  disabled,
+  review,
+  footer,
+  advice,
+  ...screen
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canSend = useOnline() || form.offline;
@@ -44,7 +52,11 @@ export default function FormScreen({ form, submitLabel, disabled, review, footer
         footer={(data) => (
           <>
             {typeof footer === "function" ? footer(data) : footer}
-            <ActionError action={{ error: form.error }} />
+            {form.error ? (
+              <Banner tone="error" message={form.error}>
+                {advice}
+              </Banner>
+            ) : null}
             <DraftBanner form={form} />
             {form.earlier?.changed ? (
               <Button label={t("common.draft.openSaved")} onPress={openSaved} />

@@ -20,6 +20,7 @@ export default {
     resume: "ለውጦቹን መልስ",
     discard: "ለውጦቹን ተው",
     arrived: "ቀደም ብለው የላኩት ተቀምጧል",
+    arrivedWhy: "የጠፋው መልሱ ብቻ ነው። እንደገና መላክ አያስፈልግም።",
     arrivedUnchanged: "ቀደም ብለው የላኩት ተቀምጧል፤ ከዚያ በኋላ ያደረጓቸው ለውጦች ግን አልገቡበትም።",
     openSaved: "የተቀመጠውን እይ",
     sendAsNew: "ይህን እንደ ሁለተኛ ያዝ",

@@ -85,7 +85,13 @@ export default {
     sentNext: "The organizer will confirm it. Do not pay it again.",
     sentNext_shop: "The shop will confirm it. Do not pay it again.",
     recovered: "Your payment of {{amount}} was saved",
-    recoveredWhy: "Only the reply was lost. You need not submit it again.",
+    referenceCounted: "This transfer is already counted for you. You need not report it.",
+    referenceOwn: "You reported it yourself. Do not pay it again.",
+    referenceTaken:
+      "If this transfer is yours, do not pay again. Show the organizer your bank's message, and they can record it.",
+    referenceTaken_shop:
+      "If this transfer is yours, do not pay again. Show the shop your bank's message, and they can put it right.",
+    seeRecords: "See the payments",
     agreementChanged: "The agreement has changed",
     agreementFirst: "Read and accept the new version before your next payment.",
     readAgreement: "Read the new agreement",
@@ -156,7 +162,6 @@ export default {
     remove: "Remove the photo",
     sending: "Sending the receipt photo: {{percent}}%",
     waiting: "Your payment is saved. Its photo is not sent yet, and will go by itself.",
-    sendNow: "Send the photo now",
     refused: "The photo was not accepted. Your payment stands.",
     settings: "Open settings",
     problem: {

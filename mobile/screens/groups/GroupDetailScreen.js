@@ -12,7 +12,6 @@ import { usePermissions } from "../../hooks/usePermissions";
 import { useResource } from "../../hooks/useResource";
 import { shareText } from "../../utils/share";
 import MemberList from "../members/MemberList";
-import ReceiptUpload from "../payments/receipts/ReceiptUpload";
 import { announcement } from "./announcement";
 import CancelGroupSheet from "./CancelGroupSheet";
 import { takesMembers } from "./closing";
@@ -86,7 +85,6 @@ export default function GroupDetailScreen({ route, navigation }) {
         footer={(step || waitingText(group, can, now, t)) && <MainAction {...parts} />}
       >
         <GroupBanners {...parts} />
-        <ReceiptUpload />
         {can("seeInside") && meetingLeads(group) && (
           <Card tone="success" testID="meeting">
             <MeetingLines group={group} callable />

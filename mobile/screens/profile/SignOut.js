@@ -8,6 +8,7 @@ import Stack from "../../components/layout/Stack";
 import ConfirmSheet from "../../components/sheets/ConfirmSheet";
 import { useAction } from "../../hooks/useAction";
 import { useOnline } from "../../hooks/useOnline";
+import UnsentWarning from "../outbox/UnsentWarning";
 
 export default function SignOut() {
   const { t } = useTranslation();
@@ -56,7 +57,9 @@ export default function SignOut() {
         error={leave.error}
         onConfirm={() => leave.run()}
         onClose={close}
-      />
+      >
+        <UnsentWarning />
+      </ConfirmSheet>
     </Stack>
   );
 }

@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { myGroupsUrl } from "../../../api/groups";
-import { groupCopies } from "../../../api/offline";
 import { useNoticeChoice } from "../../notices/useNoticeChoice";
-import { useOfflineCopies } from "../../../hooks/useOfflineCopies";
 import { usePagedList } from "../../../hooks/usePagedList";
 import NoticesPrompt from "../../notices/NoticesPrompt";
 import GroupList from "./GroupList";
@@ -13,7 +11,6 @@ export default function MyGroupsScreen() {
   const { t } = useTranslation();
   const { answered } = useNoticeChoice();
   const list = usePagedList(myGroupsUrl());
-  useOfflineCopies(list.items, groupCopies);
   return (
     <GroupList
       list={list}

@@ -52,6 +52,7 @@ function Correction({ resource, payment, onDone }) {
       resubmitContribution(payment.id, { amountCents, method, reference }),
     onDone,
     onArrived: onDone,
+    openRecords: onDone,
   });
 
   return (

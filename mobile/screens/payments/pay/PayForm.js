@@ -27,7 +27,6 @@ export default function PayForm({ resource }) {
   const bill = resource.data;
   const { id, groupId, payee } = bill;
   const [another, setAnother] = useState(false);
-  const [recovered, setRecovered] = useState(null);
   const toPay = amountToPay(bill);
   const closed = isClosed(bill);
 
@@ -48,43 +47,18 @@ export default function PayForm({ resource }) {
     creates: true,
     submit: submitContribution,
     onDone: leave,
-    onArrived(payment) {
-      setAnother(false);
-      setRecovered(payment);
-    },
-    openSaved: openRecords,
+    onArrived: () => setAnother(false),
+    arrivedText: ({ amountCents }) =>
+      t("payments.pay.recovered", { amount: format.birr(amountCents) }),
+    openRecords,
   });
 
   const standing = (
     <>
-      {recovered && (
-        <Banner
-          tone="success"
-          title={t("payments.pay.recovered", { amount: format.birr(recovered.amountCents) })}
-          message={t("payments.pay.recoveredWhy")}
-        />
-      )}
       <BalanceCard bill={bill} />
       <StandingBanners bill={bill} onOpenRecords={openRecords} />
     </>
   );
-
-  if (bill.mustAcceptAgreement) {
-    const read = () => navigation.navigate("Agreement", { groupId });
-    return (
-      <Screen
-        resource={resource}
-        footer={<Button label={t("payments.pay.readAgreement")} onPress={read} />}
-      >
-        {standing}
-        <Banner
-          icon="document-text-outline"
-          title={t("payments.pay.agreementChanged")}
-          message={t("payments.pay.agreementFirst")}
-        />
-      </Screen>
-    );
-  }
 
   // With nothing to pay, an empty form would suggest otherwise.
   if (toPay === 0 && !closed && !another && !form.dirty && !form.busy) {
@@ -95,6 +69,23 @@ export default function PayForm({ resource }) {
           variant="quiet"
           label={t("payments.pay.another")}
           onPress={() => setAnother(true)}
+        />
+      </Screen>
+    );
+  }
+
+  if (bill.mustAcceptAgreement) {
+    const read = () => navigation.navigate("Agreement", { groupId, membershipId: id });
+    return (
+      <Screen
+        resource={resource}
+        footer={<Button label={t("payments.pay.readAgreement")} onPress={read} />}
+      >
+        {standing}
+        <Banner
+          icon="document-text-outline"
+          title={t("payments.pay.agreementChanged")}
+          message={t("payments.pay.agreementFirst")}
         />
       </Screen>
     );

@@ -34,7 +34,7 @@ export function oddReference({ method, reference }, t) {
   return t("payments.reference.odd", { shape: t(`payments.reference.shape.${method}`) });
 }
 
-/** What is still unpaid once every other waiting claim is confirmed. */
+/** What is still unpaid once every other waiting payment is confirmed. */
 export function openCents({ remainingCents, pendingCents }, corrected) {
   const own = corrected?.status === "pending" ? corrected.amountCents : 0;
   return Math.max(0, remainingCents - pendingCents + own);

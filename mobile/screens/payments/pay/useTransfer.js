@@ -9,6 +9,7 @@ import { showToast } from "../../../utils/toast";
 import { pasteDoubts } from "./pasteWords";
 import { wordingFor } from "../paymentState";
 import { oddReference, outcomeOf, transferForm, transferRows } from "./transfer";
+import { adviceOn } from "./advice";
 import { usePaste } from "./usePaste";
 import { usePhotoPicker } from "../receipts/usePhotoPicker";
 
@@ -16,7 +17,7 @@ import { usePhotoPicker } from "../receipts/usePhotoPicker";
  * The form that reports a transfer or corrects one, with its pasted message and its photo. Gives
  * the `form`, its `paste`, and the props of its FormScreen and ReceiptField.
  */
-export function useTransfer(bill, { corrected, onDone, ...options }) {
+export function useTransfer(bill, { corrected, onDone, openRecords, ...options }) {
   const { t } = useTranslation();
   const format = useFormat();
   const photo = usePhoto(options.draft);
@@ -25,6 +26,7 @@ export function useTransfer(bill, { corrected, onDone, ...options }) {
   const form = useForm({
     ...transferForm(bill),
     ...options,
+    openSaved: openRecords,
     onSuccess(payment) {
       queueFormPhoto(options.draft, payment.id);
       showToast(t("payments.pay.sent"), {
@@ -65,6 +67,7 @@ export function useTransfer(bill, { corrected, onDone, ...options }) {
     screen: {
       form,
       review,
+      advice: adviceOn(form, bill, { t, openRecords }),
       footer: form.retry && (
         <Text variant="caption" color="textSecondary" align="center">
           {t("common.retryIsSafe")}
