@@ -107,7 +107,17 @@ export async function buildApp({
 
   const presence = createPresence({ db, clock, log: app.log });
   const noticeWatcher = createNoticeWatcher(db);
-  const services = { db, clock, limits, tokens, senders, codesPerHour, noticeWatcher, presence };
+  const services = {
+    db,
+    clock,
+    limits,
+    tokens,
+    senders,
+    codesPerHour,
+    smsPerDay,
+    noticeWatcher,
+    presence,
+  };
   const helpers = { probeWrite: createWriteProbe(db), receiveUpload: createUploads(limits) };
   addRoutes(app, { ...services, ...helpers }, ROUTES);
   if (webDir) await app.register(serveWebBuild, { webDir });

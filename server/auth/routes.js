@@ -19,9 +19,12 @@ const credentialOf = ({ body, request }) => body.refreshToken ?? request.cookies
 // Counters and codes keep an address only as its digest.
 const storedAddress = ({ tokens }, request) => tokens.digest(addressOf(request));
 
-function signedIn({ limits, tokens }, reply, user, credential) {
+const readMe = async (ctx) => userView(ctx, await findRow(ctx.db, "users", ctx.userId));
+
+function signedIn(ctx, reply, user, credential) {
+  const { limits, tokens } = ctx;
   reply.setCookie(COOKIE, credential, { ...COOKIE_OPTIONS, maxAge: limits.sessionLifetime / 1000 });
-  return { token: tokens.issue(user.id, tokens.digest(credential)), user: userView(user) };
+  return { token: tokens.issue(user.id, tokens.digest(credential)), user: userView(ctx, user) };
 }
 
 async function signOut(ctx, input) {
@@ -75,14 +78,14 @@ export const authRoutes = {
   },
   "GET /users/me": {
     summary: "The signed-in user",
-    run: async ({ db, userId }) => userView(await findRow(db, "users", userId)),
+    run: readMe,
   },
   "PATCH /users/me": {
     summary: "Edit the profile",
     body: profileSchema,
-    async run({ db, userId }, { body }) {
-      if (Object.keys(body).length > 0) await updateRow(db, "users", { id: userId }, body);
-      return userView(await findRow(db, "users", userId));
+    async run(ctx, { body }) {
+      if (Object.keys(body).length > 0) await updateRow(ctx.db, "users", { id: ctx.userId }, body);
+      return readMe(ctx);
     },
   },
 };

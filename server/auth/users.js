@@ -2,7 +2,13 @@ import { randomUUID } from "node:crypto";
 import { contactKind } from "#rules";
 import { expose } from "../db/rows.js";
 
-export const userView = (user) => ({
+/** Whether this server can send unread notices to the user's sign-in contact. */
+export function canMessage({ senders, smsPerDay }, user) {
+  const kind = contactKind(user.authId);
+  return Boolean(senders[kind]) && (kind === "email" || smsPerDay > 0);
+}
+
+export const userView = (ctx, user) => ({
   ...expose(user, [
     "id",
     "authId",
@@ -14,6 +20,7 @@ export const userView = (user) => ({
     "language",
     "createdAt",
   ]),
+  messagesOffered: canMessage(ctx, user),
   wantsMessages: Boolean(user.wantsMessages),
 });
 

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MESSAGE_TOPICS, MINUTE, amountToPay, can, contactKind, isOver } from "#rules";
 import { sendText } from "../auth/senders.js";
+import { canMessage } from "../auth/users.js";
 import { countDown, countUp } from "../db/counters.js";
 import { findRow } from "../db/rows.js";
 import { fulfilmentOf } from "../fulfilment/store.js";
@@ -91,8 +92,7 @@ async function withinBudgets(ctx, budgets, send) {
 async function deliver(ctx, notice) {
   const { db, now, limits, senders, smsPerDay } = ctx;
   const user = await findRow(db, "users", notice.userId);
-  const kind = contactKind(user.authId);
-  const reachable = senders[kind] && (kind === "email" || smsPerDay > 0) && !user.suspendedAt;
+  const reachable = canMessage(ctx, user) && !user.suspendedAt;
   if (!reachable || !user.wantsMessages || now - notice.createdAt > limits.messageLifetime)
     return true;
 
@@ -109,7 +109,7 @@ async function deliver(ctx, notice) {
   const budgets = [
     [`messages:${source}:${user.id}`, limits.messagesADayForAMember],
     [`messages:${source}`, limits.messagesADayForAGroup],
-    ...(kind === "phone" ? [["messages:sms", smsPerDay]] : []),
+    ...(contactKind(user.authId) === "phone" ? [["messages:sms", smsPerDay]] : []),
   ];
   const words = messageText(topic, standing.title, user.language);
   return withinBudgets(ctx, budgets, () => sendText(senders, { contact: user.authId, ...words }));

@@ -21,6 +21,11 @@ export default {
   askHint: "ክፍያ ሲረጋገጥ ወይም ሥጋው ሲደርስ ወዲያውኑ ይወቁ።",
   allow: "ይቆዩ",
   deny: "አጥፋ",
+  messages: {
+    label: "ያመለጠኝን በመልዕክት ላክልኝ",
+    hint: "ያልተነበቡ ዋና ማሳወቂያዎች ወደ {{contact}} ይላካሉ።",
+    notOffered: "ለ{{contact}} አይሰጥም።",
+  },
   type: {
     group_funded: "የቡድኑ መዋጮ ተሟልቷል",
     group_reopened: "ክፍያ ስለጎደለ ቡድኑ እንደገና ክፍት ሆኗል",

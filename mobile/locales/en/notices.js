@@ -21,6 +21,11 @@ export default {
   askHint: "See at once when a payment is confirmed or the meat is ready.",
   allow: "Keep on",
   deny: "Turn off",
+  messages: {
+    label: "Message me what I miss",
+    hint: "Important notices that stay unread go to {{contact}}.",
+    notOffered: "Not offered for {{contact}}.",
+  },
   type: {
     group_funded: "The group is funded",
     group_reopened: "The group is open again: a payment is missing",

@@ -2,8 +2,10 @@ import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { PushChannel } from "../../api/PushChannel";
+import { updateMe } from "../../api/users";
 import { announceNotices } from "./announce";
 import { useSession } from "../../store/session";
+import { useSettings } from "../../store/settings";
 import { refreshVisible } from "../../store/visible";
 import { useNoticeChoice } from "./useNoticeChoice";
 import { useOnline } from "../../hooks/useOnline";
@@ -45,4 +47,11 @@ export function useLiveUpdates() {
     if (!online || !user || on === Boolean(user.pushToken)) return;
     (on ? PushChannel.register(user.id) : PushChannel.unregister()).catch(() => {});
   }, [online, on]);
+
+  // Messages to a closed app are written in the language that it was last used in.
+  const language = useSettings((settings) => settings.language);
+  useEffect(() => {
+    if (online && language !== useSession.getState().user?.language)
+      updateMe({ language }).catch(() => {});
+  }, [online, language]);
 }

@@ -11,6 +11,7 @@ import Screen from "../../components/pages/Screen";
 import Stack from "../../components/layout/Stack";
 import SwitchRow from "../../components/fields/SwitchRow";
 import Text from "../../components/display/Text";
+import MessagesSwitch from "../notices/MessagesSwitch";
 import { useNoticeChoice } from "../notices/useNoticeChoice";
 import { useResource } from "../../hooks/useResource";
 import { useUser } from "../../hooks/useUser";
@@ -82,6 +83,8 @@ export default function ProfileScreen({ navigation }) {
           value={notices.on}
           onChange={notices.choose}
         />
+        <Divider />
+        <MessagesSwitch />
       </Card>
       <SignOut />
     </Screen>
