@@ -5,7 +5,7 @@ import { createSavedStore } from "./savedStore";
 /** Server replies by address, as `{data, etag, stamp}`. Sized for Android's 6 MB and the web's 5 MB. */
 export const cache = createSavedStore({
   name: "cache",
-  version: 2,
+  version: 3,
   maxEntries: 250,
   maxChars: 1_500_000,
 });

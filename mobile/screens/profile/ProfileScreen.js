@@ -17,7 +17,6 @@ import { useResource } from "../../hooks/useResource";
 import { useUser } from "../../hooks/useUser";
 import { updateUser } from "../../store/session";
 import { useFormat } from "../../utils/format";
-import UnsentWarning from "../outbox/UnsentWarning";
 import LanguageSwitch from "./LanguageSwitch";
 import SignOut from "./SignOut";
 
