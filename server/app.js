@@ -13,6 +13,7 @@ import { groupRoutes } from "./groups/routes.js";
 import { createWriteProbe, healthRoutes } from "./health.js";
 import { startHousekeeping } from "./housekeeping.js";
 import { identifyCallers } from "./http/callers.js";
+import { serveAppLinks } from "./http/app-links.js";
 import { handleError } from "./http/errors.js";
 import { registerOpenApi } from "./http/openapi.js";
 import { notFound } from "./http/refusal.js";
@@ -20,6 +21,7 @@ import { addRoutes } from "./http/routes.js";
 import { boundBytesInTransit } from "./http/transit.js";
 import { createUploads } from "./http/uploads.js";
 import { serveWebBuild } from "./http/web.js";
+import { invitationRoutes } from "./invitations/routes.js";
 import { startMessages } from "./notices/messages.js";
 import { noticeRoutes } from "./notices/routes.js";
 import { createNoticeWatcher } from "./notices/watcher.js";
@@ -37,6 +39,7 @@ export const ROUTES = {
   },
   ...authRoutes,
   ...groupRoutes,
+  ...invitationRoutes,
   ...organizingRoutes,
   ...memberRoutes,
   ...paymentRoutes,
@@ -89,6 +92,7 @@ export async function buildApp({
   trustProxy = "loopback",
   corsOrigins = [],
   webDir,
+  phoneApp = {},
   logger = false,
   now: clock = Date.now,
 }) {
@@ -120,7 +124,8 @@ export async function buildApp({
   };
   const helpers = { probeWrite: createWriteProbe(db), receiveUpload: createUploads(limits) };
   addRoutes(app, { ...services, ...helpers }, ROUTES);
-  if (webDir) await app.register(serveWebBuild, { webDir });
+  if (webDir) await app.register(serveWebBuild, { webDir, db, clock });
+  serveAppLinks(app, phoneApp);
 
   const stopHousekeeping = await startHousekeeping({ db, clock, presence, log: app.log });
   const stopMessages = startMessages({ db, clock, limits, senders, smsPerDay }, app.log);

@@ -119,6 +119,27 @@ export const SETTINGS = {
     help: "Web build to serve instead of the packaged one",
     read: (text) => path.resolve(text),
   },
+  APP_ID: {
+    key: "appId",
+    help: "The phone app's package name and bundle identifier",
+    fallback: "org.kircha.app",
+    expects: "a name like org.kircha.app",
+    read: matching((text) => /^[a-z][\w-]*(\.[\w-]+)+$/i.test(text)),
+  },
+  ANDROID_CERTIFICATES: {
+    key: "androidCertificates",
+    help: "SHA-256 of the Android app's signing keys, so that links open it",
+    expects: "fingerprints separated by commas, each 32 hex pairs like 14:6D:E9:…",
+    read: listOf((text) =>
+      /^[\da-f]{2}(:[\da-f]{2}){31}$/i.test(text) ? text.toUpperCase() : undefined,
+    ),
+  },
+  APPLE_TEAM_ID: {
+    key: "appleTeamId",
+    help: "The Apple team that signs the iOS app, so that links open it",
+    expects: "10 capital letters and digits",
+    read: matching((text) => /^[A-Z\d]{10}$/.test(text)),
+  },
   LOG_LEVEL: {
     key: "logLevel",
     help: `One of ${LOG_LEVELS.join(", ")}; info logs every request`,

@@ -1,10 +1,13 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
 import fastifyStatic from "@fastify/static";
 import helmet from "helmet";
+import { withInvitation } from "../invitations/page.js";
 
 const HASHED_NAME = /[.-][\da-f]{32}\./;
 
 /** Serves the app's web build. Its screens live under /app/, clear of the API's paths. */
-export async function serveWebBuild(app, { webDir }) {
+export async function serveWebBuild(app, { webDir, db, clock }) {
   const setSafetyHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
@@ -29,4 +32,23 @@ export async function serveWebBuild(app, { webDir }) {
   });
   for (const url of ["/app", "/app/*"])
     app.get(url, (request, reply) => reply.sendFile("index.html"));
+
+  // Whoever knows one of these addresses can use it, so no cache or search engine may keep them.
+  const sendUnlisted = (reply, page) =>
+    reply
+      .headers({ "cache-control": "no-store", "x-robots-tag": "noindex" })
+      .type("text/html; charset=utf-8")
+      .send(page);
+  const readPage = () => readFile(path.join(webDir, "index.html"), "utf8");
+
+  app.get("/app/share/*", async (request, reply) => sendUnlisted(reply, await readPage()));
+  app.get("/app/group/:id", async (request, reply) => {
+    const page = await readPage();
+    // The app can open without the database, and then explains what is wrong.
+    const filled = await withInvitation({ db, now: clock() }, request, page).catch((error) => {
+      request.log.error({ err: error }, "invitation not read");
+      return page;
+    });
+    return sendUnlisted(reply, filled);
+  });
 }

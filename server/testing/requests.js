@@ -123,6 +123,7 @@ export const REQUESTS = [
   row("GET /groups", "ready", SIGNED_IN, withQuery({ mine: "true" })),
   row("GET /groups", "ready", OPERATOR, withQuery({ all: "true" })),
   row("POST /groups", "none", SIGNED_IN, (scene, server) => ({ body: server.groupTerms() })),
+  row("GET /groups/:id/invitation", "ready", ROLES, on("group")),
   row("GET /groups/:id", "open", SIGNED_IN, on("group")),
   row("GET /groups/:id", "ready", [...INSIDERS, ...OPERATOR], on("group")),
   row(
