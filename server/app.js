@@ -6,6 +6,8 @@ import Fastify from "fastify";
 import { LIMITS } from "#rules";
 import { authRoutes } from "./auth/routes.js";
 import { createTokens } from "./auth/tokens.js";
+import { rememberRequests } from "./catchup/requests.js";
+import { catchupRoutes } from "./catchup/routes.js";
 import { fulfilmentRoutes } from "./fulfilment/routes.js";
 import { organizingRoutes } from "./organizing/routes.js";
 import { memberRoutes } from "./members/routes.js";
@@ -47,6 +49,7 @@ export const ROUTES = {
   ...fulfilmentRoutes,
   ...shopRoutes,
   ...noticeRoutes,
+  ...catchupRoutes,
 };
 
 async function registerPlugins(app, { tokens, rateLimitPerMinute, corsOrigins }) {
@@ -123,6 +126,7 @@ export async function buildApp({
     presence,
   };
   const helpers = { probeWrite: createWriteProbe(db), receiveUpload: createUploads(limits) };
+  rememberRequests(app, { db, clock });
   addRoutes(app, { ...services, ...helpers }, ROUTES);
   if (webDir) await app.register(serveWebBuild, { webDir, db, clock });
   serveAppLinks(app, phoneApp);
