@@ -98,6 +98,12 @@ export const ERROR_TEXT = {
   wrong_stage: "This cannot be done at the current stage.",
   handover_started: "Weights cannot change after the first handover.",
   portions_locked: "Choices are locked once the animal is butchered.",
+  too_many_request_changes: "A request can be changed only {{max}} times after the purchase.",
+  unknown_requests: "These are not the requests that the members saved.",
+  already_butchered:
+    "Someone else recorded the butchering first. Their sheet is the one on record.",
+  lots_already_drawn: "Someone else drew the lots first. Their numbers are the ones on record.",
+  leg_too_light: "With these weights the leg cannot level the heaps that were cut. Check them.",
 
   // Payments
   duplicate_reference: "This reference was already submitted.",

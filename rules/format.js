@@ -87,7 +87,7 @@ function createFormat(language) {
     birr,
     signedBirr: (cents) => (cents > 0 ? `+${birr(cents)}` : birr(cents)),
     kg,
-    apiKg: (amount) => kg(toHundredths(amount)),
+    apiKg: (amount, estimated) => `${estimated ? "≈ " : ""}${kg(toHundredths(amount))}`,
     ...dates,
     ...times,
     dateTime,

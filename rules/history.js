@@ -37,6 +37,7 @@ const WHO_IS_TOLD = {
   price_expected: NOBODY,
   group_purchased: { group: "group_purchased" },
   group_butchered: { group: "group_butchered" },
+  lots_drawn: { group: "lots_drawn" },
   group_corrected: { group: "group_corrected" },
   group_ready: { group: "group_ready" },
   group_completed: { group: "group_completed" },

@@ -15,6 +15,7 @@ export const LIMITS = {
   agreementVersions: 20,
   coOrganizers: 2,
   comingSlots: 200,
+  requestChangesAfterPurchase: 50,
 
   // Rates, refused with 429
   requestsPerMinute: 12_000,

@@ -51,6 +51,8 @@ export const NOTICE_TYPES = {
   received_money_voided: ["membershipId", "name", "amountCents", "reason"],
   portions_reminder: [],
   portions_marked: ["met"],
+  request_missed: [],
+  lots_drawn: [],
   slot_added: [],
   slots_changed: [],
   slot_booked: ["name", "start", "end"],

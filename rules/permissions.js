@@ -134,6 +134,7 @@ const ACTIONS = {
   // Portions
   choosePortions: [[holder], stillIn, notCancelled, beforeButchering("portions_locked")],
   markRequests: [[runner], notCancelled],
+  drawLots: [[runner], from("butchered")],
 
   // Collecting
   keepSlots: [[runner], notCancelled],

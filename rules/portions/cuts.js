@@ -4,6 +4,8 @@ import { splitByLargestRemainder } from "../split.js";
 /** Best first: the order in which a heap with no wish left is filled. */
 export const GRADES = ["prime", "standard", "offal", "bone"];
 
+export const CUT_BY = ["pieces", "weight"];
+
 export const MAX_REQUESTED_CUTS = 3;
 export const MAX_PORTION_NOTE = 200;
 
@@ -24,6 +26,13 @@ export const CUT_IDS = CUTS.map((cut) => cut.id);
 
 /** What an animal usually yields, in hundredths of a kg, for estimates before butchering. */
 export const TYPICAL_MEAT = { ox: 15000, sheep: 1000, goat: 1000 };
+
+// The meat as a percentage of the live weight. Model-written guesses.
+export const YIELD_PERCENT = { ox: 45, sheep: 40, goat: 40 };
+
+/** The meat's weight where there is no scale. Both weights are hundredths of a kg. */
+export const estimateMeat = (animal, liveWeight) =>
+  Math.max(1, Math.round((liveWeight * YIELD_PERCENT[animal]) / 100));
 
 export function cutsOf(animal) {
   return CUTS.filter((cut) => cut[animal] > 0).map((cut) => ({

@@ -1,4 +1,5 @@
 import { CAP } from "./fillHeaps.js";
+import { PIECES_PER_SHARE } from "./pieces.js";
 
 /**
  * "more", "same" or "less" than the equal heap, as the eye would judge it: a difference within
@@ -8,6 +9,13 @@ export function compareWithEqual(weight, equal) {
   const difference = weight - equal;
   if (Math.abs(difference) <= 1 || Math.abs(difference) * 20 <= equal) return "same";
   return difference > 0 ? "more" : "less";
+}
+
+/** One cut of a heap against `times` its equal amount: by pieces where it has them, or by weight. */
+export function compareCut(heap, cut, times = 1) {
+  const pieces = heap.pieces?.[cut];
+  if (pieces === undefined) return compareWithEqual(heap.cuts[cut], times * heap.equal[cut]);
+  return ["less", "same", "more"][1 + Math.sign(pieces - times * PIECES_PER_SHARE * heap.shares)];
 }
 
 /** How many of the wish lists name each cut, at any rank. */
@@ -24,6 +32,7 @@ export function countWishes(cutIds, wishLists) {
  * - absent: the animal gave none of this cut
  * - capped: the heap reached twice its equal amount
  * - topped_up: the same, and more of the cut came when the rest of the heap was filled
+ * - rounded: it would have reached twice, but whole pieces had to leave every guarantee standing
  * - divided: a first choice that ran out, and that all who wanted it put first
  * - by_rank: the same, but some put it lower, and drew on it later or not at all
  * - remainder: a lower choice that others wanted too; the heap shared what was left of it
@@ -37,8 +46,9 @@ export function explainWishes(heap, wishLists) {
     const asking = wishLists.filter((wishes) => wishes.includes(cut));
     const askers = asking.length;
     const outcome = heap.outcomes[rank];
-    const overCap = compareWithEqual(heap.cuts[cut], CAP * heap.equal[cut]) === "more";
-    if (outcome === "capped" && overCap) return { cut, askers, reason: "topped_up" };
+    const atCap = outcome === "capped" && compareCut(heap, cut, CAP);
+    if (atCap === "more") return { cut, askers, reason: "topped_up" };
+    if (atCap === "less" && heap.pieces) return { cut, askers, reason: "rounded" };
     if (outcome !== "ran_out") return { cut, askers, reason: outcome };
     if (askers === 1) return { cut, askers, reason: "spread" };
     if (rank > 0) return { cut, askers, reason: "remainder" };
@@ -56,5 +66,5 @@ export function explainWishes(heap, wishLists) {
  */
 export function suggestMet(heap) {
   if (heap.wishes.length === 0) return null;
-  return heap.wishes.some((cut) => compareWithEqual(heap.cuts[cut], heap.equal[cut]) === "more");
+  return heap.wishes.some((cut) => compareCut(heap, cut) === "more");
 }

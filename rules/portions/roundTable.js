@@ -23,8 +23,8 @@ export function roundTable(table, { rowTotals, columnTotals, columnBands }) {
     for (const members of bands) {
       const band = node(0);
       const subtotal = members.reduce((sum, at) => sum + values[at], 0);
-      connect(row, band, subtotal);
-      for (const at of members) arcs[at] = connect(band, columns[at], values[at]);
+      connect(row, band, subtotal, members[0] - columns.length);
+      for (const at of members) arcs[at] = connect(band, columns[at], values[at], at);
       sources.push(band);
     }
     sources.push(row);
@@ -32,7 +32,9 @@ export function roundTable(table, { rowTotals, columnTotals, columnBands }) {
   });
 
   // Trying large fractions first sends most cells to their nearest whole number.
-  for (const source of sources) source.arcs.sort((a, b) => b.fraction - a.fraction);
+  for (const source of sources) {
+    source.arcs.sort((a, b) => b.fraction - a.fraction || a.order - b.order);
+  }
   for (const source of sources) {
     while (source.spare > 0) sendUnit(source);
   }
@@ -40,12 +42,13 @@ export function roundTable(table, { rowTotals, columnTotals, columnBands }) {
 }
 
 function node(spare) {
-  return { spare, arcs: [] };
+  return { spare, arcs: [], search: null, reachedBy: null };
 }
 
-function connect(from, to, value) {
+/** `order` settles equal fractions, the same way on every engine. */
+function connect(from, to, value, order) {
   const floor = Math.floor(value + BLUR);
-  const arc = { from, to, floor, fraction: value - floor, raised: false };
+  const arc = { from, to, floor, fraction: value - floor, order, raised: false };
   from.spare -= floor;
   to.spare += floor;
   if (arc.fraction > BLUR) {
@@ -57,25 +60,29 @@ function connect(from, to, value) {
 
 /** Moves one unit by the shortest path to a column that lacks one, undoing raises on the way. */
 function sendUnit(source) {
-  const reachedBy = new Map([[source, null]]);
-  for (const here of reachedBy.keys()) {
+  const search = [source];
+  source.search = search;
+  source.reachedBy = null;
+  for (const here of search) {
     for (const arc of here.arcs) {
-      const [tail, head] = arc.raised ? [arc.to, arc.from] : [arc.from, arc.to];
-      if (tail !== here || reachedBy.has(head)) continue;
-      reachedBy.set(head, arc);
+      const head = arc.raised ? arc.from : arc.to;
+      if (head.search === search) continue;
+      head.search = search;
+      head.reachedBy = arc;
       if (head.spare < 0) {
         source.spare -= 1;
         head.spare += 1;
-        flipPath(head, reachedBy);
+        flipPath(head);
         return;
       }
+      search.push(head);
     }
   }
   throw new RangeError("The table does not add up to its row and column totals.");
 }
 
-function flipPath(end, reachedBy) {
-  for (let arc = reachedBy.get(end); arc; arc = reachedBy.get(arc.raised ? arc.from : arc.to)) {
+function flipPath(end) {
+  for (let arc = end.reachedBy; arc; arc = (arc.raised ? arc.from : arc.to).reachedBy) {
     arc.raised = !arc.raised;
   }
 }

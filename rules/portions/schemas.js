@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import * as field from "../schemas/fields.js";
 import { MAX_SHARES } from "../shares.js";
-import { CUT_IDS, MAX_PORTION_NOTE, MAX_REQUESTED_CUTS } from "./cuts.js";
+import { CUT_BY, CUT_IDS, MAX_PORTION_NOTE, MAX_REQUESTED_CUTS } from "./cuts.js";
 
 const MAX_MARK_REASON = 200;
 
@@ -14,6 +14,21 @@ export const portionRequestSchema = v.strictObject({
   ),
   note: v.nullish(field.textField(0, MAX_PORTION_NOTE), ""),
 });
+
+const chanceField = v.pipe(
+  field.idField,
+  v.description("A random UUID that decides what is left to chance. The server's own if absent"),
+);
+
+/** How the meat is cut. A phone that has worked out the sheet says what it worked from. */
+export const cuttingFields = {
+  cutBy: v.optional(v.picklist(CUT_BY), "weight"),
+  meatEstimated: v.optional(v.boolean(), false),
+  chance: v.optional(chanceField),
+  requestsVersion: v.optional(field.countField(0, 1_000_000)),
+};
+
+export const lotsSchema = v.strictObject({ chance: v.optional(chanceField) });
 
 /** `met: null` takes a mark back. */
 export const portionMarkSchema = v.strictObject({

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { cuttingFields } from "../portions/schemas.js";
 import * as field from "./fields.js";
 
 export const MAX_MONEY_LINES = 20;
@@ -39,6 +40,7 @@ export const advanceSchema = v.variant("to", [
     to: v.literal("butchered"),
     ...butcheringFields,
     cutWeights: v.optional(butcheringFields.cutWeights, {}),
+    ...cuttingFields,
   }),
   v.strictObject({ to: v.literal("ready"), meatKg: v.optional(field.kgField) }),
 ]);

@@ -19,6 +19,8 @@ export const TABLES = [
   "refunds",
   "moves",
   "portionRequests",
+  "earlierRequests",
+  "cutSheets",
   "allocations",
   "slots",
   "fulfilments",

@@ -1,4 +1,3 @@
-import { toKg } from "#rules";
 import { codeOf, codeRecordsOf } from "../groups/codes.js";
 import { readGroup, readMembership } from "../groups/lock.js";
 import { may, permit } from "../groups/permit.js";
@@ -10,14 +9,15 @@ import { fulfilmentOf, fulfilmentView, fulfilmentsOf } from "./store.js";
 
 /** The active members, with their heap and kg once those are known, and any balance. */
 async function linesOf(db, group) {
-  return heapsOf(group, await activeMembersOf(db, group.id)).heaps.map((member) => ({
+  return (await heapsOf(db, group, await activeMembersOf(db, group.id))).map((member) => ({
     ...memberSummary(group, member),
     ...memberBalance(group, member),
     userId: member.userId,
     phone: member.phone,
     collection: member.collection,
     heap: member.heap,
-    kg: member.weight === null ? null : toKg(member.weight),
+    kg: member.kg,
+    kgEstimated: member.kgEstimated,
   }));
 }
 

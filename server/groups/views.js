@@ -59,6 +59,7 @@ export const figuresView = (group) => ({
   costs: group.costs,
   income: group.income,
   meatKg: kgOrNull(group.meat),
+  meatEstimated: group.meatEstimated === 1,
   cutWeights: Object.fromEntries(
     Object.entries(group.cutWeights).map(([id, weight]) => [id, toKg(weight)]),
   ),

@@ -13,6 +13,7 @@ import { announce } from "../history/announce.js";
 import { conflict } from "../http/refusal.js";
 import { leavePaymentsBehind } from "../payments/holders.js";
 import { clearNote } from "../portions/requests.js";
+import { followRemainder } from "../portions/sheet.js";
 import { checkJoiningLimits, findOwn } from "./joining.js";
 import { endOffers, findOffer } from "./offers.js";
 import { endCoOrganizing } from "./roles.js";
@@ -75,11 +76,12 @@ export const takeShare = (ctx, id, { token, agreementVersionHash, name, phone = 
     await leavePaymentsBehind(tx, held);
     await replaceCode(tx, membership);
     await clearAddress(tx, membership);
-    await clearNote(tx, membership);
+    await clearNote(tx, held);
     const holder = name
       ? { userId: null, holderName: name, holderPhone: phone }
       : { userId: tx.userId, holderName: null, holderPhone: null };
     await updateRow(tx.db, "memberships", membership, { ...holder, ...accepted });
+    await followRemainder(tx, group, membership);
 
     const to = await selectMembers(tx.db)
       .where("memberships.id", "=", id)

@@ -1,4 +1,4 @@
-import { cutWeights, incomeFits, toHundredths } from "#rules";
+import { estimateMeat, incomeFits, toHundredths } from "#rules";
 import { changedFrom } from "../db/rows.js";
 import { aboutGroup } from "../groups/about.js";
 import { permit } from "../groups/permit.js";
@@ -7,9 +7,10 @@ import { saveGroup } from "../groups/store.js";
 import { figuresView } from "../groups/views.js";
 import { announce } from "../history/announce.js";
 import { refuseField } from "../http/refusal.js";
+import { correctSheet } from "../portions/sheet.js";
 
 const PRICES = ["actualPriceCents", "costs", "income"];
-const BUTCHERING = ["meat", "cutWeights"];
+const BUTCHERING = ["meat", "meatEstimated", "cutWeights"];
 
 /** The figures that each action of rules/permissions.js covers. */
 const COVERED_BY = {
@@ -25,13 +26,17 @@ const weightOf = (kg) => (kg === undefined ? undefined : toHundredths(kg));
 export function changedFigures(group, body) {
   const cuts =
     body.cutWeights && Object.entries(body.cutWeights).map(([id, kg]) => [id, toHundredths(kg)]);
+  const liveWeight = weightOf(body.liveWeightKg);
+  const meat = weightOf(body.meatKg);
+  const followsLiveWeight = group.meatEstimated && liveWeight && liveWeight !== group.liveWeight;
   return changedFrom(group, {
     expectedPriceCents: body.expectedPriceCents,
     actualPriceCents: body.actualPriceCents,
-    liveWeight: weightOf(body.liveWeightKg),
+    liveWeight,
     costs: body.costs,
     income: body.income,
-    meat: weightOf(body.meatKg),
+    meat: meat ?? (followsLiveWeight ? estimateMeat(group.animal, liveWeight) : undefined),
+    meatEstimated: meat && Number(body.meatEstimated ?? false),
     cutWeights: cuts && Object.fromEntries(cuts.sort()),
   });
 }
@@ -39,12 +44,10 @@ export function changedFigures(group, body) {
 export const touches = (changes, names) => names.some((name) => name in changes);
 
 export async function saveFigures(tx, group, changes) {
+  const hasSheet = group.butcheredAt !== null;
   await saveGroup(tx, group, changes);
   if (touches(changes, PRICES) && !incomeFits(group)) refuseField("income", "income_too_large");
-  if (touches(changes, BUTCHERING)) {
-    const { problem } = cutWeights(group.animal, group.meat, group.cutWeights);
-    if (problem) refuseField("cutWeights", problem.code, problem.params);
-  }
+  if (hasSheet && touches(changes, BUTCHERING)) await correctSheet(tx, group);
 }
 
 /** Follows the announcement of new figures, so that a member's own part is their latest notice. */

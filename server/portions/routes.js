@@ -1,7 +1,8 @@
-import { portionMarksSchema, portionRequestSchema } from "#rules";
+import { lotsSchema, portionMarksSchema, portionRequestSchema } from "#rules";
 import { thenRead } from "../http/routes.js";
 import { groupAllocations, groupPortions, memberPortions } from "./read.js";
 import { markRequests, saveRequest } from "./requests.js";
+import { drawGroupLots } from "./sheet.js";
 
 export const portionRoutes = {
   "GET /memberships/:id/portions": {
@@ -21,6 +22,11 @@ export const portionRoutes = {
     summary: "Mark one or many requests as met or not",
     body: portionMarksSchema,
     run: thenRead(markRequests, groupPortions),
+  },
+  "POST /groups/:id/lots": {
+    summary: "Deal the heaps that are alike among their owners, once, and show every heap's number",
+    body: lotsSchema,
+    run: thenRead(drawGroupLots, groupPortions),
   },
   "GET /groups/:id/allocations": {
     summary: "Every heap's kg and cuts; empty until the animal is butchered",

@@ -1,75 +1,85 @@
-import {
-  countWishes,
-  cutSheet,
-  cutWeights,
-  explainWishes,
-  hasReached,
-  suggestMet,
-  toKg,
-} from "#rules";
-import { may } from "../groups/permit.js";
-import { heapsOf } from "./heaps.js";
+import { randomUUID } from "node:crypto";
+import { correctLayout, drawLots, layOut, moveRemainder, suggestMet, toCutFor } from "#rules";
+import { command } from "../db/command.js";
+import { encode } from "../db/rows.js";
+import { aboutGroup } from "../groups/about.js";
+import { lockGroup } from "../groups/lock.js";
+import { permit } from "../groups/permit.js";
+import { announce } from "../history/announce.js";
+import { conflict, refuseField } from "../http/refusal.js";
+import { settleRequests } from "./changes.js";
+import { layoutOf, memberLine, membersWithRequests, saveLayout } from "./store.js";
 
-const inKg = (weights) =>
-  Object.fromEntries(Object.entries(weights).map(([cut, weight]) => [cut, toKg(weight)]));
-
-const NO_SHEET = {
-  meatKg: null,
-  cuts: [],
-  items: [],
-  remainderKg: 0,
-  leftoverKg: 0,
-  leftover: null,
-};
+const layoutOrRefusal = ({ layout, problem }) =>
+  layout ?? refuseField("cutWeights", problem.code, problem.params);
 
 /**
- * The group's cut sheet as the caller may see it; empty until Butchered. It is worked out on every
- * read, so that it follows a corrected weight. Every heap is public within the group, but a request
- * is for its owner and the organizer.
+ * Puts the sheet of a locked, newly butchered group on record. Given the `chance` and the
+ * `requestsVersion` that a phone worked from, it is the very sheet that the phone showed.
  */
-export function sheetView(ctx, group, members) {
-  if (!hasReached(group.status, "butchered")) return NO_SHEET;
-
-  const { heaps, remainder, leftover } = heapsOf(group, members);
-  const { cuts } = cutWeights(group.animal, group.meat, group.cutWeights);
-  const sheet = cutSheet(cuts, [
-    ...heaps.map(({ id, weight, wishes }) => ({ id, weight, wishes })),
-    { id: "leftover", weight: leftover, wishes: [] },
-  ]);
-  const wishLists = members.map((member) => member.wishes);
-  const counts = countWishes(
-    cuts.map((cut) => cut.id),
-    wishLists,
-  );
-
-  const heapView = (heap) => ({
-    kg: toKg(heap.weight),
-    cuts: inKg(heap.cuts),
-    equalCuts: inKg(heap.equal),
-  });
-  const requestView = (member, heap) =>
-    member.request && {
-      ...member.request,
-      outcomes: explainWishes(heap, wishLists),
-      ...(may(ctx, "runGroup", { group }) && { suggestedMet: suggestMet(heap) }),
-    };
-
-  return {
-    meatKg: toKg(group.meat),
-    cuts: cuts.map(({ weight, ...cut }) => ({ ...cut, kg: toKg(weight), askers: counts[cut.id] })),
-    items: heaps.map((member, index) => ({
-      membershipId: member.id,
-      heap: member.heap,
-      displayName: member.displayName,
-      shares: member.shares,
-      isOrganizer: member.userId === group.organizerId,
-      ...heapView(sheet[index]),
-      ...(may(ctx, "seeShare", { group, membership: member }) && {
-        request: requestView(member, sheet[index]),
-      }),
-    })),
-    remainderKg: toKg(remainder),
-    leftoverKg: toKg(leftover),
-    leftover: leftover > 0 ? heapView(sheet.at(-1)) : null,
-  };
+export async function recordSheet(tx, group, { cutBy, chance = randomUUID(), requestsVersion }) {
+  const hadNotes = await settleRequests(tx, group, requestsVersion);
+  const { members } = await membersWithRequests(tx.db, group.id);
+  const toCut = members.map((member) => ({
+    ...toCutFor(memberLine(group, member)),
+    ...(hadNotes.has(member.id) && { noted: true }),
+  }));
+  const layout = layoutOrRefusal(layOut(group, toCut, { cutBy, chance }));
+  await tx.db
+    .insertInto("cutSheets")
+    .values(encode({ id: group.id, layout }))
+    .execute();
 }
+
+/** Whether the sheet on record came from this `chance`. Another's sheet is refused. */
+export async function isOwnSheet(tx, group, chance) {
+  const layout = chance && (await layoutOf(tx.db, group));
+  if (!layout) return false;
+  return layout.chance === chance || conflict("already_butchered");
+}
+
+/** Brings the sheet in line with a locked group's corrected weights. */
+export async function correctSheet(tx, group) {
+  const before = await layoutOf(tx.db, group);
+  const layout = layoutOrRefusal(correctLayout(before, group));
+  await saveLayout(tx, group, layout);
+
+  // A mark that went against the sheet's suggestion was the organizer's own call, and stays.
+  for (const [at, heap] of layout.heaps.entries()) {
+    const suggested = suggestMet(before.heaps[at]);
+    if (suggestMet(heap) === suggested) continue;
+    await tx.db
+      .updateTable("portionRequests")
+      .set({ met: null, metReason: null })
+      .where("membershipId", "=", heap.id)
+      .where("met", "=", Number(suggested))
+      .execute();
+  }
+}
+
+/** After a share has changed hands, only the organizer's may hold what rounding left. */
+export async function followRemainder(tx, group, membership) {
+  const layout = await layoutOf(tx.db, group);
+  if (membership.userId === group.organizerId && layout) {
+    await saveLayout(tx, group, moveRemainder(layout, membership.id));
+  } else if (layout?.remainderTo === membership.id) {
+    await saveLayout(tx, group, moveRemainder(layout, null));
+  }
+}
+
+/** Draws a locked group's lots, unless they are drawn. Gives the chance that had drawn them, if any. */
+export async function ensureLots(tx, group, chance = randomUUID()) {
+  const layout = await layoutOf(tx.db, group);
+  if (layout.lots === null) await saveLayout(tx, group, drawLots(layout, chance));
+  return layout.lots;
+}
+
+/** Lots are drawn once. A phone that drew others must hear that its numbers do not stand. */
+export const drawGroupLots = (ctx, groupId, { chance }) =>
+  command(ctx, async (tx) => {
+    const group = await lockGroup(tx, groupId);
+    permit(tx, "drawLots", { group });
+    const earlier = await ensureLots(tx, group, chance);
+    if (earlier === null) await announce(tx, aboutGroup(group), "lots_drawn");
+    else if (chance && chance !== earlier) conflict("lots_already_drawn");
+  });

@@ -204,6 +204,7 @@ export const REQUESTS = [
     id: group.id,
     body: { marks: [{ membershipId: membership.id, met: true, reason: "Sample reason" }] },
   })),
+  row("POST /groups/:id/lots", "ready", RUNNERS, on("group", {})),
   row("GET /groups/:id/allocations", "ready", INSIDERS, on("group")),
 
   row("POST /fulfilments", "ready", OWNER, ({ membership, booking }) => ({

@@ -89,6 +89,11 @@ export default {
   wrong_stage: "ይህ አሁን ባለው ደረጃ ሊደረግ አይችልም።",
   handover_started: "ከመጀመሪያው ርክክብ በኋላ ክብደት አይቀየርም።",
   portions_locked: "እንስሳው ከታረደ በኋላ ምርጫዎች ይቆለፋሉ።",
+  too_many_request_changes: "ከግዢው በኋላ ምርጫ መቀየር የሚቻለው {{max}} ጊዜ ብቻ ነው።",
+  unknown_requests: "እነዚህ አባላቱ ያስቀመጧቸው ምርጫዎች አይደሉም።",
+  already_butchered: "ሌላ ሰው እርዱን ቀድሞ መዝግቧል። የሚጸናው የእሳቸው ክፍፍል ነው።",
+  lots_already_drawn: "ሌላ ሰው ዕጣውን ቀድሞ አውጥቷል። የሚጸኑት የእሳቸው ቁጥሮች ናቸው።",
+  leg_too_light: "በእነዚህ ክብደቶች ታላቅና ታናሹ የተመደቡትን መደቦች ማስተካከል አይችልም። እንደገና ያረጋግጡ።",
 
   duplicate_reference: "ይህ የማመሳከሪያ ቁጥር ከዚህ በፊት ገብቷል።",
   already_decided: "በዚህ ክፍያ ላይ አስቀድሞ ሌላ ውሳኔ ተሰጥቷል።",

@@ -69,6 +69,8 @@ export default {
     refund_voided_earlier: "ከድርሻዎ ለ{{name}} የተመዘገበው የ{{amount}} ተመላሽ ተሰርዟል",
     portions_reminder: "ከእርዱ በፊት የሚፈልጉትን የሥጋ ብልት ይምረጡ",
     portions_marked: "አዘጋጁ የሥጋ ምርጫዎን ተመልክተዋል",
+    request_missed: "የመጨረሻው የምርጫ ለውጥዎ የደረሰው ክፍፍሉ ከተጀመረ በኋላ ነው",
+    lots_drawn: "ዕጣው ወጥቷል፤ የመደብዎን ቁጥር ይመልከቱ",
     handed_over: "ሥጋዎን ተረክበዋል",
     handover_missed: "በርክክቡ እንዳልተገኙ ተመዝግቧል። አሁንም መውሰድ ይችላሉ",
     handed_over_collector: "ሥጋዎን ያለ ኮድዎ {{collector}} ተረክበዋል",

@@ -42,6 +42,7 @@ export default {
     group_reopened: "የአንድ ድርሻ ክፍያ ስለጎደለ ቡድኑ እንደገና ክፍት ሆኗል።",
     group_purchased: "{{actor}} እንስሳውን በ{{amount}} ገዝተዋል።",
     group_butchered: "{{actor}} እርዱን መዝግበዋል፦ {{kg}} ሥጋ።",
+    lots_drawn: "{{actor}} የመደቦቹን ዕጣ አውጥተዋል።",
     group_corrected: "{{actor}} አኃዞቹን አስተካክለዋል።",
     group_ready: "{{actor}} ሥጋው ዝግጁ መሆኑን አሳውቀዋል።",
     handed_over: "{{name}} ሥጋቸውን ተረክበዋል።",

@@ -71,6 +71,8 @@ export default {
     refund_voided_earlier: "A refund of {{amount}} to {{name}} on your share was voided",
     portions_reminder: "Choose your cuts before the butchering",
     portions_marked: "The organizer has reviewed your cuts",
+    request_missed: "Your last change of cuts came after the cutting began",
+    lots_drawn: "The lots are drawn: see your heap's number",
     handed_over: "Your meat was handed over",
     handover_missed: "You missed your handover. You can still collect",
     handed_over_collector: "Your meat was handed over to {{collector}}, without your code",

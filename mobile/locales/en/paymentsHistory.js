@@ -42,6 +42,7 @@ export default {
     group_reopened: "A share is no longer fully paid, so the group is open again.",
     group_purchased: "{{actor}} bought the animal for {{amount}}.",
     group_butchered: "{{actor}} recorded the butchering: {{kg}} of meat.",
+    lots_drawn: "{{actor}} drew the lots for the heaps.",
     group_corrected: "{{actor}} corrected the figures.",
     group_ready: "{{actor}} marked the meat as ready.",
     handed_over: "{{name}} received their meat.",

@@ -47,6 +47,8 @@ const KINDS = {
   received_money_voided: ["arrow-undo-outline", "warning", PAYMENTS],
   portions_reminder: ["restaurant-outline", "warning", membership("Portions")],
   portions_marked: ["restaurant-outline", "info", group("MyAllocation")],
+  request_missed: ["restaurant-outline", "warning", group("MyAllocation")],
+  lots_drawn: ["restaurant-outline", "info", group("MyAllocation")],
   handed_over: ["bag-check-outline", "success"],
   handover_missed: ["time-outline", "warning", membership("Fulfilment")],
   handover_doubted: ["alert-circle-outline", "error"],

@@ -4,6 +4,7 @@ import { signIn } from "./003-sign-in.js";
 import { groupDay } from "./004-group-day.js";
 import { moves } from "./005-moves.js";
 import { messageKeys } from "./006-message-keys.js";
+import { cutSheets } from "./007-cut-sheets/index.js";
 import { bookings } from "./008-bookings.js";
 import { notices } from "./009-notices.js";
 import { requests } from "./010-requests.js";
@@ -16,6 +17,7 @@ export const MIGRATIONS = {
   "004-group-day": groupDay,
   "005-moves": moves,
   "006-message-keys": messageKeys,
+  "007-cut-sheets": cutSheets,
   "008-bookings": bookings,
   "009-notices": notices,
   "010-requests": requests,

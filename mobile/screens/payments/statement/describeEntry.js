@@ -37,6 +37,7 @@ const LOOKS = {
   group_reopened: { ...STAGE, tone: "warning" },
   group_purchased: STAGE,
   group_butchered: STAGE,
+  lots_drawn: STAGE,
   group_ready: STAGE,
   group_completed: STAGE,
   group_cancelled: { icon: "close", tone: "error" },
@@ -65,10 +66,10 @@ function fieldWriters(t, format) {
     receivingAccounts: (bills) =>
       listOrDash(Object.entries(bills).map(([id, number]) => `${method(id)} ${number}`)),
     actualPriceCents: format.birr,
-    liveWeightKg: format.apiKg,
+    liveWeightKg: (kg) => format.apiKg(kg),
     costs: lines,
     income: lines,
-    meatKg: format.apiKg,
+    meatKg: (kg, figures) => format.apiKg(kg, figures.meatEstimated),
     cutWeights: (weights) =>
       listOrDash(
         Object.entries(weights).map(([id, kg]) => `${t(`portions.cut.${id}`)} ${format.apiKg(kg)}`),
@@ -79,8 +80,8 @@ function fieldWriters(t, format) {
 function changesOf({ from, to }, t, format) {
   if (!to) return [];
   return Object.entries(fieldWriters(t, format)).flatMap(([name, write]) => {
-    const [before, after] = [from[name], to[name]].map((value) =>
-      value === null || value === undefined ? "–" : write(value),
+    const [before, after] = [from, to].map((figures) =>
+      (figures[name] ?? null) === null ? "–" : write(figures[name], figures),
     );
     if (before === after) return [];
     return t("payments.history.change", {
@@ -139,7 +140,7 @@ export function describeEntry(entry, t, format) {
     shares: shares && t("payments.history.shares", { count: shares }),
     version: data.agreementVersion,
     date: data.closesAt && format.date(data.closesAt),
-    kg: data.meatKg && format.apiKg(data.meatKg),
+    kg: data.meatKg && format.apiKg(data.meatKg, data.meatEstimated),
   });
 
   const details = [
