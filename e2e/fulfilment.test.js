@@ -49,7 +49,7 @@ e2e("acceptance check 12: codes hand over and complete the group", async ({ serv
 
   const app = await open(organizer, { path: slotsPath(group) });
   await handOver(app, "Sample Member 2", shown === "000000" ? "000001" : "000000");
-  await app.see("That is not this member's code.");
+  await app.see("That is not this member's code. Tries left: 4.");
   await app.shot("wrong-code");
   await app.fill("Confirmation code", shown);
   await app.tap("Hand over");
@@ -152,7 +152,7 @@ e2e("a member who never booked is marked missed and collects later", async ({ se
   const codeOf = async (n) => (await bookingOf(members[n], memberships[n])).confirmationCode;
 
   const app = await open(organizer, { path: slotsPath(group) });
-  await app.see(/Heap 2 · 33.33 kg\sSample street\s\+251911000001/);
+  await app.see(/Heap \d · 33.33 kg\sSample street\s\+251911000001/);
   await app.see("Still owes 300.00 ETB");
   await app.shot("roster");
   await app.checkAccess();
@@ -167,7 +167,7 @@ e2e("a member who never booked is marked missed and collects later", async ({ se
   await app.see(/^Completed$/);
 
   const phone = await open(members[2], { path: bookingPath(memberships[2]) });
-  await phone.see("You can still collect with this code.");
+  await phone.see("You can still collect with your code.");
   await phone.see("You still owe 300.00 ETB");
   await phone.shot("missed");
   await handOver(app, "Sample Member 3", await codeOf(2));

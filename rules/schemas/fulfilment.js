@@ -61,7 +61,7 @@ export const handoverSchema = v.pipe(
     ...stepFields,
   }),
   v.forward(
-    v.check(({ code, collectedBy }) => Boolean(code || collectedBy), "required"),
+    v.check(({ code, collectedBy }) => (code ?? collectedBy) !== undefined, "required"),
     ["code"],
   ),
   v.forward(

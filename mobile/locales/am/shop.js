@@ -48,6 +48,7 @@ export default {
     report: "ክፍያ አሳውቅ",
     book: "የመረከቢያ ቀጠሮ ይያዙ",
     bookHint: "ይህ ትዕዛዝ ገና ቀጠሮ የለውም።",
+    heldUntil: "ቀጠሮው እንዲጸና እስከ {{when}} ይክፈሉ።",
     noSlots: "ትዕዛዝዎ ተጠብቋል። ሱቁ ሰዓት ሲጨምር ተመልሰው ይመልከቱ።",
   },
   cancel: {

@@ -58,6 +58,8 @@ export default {
     accepted: "Accepted",
     notSet: "Not set",
     saved: "Shop details saved",
+    buyersTold:
+      "Check each digit. Buyers will send money there, and those with open orders are told.",
     unfinished: "Buyers cannot collect yet",
     unfinishedHint: "Give the shop its accounts, a pickup point and at least one coming slot.",
   },
@@ -68,7 +70,7 @@ export default {
     towards: "Towards",
     free: "Free the reference",
     freeTitle: "Free this reference?",
-    dropsClaim: "The claim by {{name}} is rejected, and the real payer can submit the reference.",
+    rejects: "The payment by {{name}} is rejected, and the real payer can submit the reference.",
     keepsPayment:
       "The real payer can then submit it. The payment by {{name}} stays confirmed until whoever confirmed it reverses it.",
     anothers: "It is another person's transfer",

@@ -48,6 +48,7 @@ export default {
     report: "Report a payment",
     book: "Book pickup or delivery",
     bookHint: "This order has no time yet.",
+    heldUntil: "Pay by {{when}} to keep this time.",
     noSlots: "Your order is kept. Look again once the shop has added times.",
   },
   cancel: {

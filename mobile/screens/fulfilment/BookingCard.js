@@ -6,7 +6,7 @@ import ListRow from "../../components/layout/ListRow";
 import { useOnline } from "../../hooks/useOnline";
 import { useFormat } from "../../utils/format";
 import { KIND_ICONS } from "./booking";
-import { hoursOf } from "./slotWords";
+import { hoursOf } from "./words";
 
 /** When and where a share or an order changes hands. */
 export default function BookingCard({ fulfilment, pickupPoint, onChange }) {

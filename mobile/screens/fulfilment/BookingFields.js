@@ -4,19 +4,21 @@ import Banner from "../../components/feedback/Banner";
 import FormChoice from "../../components/fields/FormChoice";
 import FormField from "../../components/fields/FormField";
 import Stack from "../../components/layout/Stack";
-import { canBook, slotsOfKind } from "./booking";
+import { hasRoom, slotsOfKind } from "./booking";
 import KindChoice from "./KindChoice";
 import SlotPicker from "./SlotPicker";
 
 /**
  * Pickup or delivery, a slot and where to deliver, for a share or an order. `whenNone` says what to
- * do while no slot has room, and `children` stand under the choice of kind.
+ * do while no slot has room, `books` tells that the form will send a booking, and `children` stand
+ * under the choice of kind.
  */
 export default function BookingFields({
   form,
   prefix = "",
   slots,
   heldSlotId,
+  books,
   pickupPoint,
   whenNone,
   children,
@@ -24,7 +26,6 @@ export default function BookingFields({
   const { t } = useTranslation();
   const kind = form.values[`${prefix}kind`];
   const offered = slotsOfKind(slots, kind);
-  const bookable = canBook(form.values, slots, prefix);
 
   return (
     <Stack gap="lg">
@@ -36,7 +37,9 @@ export default function BookingFields({
         onChange={(chosen) => form.update({ [`${prefix}kind`]: chosen, [`${prefix}slotId`]: "" })}
       />
       {children}
-      {!bookable && <Banner tone="info" title={t(`fulfilment.none.${kind}`)} message={whenNone} />}
+      {!hasRoom(form.values, slots, { prefix, heldSlotId }) && (
+        <Banner tone="info" title={t(`fulfilment.none.${kind}`)} message={whenNone} />
+      )}
       {offered.length > 0 && (
         <FormChoice
           form={form}
@@ -46,7 +49,7 @@ export default function BookingFields({
           heldSlotId={heldSlotId}
         />
       )}
-      {bookable && kind === "delivery" && (
+      {books && kind === "delivery" && (
         <>
           <FormField
             form={form}

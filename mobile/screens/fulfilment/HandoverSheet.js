@@ -1,95 +1,129 @@
-import { handoverSchema } from "@kircha/rules";
+import { amountToPay, deliveryFeeFor, handoverSchema, isNamed } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { fulfilmentUrl, handOver, markMissed } from "../../api/fulfilment";
-import ActionSheet from "../../components/sheets/ActionSheet";
-import Banner from "../../components/feedback/Banner";
+import { fulfilmentUrl } from "../../api/fulfilment";
 import Button from "../../components/buttons/Button";
-import CodeField from "../../components/fields/CodeField";
 import CopyRow from "../../components/buttons/CopyRow";
+import Banner from "../../components/feedback/Banner";
+import Checkbox from "../../components/fields/Checkbox";
+import CodeField from "../../components/fields/CodeField";
+import FormChoice from "../../components/fields/FormChoice";
 import FormField from "../../components/fields/FormField";
+import ActionSheet from "../../components/sheets/ActionSheet";
+import { useOnline } from "../../hooks/useOnline";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useResource } from "../../hooks/useResource";
+import { useStep } from "../../hooks/useStep";
 import { useFormat } from "../../utils/format";
-import { heapText } from "./heapWords";
+import MissedSheet from "./MissedSheet";
+import { handoverKey, handoverStep, stepData } from "./steps";
+import { debtText, heapText } from "./words";
 
-/** Takes a member's code, or marks them missed. It is one sheet, as iOS cannot swap two at once. */
-export default function HandoverSheet({ member, onTakeCash, onClose }) {
+/**
+ * Hands a share over, against its code or by the collector's name, or leads to marking it missed.
+ * `onLeave(screen)` closes it for another screen about the member.
+ */
+export default function HandoverSheet({ roster: { group, members }, member, onLeave, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const online = useOnline();
+  const { can } = usePermissions(group);
   const [missing, setMissing] = useState(false);
-  const name = member.displayName;
-  const { status, phone, start, end } = member.fulfilment ?? {};
-  // The organizer's own code is on this very phone.
-  const own = useResource(member.isOrganizer ? fulfilmentUrl(member.id) : null).data;
+  const refused = Boolean(useStep(handoverKey(member.id))?.refusal);
+  // The user's own code is on this very phone.
+  const own = useResource(can("seeCode", member) ? fulfilmentUrl(member.id) : null).data;
+  if (missing) return <MissedSheet group={group} member={member} onClose={onClose} />;
 
-  if (missing) {
-    return (
-      <ActionSheet
-        danger
-        title={t("fulfilment.handover.missedTitle", { name })}
-        message={t("fulfilment.handover.missedMessage")}
-        rows={[
-          start && { label: t("fulfilment.handover.bookedFor"), value: format.window(start, end) },
-        ]}
-        confirmLabel={t("fulfilment.handover.markMissed")}
-        onClose={onClose}
-        form={{ submit: () => markMissed(member.id) }}
-      />
-    );
-  }
+  const name = member.displayName;
+  const { status, phone } = member.fulfilment ?? {};
+  const feeCents = deliveryFeeFor(group, member.collection);
+  const debt = debtText(member, t, format);
+  const isFirst = !members.some(({ fulfilment }) => fulfilment?.status === "handed_over");
+  const link = (label, onPress, more) => (
+    <Button compact variant="quiet" label={label} onPress={onPress} {...more} />
+  );
+
+  const fields = (form) => (
+    <>
+      {refused && <Banner tone="error" message={t("fulfilment.handover.refused")} />}
+      {form.values.byName ? (
+        <FormField
+          form={form}
+          name="collectedBy"
+          label={t("fulfilment.handover.collector")}
+          hint={isNamed(member) ? undefined : t("fulfilment.handover.collectorHint", { name })}
+          autoCapitalize="words"
+        />
+      ) : (
+        <FormField
+          form={form}
+          name="code"
+          as={CodeField}
+          label={t("fulfilment.handover.code")}
+          hint={t(online ? "fulfilment.handover.codeHint" : "fulfilment.handover.checkedLater")}
+          autoComplete="off"
+        />
+      )}
+      {!isNamed(member) &&
+        link(t(`fulfilment.handover.${form.values.byName ? "useCode" : "useName"}`), () =>
+          form.update({ byName: !form.values.byName, code: "", collectedBy: "" }),
+        )}
+      {feeCents > 0 && (
+        <FormChoice
+          form={form}
+          name="asPickup"
+          as={Checkbox}
+          label={t("fulfilment.pickup.inPerson")}
+          hint={t("fulfilment.pickup.feeBack", { amount: format.birr(feeCents) })}
+        />
+      )}
+      {debt !== "" && (
+        <Banner title={debt} message={t("fulfilment.handover.stillOwed")}>
+          {online &&
+            link(
+              t(`fulfilment.handover.${amountToPay(member) > 0 ? "record" : "check"}`),
+              () => onLeave("MemberPayments"),
+              { variant: "secondary" },
+            )}
+        </Banner>
+      )}
+      {phone && <CopyRow label={t("fulfilment.phone")} value={phone} />}
+      {isNamed(member) && link(t("fulfilment.title"), () => onLeave("Fulfilment"))}
+      {link(
+        t(status === "missed" ? "fulfilment.missing.undo" : "fulfilment.missing.didNotCome"),
+        () => setMissing(true),
+        { variant: "dangerQuiet", disabled: form.busy },
+      )}
+    </>
+  );
 
   return (
     <ActionSheet
       title={name}
-      message={heapText(member, t, format)}
+      message={[heapText(member, t, format), isFirst && t("fulfilment.handover.locksWeights")]
+        .filter(Boolean)
+        .join("\n")}
       confirmLabel={t("fulfilment.handover.confirm")}
       onClose={onClose}
       form={{
-        initial: { code: own?.confirmationCode ?? "" },
+        offline: true,
+        initial: {
+          byName: isNamed(member) || refused,
+          code: own?.confirmationCode ?? "",
+          collectedBy: isNamed(member) ? name : "",
+          asPickup: false,
+        },
+        toInput: ({ byName, code, collectedBy, asPickup }) => ({
+          ...(byName ? { collectedBy } : { code }),
+          ...(asPickup && { asPickup }),
+        }),
         schema: handoverSchema,
-        submit: (input) => handOver(member, input),
+        submit: (input) => handoverStep(stepData(group, member, input)),
         success: t("fulfilment.handover.done", { name }),
       }}
     >
-      {(form) => (
-        <>
-          {member.remainingCents > 0 && (
-            <Banner
-              title={t("fulfilment.roster.owes", { amount: format.birr(member.remainingCents) })}
-              message={t("fulfilment.handover.stillOwed")}
-            >
-              <Button
-                compact
-                variant="secondary"
-                label={t("ledger.cash.action")}
-                onPress={onTakeCash}
-              />
-            </Banner>
-          )}
-          <FormField
-            form={form}
-            name="code"
-            as={CodeField}
-            label={t("fulfilment.handover.code")}
-            hint={t("fulfilment.handover.codeHint")}
-            autoComplete="off"
-          />
-          {phone && <CopyRow label={t("fulfilment.phone")} value={phone} />}
-          {status !== "missed" && (
-            <Button
-              compact
-              variant="dangerQuiet"
-              label={t("fulfilment.handover.didNotCome")}
-              disabled={form.busy}
-              onPress={() => {
-                form.reset();
-                setMissing(true);
-              }}
-            />
-          )}
-        </>
-      )}
+      {fields}
     </ActionSheet>
   );
 }

@@ -8,13 +8,13 @@ import Stack from "../../components/layout/Stack";
 import Text from "../../components/display/Text";
 import GroupStatusPill from "../../components/display/GroupStatusPill";
 
-const GUIDED_STAGES = ["butchered", "ready", "completed", "cancelled"];
+const BOOKING_STAGES = ["funded", "purchased", "butchered"];
 
 export default function RosterSummary({ roster: { group, members } }) {
   const { t } = useTranslation();
   const count = (status) => members.filter((line) => line.fulfilment?.status === status).length;
   const [handed, missed] = [count("handed_over"), count("missed")];
-  const stage = GUIDED_STAGES.includes(group.status) ? group.status : "early";
+  const stage = BOOKING_STAGES.includes(group.status) ? "booking" : group.status;
   return (
     <Card>
       <Row align="flex-start">

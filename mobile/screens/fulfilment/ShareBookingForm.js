@@ -6,18 +6,19 @@ import Button from "../../components/buttons/Button";
 import FormScreen from "../../components/pages/FormScreen";
 import Section from "../../components/layout/Section";
 import { useFormat } from "../../utils/format";
-import { chosenSlot } from "./booking";
+import { chosenSlot, lacksAddress } from "./booking";
 import BookingFields from "./BookingFields";
 import { useBooking } from "./useBooking";
 
-/** Books a member's share. `children` are drawn below the form. */
-export default function ShareBookingForm({ resource, onDone, children }) {
+/** Books a share. `holder` fits the words to a named member. `children` are drawn below the form. */
+export default function ShareBookingForm({ resource, holder, above, canKeep, onDone, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { group, membership, fulfilment, slots } = resource.data;
   const { form, screen, fields } = useBooking({
     owner: { membershipId: membership.id },
     kind: membership.collection,
+    phone: membership.phone,
     fulfilment,
     slots,
     onDone,
@@ -53,16 +54,18 @@ export default function ShareBookingForm({ resource, onDone, children }) {
 
   return (
     <FormScreen {...screen} resource={resource} review={feeChange === 0 ? undefined : review}>
-      <Section title={t("fulfilment.question")} subtitle={group.title}>
+      {above}
+      {lacksAddress(fulfilment) && <Banner message={t("fulfilment.giveAddress")} />}
+      <Section title={t("fulfilment.question", holder)} subtitle={group.title}>
         <BookingFields
           {...fields}
           pickupPoint={group.pickupPoint}
-          whenNone={t("fulfilment.askOrganizer")}
+          whenNone={t("fulfilment.askOrganizer", holder)}
         >
           {feeChange !== 0 && <Banner tone="info" icon="cash-outline" message={feeText} />}
         </BookingFields>
       </Section>
-      {fulfilment && <Button variant="quiet" label={t("fulfilment.keep")} onPress={keep} />}
+      {canKeep && <Button variant="quiet" label={t("fulfilment.keep")} onPress={keep} />}
       {children}
     </FormScreen>
   );

@@ -3,6 +3,7 @@ import {
   addisClock,
   addisDay,
   addisInstant,
+  editSlotSchema,
   hasReached,
   readCount,
   slotSchema,
@@ -10,7 +11,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { addSlot } from "../../api/fulfilment";
+import { addSlot, editSlot } from "../../api/fulfilment";
 import DateField from "../../components/fields/DateField";
 import FormChoice from "../../components/fields/FormChoice";
 import FormScreen from "../../components/pages/FormScreen";
@@ -18,49 +19,87 @@ import Stepper from "../../components/fields/Stepper";
 import TimeField from "../../components/fields/TimeField";
 import { useForm } from "../../hooks/useForm";
 import { useNow } from "../../hooks/useNow";
+import { useFormat } from "../../utils/format";
 import KindChoice from "./KindChoice";
 
 const instantOf = (day, time) => addisInstant(day, ...time.split(":").map(Number));
 
-const onTheHour = (hour) => `${String(hour).padStart(2, "0")}:00`;
-const twoHoursAfter = (time) => onTheHour(Math.min(23, parseInt(time, 10) + 2));
+const clockText = (hour, minute = 0) =>
+  [hour, minute].map((part) => String(part).padStart(2, "0")).join(":");
+const twoHoursAfter = (time) => clockText(Math.min(23, parseInt(time, 10) + 2));
 
 /** Tomorrow morning; but meat has no cooling, so once it is cut, later today if that is daylight. */
 function firstWindow(group, now) {
   const nextHour = Math.max(7, addisClock(now).hour + 1);
   const isToday = hasReached(group?.status, "butchered") && nextHour <= 18;
-  const start = onTheHour(isToday ? nextHour : 7);
+  const start = clockText(isToday ? nextHour : 7);
   return { day: addDays(addisDay(now), isToday ? 0 : 1), start, end: twoHoursAfter(start) };
 }
 
-/** Adds a window to a group, or with no `group` to the shop. */
-export default function SlotForm({ group }) {
+function valuesOf({ kind, start, end, capacity }) {
+  const [from, until] = [start, end]
+    .map(addisClock)
+    .map(({ hour, minute }) => clockText(hour, minute));
+  return { kind, day: addisDay(start), start: from, end: until, capacity: String(capacity) };
+}
+
+const bodyOf = ({ kind, day, start, end, capacity }) => ({
+  kind,
+  start: instantOf(day, start),
+  end: instantOf(day, end),
+  capacity,
+});
+
+const adding = (group, now) => ({
+  draft: `slot:${group?.id ?? "shop"}`,
+  initial: { kind: "pickup", ...firstWindow(group, now), capacity: "10" },
+  toInput: (values) => ({ groupId: group?.id, ...bodyOf(values) }),
+  schema: slotSchema,
+  creates: true,
+  submit: addSlot,
+});
+
+function correcting(slot) {
+  const initial = valuesOf(slot);
+  const shown = bodyOf({ ...initial, capacity: slot.capacity });
+  return {
+    draft: `edit-slot:${slot.id}`,
+    initial,
+    toInput: (values) =>
+      Object.fromEntries(
+        Object.entries(bodyOf(values)).filter(([name, value]) => value !== shown[name]),
+      ),
+    schema: editSlotSchema,
+    submit: (input) => editSlot(slot.id, input),
+  };
+}
+
+/** Corrects `slot`; or adds one to `group`, or with neither to the shop. */
+export default function SlotForm({ group, slot }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const now = useNow();
   const today = addisDay(now);
-  const groupId = group?.id;
+  const isBooked = slot?.booked > 0;
   const form = useForm({
-    draft: `slot:${groupId ?? "shop"}`,
-    initial: {
-      kind: "pickup",
-      ...firstWindow(group, now),
-      capacity: "10",
-    },
+    ...(slot ? correcting(slot) : adding(group, now)),
     read: { capacity: readCount },
-    toInput: ({ kind, day, start, end, capacity }) => ({
-      groupId,
-      kind,
-      start: instantOf(day, start),
-      end: instantOf(day, end),
-      capacity,
-    }),
-    schema: slotSchema,
-    creates: true,
-    submit: addSlot,
-    success: t("fulfilment.slot.added"),
+    success: t(slot ? "fulfilment.slot.saved" : "fulfilment.slot.added"),
     onSuccess: () => navigation.goBack(),
   });
+  const review = ({ start, end }) =>
+    (start || end) && {
+      title: t("fulfilment.slot.moveTitle"),
+      message: t("fulfilment.slot.moveMessage", { count: slot.booked }),
+      rows: [
+        { label: t("fulfilment.slot.before"), value: format.window(slot.start, slot.end) },
+        {
+          label: t("fulfilment.slot.after"),
+          value: format.window(start ?? slot.start, end ?? slot.end),
+        },
+      ],
+    };
   // The end is judged against the day and the start, so changing either clears its error.
   const timed = (name) => ({
     form,
@@ -72,8 +111,12 @@ export default function SlotForm({ group }) {
     form.update({ start, end: form.values.end > start ? form.values.end : twoHoursAfter(start) });
 
   return (
-    <FormScreen form={form} submitLabel={t("fulfilment.slot.save")}>
-      <FormChoice form={form} name="kind" as={KindChoice} />
+    <FormScreen
+      form={form}
+      submitLabel={t("fulfilment.slot.save")}
+      review={isBooked ? review : undefined}
+    >
+      {!isBooked && <FormChoice form={form} name="kind" as={KindChoice} />}
       <FormChoice {...timed("day")} as={DateField} min={today} />
       <FormChoice {...timed("start")} as={TimeField} onChange={moveStart} />
       <FormChoice {...timed("end")} as={TimeField} />

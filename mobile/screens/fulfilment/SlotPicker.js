@@ -7,8 +7,8 @@ import ListRow from "../../components/layout/ListRow";
 import Stack from "../../components/layout/Stack";
 import Text from "../../components/display/Text";
 import { useFormat } from "../../utils/format";
-import { placesLeft } from "./booking";
-import { hoursOf } from "./slotWords";
+import { isFull, placesLeft } from "./booking";
+import { hoursOf } from "./words";
 
 /** A full slot can still be chosen, so that its refusal is seen and a freed place is not missed. */
 export default function SlotPicker({ slots, heldSlotId, value, onChange, error }) {
@@ -16,19 +16,18 @@ export default function SlotPicker({ slots, heldSlotId, value, onChange, error }
   const format = useFormat();
   const label = t("fulfilment.time");
   const days = [...new Set(slots.map((slot) => addisDay(slot.start)))];
-  const isFull = (slot) => slot.id !== heldSlotId && placesLeft(slot) <= 0;
   const chosen = slots.find((slot) => slot.id === value);
 
   function room(slot) {
     if (slot.id === heldSlotId) return t("fulfilment.yourSlot");
-    if (isFull(slot)) return t("fulfilment.noPlaces");
+    if (isFull(slot, heldSlotId)) return t("fulfilment.noPlaces");
     return t("fulfilment.placesLeft", { count: placesLeft(slot) });
   }
 
   const row = (slot) => (
     <FieldFrame
       key={slot.id}
-      error={slot === chosen && (error ?? (isFull(slot) && t("errors.slot_full")))}
+      error={slot === chosen && (error ?? (isFull(slot, heldSlotId) && t("errors.slot_full")))}
     >
       <ListRow
         title={hoursOf(slot, format)}

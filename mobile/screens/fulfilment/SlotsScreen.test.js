@@ -1,70 +1,102 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { renderScreen, settle } from "../../testing";
+import { groupUrl } from "../../api/groups";
+import { primeResource } from "../../api/resources";
+import { drawnReply } from "../../outbox/overlay";
+import { currentRoute, goOffline, refusal, renderScreen, settle } from "../../testing";
+import { sampleReplies } from "../../testing/samples";
 import SlotsScreen from "./SlotsScreen";
 
-const SLOT = {
-  id: "s1",
-  kind: "pickup",
-  capacity: 2,
-  booked: 1,
-  start: "2027-01-07T04:00:00.000Z",
-  end: "2027-01-07T06:00:00.000Z",
-};
-const member = (heap, displayName, fulfilment) => ({
-  id: `m${heap}`,
-  displayName,
-  heap,
-  kg: 50,
-  remainingCents: 0,
-  fulfilment,
-});
-const MEMBERS = [
-  member(1, "Sample Almaz", { id: "f1", slotId: "s1", status: "scheduled" }),
-  member(2, "Sample Dawit", null),
-];
+const { organizer, detail, rosters } = sampleReplies("handover");
+const [ALMAZ, DAWIT, ELDER] = ["Almaz", "Dawit", "Elder"].map(
+  (name) => rosters.ready.members.find(({ displayName }) => displayName.endsWith(name)).id,
+);
+const step = (id, verb) => `POST /memberships/${id}/${verb}`;
 
-const open = (status, replies) =>
+const open = (roster, replies) =>
   renderScreen(SlotsScreen, {
-    params: { groupId: "g1" },
-    replies: {
-      "GET /groups/g1/roster": {
-        group: { title: "Sample ox", status },
-        slots: [SLOT],
-        members: MEMBERS,
-      },
-      ...replies,
-    },
+    user: organizer,
+    params: { groupId: detail.id },
+    replies: { [`GET /groups/${detail.id}/roster`]: roster, ...replies },
   });
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+async function press(name, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name }));
   await settle();
 }
 
-test.each([
-  [/Sample Almaz/, "POST /fulfilments/f1/handover"],
-  [/Sample Dawit/, "POST /memberships/m2/handover"],
-])("the code of %s goes to %s", async (name, route) => {
-  const server = await open("ready", { [route]: {} });
-  await press(name);
+test("a code is sent with the pickup, and a wrong one gives the tries left", async () => {
+  const route = step(DAWIT, "handover");
+  const server = await open(rosters.ready, {
+    [route]: refusal(400, "wrong_handover_code", { params: { left: 3 } }),
+  });
+  await press(/Sample Dawit/);
+  expect(screen.getByText(/This first handover locks the weights/)).toBeTruthy();
   fireEvent.changeText(screen.getByLabelText("Confirmation code"), "012 345");
+  await press("Collected in person", "checkbox");
   await press("Hand over");
-  await waitFor(() => expect(server.sent(route)).toEqual([{ code: "012345" }]));
+  expect(await screen.findByText(/Tries left: 3/)).toBeTruthy();
+  expect(server.sent(route)).toEqual([{ code: "012345", asPickup: true, timesPassed: 0 }]);
 });
 
-test("an unfinished code does not stand in the way of marking missed", async () => {
-  const server = await open("ready", { "POST /memberships/m2/missed": {} });
-  await press(/Sample Dawit/);
+test("a named member is handed over by name, and never asked for a code", async () => {
+  const route = step(ELDER, "handover");
+  const server = await open(rosters.ready, { [route]: {} });
+  await press(/Sample Elder/);
+  expect(screen.queryByText(/code/i)).toBeNull();
+  await press("Hand over");
+  await waitFor(() =>
+    expect(server.sent(route)).toEqual([{ collectedBy: "Sample Elder", timesPassed: 0 }]),
+  );
+});
+
+test("marking missed warns before the slot has ended, whatever code was begun", async () => {
+  const far = { end: "2099-01-01T00:00:00.000Z" };
+  const members = rosters.ready.members.map((line) =>
+    line.id === ALMAZ ? { ...line, fulfilment: { ...line.fulfilment, ...far } } : line,
+  );
+  const server = await open({ ...rosters.ready, members }, { [step(ALMAZ, "missed")]: {} });
+  await press(/Sample Almaz/);
   await press("Hand over");
   await press("They did not come");
-  expect(screen.queryByText("Fill this in.")).toBeNull();
+  expect(screen.getByText("Their slot has not ended yet")).toBeTruthy();
   await press("Mark as missed");
-  await waitFor(() => expect(server.sent("POST /memberships/m2/missed")).toHaveLength(1));
+  await waitFor(() => expect(server.sent(step(ALMAZ, "missed"))).toHaveLength(1));
 });
 
-test("nothing is handed over before Ready, and a booked slot cannot be removed", async () => {
-  await open("butchered");
+test("a sum that waits for confirmation is not asked for again", async () => {
+  await open(rosters.owing);
+  await press(/Sample Dawit/);
+  expect(screen.getAllByText("300.00 ETB waits for confirmation")).toHaveLength(2);
+  expect(screen.queryByRole("button", { name: "Record a payment" })).toBeNull();
+  await press("Check the payment");
+  expect(currentRoute()).toMatchObject({ name: "MemberPayments", params: { membershipId: DAWIT } });
+});
+
+test("before Ready only a named member can be tapped, to book for them", async () => {
+  await open(rosters.butchered);
   expect(await screen.findByText("Sample Almaz")).toBeTruthy();
-  expect(screen.queryByRole("button", { name: /Sample Almaz|Remove slot/ })).toBeNull();
+  expect(screen.queryByRole("button", { name: /Sample Almaz/ })).toBeNull();
+  expect(screen.getAllByRole("button", { name: /Remove slot/ })).toHaveLength(1);
+  await press(/Sample Elder/);
+  expect(currentRoute()).toMatchObject({ name: "Fulfilment", params: { membershipId: ELDER } });
+});
+
+test("steps taken with no signal complete the saved group, and undoing one takes that back", async () => {
+  await open(rosters.ready);
+  primeResource(groupUrl(detail.id), detail);
+  await goOffline();
+  await press(/Sample Elder/);
+  await press("Hand over");
+  for (const name of [/Sample Almaz/, /Sample Dawit/])
+    for (const button of [name, "They did not come", "Mark as missed"]) await press(button);
+  expect(await screen.findByText("Completed")).toBeTruthy();
+  expect(drawnReply(groupUrl(detail.id))).toMatchObject({
+    status: "completed",
+    firstHandoverAt: expect.any(String),
+  });
+
+  for (const button of [/Sample Dawit/, "Undo missed", "Undo missed"]) await press(button);
+  expect(await screen.findByText("Ready")).toBeTruthy();
+  expect(drawnReply(groupUrl(detail.id))).toMatchObject({ status: "ready", completedAt: null });
 });

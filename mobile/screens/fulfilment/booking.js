@@ -7,6 +7,18 @@ export const bookingDraftKey = (owner) => `booking:${owner.membershipId ?? owner
 
 export const placesLeft = (slot) => slot.capacity - slot.booked;
 
+export const isFull = (slot, heldSlotId) => slot.id !== heldSlotId && placesLeft(slot) <= 0;
+
+/** A delivery loses its address and phone when its share is passed on. */
+export const lacksAddress = (fulfilment) =>
+  Boolean(fulfilment?.slotId) && fulfilment.kind === "delivery" && !fulfilment.address;
+
+/** A share as rules/permissions.js takes it. */
+export const shareOf = (membership, fulfilment) => ({
+  ...membership,
+  fulfilmentStatus: fulfilment?.status ?? null,
+});
+
 export const slotsOfKind = (slots, kind) => slots.filter((slot) => slot.kind === kind);
 
 export const bookingValues = ({ kind, slotId, address, phone }, prefix = "") => ({
@@ -26,7 +38,6 @@ export function bookingInput(values, slots, prefix = "") {
   return kind === "delivery" ? { kind, slotId, address, phone } : { kind, slotId };
 }
 
-/** Whether a slot has been chosen, or one with a free place could be. */
-export const canBook = (values, slots, prefix = "") =>
-  Boolean(chosenSlot(values, slots, prefix)) ||
-  slotsOfKind(slots, values[`${prefix}kind`]).some((slot) => placesLeft(slot) > 0);
+/** Whether any slot of the chosen kind has a free place, or is the one already held. */
+export const hasRoom = (values, slots, { prefix = "", heldSlotId } = {}) =>
+  slotsOfKind(slots, values[`${prefix}kind`]).some((slot) => !isFull(slot, heldSlotId));

@@ -17,4 +17,10 @@ export default [
     title: "fulfilment.slot.add",
     load: () => import("./AddSlotScreen"),
   },
+  {
+    name: "EditSlot",
+    path: "slot/:slotId",
+    title: "fulfilment.slot.edit",
+    load: () => import("./EditSlotScreen"),
+  },
 ];

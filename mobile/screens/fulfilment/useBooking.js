@@ -3,19 +3,17 @@ import { useTranslation } from "react-i18next";
 
 import { bookFulfilment } from "../../api/fulfilment";
 import { useForm } from "../../hooks/useForm";
-import { useUser } from "../../hooks/useUser";
-import { bookingDraftKey, bookingInput, bookingValues, canBook, chosenSlot } from "./booking";
+import { bookingDraftKey, bookingInput, bookingValues, chosenSlot, hasRoom } from "./booking";
 
 /**
  * The form that books, or changes the `fulfilment` of, `{ membershipId }` or `{ orderId }`. It needs
  * no id of its own: each has one booking, which a retry only saves again.
  */
-export function useBooking({ owner, fulfilment, kind, slots, onDone }) {
+export function useBooking({ owner, fulfilment, kind, phone, slots, onDone }) {
   const { t } = useTranslation();
-  const user = useUser();
   const form = useForm({
     draft: bookingDraftKey(owner),
-    initial: bookingValues({ kind, ...fulfilment, phone: fulfilment?.phone ?? user.phone }),
+    initial: bookingValues({ kind, ...fulfilment, phone: fulfilment?.phone ?? phone }),
     toInput: (values) => ({ ...owner, ...bookingInput(values, slots) }),
     schema: fulfilmentSchema,
     check: (values) => ({ slotId: !chosenSlot(values, slots) && t("fulfilment.chooseTime") }),
@@ -23,13 +21,17 @@ export function useBooking({ owner, fulfilment, kind, slots, onDone }) {
     success: t("fulfilment.booked"),
     onSuccess: onDone,
   });
+  const heldSlotId = fulfilment?.slotId;
+  // A full slot can be tried, in case a place has just been freed.
+  const books =
+    Boolean(chosenSlot(form.values, slots)) || hasRoom(form.values, slots, { heldSlotId });
   return {
     form,
     screen: {
       form,
       submitLabel: t(`fulfilment.book.${form.values.kind}`),
-      disabled: !canBook(form.values, slots),
+      disabled: !books,
     },
-    fields: { form, slots, heldSlotId: fulfilment?.slotId },
+    fields: { form, slots, heldSlotId, books },
   };
 }

@@ -6,26 +6,26 @@ import ActionSheet from "../../components/sheets/ActionSheet";
 import ReasonField from "../../components/fields/ReasonField";
 import { useFormat } from "../../utils/format";
 
-export default function FreeReferenceSheet({ claim, onClose }) {
+export default function FreeReferenceSheet({ payment, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const effect = claim.status === "confirmed" ? "keepsPayment" : "dropsClaim";
+  const effect = payment.status === "confirmed" ? "keepsPayment" : "rejects";
   return (
     <ActionSheet
       danger
       title={t("operator.reference.freeTitle")}
-      message={t(`operator.reference.${effect}`, { name: claim.displayName })}
+      message={t(`operator.reference.${effect}`, { name: payment.displayName })}
       rows={[
-        { label: t("payments.field.reference"), value: claim.reference },
-        { label: t("payments.field.amount"), value: format.birr(claim.amountCents) },
+        { label: t("payments.field.reference"), value: payment.reference },
+        { label: t("payments.field.amount"), value: format.birr(payment.amountCents) },
       ]}
       confirmLabel={t("operator.reference.free")}
       onClose={onClose}
       form={{
-        draft: `free:${claim.id}`,
+        draft: `free:${payment.id}`,
         initial: { reason: "" },
         schema: reasonSchema,
-        submit: (input) => freeReference(claim.id, input),
+        submit: (input) => freeReference(payment.id, input),
         success: t("operator.reference.freed"),
       }}
     >

@@ -21,10 +21,20 @@ export default function ItemForm({ resource }) {
   const item = resource?.data;
   const leave = () => navigation.popTo("Operator", { tab: "catalog" });
   const form = useItemForm(item, leave);
-  const shelve = useAction((active) => editItem(item.id, { active }), {
+  const shelve = useAction((input) => editItem(item.id, input), {
     success: t(item?.active ? "operator.item.archived" : "operator.item.restored"),
-    onSuccess: leave,
+    onSuccess(_item, { active }) {
+      if (active) form.reset();
+      leave();
+    },
   });
+
+  // An item goes back on sale as the form shows it.
+  function restore() {
+    const input = form.check();
+    if (input) shelve.run({ ...input, active: true });
+  }
+
   const { category } = form.values;
   const field = (name) => ({ form, name, label: t(`operator.item.${name}`) });
   const options = (values, words) =>
@@ -71,7 +81,7 @@ export default function ItemForm({ resource }) {
           label={t(item.active ? "operator.item.archive" : "operator.item.restore")}
           busy={shelve.busy}
           disabled={!online}
-          onPress={() => shelve.run(!item.active)}
+          onPress={item.active ? () => shelve.run({ active: false }) : restore}
         />
       )}
     </FormScreen>

@@ -8,7 +8,7 @@ import ListScreen from "../../components/pages/ListScreen";
 import Section from "../../components/layout/Section";
 import SummaryRows from "../../components/display/SummaryRows";
 import { useResource } from "../../hooks/useResource";
-import SlotCard from "../fulfilment/SlotCard";
+import SlotSummary from "../fulfilment/SlotSummary";
 
 export default function SetupTab({ navigation }) {
   const { t } = useTranslation();
@@ -44,7 +44,11 @@ export default function SetupTab({ navigation }) {
           <Section title={t("fulfilment.slot.title")} />
         </>
       )}
-      renderItem={(slot) => <SlotCard slot={slot} />}
+      renderItem={(slot) => (
+        <Card>
+          <SlotSummary slot={slot} />
+        </Card>
+      )}
       empty={
         <EmptyState
           icon="calendar-outline"

@@ -12,7 +12,7 @@ import BookingFields from "../fulfilment/BookingFields";
 import MethodField from "../payments/pay/MethodField";
 import ItemCard from "./ItemCard";
 import { quantityText, readQuantity, STEPPERS, totalFor } from "./quantity";
-import { BOOKING, QUANTITY, useCheckout } from "./useCheckout";
+import { BOOKING, booksNow, QUANTITY, useCheckout } from "./useCheckout";
 
 export default function CheckoutForm({ resource }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export default function CheckoutForm({ resource }) {
   };
 
   function review({ fulfilment }) {
-    const slot = chosenSlot(form.values, shop.slots, BOOKING);
+    const slot = fulfilment && chosenSlot(form.values, shop.slots, BOOKING);
     return {
       title: t("shop.checkout.review"),
       confirmLabel: t("shop.checkout.place"),
@@ -70,6 +70,7 @@ export default function CheckoutForm({ resource }) {
           form={form}
           prefix={BOOKING}
           slots={shop.slots}
+          books={booksNow(item, form.values)}
           pickupPoint={shop.pickupPoint}
           whenNone={t("shop.checkout.bookLater")}
         />

@@ -2,32 +2,19 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { drafts } from "../../store/userData";
 import { currentRoute, goOffline, renderScreen, settle } from "../../testing";
+import { sampleReplies } from "../../testing/samples";
 import { payDraftKey } from "../payments/pay/transfer";
 import CheckoutScreen from "./CheckoutScreen";
 
-const ITEM = {
-  id: "00000000-0000-4000-8000-0000000000c1",
-  name: "Dried meat",
-  unit: "kg",
-  priceCents: 240001,
-  active: true,
-  shop: { acceptedMethods: ["telebirr", "cash"], pickupPoint: "", slots: [] },
-};
-const SLOT = {
-  id: "00000000-0000-4000-8000-0000000000b1",
-  kind: "pickup",
-  capacity: 2,
-  booked: 0,
-  start: "2027-01-07T04:00:00.000Z",
-  end: "2027-01-07T06:00:00.000Z",
-};
+const { items, placed } = sampleReplies("shop");
+const ITEM = items.noSlot;
 
 const open = (more) =>
   renderScreen(CheckoutScreen, {
     params: { itemId: ITEM.id },
     replies: {
       [`GET /catalog-items/${ITEM.id}`]: { ...ITEM, ...more },
-      "POST /orders": { id: "o1" },
+      "POST /orders": placed,
     },
   });
 
@@ -59,18 +46,30 @@ test("with no slot a cash order goes unbooked, at the total shown, and asks for 
   await press("Review order");
   await press("Place order");
   await waitFor(() =>
-    expect(currentRoute()).toEqual({ name: "OrderDetail", params: { orderId: "o1" } }),
+    expect(currentRoute()).toEqual({ name: "OrderDetail", params: { orderId: placed.id } }),
   );
   expect(server.sent("POST /orders")).toEqual([
     { id: expect.any(String), items: [{ itemId: ITEM.id, qty: 0.5 }], expectedTotalCents: 120001 },
   ]);
-  expect(drafts.get(payDraftKey({ id: "o1" })).edits).toEqual({ method: "cash" });
+  expect(drafts.get(payDraftKey(placed)).edits).toEqual({ method: "cash" });
 });
 
 test("while a slot has room, one must be chosen", async () => {
-  await open({ shop: { ...ITEM.shop, slots: [SLOT] } });
+  await open(items.withRoom);
   await press("Review order");
   expect(screen.getByText("Choose a time.")).toBeTruthy();
+});
+
+test("tapping the one slot, which is full, still lets the order go to be booked later", async () => {
+  const server = await open(items.full);
+  fireEvent.press(await screen.findByRole("radio", { name: /9:00–11:00/ }));
+  expect(screen.getByText("Slot full")).toBeTruthy();
+  expect(screen.getByText(/You can order now, and book a time/)).toBeTruthy();
+  await press("Review order");
+  expect(screen.getByText("To be booked later")).toBeTruthy();
+  await press("Place order");
+  await waitFor(() => expect(server.sent("POST /orders")).toHaveLength(1));
+  expect(server.sent("POST /orders")[0].fulfilment).toBeUndefined();
 });
 
 test("nothing is ordered offline", async () => {

@@ -1,4 +1,4 @@
-import { nextOrderStage } from "@kircha/rules";
+import { isFinishedOrder, nextOrderStage } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import Avatar from "../../components/art/Avatar";
@@ -9,7 +9,6 @@ import Section from "../../components/layout/Section";
 import BookingCard from "../fulfilment/BookingCard";
 import CancelOrder from "./CancelOrder";
 import OrderItems from "./OrderItems";
-import { isFinished } from "./orderState";
 import OrderTimeline from "./OrderTimeline";
 import BillPayments from "../payments/manage/BillPayments";
 import AdvanceOrder from "./AdvanceOrder";
@@ -36,11 +35,11 @@ export default function ManagedOrder({ resource }) {
               <BookingCard fulfilment={order.fulfilment} pickupPoint={order.pickupPoint} />
             </Section>
           )}
-          {!order.fulfilment && !isFinished(order) && (
+          {!order.fulfilment && !isFinishedOrder(order) && (
             <Banner tone="info" icon="calendar-outline" message={t("operator.notBooked")} />
           )}
           <OrderTimeline order={order} />
-          {!isFinished(order) && <CancelOrder order={order} by="operator" />}
+          {!isFinishedOrder(order) && <CancelOrder order={order} by="operator" />}
         </>
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { amountToPay } from "@kircha/rules";
+import { amountToPay, isFinishedOrder } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +15,6 @@ import { leadsToPay } from "../payments/paymentState";
 import StandingBanners from "../payments/track/StandingBanners";
 import CancelOrder from "./CancelOrder";
 import OrderItems from "./OrderItems";
-import { isFinished } from "./orderState";
 import OrderTimeline from "./OrderTimeline";
 
 /** An order as its buyer sees it. */
@@ -25,10 +24,12 @@ export default function OwnOrder({ resource }) {
   const online = useOnline();
   const navigation = useNavigation();
   const order = resource.data;
-  const { id: orderId, fulfilment } = order;
+  const { id: orderId, fulfilment, slotHeldUntil } = order;
   const toPay = amountToPay(order);
   const pay = { disabled: !online, onPress: () => navigation.navigate("Pay", { orderId }) };
-  const book = isFinished(order) ? null : () => navigation.navigate("OrderBooking", { orderId });
+  const book = isFinishedOrder(order)
+    ? null
+    : () => navigation.navigate("OrderBooking", { orderId });
   const records = <PaymentRecords bill={order} />;
 
   return (
@@ -46,6 +47,9 @@ export default function OwnOrder({ resource }) {
       {fulfilment && (
         <Section title={t("fulfilment.yourBooking")}>
           <BookingCard fulfilment={fulfilment} pickupPoint={order.pickupPoint} onChange={book} />
+          {slotHeldUntil && (
+            <Banner message={t("shop.order.heldUntil", { when: format.dateTime(slotHeldUntil) })} />
+          )}
         </Section>
       )}
       {!fulfilment && book && (

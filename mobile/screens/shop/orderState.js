@@ -1,7 +1,5 @@
 import { amountToPay, ORDER_STAGES } from "@kircha/rules";
 
-export const isFinished = ({ status }) => status === "delivered" || status === "cancelled";
-
 /** The start of the id: short enough to say on the phone. */
 export const orderNumber = ({ id }) => id.slice(0, 6).toUpperCase();
 

@@ -1,84 +1,64 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { currentRoute, renderScreen, settle, USER } from "../../testing";
+import { currentRoute, renderScreen, settle } from "../../testing";
+import { sampleReplies } from "../../testing/samples";
 import OrderDetailScreen from "./OrderDetailScreen";
 import OrdersScreen from "./OrdersScreen";
 import { orderSteps } from "./orderState";
 import ShopScreen from "./ShopScreen";
 
-const LINE = { name: "Sample goat", unit: "head", animal: "goat", priceCents: 900000, qty: 1 };
-const ORDER = {
-  id: "o1",
-  userId: USER.id,
-  displayName: "Sample Abel",
-  status: "placed",
-  createdAt: "2027-01-04T06:00:00.000Z",
-  items: [LINE],
-  totalCents: 900000,
-  owedCents: 900000,
-  paidCents: 0,
-  pendingCents: 0,
-  rejectedCount: 0,
-  remainingCents: 900000,
-  refundDueCents: 0,
-  charges: [{ kind: "order", amountCents: 900000 }],
-  payee: { acceptedMethods: ["cash"], receivingAccounts: {} },
-  contributions: [],
-  refunds: [],
-  history: [],
-  fulfilment: null,
-};
-const PAID = { ...ORDER, status: "paid", paidCents: 900000, remainingCents: 0 };
+const { buyer, goat, placed, paid, orders } = sampleReplies("shop");
+const orderId = placed.id;
+const ADVANCE = `POST /orders/${orderId}/advance`;
 
 async function press(name) {
   fireEvent.press(await screen.findByRole("button", { name }));
   await settle();
 }
 
-const openOrder = (order, user) =>
+const openOrder = (order, user = buyer) =>
   renderScreen(OrderDetailScreen, {
     user,
-    params: { orderId: "o1" },
-    replies: { "GET /orders/o1": order, "POST /orders/o1/advance": order },
+    params: { orderId },
+    replies: { [`GET /orders/${orderId}`]: order, [ADVANCE]: order },
   });
 
 test("the shop opens on livestock, and an item leads to checkout", async () => {
-  const items = [{ ...LINE, id: "i1", weightRange: "22–28 kg" }];
+  const items = [goat];
   await renderScreen(ShopScreen, {
     replies: {
       "GET /catalog-items": ({ query }) => ({ items: query.category === "livestock" ? items : [] }),
     },
   });
   await press(/Goat · 22–28 kg/);
-  expect(currentRoute()).toEqual({ name: "Checkout", params: { itemId: "i1" } });
+  expect(currentRoute()).toEqual({ name: "Checkout", params: { itemId: goat.id } });
 });
 
 test("the list says what is unpaid and opens the order", async () => {
-  await renderScreen(OrdersScreen, { replies: { "GET /orders": { items: [ORDER] } } });
+  await renderScreen(OrdersScreen, { replies: { "GET /orders": orders } });
   await press(/9,000.00 ETB still to pay/);
-  expect(currentRoute()).toEqual({ name: "OrderDetail", params: { orderId: "o1" } });
+  expect(currentRoute()).toEqual({ name: "OrderDetail", params: { orderId } });
 });
 
 test("an unpaid order can be cancelled or paid", async () => {
-  await openOrder(ORDER);
+  await openOrder(placed);
   expect(await screen.findByRole("button", { name: "Cancel order" })).toBeEnabled();
+  expect(screen.getByText(/^Pay by .* to keep this time/)).toBeTruthy();
   await press("Pay 9,000.00 ETB");
-  expect(currentRoute()).toEqual({ name: "Pay", params: { orderId: "o1" } });
+  expect(currentRoute()).toEqual({ name: "Pay", params: { orderId } });
 });
 
 test("its buyer can neither cancel nor advance a paid order", async () => {
-  await openOrder(PAID);
+  await openOrder(paid);
   expect(await screen.findByText("Sample goat")).toBeTruthy();
   expect(screen.queryByRole("button", { name: /Cancel order|Start preparing/ })).toBeNull();
 });
 
 test("an operator advances another's order", async () => {
-  const server = await openOrder({ ...PAID, userId: "u2" }, { role: "operator" });
+  const server = await openOrder(paid, { role: "operator" });
   await press("Start preparing");
   await press("Confirm");
-  await waitFor(() =>
-    expect(server.sent("POST /orders/o1/advance")).toEqual([{ to: "preparing" }]),
-  );
+  await waitFor(() => expect(server.sent(ADVANCE)).toEqual([{ to: "preparing" }]));
 });
 
 test.each([

@@ -10,8 +10,9 @@ import {
   bookingDraftKey,
   bookingInput,
   bookingValues,
-  canBook,
   chosenSlot,
+  hasRoom,
+  isFull,
 } from "../fulfilment/booking";
 import { payDraftKey } from "../payments/pay/transfer";
 import { readQuantity, totalFor } from "./quantity";
@@ -20,13 +21,21 @@ import { readQuantity, totalFor } from "./quantity";
 export const QUANTITY = "items.0.qty";
 export const BOOKING = "fulfilment.";
 
-/** The form that orders one item. While no slot has room, the order goes without a booking. */
+/** While no slot has room, the order goes without a booking, whichever slot was tapped. */
+export const booksNow = (item, values) => hasRoom(values, item.shop.slots, { prefix: BOOKING });
+
+/** The form that orders one item. */
 export function useCheckout(item) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
   const { slots, acceptedMethods } = item.shop;
-  const books = (values) => canBook(values, slots, BOOKING);
+  const books = (values) => booksNow(item, values);
+
+  function slotProblem(values) {
+    const slot = chosenSlot(values, slots, BOOKING);
+    return slot ? isFull(slot) && { code: "slot_full" } : t("fulfilment.chooseTime");
+  }
 
   const form = useForm({
     draft: `order:${item.id}`,
@@ -43,8 +52,7 @@ export function useCheckout(item) {
     }),
     schema: orderSchema,
     check: (values) => ({
-      [`${BOOKING}slotId`]:
-        books(values) && !chosenSlot(values, slots, BOOKING) && t("fulfilment.chooseTime"),
+      [`${BOOKING}slotId`]: books(values) && slotProblem(values),
       method: !acceptedMethods.includes(values.method) && { code: "method_not_accepted" },
     }),
     creates: true,

@@ -1,9 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { removeSlot } from "../../api/fulfilment";
 import ActionSheet from "../../components/sheets/ActionSheet";
-import Card from "../../components/layout/Card";
 import IconButton from "../../components/buttons/IconButton";
 import Row from "../../components/layout/Row";
 import Stack from "../../components/layout/Stack";
@@ -12,18 +12,19 @@ import Text from "../../components/display/Text";
 import { useOnline } from "../../hooks/useOnline";
 import { useFormat } from "../../utils/format";
 import { KIND_ICONS, placesLeft } from "./booking";
-import { hoursOf } from "./slotWords";
+import { hoursOf } from "./words";
 
-/** A slot as its keeper sees it, in a group or the shop. `children` are those who booked it. */
-export default function SlotCard({ slot, locked, children }) {
+/** A slot as its keeper sees it, in a group or the shop. */
+export default function SlotSummary({ slot, locked }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const navigation = useNavigation();
   const [removing, setRemoving] = useState(false);
   const when = format.window(slot.start, slot.end);
 
   return (
-    <Card>
+    <Stack gap="sm">
       <Row align="flex-start">
         <Stack gap={2} flex>
           <Text variant="strong">{hoursOf(slot, format)}</Text>
@@ -31,6 +32,20 @@ export default function SlotCard({ slot, locked, children }) {
             {format.dayDate(slot.start)}
           </Text>
         </Stack>
+        {!locked && (
+          <IconButton
+            icon="create-outline"
+            color="textSecondary"
+            label={t("fulfilment.slot.editNamed", { when })}
+            disabled={!online}
+            onPress={() =>
+              navigation.navigate("EditSlot", {
+                slotId: slot.id,
+                groupId: slot.groupId ?? undefined,
+              })
+            }
+          />
+        )}
         {slot.booked === 0 && !locked && (
           <IconButton
             icon="trash-outline"
@@ -52,7 +67,6 @@ export default function SlotCard({ slot, locked, children }) {
           label={t("fulfilment.slot.booked", { booked: slot.booked, capacity: slot.capacity })}
         />
       </Row>
-      {children}
       {removing && (
         <ActionSheet
           danger
@@ -63,6 +77,6 @@ export default function SlotCard({ slot, locked, children }) {
           form={{ submit: () => removeSlot(slot.id), success: t("fulfilment.slot.removed") }}
         />
       )}
-    </Card>
+    </Stack>
   );
 }

@@ -12,18 +12,18 @@ import { useResource } from "../../hooks/useResource";
 import PaymentRow from "../payments/track/PaymentRow";
 import FreeReferenceSheet from "./FreeReferenceSheet";
 
-/** The claims that hold a reference: at most one for each method. */
-export default function ReferenceClaims({ reference }) {
+/** The payments that hold a reference: at most one for each method. */
+export default function ReferencePayments({ reference }) {
   const { t } = useTranslation();
   const online = useOnline();
   const resource = useResource(referencesUrl(reference));
   const [freeing, setFreeing] = useState(null);
-  const claims = resource.data?.items;
+  const payments = resource.data?.items;
 
   return (
     <>
       <ResourceState resource={resource} />
-      {claims?.length === 0 && (
+      {payments?.length === 0 && (
         <EmptyState
           icon="checkmark"
           tone="success"
@@ -31,15 +31,15 @@ export default function ReferenceClaims({ reference }) {
           message={reference}
         />
       )}
-      {claims?.map((claim) => (
-        <Card key={claim.id}>
-          <PaymentRow payment={claim} title={claim.displayName} />
+      {payments?.map((payment) => (
+        <Card key={payment.id}>
+          <PaymentRow payment={payment} title={payment.displayName} />
           <SummaryRows
             rows={[
-              { label: t("payments.field.reference"), value: claim.reference },
+              { label: t("payments.field.reference"), value: payment.reference },
               {
                 label: t("operator.reference.towards"),
-                value: claim.groupTitle ?? t("notices.shopOrder"),
+                value: payment.groupTitle ?? t("notices.shopOrder"),
               },
             ]}
           />
@@ -48,11 +48,11 @@ export default function ReferenceClaims({ reference }) {
             variant="secondary"
             label={t("operator.reference.free")}
             disabled={!online}
-            onPress={() => setFreeing(claim)}
+            onPress={() => setFreeing(payment)}
           />
         </Card>
       ))}
-      {freeing && <FreeReferenceSheet claim={freeing} onClose={() => setFreeing(null)} />}
+      {freeing && <FreeReferenceSheet payment={freeing} onClose={() => setFreeing(null)} />}
     </>
   );
 }
