@@ -84,23 +84,29 @@ e2e("a member adds shares, changes to pickup, withdraws and rejoins", async ({ s
   const app = await open(members[1], at(group));
   await app.see("5,200.00 ETB left to pay");
 
+  await app.tap(/^My share/);
   await app.tap(/^Add shares/);
   await app.fill("Your new total", "4");
   await app.see("The maximum is 3 per member");
   await app.fill("Your new total", "3");
   await app.shot("add-shares");
   await app.tap("Add shares");
-  await app.see("15,200.00 ETB left to pay");
+  await app.see("15,200.00");
 
   await app.tap(/^Pickup or delivery/);
   await app.tap(/^Pickup Sample/);
   await app.see("−200.00 ETB");
   await app.shot("collection");
   await app.tap("Save");
+  await app.gone("15,200.00");
+  await app.back();
   await app.see("15,000.00 ETB left to pay");
 
+  await app.tap(/^My share/);
   await app.tap("Withdraw from the group");
   await app.tap("Withdraw");
+  await app.gone("Withdraw from the group");
+  await app.back();
   await app.see("You withdrew from this group");
   await app.see("4 shares left");
   await app.tap("Rejoin");

@@ -13,6 +13,7 @@ const isInView = (locator) =>
 async function fillTerms(app) {
   await app.fill("Title", "Sample Genna ox");
   await app.fill("Target price", "30,000");
+  await app.tap(/^Anyone, in Discover/);
   await app.fill("Pickup point", "Sample pickup point");
   await app.tap(/^Closing date/);
   await app.testId("day-2027-01-07").click();
@@ -126,11 +127,14 @@ e2e("acceptance check 10: offline, Pay is disabled under the banner", async ({ s
 });
 
 e2e("Discover filters by city and animal, by closing date, in pages", async ({ server, open }) => {
-  const sara = await server.signIn("Sample Sara");
+  const people = [await server.signIn(), await server.signIn(), await server.signIn()];
   const inDays = (days) => new Date(server.clock.now() + days * DAY).toISOString();
   for (let day = 55; day > 0; day -= 1)
-    await server.createGroup(sara, { title: `Sample ox ${day}.`, closesAt: inDays(day) });
-  await server.createGroup(sara, { title: "Sample goat", animal: "goat", city: "Nazret" });
+    await server.createGroup(people[day % 3], {
+      title: `Sample ox ${day}.`,
+      closesAt: inDays(day),
+    });
+  await server.createGroup(people[0], { title: "Sample goat", animal: "goat", city: "Nazret" });
 
   const app = await open(await server.signIn("Sample Abel"), { path: "/app/discover" });
   const cards = app.role("button", /^Sample ox/);

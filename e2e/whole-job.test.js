@@ -21,6 +21,7 @@ async function createGroup(app) {
   await app.fill("Title", TITLE);
   await app.fill("Target price", "30,000");
   await app.fill("Number of shares", "3");
+  await app.tap(/^Anyone, in Discover/);
   await app.fill("Pickup point", "Sample pickup point");
   await app.tap(/^Closing date/);
   await app.testId("day-2027-01-06").click();

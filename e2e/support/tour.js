@@ -14,6 +14,7 @@ function memberStops({ open, purchased, ready, joinable, rejected, item, order }
     ["Notices", "notices", HOME, /^Notices/],
     ["Create group", "create-group", HOME, "Create"],
     ["Group detail", groupOf(open), HOME, /Sample Genna ox/],
+    ["Timeline and details", `${groupOf(ready)}/about`, groupOf(ready), "Timeline and details"],
     ["Group to join", groupOf(joinable), "discover", /Sample neighbours/],
     ["Agreement", `${groupOf(joinable)}/agreement`, groupOf(joinable), "Join"],
     ["Pay", `pay?${paying}`, groupOf(open), "Pay"],
@@ -45,6 +46,7 @@ function organizerStops(town) {
   return [
     ["Organizer's group", open, HOME, /Sample Genna ox/],
     ["Edit group", `${open}/edit`, open, /^Edit group/],
+    ["Repeat group", `create-group?repeats=${town.ready.group.id}`, ready, "Repeat this group"],
     ["Payments", payments, open, /Confirm and refund|refund is due/],
     ["Who owes what", members, payments, "Members"],
     ["Refunds", `${payments}?tab=refunds`, payments, /^Refunds/],

@@ -91,8 +91,7 @@ export default function GroupDetailScreen({ route, navigation }) {
           </Card>
         )}
         <GroupHero {...parts} />
-        {can("runGroup") && <OrganizerConsole {...parts} />}
-        <MyMoney {...parts} />
+        {can("runGroup") ? <OrganizerConsole {...parts} /> : <MyMoney {...parts} />}
         <MemberActions {...parts} />
         {!group.restricted && (
           <>

@@ -16,21 +16,20 @@ import SharesBar from "../SharesBar";
 function figuresOf(group, t, format) {
   const { targetPriceCents, shareCount, sharesTaken, meatKg, settlement } = group;
   const figure = (key, value) => ({ label: t(`groups.${key}`), value });
-  const surplus = settlement ? 0 : roundingSurplus(targetPriceCents, shareCount);
   return [
     settlement
-      ? figure("progress.actualPrice", format.birr(settlement.actualPriceCents))
+      ? figure("detail.price", format.birr(settlement.actualPriceCents))
       : figure("form.target", format.birr(targetPriceCents)),
     meatKg
       ? figure("detail.meat", format.apiKg(meatKg, group.meatEstimated))
       : figure("detail.sharesTaken", t("groups.outOf", { part: sharesTaken, total: shareCount })),
-    surplus > 0 && figure("form.surplus", format.birr(surplus)),
   ];
 }
 
 export default function GroupHero({ group, now }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const surplus = group.settlement ? 0 : roundingSurplus(group.targetPriceCents, group.shareCount);
   return (
     <Card>
       <Row gap="md">
@@ -54,6 +53,11 @@ export default function GroupHero({ group, now }) {
         <>
           <SharesBar group={group} />
           <Figures items={figuresOf(group, t, format)} />
+          {surplus > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {t("groups.detail.surplus", { amount: format.birr(surplus) })}
+            </Text>
+          )}
         </>
       )}
     </Card>

@@ -6,6 +6,20 @@ import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
 import { STEPS, plainRow, stepWords } from "../steps";
 
+/** The balance in a line, where no card shows it: once settled, and for those who run the group. */
+function balanceLine(group, runs, t, format) {
+  const { membership } = group;
+  const { owedCents, paidCents, pendingCents, refundDueCents } = membership;
+  if (owedCents > 0 && paidCents === owedCents)
+    return t("groups.detail.paidInFull", { amount: format.birr(paidCents) });
+  const step = [
+    amountToPay(membership) > 0 && "pay",
+    refundDueCents > 0 && "awaitRefund",
+    pendingCents > 0 && "awaitConfirmation",
+  ].find(Boolean);
+  return runs && step && stepWords(step, group, t, format).reason;
+}
+
 /** What a member can do besides the main action, which is not repeated here. */
 export default function MemberActions({ group, can, step, act }) {
   const { t } = useTranslation();
@@ -22,10 +36,11 @@ export default function MemberActions({ group, can, step, act }) {
       disabled: STEPS[name].online && !online,
     };
 
-  const settled = membership?.owedCents > 0 && membership.paidCents === membership.owedCents;
+  const owes = own && amountToPay(own) > 0;
+  const runs = can("runGroup");
   const rows = [
     can("join") && stepRow("join"),
-    own?.mustAcceptAgreement && amountToPay(own) > 0 && stepRow("acceptAgreement"),
+    owes && (own.mustAcceptAgreement ? stepRow("acceptAgreement") : runs && stepRow("pay")),
     can("choosePortions") &&
       stepRow("setPreferences", own.requestedCuts && t("groups.detail.preferencesSaved")),
     own && hasReached(group.status, "butchered") && stepRow("viewAllocation"),
@@ -34,8 +49,7 @@ export default function MemberActions({ group, can, step, act }) {
       stepRow(own.fulfilmentStatus ? "collect" : "book"),
     membership && {
       ...plainRow("myPayments", act, t),
-      subtitle:
-        settled && t("groups.detail.paidInFull", { amount: format.birr(membership.paidCents) }),
+      subtitle: balanceLine(group, runs, t, format),
     },
     own && { ...plainRow("myShare", act, t), subtitle: t("groups.shares", { count: own.shares }) },
   ];
