@@ -8,6 +8,7 @@ import {
   parseKg,
   readBirr,
   readCount,
+  readKg,
   toDecimal,
 } from "./index.js";
 
@@ -78,4 +79,9 @@ test("any text gives whole santim or nothing", () => {
   const isSafe = (typed) =>
     parseBirr(typed) === null || (Number.isInteger(parseBirr(typed)) && parseBirr(typed) >= 0);
   fc.assert(fc.property(text, isSafe), { seed: 2, numRuns: 5000 });
+});
+
+test("a scale's three decimals get a message about decimals, not about thousands", () => {
+  for (const text of ["12.250", "12.250 kg", "0.125"])
+    assert.deepEqual(readKg(text), { error: "too_many_decimals" });
 });

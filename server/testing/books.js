@@ -3,18 +3,34 @@ import assert from "node:assert/strict";
 // An auditor's sums, on purpose worked out without the rules that they check.
 const total = (rows, pick) => rows.reduce((sum, row) => sum + pick(row), 0);
 
-function auditAccount(account, contributions, refunds) {
+function auditBill(bill, contributions, refunds) {
   const withStatus = (status) => contributions.filter((payment) => payment.status === status);
   assert.deepEqual(
-    [account.confirmedCents, account.pendingCents, account.pendingCount, account.refundedCents],
+    [bill.confirmedCents, bill.pendingCents, bill.pendingCount, bill.refundedCents],
     [
       total(withStatus("confirmed"), (payment) => payment.receivedCents),
       total(withStatus("pending"), (payment) => payment.amountCents),
       withStatus("pending").length,
       total(refunds, (refund) => (refund.voidedAt ? 0 : refund.amountCents)),
     ],
-    `the sums of ${account.id} differ from its records`,
+    `the sums of ${bill.id} differ from its records`,
   );
+  const closers = ["retractedAt", "supersededAt", "freedReason", "formerHolder"];
+  const toFix = withStatus("rejected").filter((payment) => !closers.some((name) => payment[name]));
+  const reported = contributions.filter((payment) => payment.createdBy === payment.userId);
+  assert.deepEqual(
+    [bill.toFixCount, bill.reportedCount],
+    [toFix.length, reported.length],
+    "counts",
+  );
+}
+
+function auditMoves(members, moves) {
+  const live = moves.filter((move) => !move.voidedAt);
+  for (const { id, movedCents } of members) {
+    const moved = (side) => total(live, (move) => (move[side] === id ? move.amountCents : 0));
+    assert.equal(movedCents, moved("toMembershipId") - moved("fromMembershipId"), "moves");
+  }
 }
 
 function auditGroup(group, members) {
@@ -34,19 +50,25 @@ function auditGroup(group, members) {
 
   assert.equal(group.status !== "open", shares(paid) === group.shareCount, "Funded");
   if (group.actualPriceCents !== null) {
-    const spent =
-      group.actualPriceCents + total(JSON.parse(group.costs), (cost) => cost.amountCents);
+    const lines = (json) => total(JSON.parse(json), (line) => line.amountCents);
+    const spent = group.actualPriceCents + lines(group.costs) - lines(group.income);
     const charged = total(
       active,
       (member) => member.shares * group.sharePriceCents + member.settlementCents,
     );
     return assert.equal(charged, spent, "members are charged what was spent");
   }
+  const asked = group.status === "funded" ? group.expectedPriceCents : 0;
+  assert.equal(
+    total(members, (member) => member.settlementCents),
+    Math.max(0, asked - group.shareCount * group.sharePriceCents),
+    "members are asked for what is expected",
+  );
   for (const member of active) {
     const needed = member.shares * group.sharePriceCents + member.requiredFeeCents;
     assert.equal(
       member.status === "paid",
-      member.confirmedCents - member.refundedCents >= needed,
+      member.confirmedCents + member.movedCents - member.refundedCents >= needed,
       "Paid",
     );
   }
@@ -70,12 +92,16 @@ export async function assertBooksBalance(db, groupId) {
   const contributionsOf = indexBy(await read("contributions"), payer);
   const refundsOf = indexBy(await read("refunds"), payer);
   const memberships = await read("memberships");
-  for (const account of [...memberships, ...(groupId ? [] : await read("orders"))]) {
-    auditAccount(account, contributionsOf(account.id), refundsOf(account.id));
+  for (const bill of [...memberships, ...(groupId ? [] : await read("orders"))]) {
+    auditBill(bill, contributionsOf(bill.id), refundsOf(bill.id));
   }
 
   const membersOf = indexBy(memberships, (member) => member.groupId);
-  for (const group of await read("groups", "id")) auditGroup(group, membersOf(group.id));
+  const movesOf = indexBy(await read("moves"), (move) => move.groupId);
+  for (const group of await read("groups", "id")) {
+    auditMoves(membersOf(group.id), movesOf(group.id));
+    auditGroup(group, membersOf(group.id));
+  }
 
   if (groupId) return;
   const bookingsOf = indexBy(await read("fulfilments"), (fulfilment) => fulfilment.slotId);

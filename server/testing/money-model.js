@@ -5,7 +5,10 @@ const total = (rows, pick) => rows.reduce((sum, row) => sum + pick(row), 0);
 
 export class MoneyModel {
   status = "open";
+  /** The price and the costs, less the income. */
   spent = null;
+  expected = null;
+  moves = [];
   /** In joining order. */
   members = [];
 
@@ -18,9 +21,16 @@ export class MoneyModel {
   }
 
   paid(member) {
-    const confirmed = member.claims.filter((claim) => claim.status === "confirmed");
+    const confirmed = member.payments.filter((payment) => payment.status === "confirmed");
     const refunds = member.refunds.filter((refund) => !refund.voided);
-    return total(confirmed, (claim) => claim.received) - total(refunds, (refund) => refund.amount);
+    const moves = this.moves.filter((move) => !move.voided);
+    const moved = (side) => total(moves, (move) => (move[side] === member ? move.amount : 0));
+    return (
+      total(confirmed, (payment) => payment.received) -
+      total(refunds, (refund) => refund.amount) +
+      moved("to") -
+      moved("from")
+    );
   }
 
   base(member) {
@@ -29,8 +39,9 @@ export class MoneyModel {
 
   /** Hands the difference out by shares, and then the odd santim one at a time. */
   settlement(member) {
-    if (this.spent === null) return 0;
-    const gap = this.spent - this.shareCount * this.price;
+    const pooled = this.shareCount * this.price;
+    const asked = this.status === "funded" && this.expected > pooled ? this.expected : pooled;
+    const gap = (this.spent ?? asked) - pooled;
     const exact = (one) => Math.abs(gap) * one.shares;
     const floor = (one) => Math.floor(exact(one) / this.shareCount);
     const queue = this.active.toSorted(
@@ -47,8 +58,8 @@ export class MoneyModel {
     return {
       owedCents,
       paidCents,
-      pendingCents: total(member.claims, (claim) =>
-        claim.status === "pending" ? claim.amount : 0,
+      pendingCents: total(member.payments, (payment) =>
+        payment.status === "pending" ? payment.amount : 0,
       ),
       remainingCents: Math.max(0, owedCents - paidCents),
       refundDueCents: Math.max(0, paidCents - owedCents),
@@ -72,8 +83,16 @@ export class MoneyModel {
     return this.status === "open" && fits && (!member || (member.left && this.paid(member) <= 0));
   }
 
+  mayMove(from, to, amount, byUserId) {
+    if (this.status === "cancelled" || to === from || to.left) return false;
+    if (to.userId === byUserId && from.userId !== byUserId) return false;
+    return amount <= this.balance(from).refundDueCents && amount <= this.balance(to).remainingCents;
+  }
+
   join(earlier, details) {
-    const member = Object.assign(earlier ?? { claims: [], refunds: [] }, details, { left: false });
+    const member = Object.assign(earlier ?? { payments: [], refunds: [] }, details, {
+      left: false,
+    });
     this.members = [...this.members.filter((one) => one !== member), member];
   }
 }
