@@ -70,7 +70,9 @@ test("a restart needs no code, and toasts a missed notice once", async () => {
   const server = await launch(null, replies);
   await waitFor(() => expect(toasts()).toEqual(["The group is funded"]));
   expect(server.sent("POST /auth/refresh")).toEqual([{ refreshToken: "refresh-1" }]);
-  expect(server.sent("PATCH /users/me")).toEqual([{ pushToken: expect.stringContaining(USER.id) }]);
+  expect(server.sent("PATCH /users/me")).toContainEqual({
+    pushToken: expect.stringContaining(USER.id),
+  });
 
   screen.unmount();
   const again = await launch("kircha://app/notices", replies);

@@ -14,11 +14,12 @@ export class ApiError extends Error {
   }
 }
 
+const BY_STATUS = { 429: "too_often", 502: "busy", 503: "busy", 504: "busy" };
+
 export function fromAxiosError({ response, code }) {
   if (!response) return new ApiError({ code: code === "ECONNABORTED" ? "timeout" : "network" });
   const { status, data } = response;
   // A proxy or a Wi-Fi login page answers in its own words, with no code of ours.
-  return new ApiError(
-    typeof data?.code === "string" ? { ...data, status } : { code: "unexpected", status },
-  );
+  const known = typeof data?.code === "string" ? data : { code: BY_STATUS[status] ?? "unexpected" };
+  return new ApiError({ ...known, status });
 }

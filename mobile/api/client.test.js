@@ -58,7 +58,9 @@ test.each([
 
 test.each([
   [NO_REPLY, "network"],
-  [reply(502, "<html>Bad gateway</html>"), "unexpected"],
+  [reply(502, "<html>Bad gateway</html>"), "busy"],
+  [reply(429, "<html>Slow down</html>"), "too_often"],
+  [refusal(503, "busy"), "busy"],
 ])("a refresh that fails on the way signs nobody out", async (failure, code) => {
   answerRequests({ "POST /auth/refresh": failure, "GET /a": SIGNED_OUT });
   await expect(get("/a")).rejects.toMatchObject({ code, retryable: true });

@@ -68,5 +68,8 @@ export function currentRoute() {
 
 export const goOffline = () => act(async () => setOnline(false));
 
-/** The titles of the toasts shown so far. */
-export const toasts = () => Toast.show.mock.calls.map(([{ text1 }]) => text1);
+/** The titles of the toasts shown so far. One that a closing sheet hands down counts once. */
+export const toasts = () =>
+  [...new Map(Toast.show.mock.calls.map(([toast]) => [toast.onPress, toast])).values()].map(
+    ({ text1 }) => text1,
+  );

@@ -37,5 +37,8 @@ jest.mock("expo-secure-store", () => {
 
 jest.mock("react-native-toast-message", () => ({
   __esModule: true,
-  default: Object.assign(() => null, { show: jest.fn(), hide: jest.fn() }),
+  default: Object.assign(
+    jest.fn(() => null),
+    { show: jest.fn(), hide: jest.fn() },
+  ),
 }));

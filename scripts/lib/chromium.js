@@ -26,5 +26,10 @@ export function ensureChromium() {
   });
 }
 
-export const launchChromium = () =>
-  chromium.launch({ executablePath: ensureChromium(), args: FLAGS });
+const launchOptions = () => ({ executablePath: ensureChromium(), args: FLAGS });
+
+export const launchChromium = () => chromium.launch(launchOptions());
+
+/** A browser that keeps what it stores in `folder`, for the next one that is launched on it. */
+export const launchProfile = (folder, options) =>
+  chromium.launchPersistentContext(folder, { ...launchOptions(), ...options });
