@@ -107,6 +107,9 @@ export const ERROR_TEXT = {
 
   // Payments
   duplicate_reference: "This reference was already submitted.",
+  message_counted:
+    "This transfer is already counted, here or in another of the organizer's groups.",
+  more_than_owed: "This is more than is still owed. Check it by itself.",
   already_decided: "This payment has already been decided another way.",
   claim_changed: "This payment was changed after you opened it. Check it again.",
   claim_retracted: "This payment was taken back.",

@@ -64,6 +64,7 @@ const WHO_IS_TOLD = {
   receipt_attached: NOBODY,
   payment_confirmed: { holder: "payment_confirmed" },
   cash_recorded: { holder: "payment_confirmed" },
+  payment_recorded: { holder: "payment_confirmed" },
   payment_rejected: { holder: "payment_rejected" },
   payment_reversed: { holder: "payment_reversed" },
   reference_freed: { holder: "reference_freed", confirmers: "reference_freed" },

@@ -71,7 +71,8 @@ function readFigure(text, flat, match, previousEnd) {
   const after = flat.slice(end, end + 48);
   const currency = currencyAround(before, after);
 
-  if (/^(?:0\d|\d{9})/.test(digits)) return null;
+  // CBE's app writes an account as its holder, its currency and its last digits: "NAME-ETB-7731".
+  if (/^(?:0\d|\d{9})/.test(digits) || /[a-z]-ETB-$/i.test(before)) return null;
   if (!CURRENCY_AFTER.test(after) && PART_OF_SOMETHING.test(after) && !isGlued(digits, after)) {
     return null;
   }

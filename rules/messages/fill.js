@@ -2,7 +2,7 @@
 
 import { WALLETS } from "../methods.js";
 import { findAmounts } from "./amounts.js";
-import { readTransfers } from "./read.js";
+import { readMessages } from "./read.js";
 import { normalizeReference, readReceiptLink, referenceLooksRight } from "./references.js";
 import { tidy } from "./split.js";
 
@@ -88,7 +88,7 @@ export function paymentFromMessage(text, payee) {
   const pasted = tidy(text);
   if (pasted === "") return refuse("empty");
 
-  const transfers = readTransfers(pasted);
+  const { transfers } = readMessages(pasted);
   if (transfers.length === 0) return fillFromReference(pasted, payee);
   const sent = transfers.filter(({ payment }) => payment.direction === "sent");
   if (sent.length === 0) return refuse("received");

@@ -2,6 +2,7 @@
 
 import { WALLETS } from "../methods.js";
 import {
+  isCbeToken,
   isFtNumber,
   normalizeReference,
   readReceiptLink,
@@ -12,7 +13,7 @@ import { REFERENCE_LABEL } from "./words.js";
 const LINK = /(?:https?:\/\/|\b[a-z.-]{3,40}\.(?:et|com)[:/])[^ ]{1,200}/gi;
 const TOKEN = /(?<![\w*])(?:v2-[\w-]{16,24}|[A-Za-z0-9]{6,30})(?![\w*]|-\w)/g;
 const WALLET_REFERENCE = /^[A-Z](?=[A-Z]{0,10}\d)[A-Z0-9]{9,10}$/;
-const ACCOUNT = /(?<![\w*])\+?\d(?:\d{7,15}|\d{0,7}[*x]{2,12}\d{2,6})(?![\w*])/gi;
+const ACCOUNT = /(?<![\w*])\+?\d(?:\d{7,15}|\d{0,7}[*x]{2,12}\d{2,6}|(?<=-ETB-\d)\d{3})(?![\w*])/gi;
 const OWN_ACCOUNT = /(?:\b(?:your|from)(?: [a-z-]{2,12}){0,3}|ዎ|keessan)[ ':]{0,3}$/i;
 
 const textBefore = (text, match) => text.slice(Math.max(0, match.index - 60), match.index);
@@ -61,7 +62,7 @@ function linkedReference(message, method) {
   if (link?.method !== method) return null;
   const isWhole =
     referenceLooksRight(method, link.reference) ||
-    (link.reference.startsWith("v2-") && message.includes(`${link.reference} for `));
+    (link.reference.startsWith("v2-") && message.includes(`${link.reference} `));
   return isWhole ? link.reference : null;
 }
 
@@ -79,7 +80,7 @@ export function findReferences(message, body, method) {
     linked ??
     written[0] ??
     null;
-  const others = linked?.startsWith("v2-") ? [...written, linked] : written;
+  const others = linked && isCbeToken(linked) ? [...written, linked] : written;
   const altReference = others.find((each) => !reference.startsWith(each));
   return altReference ? { reference, altReference } : { reference };
 }

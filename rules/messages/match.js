@@ -1,190 +1,198 @@
-// Sets the claims on an organizer's desk beside the messages in their own inbox.
+// Gives each transfer in an organizer's inbox to a member, with or without a report from them.
 
-import { readTransfers } from "./read.js";
-import { normalizeReference } from "./references.js";
+import { addisDay, MINUTE } from "../calendar.js";
+import { carries, fitsOf, peopleOf, rank, reportFor, twinFor } from "./choices.js";
+import { readPaste, transfersIn } from "./inbox.js";
+import { keyDigest } from "./keys.js";
+import { isFtAndToken, normalizeReference } from "./references.js";
 
-const LONGEST_PASTE = 200_000;
-
-const referencesOf = ({ reference, altReference }) => [reference, altReference].filter(Boolean);
-const arrived = (claim) => claim.receivedCents ?? claim.amountCents;
-const sameAmount = (claim, message) => arrived(claim) === message.amountCents;
-const sameMethod = (claim, message) => message.method === null || message.method === claim.method;
-const sameReference = (claim, message) => referencesOf(message).includes(claim.reference);
-
-const LOOKALIKES = { O: "0", I: "1", L: "1", S: "5", B: "8", Z: "2" };
-const blur = (reference) => reference.toUpperCase().replace(/[OILSBZ]/g, (c) => LOOKALIKES[c]);
-
-/** One character wrong, missing or added, or two neighbours swapped. */
-function isOneSlip(a, b) {
-  let at = 0;
-  while (at < a.length && a[at] === b[at]) at += 1;
-  const restAgrees = (skipA, skipB) => a.slice(at + skipA) === b.slice(at + skipB);
-  const isSwap = a[at] === b[at + 1] && a[at + 1] === b[at] && restAgrees(2, 2);
-  return restAgrees(1, 1) || restAgrees(1, 0) || restAgrees(0, 1) || isSwap;
+/** Which transfer each payment has gone to, and what each member's sure transfers add up to. */
+function openBooks() {
+  const takenBy = new Map();
+  const sureCents = new Map();
+  const owed = (person) => person.remainingCents - (sureCents.get(person.id) ?? 0);
+  return {
+    owed,
+    take: (payment, transfer) => takenBy.has(payment) || takenBy.set(payment, transfer),
+    open: (payments, transfer) =>
+      payments.filter((payment) => [undefined, transfer].includes(takenBy.get(payment))),
+    count: ({ id }, cents) => sureCents.set(id, (sureCents.get(id) ?? 0) + cents),
+  };
 }
 
-/** References issued in a row can be one character apart, so a slip needs the amount too. */
-function nearReference(claim, message) {
-  return referencesOf(message)
-    .map(blur)
-    .some(
-      (real) =>
-        real === claim.blurred || (sameAmount(claim, message) && isOneSlip(real, claim.blurred)),
-    );
-}
+const holdsKey = (transfer, { messageKey }) => transfer.keys.includes(messageKey);
 
-const checksum = (text) =>
-  [...text].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) >>> 0, 0).toString(36);
+// A payment that was confirmed against another message is that message's, whatever was reported.
+const holdsReference = (transfer, payment) =>
+  carries(transfer, payment) &&
+  (!payment.messageKey || isFtAndToken(payment.messageKey, payment.reference));
 
-/** `key` names a message again in a later paste, and gives none of its words away. */
-function distinctMessages(transfers) {
-  const seen = new Map();
-  for (const { payment, excerpt, fingerprint } of transfers) {
-    const key = payment.reference ?? `#${checksum(excerpt)}`;
-    const identity = `${payment.reference ?? fingerprint} ${payment.amountCents}`;
-    // Of two copies, one may have lost the footer that names the provider.
-    if (!seen.get(identity)?.method) seen.set(identity, { ...payment, excerpt, key });
-  }
-  return [...seen.values()];
-}
-
-/** Pairs claims with messages one to one. Each call takes from what the calls before it left. */
-function createPairing(messages) {
-  const free = new Set(messages);
-  const pairs = new Map();
-  function pairUp(claims, reason, fits, rivals = []) {
-    const open = claims.filter((claim) => !pairs.has(claim));
-    const contenders = [...open, ...rivals.filter((claim) => !pairs.has(claim))];
-    const offered = [...free];
-    for (const claim of open) {
-      const fitting = offered.filter((message) => fits(claim, message));
-      const message = fitting.find((each) => free.has(each));
-      if (!message) continue;
-      const isContested = contenders.some((other) => other !== claim && fits(other, message));
-      pairs.set(claim, { message, reason, ambiguous: fitting.length > 1 || isContested });
-      free.delete(message);
+/** Each transfer that a confirmed payment already stands for, with that payment. */
+function findCounted(transfers, confirmed, books) {
+  const counted = new Map();
+  const holdsFirstKey = (transfer, { messageKey }) => transfer.firstKeys.includes(messageKey);
+  for (const holds of [holdsKey, holdsReference, holdsFirstKey]) {
+    for (const transfer of transfers.filter((each) => !counted.has(each))) {
+      const payment = books.open(confirmed, transfer).find((each) => holds(transfer, each));
+      if (!payment) continue;
+      books.take(payment, transfer);
+      counted.set(transfer, { payment, reason: holds === holdsFirstKey ? "probably" : null });
     }
   }
-  return { free, pairs, pairUp };
+  return counted;
 }
 
-const all =
-  (...tests) =>
-  (claim, message) =>
-    tests.every((test) => test(claim, message));
+// A time without seconds may stand for the end of its minute.
+const isOld = ({ day, at }, since) =>
+  at === null ? day !== null && day < addisDay(since) : at + MINUTE <= Date.parse(since);
 
-function pairClaims(messages, { pending, confirmed, rejected }) {
-  const { free, pairs, pairUp } = createPairing(messages);
-  // Confirmed claims choose first, so that money already counted is not offered again.
-  pairUp(confirmed, "reference", (claim, message) => claim.messageKey === message.key);
-  for (const claims of [confirmed, pending]) {
-    pairUp(claims, "reference", all(sameReference, sameMethod, sameAmount));
-    pairUp(claims, "reference", all(sameReference, sameMethod));
-    pairUp(claims, "reference", sameReference);
+/** The verdict on a transfer that pays nobody now, or null. */
+function closedVerdict(transfer, counted, { since, elsewhere, setAside }) {
+  const { payment, reason = null } = counted.get(transfer) ?? {};
+  if (transfer.reversal === "certain") return { verdict: "reversed", twinId: payment?.id ?? null };
+  if (payment) {
+    const { membershipId, id: contributionId } = payment;
+    return { verdict: "counted", reason, membershipId, contributionId };
   }
-  // A message that carries some claim's reference is no guess for another claim.
-  const everyClaim = [...pending, ...confirmed, ...rejected];
-  const named = new Set(messages.filter((m) => everyClaim.some((c) => sameReference(c, m))));
-  const unnamed = (_, message) => !named.has(message);
-  const unanswered = pending.filter((claim) => !messages.some((m) => sameReference(claim, m)));
-
-  pairUp(unanswered, "near_reference", all(unnamed, nearReference), confirmed);
-  pairUp(confirmed, "near_reference", all(unnamed, sameAmount, nearReference));
-  pairUp(unanswered, "amount", all(unnamed, sameAmount, sameMethod), confirmed);
-  pairUp(unanswered, "amount", all(unnamed, sameAmount), confirmed);
-  pairUp(
-    confirmed,
-    "amount",
-    all(sameAmount, sameMethod, (_, m) => m.reference === null),
-  );
-  return { free, pairs };
+  const isElsewhere = (key) => elsewhere.has(keyDigest(key));
+  if (transfer.keys.some(isElsewhere)) return { verdict: "counted", reason: "elsewhere" };
+  if (transfer.firstKeys.some(isElsewhere)) return { verdict: "counted", reason: "probably" };
+  if (transfer.keys.some((key) => setAside.includes(key))) return { verdict: "aside" };
+  return since && isOld(transfer, since) ? { verdict: "old" } : null;
 }
 
-function judge(claim, pair, messages, live) {
-  const { id } = claim;
-  if (!pair) {
-    const isUsed = messages.some((message) => sameReference(claim, message));
-    const reason = claim.method === "cash" ? "cash" : isUsed ? "message_used" : null;
-    return { id, result: "not_found", reason, ambiguous: false, message: null };
+/** The one person whom a transfer points to as `{ person, byName }`, or `{ doubt }`, or neither. */
+function ownerOf(transfer, fits) {
+  const reporters = fits.filter(({ person }) => person.reports.some((r) => carries(transfer, r)));
+  const named = fits.filter(({ name }) => name === "same");
+  if (reporters.length > 1) return { doubt: "shared_reference" };
+  if (reporters.length === 0) {
+    if (named.length === 1) return { person: named[0].person, byName: true };
+    return { doubt: named.length > 1 ? "namesakes" : null };
   }
-  const { message } = pair;
-  const verdict = (result, reason, ambiguous = false) => ({
-    id,
-    result,
-    reason,
-    ambiguous,
-    message,
-  });
-  if (pair.reason !== "reference") return verdict("likely", pair.reason, pair.ambiguous);
+  const [{ person, name }] = reporters;
+  const rivals = name === "same" ? named : fits.filter((fit) => fit.name);
+  if (rivals.every((fit) => fit.person.id === person.id))
+    return { person, byName: name === "same" };
+  return { doubt: name ? "namesakes" : "other_reporter" };
+}
+
+/** Why a transfer that points to one person must still be looked at, or null. */
+function doubtOf(transfer, person, { keyCounts, confirmed, books }) {
+  const wasReversed = (payment) =>
+    payment.reversedAt && (holdsKey(transfer, payment) || carries(transfer, payment));
+  if (transfer.reversal) return "maybe_reversed";
+  if (person.rejected.some(wasReversed)) return "was_reversed";
+  if (twinFor(transfer, books.open(person.confirmed, transfer))) return "maybe_counted";
   const isShared =
-    live.some((other) => other !== claim && sameReference(other, message)) ||
-    messages.some((other) => other !== message && sameReference(claim, other));
-  if (isShared) return verdict("likely", "shared_reference", true);
-  if (!sameAmount(claim, message)) return verdict("amount_differs", "reference");
-  // A message's second reference is by nature another provider's.
-  const isOwnReference = claim.reference === message.reference;
-  return isOwnReference && !sameMethod(claim, message)
-    ? verdict("likely", "other_method")
-    : verdict("exact", "reference");
+    keyCounts.get(transfer.key) > 1 || confirmed.some((payment) => carries(transfer, payment));
+  return isShared ? "shared_reference" : null;
 }
 
-function findProblem(text, transfers, messages) {
-  if (text.length > LONGEST_PASTE) return "too_long";
-  if (text.trim() === "") return "empty";
-  if (transfers.length === 0) return "no_messages";
-  return messages.length === 0 ? "only_sent" : null;
+/** Marks the sure ones among `open`, and leaves the others a `reason` where there is one. */
+function findSure(open, desk) {
+  const { books } = desk;
+  const clear = [];
+  for (const row of open) {
+    const { person, byName, doubt } = ownerOf(row.transfer, row.fits);
+    row.reason = person ? doubtOf(row.transfer, person, desk) : doubt;
+    if (person && !row.reason) clear.push({ row, person, byName });
+  }
+  // Transfers that were reported to the santim go first, and the rest share what is still owed.
+  for (const reportedOnly of [true, false]) {
+    for (const { row, person, byName } of clear.filter((each) => !each.row.verdict)) {
+      const { transfer } = row;
+      const report = reportFor(transfer, books.open(person.reports, transfer));
+      const isReported = report?.amountCents === transfer.amountCents;
+      if (reportedOnly && !isReported) continue;
+      if (!isReported && (!byName || transfer.amountCents > books.owed(person))) {
+        row.reason = byName ? "more_than_owed" : "amount_differs";
+        continue;
+      }
+      if (report) books.take(report, transfer);
+      books.count(person, transfer.amountCents);
+      Object.assign(row, {
+        verdict: "sure",
+        membershipId: person.id,
+        contributionId: report?.id ?? null,
+      });
+    }
+  }
+}
+
+const choiceOf = ({ membershipId, report, twin }) => ({
+  membershipId,
+  contributionId: report?.id ?? null,
+  twinId: twin?.id ?? null,
+});
+
+/** The best guess at a transfer that is not sure. Where two members fit equally there is none. */
+function guess({ transfer, reason }, [best, next], books) {
+  if (!best?.sign) return { verdict: "unknown" };
+  const likely = { verdict: "likely", reason: reason ?? best.sign };
+  if (next?.score === best.score) return likely;
+  if (best.report) books.take(best.report, transfer);
+  return { ...likely, ...choiceOf(best) };
+}
+
+const UNKNOWN = { reason: null, membershipId: null, contributionId: null, twinId: null };
+
+/**
+ * `matchInbox` for pastes that have been read. `countedElsewhere` holds the `keyDigest` of each
+ * transfer that the organizer's other groups have counted. Those whose keys are in `setAside` get
+ * the verdict `aside`.
+ */
+export function matchPastes(pastes, group) {
+  const { members, contributions, since, countedElsewhere = [], setAside = [] } = group;
+  const transfers = transfersIn(pastes);
+  const payments = contributions.map((payment) => ({
+    ...payment,
+    // A cash reference is made up, so it must never meet a bank's.
+    reference:
+      payment.method === "cash" ? "" : normalizeReference(payment.method, payment.reference),
+  }));
+  const people = peopleOf(members, payments);
+  const confirmed = payments.filter(({ status }) => status === "confirmed");
+  const books = openBooks();
+  const counted = findCounted(transfers, confirmed, books);
+  // A report whose reference is in the inbox is no guess for another transfer.
+  for (const report of people.flatMap(({ reports }) => reports)) {
+    const transfer = transfers.find((each) => carries(each, report));
+    if (transfer) books.take(report, transfer);
+  }
+
+  const past = { since, setAside, elsewhere: new Set(countedElsewhere) };
+  const rows = transfers.map((transfer) => ({
+    transfer,
+    fits: fitsOf(transfer, people),
+    ...closedVerdict(transfer, counted, past),
+  }));
+  const keyCounts = new Map();
+  for (const { key } of transfers) keyCounts.set(key, (keyCounts.get(key) ?? 0) + 1);
+  findSure(
+    rows.filter(({ verdict }) => !verdict),
+    { keyCounts, confirmed, books },
+  );
+
+  return rows.map(({ transfer, fits, ...result }) => {
+    const { amountCents, reference, name, phone, day, method, key, excerpt } = transfer;
+    const ranked = rank(transfer, fits, books);
+    return {
+      ...{ amountCents, reference, name, phone, day, method, key, excerpt },
+      ...UNKNOWN,
+      ...result,
+      ...(!result.verdict && guess({ transfer, ...result }, ranked, books)),
+      choices: ranked.map(choiceOf),
+    };
+  });
 }
 
 /**
- * Marks each pending contribution `exact`, `amount_differs`, `likely` or `not_found` against the
- * received messages in `text`. Every distinct received message lands in exactly one place: with
- * one claim, in `alreadyConfirmed` or in `unclaimed`. Only `exact` is safe to confirm unread.
- * A confirmed contribution's `messageKey` is the `key` of the message that it was confirmed against.
+ * `{ problem, transfers }`: each distinct received transfer in `text` with its `verdict`, which is
+ * `sure`, `likely`, `counted`, `unknown`, `reversed` or `old`. Only the sure ones are safe to
+ * confirm unread. docs/api.md describes the fields.
  */
-export function matchClaims(text, contributions) {
-  const pasted = String(text ?? "");
-  const transfers = pasted.length > LONGEST_PASTE ? [] : readTransfers(pasted);
-  const received = transfers.filter(({ payment }) => payment.direction === "received");
-  const messages = distinctMessages(received);
-
-  const claims = contributions.map(({ id, status, method, amountCents, messageKey, ...rest }) => {
-    // A cash reference is made up, so it must never meet a bank's.
-    const reference = method === "cash" ? "" : normalizeReference(method, rest.reference);
-    const receivedCents = status === "confirmed" ? rest.receivedCents : null;
-    return {
-      id,
-      status,
-      method,
-      amountCents,
-      receivedCents,
-      messageKey,
-      reference,
-      blurred: blur(reference),
-    };
-  });
-  const [pending, confirmed, rejected] = ["pending", "confirmed", "rejected"].map((status) =>
-    claims.filter((claim) => claim.status === status && claim.method !== "cash"),
-  );
-  const { free, pairs } = pairClaims(messages, { pending, confirmed, rejected });
-  const live = [...pending, ...confirmed];
-
-  return {
-    problem: findProblem(pasted, transfers, messages),
-    claims: claims
-      .filter((claim) => claim.status === "pending")
-      .map((claim) => judge(claim, pairs.get(claim), messages, live)),
-    alreadyConfirmed: confirmed
-      .filter((claim) => pairs.has(claim))
-      .map((claim) => {
-        const { reason, message } = pairs.get(claim);
-        return { id: claim.id, reason, message };
-      }),
-    unclaimed: [...free].map((message) => ({
-      message,
-      rejectedId: rejected.find((claim) => sameReference(claim, message))?.id ?? null,
-    })),
-    receivedCount: messages.length,
-    sentCount: transfers.length - received.length,
-    repeatCount: received.length - messages.length,
-  };
+export function matchInbox(text, group) {
+  const paste = readPaste(text);
+  return { problem: paste.problem, transfers: matchPastes([paste], group) };
 }

@@ -20,6 +20,7 @@ const perProvider = (phrase) =>
 const OWN_WORDING = [
   ["telebirr", /e-money|ethio ?telecom|itiyoo telekoom|ኢትዮ ቴሌኮም/i],
   ["telebirr", /sochii maallaqaa|hawu?lgalka|ዝተንቀሳቀሰ|[ሂሒ]ሳብ እንቅስቃሴ ቁጥር/i],
+  ["cbe", /debited from .{1,120}-ETB-\d{4}\b/i],
   ["awash", /awashbank\.com|(?:call|center|centre) 8980\b/i],
   ["abyssinia", /bankofabyssinia\.com|call 8397\b/i],
 ];
@@ -34,7 +35,7 @@ const SIGNS = [
 ];
 const SIGNATURES = perProvider(
   (name) =>
-    `(?:[.!።]|thank you,?|://[^ \\n]{1,80})[ \\n]{1,2}(?:- )?${name}(?: s\\.?c)?(?:[.!\\n]|$| -)`,
+    `(?:[.!።]|thank(?:s| you),?|://[^ \\n]{1,80})[ \\n]{1,2}(?:- )?${name}(?: s\\.?c)?(?:[.!\\n]|$| -)`,
 );
 
 const MENTIONS = perProvider((name) => `(?<![a-z])${name}`);

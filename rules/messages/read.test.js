@@ -244,8 +244,8 @@ test("work grows in step with the length of hostile text, up to 100 KB", () => {
     // Backtracking inside one match is not counted above, so it must be bounded by the pattern.
     for (const source of onLongText) {
       const operators = source.replace(/\\.|\[(?:\\.|[^\]])*\]/g, "x");
-      const isOneRun = /^x(?:\+|\{\d,\})$/.test(operators);
-      assert.ok(isOneRun || !/[*+]|,\}/.test(operators), source);
+      // A run that ends the pattern has nothing after it to fail.
+      assert.doesNotMatch(operators.replace(/x(?:\+|\{\d,\})$/, "x"), /[*+]|,\}/, source);
     }
   }
 });

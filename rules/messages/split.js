@@ -4,7 +4,10 @@
 import { plainLine } from "../text.js";
 import { couldBeWithFees, findAmounts } from "./amounts.js";
 import { receiptLinkIn, referencesIn } from "./identifiers.js";
+import { isCbeToken } from "./references.js";
 import { DEBITED, FOOTER, GREETING, MOVED, PAID, RECEIVED, SENT, TRANSFER } from "./words.js";
+
+export const LONGEST_PASTE = 200_000;
 
 /** No bank's message is this long, and the bound keeps the work on any text linear. */
 const LONGEST_MESSAGE = 1500;
@@ -35,9 +38,13 @@ const VERBS = [SENT, RECEIVED, DEBITED, MOVED, PAID, TRANSFER];
 const hasVerb = (words) => VERBS.some((verb) => verb.test(words));
 const isHeading = ({ words, sums }) => Object.keys(sums).length === 0 && hasVerb(words);
 
-/** Plain characters and single spaces, with at most one blank line in a row and no quote marks. */
+/**
+ * Plain characters and single spaces, with at most one blank line in a row and no quote marks.
+ * Text longer than any paste gives nothing.
+ */
 export function tidy(text) {
-  return String(text ?? "")
+  const raw = String(text ?? "");
+  return (raw.length > LONGEST_PASTE ? "" : raw)
     .split(/\r\n|[\r\n\u2028\u2029]/)
     .map((line) => plainLine(line).replace(/^(?:> ?){1,5}/, ""))
     .join("\n")
@@ -75,9 +82,9 @@ function hasOwnReference([sentence, ...following], earlier) {
     .join("");
   const known = earlier.flatMap(({ words }) => referencesIn(words));
   if (known.length === 0 || /\bbank (?:trans|ref)/i.test(passage)) return false;
-  // CBE's "v2-" links name the same transfer by another code.
+  // CBE's links name the same transfer by another code.
   return [...referencesIn(passage), receiptLinkIn(passage)?.reference].some(
-    (reference) => reference && !reference.startsWith("v2-") && !known.includes(reference),
+    (reference) => reference && !isCbeToken(reference) && !known.includes(reference),
   );
 }
 
@@ -90,6 +97,7 @@ function opensMessage({ first, isClosed, references }, ahead) {
   // A message may give its transfer twice: alone, and with its fees as a total or as the debit.
   const isDebit =
     DEBITED.test(words) &&
+    hasVerb(first.words) &&
     ![DEBITED, RECEIVED].some((verb) => verb.test(first.words)) &&
     !hasOwnReference(ahead, references.slice(0, 2));
   const isRepeat = first.sums.main

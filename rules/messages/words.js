@@ -9,6 +9,7 @@ export const CURRENCY = "(?:etb|birr|br|qarshii|qar|ብር|ቅርሺ)";
 
 export const GREETING = new RegExp(
   [
+    "Ref: ?[A-Z0-9]{6,30} ?: ?Dear ",
     "Dear[ ,\\n]",
     "\\b(?:dear|DEAR|Hello|Hi|Kabajam[aotu]{2,4}|Gacaliye|Macmiil[a-z]{0,3})[ ,\\n]",
     "(?<![ሀ-ፚ])(?:ውድ|[ዝየ]ተ?[ኸከ]በር[ሀ-ፚ]{1,3})[ \\n]",
@@ -47,8 +48,9 @@ export const RECEIVED = words(
     "rec(?:ei|ie)ved(?= (?:etb|birr|from|\\d))",
     "(?:is|was|been|account|a/c \\S{1,20}) credited(?! to (?!your))",
     "credited(?= (?:with|by|to your|etb|birr))",
-    "credit (?:transaction|of|alert|advice)|deposit of|incoming (?:transfer|payment)",
-    "(?:sent|paid) you|(?:you|you've|have) got(?=.{1,24} from)",
+    "credit (?:transaction|of|alert|advice)|deposit of",
+    "(?:incoming|inward) (?:[a-z]{2,10} ){0,2}(?:transfer|payment|remittance|credit)",
+    "(?:sent|paid|transferr?ed) you|(?:you|you've|have) got(?=.{1,24} from)",
     "(?:deposited|added)(?=.{0,30} (?:in)?to your)|deposited in your",
     "(?:fudhat|argat)t?an[a-z]{0,7}|isinii?f? (?:ergam|gal)[a-z]{1,7}|galii ta'[a-z]{1,6}",
     "heshay|heshey|hesheen|(?:laguu|lagaaga|kuu) soo [a-z]{3,12}",
@@ -59,6 +61,7 @@ export const RECEIVED = words(
 export const SENT = words(
   [
     "(?:you|you've|have|(?<!(?:has|been|was) )successfully) (?:sent|transferr?ed|made a transfer)",
+    "(?:outgoing|outward) (?:[a-z]{2,10} ){0,2}(?:transfer|payment|remittance)",
     "debited(?=.{1,60}transfer of)|has received(?=.{1,24} from you\\b)",
     "erg(?:i|at)tan[a-z]{0,7}|ergitan[a-z]{0,7}|da[bd]{1,2}a?[bd]?arsitan[a-z]{0,7}",
     "dirtay|dirtey|dirteen|wareejis[a-z]{2,4}|xawishay",
@@ -74,7 +77,7 @@ export const DEBITED = words(
 
 /** Money moved, and only the prepositions tell which way. */
 export const MOVED = words(
-  ["transferr?ed|sent|ergam[a-z]{1,6}|darbe[a-z]{0,4}|galeera"],
+  ["transferr?ed|sent|deposited(?= by)|ergam[a-z]{1,6}|darbe[a-z]{0,4}|galeera"],
   ["ተላልፏል", "ተላልፎ", "ተልኳል", "ተመሓላሊፉ", "ተላኢኹ"],
 );
 
@@ -87,11 +90,11 @@ export const PAID = words(["paid|payment of|kaffaltan[a-z]{0,7}|bixisay"], ["ከ
 export const PASSED_ON = /ተላልፏል|ተላልፎ/;
 
 export const TO_READER = words(
-  ["(?:in)?to your?", "gara (?:[^ ]{1,20} ){1,3}keessan[a-z]{0,4}"],
+  ["(?:in)?to your?|been made to a/c", "gara (?:[^ ]{1,20} ){1,3}keessan[a-z]{0,4}"],
   ["(?:ወደ|ናብ) ?(?:[^ ከ]{1,20} ){0,3}(?:[ሂሒ]ሳብ|[አኣ]ካውንት|ቁጥር|ሕሳብ)(?:ዎ|ኩም|ካ)"],
 );
 export const FROM_READER = words(
-  ["from your?"],
+  ["from your?|been made from a/c"],
   ["(?:ከ|ካብ) ?(?:[^ ወ]{1,20} ){0,2}(?:[ሂሒ]ሳብ|[አኣ]ካውንት|ቁጥር|ሕሳብ)(?:ዎ|ኩም|ካ)"],
 );
 export const TO = words(["to|gara|for(?= \\+?\\d{9})"], ["ወደ", "ናብ "]);
@@ -116,6 +119,18 @@ export const NOT_DONE = words(
     "በቂ (?:ቀሪ|አይደለም|ስላ)|በመጠባበቅ|በሂደት ላይ",
     "ማረጋገጫ ኮድ|[ሚም]ስጥር (?:ቁጥር|ኮድ)",
   ],
+);
+
+export const REVERSED = words(
+  ["revers(?:ed|al)|(?:returned|refunded|sent back) to (?:the )?(?:sender|payer)|recalled"],
+  ["ተመላሽ|ተመልሷል|ተመሊሱ|ተሰርዟል|ተሰሪዙ"],
+);
+export const NOT_REVERSED = words(
+  [
+    "(?:not|cannot|can't|never|may|can) (?:be |been )?reversed|(?:no|for|request a) reversal",
+    "reversal.{1,80}(?:failed|unsuccessful|declined|rejected)",
+  ],
+  ["[አኣ][ልይ](?:ተሳ|ደረግ|ሆን)"],
 );
 
 /** Said of a transfer whatever became of it, so it counts only with a word of success. */
@@ -161,10 +176,46 @@ export const REFERENCE_LABEL = new RegExp(
   `(?:${[
     `\\b(?:transaction|txn|trx|trans|tx|receipt|transfer)\\.? ?${NUMBER_WORD}`,
     `\\bref(?:erence)?\\.?(?: ?${NUMBER_WORD})?`,
-    "(?:እንቅስቃሴ|ዝውውር|ግብይት|ማጣቀሻ|ማመሳከሪያ|ደረሰኝ)[ሀ-ፚ]{0,2}(?: መለያ)?(?: ቁጥር[ሀ-ፚ]{0,2})?",
+    "(?:እንቅስቃሴ|ዝውውር|ግብይት|ማጣቀሻ|ማመሳከሪያ|ደረሰኝ)[ሀ-ፚ]{0,2}(?: መለያ)?(?: ቁ[ጥጠ]ር[ሀ-ፚ]{0,2})?",
     "ዝተንቀሳቀሰ",
     "sochii(?: maallaqaa)?(?: keessani{0,2})?",
     "(?:hawu?lgal|macaamil|dhaqdhaqaaq)[a-z]{0,10}",
   ].join("|")})(?: is| waa)?[ .:#'"፡፦-]{0,4}$`,
+  "i",
+);
+
+/** What comes just before the sender's name, from the surest sign to the weakest. */
+export const SENDER_AHEAD = [
+  /\b(?:sender|payer|remitter|depositor)(?:'s)?(?: name)?(?: ?: ?| is | )/gi,
+  /\bfrom ?:? ?(?<![a-z])|(?<![ሀ-ፚ])(?:ከ|ካብ) |\b(?:ka heshay|soo diray) /gi,
+  /\bby ?:? ?(?<![a-z])/gi,
+  /(?<![ሀ-ፚ])ከ/g,
+];
+
+/** What comes just after the sender's name. */
+export const SENDER_BEHIND =
+  /\b(?:(?:has |have )?(?:just |successfully )?(?:sent|paid|transferr?ed|deposited|credited)(?= you\b| your|.{1,40} (?:in)?to you)|irraa)\b/i;
+
+/** A word that shows the sender to be a bank or one of its systems, and no person. */
+export const ORGANIZATION = new RegExp(
+  `^(?:${[
+    "banks?|baankii|bangiga|(?:tele|cbe)-?birr|m-?pesa|cbe|boa|ethswit?ch|ips|rtgs|a/r|branch",
+    "settlement|wallet|mobile|internet|online|teller|system|plc|s/c|cash|cheque|check",
+    "ባንክ|ቴሌ?ብር|ንግድ",
+  ].join("|")})(?:$|-)`,
+  "i",
+);
+
+/** A word that ends a name. */
+export const NO_NAME = new RegExp(
+  `^(?:${[
+    "on|at|to|in|into|by|via|with|from|for|of|and|or|through|using|is|was|has|have|been|as|the",
+    "your?|ref|reference|txn|trx|transaction|transfer|receipt|date|dated|time|reason|remark|info",
+    "account|acct?|a/c|number|no|phone|tel|amount|etb|birr|br|available|avail|current|new|balance",
+    "bal|thanks?|successfully|today|other|another|customer|someone|received|credited|sent|just",
+    "qarshii|irraa|gaafa|taariikhda|lambarka|ayaa[a-z]?",
+    "ብር|በ|ብ|ወደ.{0,12}|ናብ|ላይ|በ?ቀን|ገቢ|ተቀብ.{1,5}|ተልኮ.{0,6}|ተላል.{1,4}|የተላከ.{0,5}|ተ[ቐቀ]ቢል.{0,3}",
+    "[በየ]?(?:[ሂሒ]ሳብ|አካውንት|ቁጥር|ግብይት|ደረሰኝ).{0,2}",
+  ].join("|")})$`,
   "i",
 );

@@ -5,11 +5,12 @@ import * as field from "./fields.js";
 
 /**
  * A typed or pasted reference as `{ value }` in its stored form, or `{ error, params? }`. Cash
- * needs none, and gives a null value without one.
+ * and a transfer `fromMessage` need none, and give a null value without one.
  */
-export function readReference(method, text = "") {
+export function readReference(method, text = "", { fromMessage } = {}) {
   const value = normalizeReference(method, text);
-  if (value === "") return method === "cash" ? { value: null } : { error: "required" };
+  if (value === "")
+    return method === "cash" || fromMessage ? { value: null } : { error: "required" };
   if (countLetters(value) < 4) return { error: "too_short", params: { min: 4 } };
   if (countLetters(value) > 40) return { error: "too_long", params: { max: 40 } };
   return { value };
@@ -17,6 +18,8 @@ export function readReference(method, text = "") {
 
 // Long enough for a pasted receipt link; the real limit applies once it is normalised.
 const reference = v.optional(field.lineField(0, 500));
+// Names the confirmer's own bank message, so that it counts for one payment only.
+const messageKey = field.lineField(1, 60);
 const version = v.optional(field.countField(1, 1_000_000));
 
 export const payerFields = {
@@ -37,22 +40,34 @@ export const onePayerCheck = v.forward(
 const referenceCheck = v.rawCheck(({ dataset: { value, issues = [] }, addIssue }) => {
   const blocks = ({ path }) => !path || ["method", "reference"].includes(path[0].key);
   if (issues.some(blocks)) return;
-  const { error, params } = readReference(value.method, value.reference);
+  const { error, params } = readReference(value.method, value.reference, {
+    fromMessage: Boolean(value.messageKey),
+  });
   const path = [{ type: "object", origin: "value", input: value, key: "reference" }];
   if (error) addIssue({ message: field.problem(error, params), path });
 });
 
-/** A contribution or a refund. */
-export const transferSchema = v.pipe(
-  v.strictObject({
-    ...payerFields,
-    amountCents: field.centsField,
-    method: field.methodField,
-    reference,
-  }),
-  onePayerCheck,
-  referenceCheck,
-);
+const transferWith = (fields) =>
+  v.pipe(
+    v.strictObject({
+      ...payerFields,
+      amountCents: field.centsField,
+      method: field.methodField,
+      reference,
+      ...fields,
+    }),
+    onePayerCheck,
+    referenceCheck,
+  );
+
+/** A payer's report, or a refund. */
+export const transferSchema = transferWith({});
+
+export const contributionSchema = transferWith({ messageKey: v.optional(messageKey) });
+
+export const recordManySchema = v.strictObject({
+  items: field.listField(transferWith({ id: field.idField, messageKey }), 1, 100),
+});
 
 export const moveSchema = v.strictObject({
   id: v.optional(field.idField),
@@ -69,13 +84,12 @@ export const resubmitSchema = v.strictObject({
 export const confirmSchema = v.strictObject({
   receivedCents: v.optional(field.centsField),
   note: v.optional(field.lineField(0, 200)),
-  // Names the confirmer's own bank message, so that it is not matched to another claim.
-  messageKey: v.optional(field.lineField(1, 60)),
+  messageKey: v.optional(messageKey),
   version,
 });
 
 export const confirmManySchema = v.strictObject({
-  items: field.listField(v.strictObject({ id: field.idField, version }), 1, 100),
+  items: field.listField(v.strictObject({ id: field.idField, ...confirmSchema.entries }), 1, 100),
 });
 
 /** Rejecting or reversing. */

@@ -1,9 +1,12 @@
+import { isAlertKey, isShortenedKey } from "#rules";
 import { command } from "../db/command.js";
+import { updateRow } from "../db/rows.js";
 import { conflict, Refusal } from "../http/refusal.js";
 import { isPayer, lockRecord, requireConfirmer } from "./bills.js";
+import { holdKey, releaseKeys } from "./counted.js";
 import { announcePayment, saveContribution } from "./reports.js";
 
-/** Runs a decision on the claim as the confirmer saw it. */
+/** Runs a decision on the payment as the confirmer saw it. */
 const decide = (ctx, id, { version }, work) =>
   command(ctx, async (tx) => {
     const [bill, payment] = await lockRecord(tx, "contributions", id);
@@ -16,11 +19,22 @@ const decide = (ctx, id, { version }, work) =>
 
 const decidedNow = (tx, status) => ({ status, decidedBy: tx.userId, decidedAt: tx.now });
 
+/** The confirmer says that a message tells of a payment that already counts. */
+async function tieToMessage(tx, bill, payment, messageKey) {
+  const held = payment.messageKey;
+  if (!messageKey || messageKey === held) return;
+  if (held && !isAlertKey(held) && !isShortenedKey(held, messageKey)) conflict("already_decided");
+  await holdKey(tx, bill, payment, messageKey);
+  await updateRow(tx.db, "contributions", payment, { messageKey });
+}
+
 export const confirmContribution = (ctx, id, body) =>
   decide(ctx, id, body, async (tx, bill, payment) => {
     const receivedCents = body.receivedCents ?? payment.amountCents;
-    if (payment.status === "confirmed" && payment.receivedCents === receivedCents) return;
+    if (payment.status === "confirmed" && payment.receivedCents === receivedCents)
+      return tieToMessage(tx, bill, payment, body.messageKey);
     if (payment.status !== "pending") conflict("already_decided");
+    if (body.messageKey) await holdKey(tx, bill, payment, body.messageKey);
 
     const note = body.note || null;
     const differs = receivedCents !== payment.amountCents;
@@ -46,20 +60,23 @@ export const confirmContribution = (ctx, id, body) =>
     });
   });
 
-/** Each claim is its own command, so that one that has changed does not hold back the rest. */
-export async function confirmMany(ctx, items) {
+/** Each item is its own command, so that one that has changed does not hold back the rest. */
+export async function eachOnItsOwn(items, save) {
   const results = [];
-  for (const { id, version } of items) {
+  for (const item of items) {
     try {
-      await confirmContribution(ctx, id, { version });
-      results.push({ id, confirmed: true });
+      await save(item);
+      results.push({ id: item.id, confirmed: true });
     } catch (error) {
       if (!(error instanceof Refusal) || error.statusCode !== 409) throw error;
-      results.push({ id, confirmed: false, error: error.body });
+      results.push({ id: item.id, confirmed: false, error: error.body });
     }
   }
   return { items: results, nextCursor: null };
 }
+
+export const confirmMany = (ctx, items) =>
+  eachOnItsOwn(items, ({ id, ...body }) => confirmContribution(ctx, id, body));
 
 async function turnDown(tx, bill, payment, type, reason, changes = {}) {
   await announcePayment(tx, bill, type, payment, {
@@ -84,7 +101,14 @@ export const reverseContribution = (ctx, id, body) =>
   decide(ctx, id, body, async (tx, bill, payment) => {
     if (payment.reversedAt) return;
     if (payment.status !== "confirmed") conflict("already_decided");
-    await turnDown(tx, bill, payment, "payment_reversed", body.reason, { reversedAt: tx.now });
+    await releaseKeys(tx, payment);
+    // What was recorded for the wrong member must be free to be recorded for the right one.
+    const wasRecorded = payment.createdBy !== payment.userId && payment.version === 1;
+    const freedAt = payment.freedAt ?? (wasRecorded ? tx.now : null);
+    await turnDown(tx, bill, payment, "payment_reversed", body.reason, {
+      reversedAt: tx.now,
+      freedAt,
+    });
   });
 
 /** Rejects whatever waits on a locked membership. */

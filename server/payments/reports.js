@@ -1,19 +1,22 @@
 import { randomBytes } from "node:crypto";
 import { readReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
-import { command, createOnce } from "../db/command.js";
+import { command } from "../db/command.js";
 import { isUniqueViolation } from "../db/failures.js";
 import { prepare } from "../db/prepare.js";
 import { changedFrom, updateRow } from "../db/rows.js";
-import { conflict, forbidden, refuseField } from "../http/refusal.js";
-import { isPayer, lockBill, lockRecord, rebalance, requireEditor, requireParty } from "./bills.js";
+import { conflict, refuseField } from "../http/refusal.js";
+import { lockRecord, rebalance, requireEditor } from "./bills.js";
+import { checkReferenceIsNew } from "./counted.js";
 import { announceRecord } from "./holders.js";
 
-/** The reference in its stored form. Cash without one gets one made up. */
-export function referenceOf(method, text) {
-  const { value, error, params } = readReference(method, text);
+/** The reference in its stored form. Cash or a message without one gets one made up. */
+export function referenceOf(method, text, options) {
+  const { value, error, params } = readReference(method, text, options);
   if (error) refuseField("reference", error, params);
-  return value ?? `CASH-${randomBytes(6).toString("hex").toUpperCase()}`;
+  return (
+    value ?? `${method === "cash" ? "CASH" : "SMS"}-${randomBytes(6).toString("hex").toUpperCase()}`
+  );
 }
 
 /** Everyone in the group reads the amount; the reference and any words stay private. */
@@ -73,51 +76,32 @@ const UNDECIDED = {
   decidedBy: null,
   decidedAt: null,
   reversedAt: null,
+  freedAt: null,
   supersededAt: null,
 };
 
-/** The payer's report, which waits; or cash that the confirmer records, which counts at once. */
-export function submitContribution(ctx, body) {
-  const { amountCents, method } = body;
-  async function submit(tx, insert) {
-    const bill = await lockBill(tx, body);
-    await requireParty(tx, bill);
-    const recorded = !isPayer(tx, bill);
-    if (recorded && method !== "cash") forbidden();
+/** Makes a payment on a locked bill with `createOnce`'s `insert`. */
+export const insertPayment = (tx, bill, insert, values) =>
+  insert(
+    { ...values, version: 1, createdBy: tx.userId, createdAt: tx.now, ...bill.keys },
+    "duplicate_reference",
+  );
 
-    const decision = recorded
-      ? { status: "confirmed", receivedCents: amountCents, decidedBy: tx.userId, decidedAt: tx.now }
-      : { status: "pending" };
-    const reference = referenceOf(method, body.reference);
-    const payment = await insert(
-      {
-        amountCents,
-        method,
-        reference,
-        version: 1,
-        createdBy: tx.userId,
-        createdAt: tx.now,
-        ...bill.keys,
-        ...decision,
-      },
-      "duplicate_reference",
-    );
+/** The payer's report on their locked bill, which waits for the confirmer. */
+export async function fileReport(tx, bill, insert, { amountCents, method, reference: typed }) {
+  const report = { amountCents, method, reference: referenceOf(method, typed), status: "pending" };
+  await checkReferenceIsNew(tx, bill, report);
+  const payment = await insertPayment(tx, bill, insert, report);
 
-    // Checked after the insert, so that a duplicate is always called a duplicate.
-    if (recorded) {
-      await announcePayment(tx, bill, "cash_recorded", payment);
-    } else {
-      await checkMethod(bill, method);
-      await checkNotFreed(tx, bill, reference);
-      bill.checkPayable();
-      checkRoomToWait(tx, bill);
-      checkQuota(bill.totals.reportedCount, tx.limits.paymentsPerBill, "too_many_payments");
-      await announcePayment(tx, bill, "payment_submitted", payment);
-    }
-    await rebalance(bill, {}, { contributions: [payment] });
-    return payment;
-  }
-  return createOnce(ctx, "contributions", body, submit);
+  // Checked after the insert, so that a duplicate is always called a duplicate.
+  await checkMethod(bill, method);
+  await checkNotFreed(tx, bill, payment.reference);
+  bill.checkPayable();
+  checkRoomToWait(tx, bill);
+  checkQuota(bill.totals.reportedCount, tx.limits.paymentsPerBill, "too_many_payments");
+  await announcePayment(tx, bill, "payment_submitted", payment);
+  await rebalance(bill, {}, { contributions: [payment] });
+  return payment;
 }
 
 /** Corrects a rejected payment, or one that still waits, on the same record. */
@@ -137,6 +121,8 @@ export const resubmitContribution = (ctx, id, body) =>
     if (!edited && payment.status !== "rejected") return;
     if (payment.status === "confirmed") conflict("already_decided");
     if (edits.method) await checkMethod(bill, method);
+    if (edits.reference || edits.method)
+      await checkReferenceIsNew(tx, bill, { id, method, reference });
     if (edits.reference) await checkNotFreed(tx, bill, reference);
     if (payment.status === "rejected") checkRoomToWait(tx, bill);
     checkQuota(payment.version - 1, tx.limits.editsPerPayment, "too_many_edits");

@@ -1,21 +1,18 @@
 import {
   confirmManySchema,
   confirmSchema,
+  contributionSchema,
   moveSchema,
   pageQuery,
   reasonSchema,
+  recordManySchema,
   referenceQuery,
   rejectSchema,
   resubmitSchema,
   transferSchema,
 } from "#rules";
 import { thenRead } from "../http/routes.js";
-import {
-  freeReference,
-  resubmitContribution,
-  retractContribution,
-  submitContribution,
-} from "./reports.js";
+import { freeReference, resubmitContribution, retractContribution } from "./reports.js";
 import {
   confirmContribution,
   confirmMany,
@@ -29,6 +26,8 @@ import {
   groupPayments,
   referenceDetail,
 } from "./read.js";
+import { countedElsewhere } from "./counted.js";
+import { recordMany, submitContribution } from "./recording.js";
 import { moveMoney, voidMove } from "./moves.js";
 import { attachReceipt, readReceipt } from "./receipts.js";
 import { recordRefund, voidRefund } from "./refunds.js";
@@ -38,8 +37,8 @@ import { contributionView, moveView, refundView } from "./views.js";
 
 export const paymentRoutes = {
   "POST /contributions": {
-    summary: "Report a payment; from the organizer or operator, record cash received",
-    body: transferSchema,
+    summary: "Report a payment; from a confirmer, record one that has arrived",
+    body: contributionSchema,
     status: 201,
     run: async (ctx, { body }) => contributionView(await submitContribution(ctx, body)),
   },
@@ -53,9 +52,14 @@ export const paymentRoutes = {
     run: thenRead(confirmContribution, contributionDetail),
   },
   "POST /contributions/confirm": {
-    summary: "Confirm several payments in full, each with its own result",
+    summary: "Confirm several payments, each with its own result",
     body: confirmManySchema,
     run: (ctx, { body }) => confirmMany(ctx, body.items),
+  },
+  "POST /contributions/record": {
+    summary: "Record several transfers from bank messages, each with its own result",
+    body: recordManySchema,
+    run: (ctx, { body }) => recordMany(ctx, body.items),
   },
   "POST /contributions/:id/reject": {
     summary: "Reject a payment",
@@ -129,6 +133,10 @@ export const paymentRoutes = {
     summary: "For the organizer, every balance, contribution and refund",
     query: pageQuery,
     run: (ctx, { id, query }) => groupPayments(ctx, id, query),
+  },
+  "GET /groups/:id/counted-elsewhere": {
+    summary: "Digests of the transfers that the organizer's other groups count",
+    run: (ctx, { id }) => countedElsewhere(ctx, id),
   },
   "GET /groups/:id/statement": {
     summary: "The group's statement, with its history as `items`",

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { DAY } from "#rules";
 import { furnishGroup, furnishOrder } from "./everything.js";
 import { multipart, picture } from "./uploads.js";
@@ -63,6 +64,10 @@ function moneyRows(scene, account, confirmer) {
     row("POST /contributions/confirm", scene, confirmer, ({ pending }) => ({
       body: { items: [{ id: pending.id, version: 1 }] },
     })),
+    row("POST /contributions/record", scene, confirmer, (made, server) => {
+      const { body } = transfer({ id: randomUUID(), messageKey: randomUUID() })(made, server);
+      return { body: { items: [body] } };
+    }),
     row("POST /contributions/:id/reject", scene, confirmer, on("pending", REASON)),
     row("POST /contributions/:id/reverse", scene, confirmer, on("confirmed", REASON)),
     row("POST /contributions/:id/resubmit", scene, OWNER, on("rejected", { amountCents: 250 })),
@@ -145,6 +150,7 @@ export const REQUESTS = [
     conflicts: MEMBERS,
   },
   row("GET /groups/:id/payments", "ready", RUNNERS, on("group")),
+  row("GET /groups/:id/counted-elsewhere", "ready", RUNNERS, on("group")),
   row("GET /groups/:id/statement", "ready", INSIDERS, on("group")),
   row("GET /groups/:id/ledger.csv", "ready", RUNNERS, on("group")),
   row("GET /memberships/:id", "ready", [...OWNER, ...RUNNERS], on("membership")),

@@ -1,4 +1,4 @@
-import { amountToPay, paymentState } from "@kircha/rules";
+import { amountToPay, isMadeUpReference, paymentState } from "@kircha/rules";
 
 export const STATE_TONES = {
   pending: "warning",
@@ -11,9 +11,8 @@ export const STATE_TONES = {
 
 export const stateOf = paymentState;
 
-/** Null for the reference that the server makes up for cash, which means nothing to anyone, and for a private one. */
-export const shownReference = ({ method, reference }) =>
-  method === "cash" && reference?.startsWith("CASH-") ? null : reference;
+/** Null for a reference that the server made up, which means nothing to anyone, and for a private one. */
+export const shownReference = ({ reference }) => (isMadeUpReference(reference) ? null : reference);
 
 /** The route params and request fields that name a membership or an order. */
 export const payerOf = ({ id, groupId }) => (groupId ? { membershipId: id } : { orderId: id });

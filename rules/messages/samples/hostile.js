@@ -17,6 +17,9 @@ const UNITS = {
   links: "https://apps.cbe.com.et/",
   masks: "1*",
   headers: "[01/01/2027, ",
+  names: "from Abel G/Mariam by ",
+  reversals: "ETB 1.00 from Abel Tola is reversed.\n",
+  dates: "01/01/2027 5 Jan ",
   amharic: "ወደ ከ ብር 1 ",
 };
 

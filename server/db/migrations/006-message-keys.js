@@ -2,24 +2,23 @@ import { sql } from "kysely";
 import { cityKey } from "#rules";
 
 // A bank message counts for one payment in all of an organizer's groups, or in the Shop.
-async function holdKeys(db, { key, tableSuffix }) {
-  const statements = [
-    `create table "messageKeys" (
-      inbox ${key} not null,
-      "messageKey" ${key} not null,
-      "contributionId" ${key} not null references contributions (id),
-      primary key (inbox, "messageKey")
-    ) ${tableSuffix}`,
-    `create index "messageKeys_contributionId" on "messageKeys" ("contributionId")`,
-    // Where a message was already counted twice, both payments stay and one of them holds it.
-    `insert into "messageKeys" (inbox, "messageKey", "contributionId")
-      select coalesce("organizerId", 'shop'), "messageKey", min(contributions.id)
-      from contributions left join groups on groups.id = "groupId"
-      where contributions.status = 'confirmed' and "messageKey" is not null
-      group by 1, 2`,
-  ];
-  for (const statement of statements) await sql.raw(statement).execute(db);
-}
+const tableOfKeys = ({ key, tableSuffix }) => [
+  `create table "messageKeys" (
+    inbox ${key} not null,
+    "messageKey" ${key} not null,
+    "contributionId" ${key} not null references contributions (id),
+    primary key (inbox, "messageKey")
+  ) ${tableSuffix}`,
+  `create index "messageKeys_contributionId" on "messageKeys" ("contributionId")`,
+];
+
+// Where a message was already counted twice, both payments stay and one of them holds it.
+export const holdKeys = (db) =>
+  sql`insert into "messageKeys" (inbox, "messageKey", "contributionId")
+    select coalesce("organizerId", 'shop'), "messageKey", min(contributions.id)
+    from contributions left join groups on groups.id = "groupId"
+    where contributions.status = 'confirmed' and "messageKey" is not null
+    group by 1, 2`.execute(db);
 
 // The key only repeats the city for searching, so it is always right to use the present one.
 async function rekeyCities(db) {
@@ -33,6 +32,7 @@ async function rekeyCities(db) {
 }
 
 export async function messageKeys(db, types) {
-  await holdKeys(db, types);
+  for (const statement of tableOfKeys(types)) await sql.raw(statement).execute(db);
+  await holdKeys(db);
   await rekeyCities(db);
 }

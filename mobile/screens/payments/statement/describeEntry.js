@@ -14,6 +14,7 @@ const LOOKS = {
   payment_resubmitted: WAITING,
   payment_confirmed: MONEY_IN,
   cash_recorded: MONEY_IN,
+  payment_recorded: MONEY_IN,
   payment_rejected: { icon: "close", tone: "error" },
   payment_reversed: UNDONE,
   payment_retracted: { ...UNDONE, tone: "neutral" },
@@ -159,7 +160,7 @@ export function describeEntry(entry, t, format) {
 
   let label = null;
   if (data.selfConfirmed) label = say("selfConfirmed");
-  else if (type === "cash_recorded") label = say("recordedCash");
+  else if (["cash_recorded", "payment_recorded"].includes(type)) label = say("recorded");
   else if (data.collectedBy) label = say("withoutCode");
   return { ...(LOOKS[type] ?? EDIT), sentence, details, label };
 }

@@ -55,7 +55,7 @@ test("a different amount keeps both figures and the note", () => {
 
 test("money that only the organizer vouches for is labelled", () => {
   expect(say("payment_confirmed", { selfConfirmed: true }).label).toBe("Self-confirmed");
-  expect(say("cash_recorded", {}).label).toBe("Cash recorded by the organizer");
+  expect(say("cash_recorded", {}).label).toBe("Recorded, not reported by the payer");
 });
 
 test("a correction lists only what changed", () => {

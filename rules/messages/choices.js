@@ -1,0 +1,113 @@
+// How well a transfer fits each member, and what choosing them would mean.
+
+import { parsePhone } from "../contacts.js";
+import { compareNames, readName } from "../names.js";
+import { couldBeWithFees } from "./amounts.js";
+import { arrived, isOneSlip, looksAlike } from "./doubles.js";
+import { isAlertKey, isShortenedKey } from "./keys.js";
+import { isSameReference } from "./references.js";
+
+/** Whoever could have sent money: each member, and an earlier holder whose report still waits. */
+export function peopleOf(members, payments) {
+  return members.flatMap((member) => {
+    const own = payments.filter(({ membershipId }) => membershipId === member.id);
+    const pending = own.filter(({ status, method }) => status === "pending" && method !== "cash");
+    const formerHolders = new Set(pending.map(({ formerHolder }) => formerHolder).filter(Boolean));
+    const person = (name, formerHolder) => ({
+      id: member.id,
+      words: readName(name),
+      phone: formerHolder ? null : parsePhone(member.phone ?? "")?.slice(-9),
+      remainingCents: formerHolder ? 0 : member.remainingCents,
+      reports: pending.filter((report) => (report.formerHolder ?? null) === formerHolder),
+      confirmed: own.filter(({ status }) => status === "confirmed"),
+      rejected: own.filter(({ status }) => status === "rejected"),
+    });
+    return [person(member.name, null), ...[...formerHolders].map((name) => person(name, name))];
+  });
+}
+
+const fitsMask = (mask, phone) => [...mask].every((digit, at) => ["*", phone[at]].includes(digit));
+
+/** `{ name, phone, kin }`: what speaks for each of `people` being the sender. */
+export function fitsOf(transfer, people) {
+  const sender = readName(transfer.name);
+  return people.map((person) => {
+    const phone = Boolean(transfer.phone && person.phone) && fitsMask(transfer.phone, person.phone);
+    const name = compareNames(sender, person.words);
+    const [own, fathers] = [0, 1].map((from) => person.words.slice(from, from + 1));
+    // A child carries the parent's names after their own, and siblings share the second.
+    const kin =
+      compareNames(sender.slice(1), person.words) ??
+      compareNames(sender, own) ??
+      compareNames(sender.slice(1), fathers);
+    return { person, name: name && phone ? "same" : name, phone, kin };
+  });
+}
+
+export const carries = (transfer, { reference }, isLike = isSameReference) =>
+  transfer.references.some((each) => isLike(each, reference));
+
+/** The report among `reports` that the transfer most probably is, or undefined. */
+export function reportFor(transfer, reports) {
+  const { amountCents, method } = transfer;
+  const equal = reports.filter((report) => report.amountCents === amountCents);
+  return (
+    reports.find((report) => carries(transfer, report)) ??
+    reports.find((report) => carries(transfer, report, looksAlike)) ??
+    equal.find((report) => carries(transfer, report, isOneSlip)) ??
+    equal.find((report) => report.method === method) ??
+    equal[0] ??
+    reports.find((report) => couldBeWithFees(report.amountCents, amountCents))
+  );
+}
+
+/** A confirmed payment of this amount that no whole message accounts for, so it may be this one. */
+export const twinFor = (transfer, confirmed) =>
+  confirmed.find(
+    ({ messageKey: key, ...payment }) =>
+      arrived(payment) === transfer.amountCents &&
+      (!key || (isAlertKey(key) && !isAlertKey(transfer.key)) || isShortenedKey(key, transfer.key)),
+  );
+
+// Each sign outweighs all those after it.
+const weigh = (signs) => signs.reduce((score, holds) => score * 2 + Number(Boolean(holds)), 0);
+
+/**
+ * Each person as `{ membershipId, report, twin, score }`, the best guess first. `books` tells
+ * which payments other transfers have left open, and what a person owes after the sure ones.
+ */
+export function rank(transfer, fits, books) {
+  return fits
+    .map(({ person, name, phone, kin }) => {
+      const report = reportFor(transfer, books.open(person.reports, transfer));
+      const twin = twinFor(transfer, books.open(person.confirmed, transfer));
+      const owed = books.owed(person);
+      const isReported = report?.amountCents === transfer.amountCents;
+      const hasReference =
+        (report && carries(transfer, report, looksAlike)) ||
+        person.rejected.some((payment) => carries(transfer, payment));
+      const isNear = isReported && carries(transfer, report, isOneSlip);
+      const fitsAmount = isReported || owed === transfer.amountCents || twin;
+      const score = weigh([
+        name === "same",
+        name,
+        hasReference,
+        phone,
+        isNear && !transfer.name,
+        kin === "same",
+        kin,
+        isReported && report.method === transfer.method,
+        isReported,
+        owed === transfer.amountCents,
+        twin,
+        owed > 0,
+      ]);
+      const sign =
+        (name && "name") ||
+        (hasReference && "reference") ||
+        (!transfer.name &&
+          ((phone && "phone") || (isNear && "reference") || (fitsAmount && "amount")));
+      return { membershipId: person.id, report, twin, sign: sign || null, score };
+    })
+    .sort((a, b) => b.score - a.score);
+}

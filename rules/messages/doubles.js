@@ -1,0 +1,44 @@
+// Whether two records, or a record and a message, may be one transfer.
+
+import { isFtAndToken, isMadeUpReference, isSameReference } from "./references.js";
+
+export const arrived = (payment) => payment.receivedCents ?? payment.amountCents;
+
+const LOOKALIKES = { O: "0", I: "1", L: "1", S: "5", B: "8", Z: "2" };
+const blur = (reference) => reference.toUpperCase().replace(/[OILSBZ]/g, (c) => LOOKALIKES[c]);
+
+/** The same but for letters that are read for digits, such as O for 0. */
+export const looksAlike = (a, b) => blur(a) === blur(b);
+
+/** Alike, or with one character wrong, missing or added, or two neighbours swapped. */
+export function isOneSlip(first, second) {
+  const [a, b] = [blur(first), blur(second)];
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at += 1;
+  const restAgrees = (skipA, skipB) => a.slice(at + skipA) === b.slice(at + skipB);
+  const isSwap = a[at] === b[at + 1] && a[at + 1] === b[at] && restAgrees(2, 2);
+  return restAgrees(1, 1) || restAgrees(1, 0) || restAgrees(0, 1) || isSwap;
+}
+
+/** Two references show two transfers only if one provider gave both, and in one form. */
+const areTwoTransfers = (a, b) =>
+  a.method === b.method &&
+  ![a, b].some(({ reference }) => isMadeUpReference(reference)) &&
+  !isFtAndToken(a.reference, b.reference) &&
+  !looksAlike(a.reference, b.reference);
+
+/** Another of `payments` that may be the same money as the pending `payment`, or undefined. */
+export function likelyDouble(payment, payments) {
+  const others = payments.filter(({ id, status }) => id !== payment.id && status !== "rejected");
+  const isCounted = ({ status, messageKey }) =>
+    status === "confirmed" && messageKey && isSameReference(messageKey, payment.reference);
+  const isTwin = (other) =>
+    other.membershipId === payment.membershipId &&
+    [other.amountCents, arrived(other)].includes(payment.amountCents) &&
+    !areTwoTransfers(payment, other);
+  return (
+    others.find(isCounted) ??
+    others.find((other) => other.status === "confirmed" && isTwin(other)) ??
+    others.find(isTwin)
+  );
+}

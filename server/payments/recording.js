@@ -1,0 +1,51 @@
+// Money that a confirmer has seen arrive, whether or not anybody reported it.
+
+import { balanceOf } from "#rules";
+import { createOnce } from "../db/command.js";
+import { conflict } from "../http/refusal.js";
+import { isPayer, lockBill, rebalance, requireConfirmer } from "./bills.js";
+import { checkReferenceIsNew, holdKey } from "./counted.js";
+import { eachOnItsOwn } from "./decisions.js";
+import { announcePayment, fileReport, insertPayment, referenceOf } from "./reports.js";
+
+async function record(tx, bill, insert, { amountCents, method, reference: typed, messageKey }) {
+  await requireConfirmer(bill);
+  const reference = referenceOf(method, typed, { fromMessage: Boolean(messageKey) });
+  await checkReferenceIsNew(tx, bill, { method, reference });
+  const payment = await insertPayment(tx, bill, insert, {
+    amountCents,
+    method,
+    reference,
+    messageKey: messageKey ?? null,
+    status: "confirmed",
+    receivedCents: amountCents,
+    decidedBy: tx.userId,
+    decidedAt: tx.now,
+  });
+  if (messageKey) await holdKey(tx, bill, payment, messageKey);
+  const type = method === "cash" ? "cash_recorded" : "payment_recorded";
+  const data = isPayer(tx, bill) ? { selfConfirmed: true } : {};
+  await announcePayment(tx, bill, type, payment, { data });
+  await rebalance(bill, {}, { contributions: [payment] });
+  return payment;
+}
+
+/** The payer's report, which waits; or what a confirmer records, which counts at once. */
+export const submitContribution = (ctx, body) =>
+  createOnce(ctx, "contributions", body, async (tx, insert) => {
+    const bill = await lockBill(tx, body);
+    const save = isPayer(tx, bill) && !body.messageKey ? fileReport : record;
+    return save(tx, bill, insert, body);
+  });
+
+/** Nobody has looked at these one by one, so none may be more than its member owes by now. */
+export const recordMany = (ctx, items) =>
+  eachOnItsOwn(items, (item) =>
+    createOnce(ctx, "contributions", item, async (tx, insert) => {
+      const bill = await lockBill(tx, item);
+      const { remainingCents } = balanceOf(bill.charges(), bill.totals);
+      const payment = await record(tx, bill, insert, item);
+      if (item.amountCents > remainingCents) conflict("more_than_owed");
+      return payment;
+    }),
+  );
