@@ -8,9 +8,10 @@ import FormScreen from "../components/pages/FormScreen";
 import ListScreen from "../components/pages/ListScreen";
 import Text from "../components/display/Text";
 import { refreshVisible } from "../store/visible";
-import { NO_REPLY, refusal, renderScreen, settle } from "../testing";
+import { NO_REPLY, refusal, renderScreen, settle, toasts } from "../testing";
 import { useForm } from "./useForm";
 import { usePagedList } from "./usePagedList";
+import { useResource } from "./useResource";
 
 function AmountScreen() {
   const form = useForm({
@@ -91,6 +92,8 @@ describe("a form", () => {
     await press("Send");
     expect(screen.getByText(/Your earlier attempt was saved/)).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Send" })).toBeNull();
+    await press("Keep this as a second one");
     await press("Send");
     const [first, second] = server.sent("POST /things");
     expect(second.id).not.toBe(first.id);
@@ -106,6 +109,109 @@ describe("a form", () => {
     await press("Send");
     expect(screen.getByText("ከዜሮ በላይ ያስገቡ።")).toBeOnTheScreen();
     expect(screen.getByText("ይህን ይሙሉ።")).toBeOnTheScreen();
+  });
+});
+
+describe("an edit of a saved record", () => {
+  function NoteScreen({ route }) {
+    const resource = useResource("/note");
+    const form = useForm({
+      draft: "note",
+      resume: route.params?.resume,
+      initial: { amount: "", remark: "", ...resource.data },
+      submit: (input) => post("/note", input),
+      success: "Note saved",
+    });
+    return (
+      <FormScreen form={form} submitLabel="Send" review={() => ({ title: "Sure?" })}>
+        <FormField form={form} name="amount" label="Amount" />
+        <FormField form={form} name="remark" label="Remark" />
+      </FormScreen>
+    );
+  }
+
+  const SAVED = { amount: "1", remark: "old" };
+  const open = (replies, params) =>
+    renderScreen(NoteScreen, { params, replies: { "GET /note": SAVED, ...replies } });
+  const amount = () => screen.getByLabelText("Amount");
+
+  async function loseReply() {
+    const server = await open({ "POST /note": NO_REPLY });
+    type("2");
+    await press("Send");
+    await press("Confirm");
+    const id = server.requests.find(({ route }) => route === "POST /note").headers["Request-Id"];
+    return { server, asked: `GET /requests/${id}` };
+  }
+
+  test("is sent as it was reviewed, also by Retry, whatever has changed since", async () => {
+    const server = await open({ "POST /note": NO_REPLY });
+    type("2");
+    await press("Send");
+    server.reply({ "GET /note": { amount: "1", remark: "new" } });
+    await act(refreshVisible);
+    await press("Confirm");
+    expect(screen.getByLabelText("Remark")).toHaveDisplayValue("old");
+    await press("Retry");
+    const reviewed = { amount: "2", remark: "old" };
+    expect(server.sent("POST /note")).toEqual([reviewed, reviewed]);
+
+    type("3");
+    await press("Send");
+    expect(screen.getByText("Sure?")).toBeOnTheScreen();
+  });
+
+  test("counts as done when Retry is refused because the first attempt was saved", async () => {
+    const { server, asked } = await loseReply();
+    server.reply({ "POST /note": refusal(409, "wrong_stage"), [asked]: { saved: true } });
+    await press("Retry");
+    expect(toasts()).toEqual(["Note saved"]);
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+
+  test.each([
+    [true, "1"],
+    [false, "2"],
+  ])("is looked into on the next visit (saved: %s)", async (saved, shown) => {
+    const { asked } = await loseReply();
+    screen.unmount();
+    await open({ [asked]: { saved } });
+    expect(amount()).toHaveDisplayValue(shown);
+    expect(Boolean(screen.queryByText("These changes are not saved yet."))).toBe(!saved);
+    expect(toasts()).toEqual(saved ? ["Note saved"] : []);
+  });
+
+  test("comes back announced, or only on request", async () => {
+    await open();
+    type("2");
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+    screen.unmount();
+    await open({}, { resume: "ask" });
+    expect(amount()).toHaveDisplayValue("1");
+    await press("Bring them back");
+    expect(amount()).toHaveDisplayValue("2");
+
+    screen.unmount();
+    const server = await open({ "POST /note": refusal(409, "wrong_stage") }, { resume: "ask" });
+    fireEvent.changeText(screen.getByLabelText("Remark"), "new");
+    await press("Send");
+    await press("Confirm");
+    expect(server.sent("POST /note")).toEqual([{ amount: "1", remark: "new" }]);
+
+    screen.unmount();
+    await open();
+    await press("Undo");
+    expect(screen.getByLabelText("Remark")).toHaveDisplayValue("old");
+  });
+
+  test("that is only offered is not sent by an untouched form", async () => {
+    await open();
+    type("2");
+    screen.unmount();
+    const server = await open({ "POST /note": refusal(409, "wrong_stage") }, { resume: "ask" });
+    await press("Send");
+    await press("Confirm");
+    expect(server.sent("POST /note")).toEqual([SAVED]);
   });
 });
 

@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, renderHook, waitFor } from "@testing-library/react-native";
 
-import { createSavedStore } from "./savedStore";
+import { createSavedStore, useStorageFailed } from "./savedStore";
+import { drafts } from "./userData";
 
 async function opened(options) {
   const store = createSavedStore({ name: "test", version: 1, ...options });
@@ -35,9 +37,21 @@ test.each([{ maxEntries: 2 }, { maxChars: 2500 }])(
   },
 );
 
-test("a full disk keeps the value in memory", async () => {
+test("a write that the disk refuses is told, kept in memory, and made again later", async () => {
   const store = await opened();
+  const { result } = renderHook(useStorageFailed);
   AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
-  store.set("a", 1);
-  expect(store.get("a")).toBe(1);
+  await act(() => store.set("a", 1));
+  expect([store.get("a"), result.current]).toEqual([1, true]);
+
+  await act(() => store.set("b", 2));
+  await waitFor(() => expect(result.current).toBe(false));
+  expect((await opened()).get("a")).toBe(1);
+});
+
+test("drafts are never dropped to make room", async () => {
+  await drafts.open("u1");
+  for (let count = 0; count < 300; count += 1) drafts.set(`d${count}`, "x".repeat(10_000));
+  await drafts.open("u1");
+  expect(Object.keys(drafts.all())).toHaveLength(300);
 });

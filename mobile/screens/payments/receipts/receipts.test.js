@@ -3,7 +3,7 @@ import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
-import { startReceiptUploads, useUploads } from "../../../store/receipts";
+import { startOutbox } from "../../../outbox/sender";
 import { restoreSession } from "../../../store/session";
 import { NO_REPLY, refusal, renderScreen, settle } from "../../../testing";
 import MyPaymentsScreen from "../track/MyPaymentsScreen";
@@ -34,7 +34,6 @@ class PhoneFormData extends jest.requireActual("react-native/Libraries/Network/F
 
 beforeEach(() => {
   jest.clearAllMocks();
-  useUploads.setState({}, true);
   global.FormData = PhoneFormData;
   // Only a lower quality than the first gets under the size limit.
   const saveAsync = async ({ compress, format }) => ({
@@ -147,13 +146,13 @@ test("a failed upload leaves the payment standing, and goes by itself after a re
   server.reply({ [UPLOAD]: samplePayment() });
   await act(restoreSession);
   let stop;
-  await act(async () => (stop = startReceiptUploads()));
+  await act(async () => (stop = startOutbox()));
   await waitFor(() => expect(screen.queryByText(/photo/)).toBeNull());
   stop();
   expect(server.sent(UPLOAD)).toHaveLength(2);
 });
 
-test("a photo that the server refuses is dropped, with the reason", async () => {
+test("a photo that the server refuses shows the reason, and can be replaced", async () => {
   await attachLater(refusal(400, "invalid", { fields: { receipt: "not_an_image" } }));
   expect(await screen.findByText(/not a photo that can be read/)).toBeTruthy();
   expect(screen.getByRole("button", { name: "Add receipt" })).toBeTruthy();
