@@ -58,8 +58,6 @@ export default {
     accepted: "Accepted",
     notSet: "Not set",
     saved: "Shop details saved",
-    buyersTold:
-      "Check each digit. Buyers will send money there, and those with open orders are told.",
     unfinished: "Buyers cannot collect yet",
     unfinishedHint: "Give the shop its accounts, a pickup point and at least one coming slot.",
   },

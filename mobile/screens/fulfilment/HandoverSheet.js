@@ -89,7 +89,7 @@ export default function HandoverSheet({ roster: { group, members }, member, onLe
         </Banner>
       )}
       {phone && <CopyRow label={t("fulfilment.phone")} value={phone} />}
-      {isNamed(member) && link(t("fulfilment.title"), () => onLeave("Fulfilment"))}
+      {online && isNamed(member) && link(t("fulfilment.title"), () => onLeave("Fulfilment"))}
       {link(
         t(status === "missed" ? "fulfilment.missing.undo" : "fulfilment.missing.didNotCome"),
         () => setMissing(true),

@@ -9,6 +9,7 @@ import { useForm } from "../../hooks/useForm";
 import { useResource } from "../../hooks/useResource";
 import PayeeFields from "../payments/payee/PayeeFields";
 import { payeeInput, payeeProblems, payeeValues } from "../payments/payee/payeeForm";
+import { payeeReview } from "../payments/payee/payeeReview";
 import OperatorOnly from "./OperatorOnly";
 
 export default function ShopAccountsScreen({ navigation }) {
@@ -16,6 +17,7 @@ export default function ShopAccountsScreen({ navigation }) {
   const resource = useResource(shopUrl());
   const form = useForm({
     draft: "shop-accounts",
+    resume: "ask",
     initial: { ...payeeValues(resource.data), pickupPoint: resource.data?.pickupPoint ?? "" },
     toInput: (values) => ({ ...payeeInput(values), pickupPoint: values.pickupPoint }),
     schema: shopSchema,
@@ -24,9 +26,10 @@ export default function ShopAccountsScreen({ navigation }) {
     success: t("operator.setup.saved"),
     onSuccess: () => navigation.popTo("Operator", { tab: "setup" }),
   });
+  const review = payeeReview(resource.data, form.values, t);
   return (
     <OperatorOnly>
-      <FormScreen form={form} resource={resource} submitLabel={t("ui.save")}>
+      <FormScreen form={form} resource={resource} review={review} submitLabel={t("ui.save")}>
         <Text variant="small" color="textSecondary">
           {t("operator.setup.intro")}
         </Text>

@@ -51,7 +51,7 @@ test("with no slot a cash order goes unbooked, at the total shown, and asks for 
   expect(server.sent("POST /orders")).toEqual([
     { id: expect.any(String), items: [{ itemId: ITEM.id, qty: 0.5 }], expectedTotalCents: 120001 },
   ]);
-  expect(drafts.get(payDraftKey(placed)).edits).toEqual({ method: "cash" });
+  expect(drafts.get(payDraftKey(placed)).presets).toEqual({ method: "cash" });
 });
 
 test("while a slot has room, one must be chosen", async () => {
