@@ -2,13 +2,7 @@ import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
 import sharp from "sharp";
 import { e2e } from "./support/index.js";
-import { backOnGroup, joined, MESSAGE, PASTE, send } from "./support/paying.js";
-
-async function choosePhoto(app, buffer, mimeType = "image/jpeg") {
-  const chooser = app.page.waitForEvent("filechooser");
-  await app.tap("Choose photo");
-  await (await chooser).setFiles({ name: "photo", mimeType, buffer });
-}
+import { backOnGroup, choosePhoto, joined, MESSAGE, PASTE, send } from "./support/paying.js";
 
 /** Over 12 MB of grain, stored on its side. Upright, it is tall with a red band along the top. */
 function sidewaysPhoto() {

@@ -1,3 +1,7 @@
+import assert from "node:assert/strict";
+import { setTimeout as pause } from "node:timers/promises";
+import sharp from "sharp";
+
 export const PASTE = "Paste the bank's message";
 export const BANK_BALANCE = "11,630.41";
 export const MESSAGE = `Dear Sample Selam
@@ -28,3 +32,24 @@ export async function send(app, button = "Submit payment") {
 }
 
 export const backOnGroup = (app) => app.page.waitForURL(/\/app\/group\/[\w-]+$/);
+
+const smallPhoto = () =>
+  sharp({ create: { width: 64, height: 64, channels: 3, background: "red" } })
+    .jpeg()
+    .toBuffer();
+
+export async function choosePhoto(app, buffer, mimeType = "image/jpeg") {
+  const chooser = app.page.waitForEvent("filechooser");
+  await app.tap("Choose photo");
+  await (
+    await chooser
+  ).setFiles({ name: "photo", mimeType, buffer: buffer ?? (await smallPhoto()) });
+}
+
+/** Waits for what the page cannot be asked about. */
+export async function until(holds, what) {
+  for (let tries = 0; !(await holds()); tries += 1) {
+    assert.ok(tries < 200, `Waited in vain for ${what}`);
+    await pause(100);
+  }
+}

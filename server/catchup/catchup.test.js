@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { useServer } from "../testing/suite.js";
+import { CREATED } from "./requests.js";
 
 const server = useServer();
 const wasSaved = async (client, id) => (await client.get(`/requests/${id}`)).saved;
@@ -9,7 +10,8 @@ const wasSaved = async (client, id) => (await client.get(`/requests/${id}`)).sav
 test("a write is known by its Request-Id once it succeeds, and only to its sender", async () => {
   const { group, organizer, members } = await server.groupAt("open");
   const id = randomUUID();
-  const edit = (title) => organizer.try.patch(`/groups/${group.id}`, { title }, { "request-id": id });
+  const edit = (title) =>
+    organizer.try.patch(`/groups/${group.id}`, { title }, { "request-id": id });
   assert.equal((await edit("")).status, 400);
   await organizer.get(`/groups/${group.id}`, undefined, { "request-id": id });
   assert.equal(await wasSaved(organizer, id), false);
@@ -40,6 +42,13 @@ test("a request that creates something is known by the id in its body", async ()
   for (const id of ids) assert.equal(await wasSaved(organizer, id), true, `${ids.indexOf(id)}`);
 });
 
+test("every table whose rows are made under the client's id is looked in", async () => {
+  const fingerprinted = (await server.db.introspection.getTables())
+    .filter(({ columns }) => columns.some(({ name }) => name === "fingerprint"))
+    .map(({ name }) => name);
+  assert.deepEqual(new Set(fingerprinted), new Set(CREATED));
+});
+
 test("versions name each group's role, and rise with every change that a phone shows", async () => {
   const { group, organizer, members, memberships } = await server.groupAt("purchased");
   const [, member] = members;
@@ -66,7 +75,8 @@ test("versions name each group's role, and rise with every change that a phone s
         slotId: slot.id,
       }),
     role: () => organizer.put(`${share}/co-organizer`),
-    butchering: () => organizer.post(`/groups/${group.id}/advance`, { to: "butchered", meatKg: 99 }),
+    butchering: () =>
+      organizer.post(`/groups/${group.id}/advance`, { to: "butchered", meatKg: 99 }),
     correction: () => organizer.patch(`/groups/${group.id}`, { meatKg: 90 }),
   };
   for (const [name, change] of Object.entries(changes)) {

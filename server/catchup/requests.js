@@ -3,7 +3,16 @@ import { DAY, idField, validate } from "#rules";
 const REMEMBERED_FOR = 60 * DAY;
 
 // A request that creates something leaves its id on that record.
-const CREATED = ["groups", "joins", "contributions", "refunds", "slots", "orders", "catalogItems"];
+export const CREATED = [
+  "groups",
+  "joins",
+  "contributions",
+  "refunds",
+  "moves",
+  "slots",
+  "orders",
+  "catalogItems",
+];
 
 /**
  * Notes the `Request-Id` of each write that succeeds, before it is answered. The note is not part
