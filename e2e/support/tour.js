@@ -15,6 +15,7 @@ function memberStops({ open, purchased, ready, joinable, rejected, item, order }
     ["Create group", "create-group", HOME, "Create"],
     ["Group detail", groupOf(open), HOME, /Sample Genna ox/],
     ["Timeline and details", `${groupOf(ready)}/about`, groupOf(ready), "Timeline and details"],
+    ["My share", `${groupOf(open)}/members/${open.memberships[1].id}`, groupOf(open), /^My share/],
     ["Group to join", groupOf(joinable), "discover", /Sample neighbours/],
     ["Agreement", `${groupOf(joinable)}/agreement`, groupOf(joinable), "Join"],
     ["Pay", `pay?${paying}`, groupOf(open), "Pay"],
@@ -63,6 +64,19 @@ function organizerStops(town) {
   ];
 }
 
+function namedMemberStops({ office }) {
+  const { id } = office.memberships[1];
+  const members = `${groupOf(office)}/members`;
+  const passOn = `${shareOf(office)}/pass-on`;
+  return [
+    ["Members", members, groupOf(office), /^All \d/],
+    ["Add by name", `${groupOf(office)}/add-members`, members, "Add by name"],
+    ["Named member", `${members}/${id}`, members, /Dawit/],
+    ["Pass on", passOn, `${members}/${id}`, "Pass the share on"],
+    ["Take a share", `share/${id}/${office.token}`, passOn, /^Give it to someone/],
+  ];
+}
+
 function operatorStops({ order }) {
   const tab = (name) => `operator?tab=${name}`;
   return [
@@ -91,6 +105,6 @@ const describe = ([name, path, from, tap]) => ({
  */
 export const tourOf = (town) => ({
   member: memberStops(town).map(describe),
-  organizer: organizerStops(town).map(describe),
+  organizer: [...organizerStops(town), ...namedMemberStops(town)].map(describe),
   operator: operatorStops(town).map(describe),
 });

@@ -49,7 +49,16 @@ async function addGroups(server, people) {
     shares: people.slice(2).map(() => 1),
     terms: { title: "Sample neighbours' ox", shareCount: size, deliveryFeeCents: 15_000 },
   });
-  return { open, funded, purchased, ready, joinable, rejected };
+
+  const named = Array.from({ length: Math.max(4, size - 1) }, (_, at) => NAMES[at % NAMES.length]);
+  const office = await server.groupAt("open", {
+    organizer,
+    members: named.map((name) => `${name} (sample)`),
+    shares: named.map(() => 1),
+    terms: { title: "Sample office ox", shareCount: named.length + 1 },
+  });
+  Object.assign(office, await organizer.post(`/memberships/${office.memberships[1].id}/offer`));
+  return { office, open, funded, purchased, ready, joinable, rejected };
 }
 
 async function addShop(server, operator, buyer) {
