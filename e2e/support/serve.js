@@ -4,7 +4,7 @@ import path from "node:path";
 import { ROOT } from "../../scripts/lib/files.js";
 import { startTestServer } from "../../server/testing/server.js";
 
-const WEB_DIR = path.resolve(ROOT, process.env.E2E_WEB_DIR ?? "mobile/dist");
+export const WEB_DIR = path.resolve(ROOT, process.env.E2E_WEB_DIR ?? "mobile/dist");
 
 /** A test server that also serves the web build, listening on loopback at its `url`. */
 export async function serveApp(options) {
