@@ -19,7 +19,7 @@ function groupCopies({ id, status, membershipId, runs }) {
   const from = (stage, ...addresses) => (hasReached(status, stage) ? addresses : []);
   const forMember = () => [
     ...from("funded", fulfilmentUrl(membershipId)),
-    ...from("butchered", allocationsUrl(id)),
+    ...from(runs ? "purchased" : "butchered", allocationsUrl(id)),
     billUrl({ membershipId }),
   ];
   return [

@@ -11,3 +11,5 @@ export const savePortionRequest = (membershipId, request) =>
 
 export const markPortionRequests = (id, marks) =>
   post(url("/groups/:id/portions/marks", { id }), { marks });
+
+export const drawGroupLots = (id, chance) => post(url("/groups/:id/lots", { id }), { chance });

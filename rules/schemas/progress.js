@@ -29,6 +29,9 @@ export const figureFields = {
   ...butcheringFields,
 };
 
+// When a step that waited on a phone was taken.
+const happenedAt = v.optional(field.instantField);
+
 export const advanceSchema = v.variant("to", [
   v.strictObject({
     to: v.literal("purchased"),
@@ -41,6 +44,7 @@ export const advanceSchema = v.variant("to", [
     ...butcheringFields,
     cutWeights: v.optional(butcheringFields.cutWeights, {}),
     ...cuttingFields,
+    happenedAt,
   }),
-  v.strictObject({ to: v.literal("ready"), meatKg: v.optional(field.kgField) }),
+  v.strictObject({ to: v.literal("ready"), meatKg: v.optional(field.kgField), happenedAt }),
 ]);

@@ -1,6 +1,7 @@
 import { asSystem, command } from "../db/command.js";
 import { updateRow } from "../db/rows.js";
 import { aboutGroup, aboutShare } from "../groups/about.js";
+import { timeOf } from "../groups/happened.js";
 import { lockMembership } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { changeCollection } from "../groups/standing.js";
@@ -29,12 +30,6 @@ async function completeIfSettled(tx, group) {
   if (fulfilments.filter(({ status }) => status !== "scheduled").length < members.length) return;
   await saveGroup(tx, group, { status: "completed", completedAt: tx.now });
   await announce(asSystem(tx), aboutGroup(group), "group_completed");
-}
-
-/** A phone's clock is believed only within what is possible. */
-function timeOf(tx, group, { happenedAt }) {
-  const time = Date.parse(happenedAt);
-  return time >= group.purchasedAt && time < tx.now ? time : tx.now;
 }
 
 /** A member who never booked gets a fulfilment with no slot. */

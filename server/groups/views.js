@@ -29,6 +29,7 @@ const SUMMARY = [
   "closesAt",
   "expiresAt",
   "slaughterAt",
+  "lotsDrawnAt",
 ];
 
 /** What any signed-in user may see of an open group, in a list or beside another resource. */

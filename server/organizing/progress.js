@@ -1,6 +1,7 @@
 import { STAGES, hasReached } from "#rules";
 import { asSystem, command } from "../db/command.js";
 import { aboutGroup, aboutShare } from "../groups/about.js";
+import { timeOf } from "../groups/happened.js";
 import { lockGroup } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { activeMembersOf } from "../groups/store.js";
@@ -41,7 +42,7 @@ export const advanceGroup = (ctx, id, body) =>
     if (hasReached(group.status, to) && Object.keys(figures).length === 0) return;
     if (group.status !== STAGES[STAGES.indexOf(to) - 1]) conflict("wrong_stage");
 
-    await saveFigures(tx, group, { ...figures, status: to, [`${to}At`]: tx.now });
+    await saveFigures(tx, group, { ...figures, status: to, [`${to}At`]: timeOf(tx, group, body) });
     await announce(tx, aboutGroup(group), `group_${to}`, figuresView(group));
     await ON_REACHING[to](tx, group, body);
     await shareOutPrices(tx, group, figures);

@@ -5,6 +5,7 @@ import { encode } from "../db/rows.js";
 import { aboutGroup } from "../groups/about.js";
 import { lockGroup } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
+import { saveGroup } from "../groups/store.js";
 import { announce } from "../history/announce.js";
 import { conflict, refuseField } from "../http/refusal.js";
 import { settleRequests } from "./changes.js";
@@ -70,8 +71,10 @@ export async function followRemainder(tx, group, membership) {
 /** Draws a locked group's lots, unless they are drawn. Gives the chance that had drawn them, if any. */
 export async function ensureLots(tx, group, chance = randomUUID()) {
   const layout = await layoutOf(tx.db, group);
-  if (layout.lots === null) await saveLayout(tx, group, drawLots(layout, chance));
-  return layout.lots;
+  if (layout.lots !== null) return layout.lots;
+  await saveLayout(tx, group, drawLots(layout, chance));
+  await saveGroup(tx, group, { lotsDrawnAt: tx.now });
+  return null;
 }
 
 /** Lots are drawn once. A phone that drew others must hear that its numbers do not stand. */

@@ -65,6 +65,7 @@ export default {
     recordRefunds: "Record refunds",
     recordPurchase: "Record the purchase",
     recordButchering: "Record the butchering",
+    divideMeat: "Divide the meat",
     markReady: "Mark as ready",
     handOver: "Hand over the meat",
     giveAddress: "Give my delivery address",
@@ -101,6 +102,7 @@ export default {
     recordRefunds_other: "{{count}} refunds are due",
     recordPurchase: "Every share is paid",
     recordButchering: "Enter the weight of the meat",
+    divideMeat: "One cut at a time, then the lots",
     markReady: "Tell members that they can collect",
     handOver: "Enter each member's code",
     giveAddress: "Your delivery has no address yet",
@@ -146,8 +148,6 @@ export default {
       "Its one extension is used. It is cancelled on {{when}}, and payments are then due back.",
     withdrew: "You withdrew from this group",
     released: "The organizer released your shares",
-    cutSheet: "The cut sheet is ready",
-    cutSheetHint: "What goes on each heap. It opens offline too.",
   },
   console: {
     title: "Organizer console",
@@ -336,8 +336,6 @@ export default {
     perShare: "For each share",
     overLiveWeight: "This is more than the live weight of {{kg}}. Check both figures.",
     butcheringNote: "This locks the members' preferences and shows each their heap.",
-    meatCorrectionNote:
-      "Every heap is worked out again, and members are told. Check any requests that you have marked.",
     slotsTitle: "Add times for pickup and delivery",
     slotsHint: "Members can book as soon as there are slots.",
     readyTitle: "Is the meat ready?",

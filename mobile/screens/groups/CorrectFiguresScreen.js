@@ -5,12 +5,12 @@ import Permitted from "../../components/pages/Permitted";
 import Screen from "../../components/pages/Screen";
 import { permissionsOf } from "../../hooks/usePermissions";
 import { useUser } from "../../hooks/useUser";
-import ButcheringForm from "./progress/ButcheringForm";
 import { CORRECTIONS } from "./progress/figures";
 import LiveWeightForm from "./progress/LiveWeightForm";
+import MeatCorrectionForm from "./progress/MeatCorrectionForm";
 import PurchaseForm from "./progress/PurchaseForm";
 
-const FORMS = { purchased: PurchaseForm, animal: LiveWeightForm, butchered: ButcheringForm };
+const FORMS = { purchased: PurchaseForm, animal: LiveWeightForm, butchered: MeatCorrectionForm };
 
 export default function CorrectFiguresScreen({ route }) {
   const { t } = useTranslation();

@@ -29,6 +29,7 @@ function candidates(group, can, now) {
     tasks?.pendingCount > 0 && "reviewPayments",
     own?.fulfilmentStatus === "missed" && "collect",
     (isCollecting(status) || own?.toFixCount > 0) && paying,
+    can("drawLots") && !group.lotsDrawnAt && "divideMeat",
     runs && RUNNING_STEPS[status],
     tasks?.refundsDueCount > 0 && "recordRefunds",
     // An organizer need not hold a share.

@@ -43,7 +43,7 @@ test.each([
   ["organizerWithPending", "reviewPayments"],
   ["organizerAt-funded", "recordPurchase"],
   ["organizerAt-purchased", "recordButchering"],
-  ["organizerAt-butchered", "markReady"],
+  ["organizerAt-butchered", "divideMeat"],
   ["organizerAt-ready", "handOver"],
   ["organizerAt-cancelled", "recordRefunds"],
 ])("the next step of %s is %s", (name, step) => {

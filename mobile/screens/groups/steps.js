@@ -27,7 +27,7 @@ export const STEPS = {
   recordRefunds: { icon: "arrow-undo-outline", route: ofGroup("Payments"), urgent: true },
   recordPurchase: { icon: "pricetag-outline", route: ofGroup("Progress") },
   recordButchering: { icon: "scale-outline", route: ofGroup("Progress") },
-  divideMeat: { icon: "pie-chart-outline", route: ofGroup("Allocation") },
+  divideMeat: { icon: "pie-chart-outline", route: ofGroup("Cutting") },
   markReady: { icon: "checkmark-circle-outline", route: ofGroup("Progress") },
   handOver: { icon: "people-outline", route: ofGroup("Slots") },
   matchMessages: { icon: "chatbubble-ellipses-outline", route: ofGroup("MatchMessages") },

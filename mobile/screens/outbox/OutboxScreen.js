@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { groupUrl } from "../../api/groups";
 import Button from "../../components/buttons/Button";
 import StatusPill from "../../components/display/StatusPill";
 import Text from "../../components/display/Text";
@@ -13,6 +14,7 @@ import { useOnline } from "../../hooks/useOnline";
 import { useSteps } from "../../hooks/useStep";
 import { isWaiting, useOutboxState } from "../../outbox/queue";
 import { dropStep, retryStep, sendWaiting } from "../../outbox/sender";
+import { cache } from "../../store/userData";
 import { errorText } from "../../utils/errorText";
 import { useFormat } from "../../utils/format";
 
@@ -84,6 +86,9 @@ function StepCard({ step, label, onOpen, onDrop }) {
   const format = useFormat();
   const online = useOnline();
   const state = stateOf(step);
+  // The server says only that the stage was wrong.
+  const group = cache.useValue(step.data.groupId && groupUrl(step.data.groupId))?.data;
+  const cancelled = step.refusal?.code === "wrong_stage" && group?.status === "cancelled";
   return (
     <Card gap="sm" testID={`step-${step.key}`}>
       <Text variant="strong">{label}</Text>
@@ -95,7 +100,7 @@ function StepCard({ step, label, onOpen, onDrop }) {
       </Row>
       {step.refusal && (
         <Text variant="small" color="errorText">
-          {errorText(t, step.refusal)}
+          {cancelled ? t("groups.progress.cancelled") : errorText(t, step.refusal)}
         </Text>
       )}
       {(state !== "waiting" || step.tried) && (

@@ -2,35 +2,24 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { groupPortionsUrl } from "../../api/portions";
-import IconButton from "../../components/buttons/IconButton";
+import Button from "../../components/buttons/Button";
 import Screen from "../../components/pages/Screen";
 import ScreenFrame from "../../components/pages/ScreenFrame";
 import UnderlineTabs from "../../components/tabs/UnderlineTabs";
 import { useResource } from "../../hooks/useResource";
-import { useFormat } from "../../utils/format";
-import { shareText } from "../../utils/share";
-import AmountsList from "./AmountsList";
-import ByCutList from "./ByCutList";
-import ByHeapList from "./ByHeapList";
-import DemandList from "./DemandList";
+import DemandList from "./requests/DemandList";
+import HeapList from "./heaps/HeapList";
 import NoSheet from "./NoSheet";
-import RequestsList from "./RequestsList";
+import RequestsList from "./requests/RequestsList";
+import SharePlanButton from "./cutting/SharePlanButton";
 import { isUnmarked } from "./sheetRows";
-import { sheetText } from "./sheetText";
 
-const VIEWS = {
-  amounts: AmountsList,
-  byCut: ByCutList,
-  byHeap: ByHeapList,
-  requests: RequestsList,
-};
-
-/** The organizer's view: demand until the butchering, then the cut sheet and its marks. */
-export default function AllocationScreen({ route }) {
+/** For those who run the group: demand until the butchering, then the heaps and the marks. */
+export default function AllocationScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const portions = useResource(groupPortionsUrl(route.params.groupId));
-  const [view, setView] = useState("amounts");
+  const { groupId } = route.params;
+  const portions = useResource(groupPortionsUrl(groupId));
+  const [view, setView] = useState("heaps");
   const { group, sheet } = portions.data ?? {};
 
   if (!group || group.status === "cancelled") {
@@ -38,22 +27,32 @@ export default function AllocationScreen({ route }) {
   }
   if (sheet.items.length === 0) return <DemandList portions={portions} />;
 
-  const List = VIEWS[view];
-  const tabs = Object.keys(VIEWS).map((value) => ({
-    value,
-    label: t(`portions.sheet.tabs.${value}`),
-    badge: value === "requests" ? sheet.items.filter(isUnmarked).length : 0,
-  }));
-  const share = () => shareText(sheetText({ group, sheet, byCut: view === "byCut", t, format }));
+  const tabs = [
+    { value: "heaps", label: t("portions.sheet.heaps") },
+    {
+      value: "requests",
+      label: t("portions.sheet.requests"),
+      badge: sheet.items.filter(isUnmarked).length,
+    },
+  ];
+  const toCutting = (
+    <Button
+      variant={sheet.lotsDrawn ? "secondary" : "primary"}
+      label={t("portions.cutting.open")}
+      onPress={() => navigation.navigate("Cutting", { groupId })}
+    />
+  );
 
   return (
     <ScreenFrame
-      headerRight={
-        <IconButton icon="share-social-outline" label={t("portions.sheet.share")} onPress={share} />
-      }
+      headerRight={<SharePlanButton portions={portions.data} />}
       top={<UnderlineTabs options={tabs} value={view} onChange={setView} />}
     >
-      <List portions={portions} />
+      {view === "heaps" ? (
+        <HeapList resource={portions} group={group} sheet={sheet} footer={toCutting} />
+      ) : (
+        <RequestsList portions={portions} />
+      )}
     </ScreenFrame>
   );
 }

@@ -4,9 +4,9 @@ import { Share } from "react-native";
 
 import { currentRoute, goOffline, renderScreen, settle } from "../../testing";
 import AllocationScreen from "./AllocationScreen";
-import CutWeightsFields from "./CutWeightsFields";
-import { readCutWeights, typedCutWeights } from "./cutWeightsText";
-import MyAllocationScreen from "./MyAllocationScreen";
+import CutWeightsFields from "./cutting/CutWeightsFields";
+import { readCutWeights, typedCutWeights } from "./cutting/cutWeightsText";
+import MyAllocationScreen from "./heaps/MyAllocationScreen";
 
 const MARK = "POST /groups/g1/portions/marks";
 const idOf = (heap) => `00000000-0000-4000-8000-00000000010${heap}`;

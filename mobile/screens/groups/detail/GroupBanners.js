@@ -45,21 +45,13 @@ function departure({ membership, status }, t) {
 }
 
 /** What the viewer must know before anything else. */
-export default function GroupBanners({ group, can, now, act }) {
+export default function GroupBanners({ group, can, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const banners = [
     group.cancelledBy && cancellation(group, t),
     deadline(group, can, now, t, format),
     departure(group, t),
-    can("runGroup") &&
-      group.status === "butchered" && {
-        tone: "success",
-        icon: "pie-chart-outline",
-        title: t("groups.banner.cutSheet"),
-        message: t("groups.banner.cutSheetHint"),
-        onPress: () => act("divideMeat"),
-      },
   ];
   return banners.filter(Boolean).map((banner) => <Banner key={banner.title} {...banner} />);
 }

@@ -1,89 +1,107 @@
-import { cutWeights, readKg, toHundredths } from "@kircha/rules";
+import { CUT_BY, estimateMeat, toHundredths, toKg, YIELD_PERCENT } from "@kircha/rules";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import AmountField from "../../../components/fields/AmountField";
+import { groupPortionsUrl } from "../../../api/portions";
 import Banner from "../../../components/feedback/Banner";
-import FormControl from "../../../components/fields/FormControl";
-import FormField from "../../../components/fields/FormField";
+import OptionList from "../../../components/fields/OptionList";
+import SwitchRow from "../../../components/fields/SwitchRow";
+import Card from "../../../components/layout/Card";
+import Divider from "../../../components/layout/Divider";
 import FormScreen from "../../../components/pages/FormScreen";
+import { useResource } from "../../../hooks/useResource";
 import { useFormat } from "../../../utils/format";
-import { readApiKg } from "../../../utils/readers";
-import CutWeightsFields from "../../portions/CutWeightsFields";
-import { readCutWeights, readTypedWeights, typedCutWeights } from "../../portions/cutWeightsText";
-import { kgText } from "./figures";
+import { takeButchering } from "../../portions/steps";
+import MeatFields, { meatOptions, meatRows } from "./MeatFields";
 import RecordedFigures from "./RecordedFigures";
 import StageSteps from "./StageSteps";
 import { useStageForm } from "./useStageForm";
 
-function cutWeightsProblem(animal, { meatKg, cutWeights: typed }) {
-  const { error } = readCutWeights(typed);
-  if (error) return { code: error };
-  return (
-    meatKg > 0 && cutWeights(animal, toHundredths(meatKg), readTypedWeights(typed).weights).problem
-  );
-}
+const hasNoScale = ({ cutBy, noScale }) => cutBy === "pieces" && noScale;
 
-export default function ButcheringForm({ resource, correcting }) {
+export default function ButcheringForm({ resource }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const group = resource.data;
-  const form = useStageForm(group, "butchered", correcting, {
-    initial: { meatKg: kgText(group.meatKg), cutWeights: typedCutWeights(group.cutWeights) },
-    read: { meatKg: readApiKg },
-    toInput: (values) => ({ ...values, cutWeights: readCutWeights(values.cutWeights).value }),
-    check: (values) => ({ cutWeights: cutWeightsProblem(group.animal, values) }),
-  });
+  const portions = useResource(groupPortionsUrl(group.id));
+  // Before the purchase the members could still change.
+  const hasRequests = portions.data?.group.status === "purchased";
+  const estimate = estimateMeat(group.animal, toHundredths(group.liveWeightKg));
 
-  const meat = readKg(form.values.meatKg).value;
-  const perShare = (weight) => format.kg(Math.floor(weight / group.shareCount));
-  const label = t(correcting ? "groups.progress.saveCorrection" : "groups.step.recordButchering");
-  const review = ({ meatKg, cutWeights: weighed }) => ({
+  const weighed = meatOptions(group);
+  const form = useStageForm(group, "butchered", false, {
+    initial: { cutBy: "pieces", noScale: false, meatKg: "", cutWeights: {} },
+    toInput: (values) => ({
+      cutBy: values.cutBy,
+      ...(hasNoScale(values)
+        ? { meatKg: toKg(estimate), meatEstimated: true }
+        : weighed.toInput(values)),
+    }),
+    check: (values) => (hasNoScale(values) ? {} : weighed.check(values)),
+    step: (input) => takeButchering(portions.data, input),
+    onDone: () => navigation.replace("Cutting", { groupId: group.id }),
+  });
+  const { cutBy, noScale } = form.values;
+
+  const label = t("groups.step.recordButchering");
+  const review = (input) => ({
     title: label,
-    message: t(
-      correcting ? "groups.progress.meatCorrectionNote" : "groups.progress.butcheringNote",
-    ),
+    message: t("groups.progress.butcheringNote"),
     rows: [
-      { label: t("groups.progress.meat"), value: format.apiKg(meatKg) },
-      { label: t("groups.progress.perShare"), value: perShare(toHundredths(meatKg)) },
-      ...Object.entries(weighed).map(([id, kg]) => ({
-        label: t(`portions.cut.${id}`),
-        value: format.apiKg(kg),
-      })),
+      { label: t("portions.butchering.divided"), value: t(`portions.butchering.${input.cutBy}`) },
+      ...meatRows(group, input, t, format),
     ],
   });
 
   return (
-    <FormScreen form={form} resource={resource} submitLabel={label} review={review}>
-      {!correcting && <StageSteps group={group} />}
-      <FormField
-        form={form}
-        name="meatKg"
-        as={AmountField}
-        // The cuts may have been refused only because this weight was wrong.
-        onChangeText={(meatKg) => form.update({ meatKg, cutWeights: form.values.cutWeights })}
-        unit={format.words.kg}
-        label={t("groups.progress.meat")}
-        hint={
-          meat > 0
-            ? t("groups.progress.eachShare", { kg: perShare(meat) })
-            : t("groups.progress.meatHint")
-        }
-      />
-      {meat > toHundredths(group.liveWeightKg) && (
+    <FormScreen
+      form={form}
+      resource={resource}
+      submitLabel={label}
+      review={review}
+      disabled={!hasRequests}
+      footer={
+        !hasRequests &&
+        portions.error && <Banner message={t("portions.butchering.needsRequests")} />
+      }
+    >
+      <StageSteps group={group} />
+      <Card gap="sm">
+        <OptionList
+          label={t("portions.butchering.divided")}
+          value={cutBy}
+          onChoose={(chosen) => form.set("cutBy", chosen)}
+          options={CUT_BY.map((value) => ({
+            value,
+            label: t(`portions.butchering.${value}`),
+            subtitle: t(`portions.butchering.${value}Hint`),
+          }))}
+        />
+        {cutBy === "pieces" && (
+          <>
+            <Divider />
+            <SwitchRow
+              label={t("portions.butchering.noScale")}
+              value={noScale}
+              onChange={(on) => form.set("noScale", on)}
+            />
+          </>
+        )}
+      </Card>
+      {hasNoScale(form.values) ? (
         <Banner
-          message={t("groups.progress.overLiveWeight", { kg: format.apiKg(group.liveWeightKg) })}
+          tone="info"
+          title={t("portions.butchering.estimate", {
+            meat: format.kg(estimate),
+            each: format.kg(Math.floor(estimate / group.shareCount)),
+          })}
+          message={t("portions.butchering.estimateHint", { percent: YIELD_PERCENT[group.animal] })}
         />
+      ) : (
+        <MeatFields form={form} group={group} />
       )}
-      <FormControl form={form} name="cutWeights">
-        <CutWeightsFields
-          animal={group.animal}
-          meatKgText={form.values.meatKg}
-          value={form.values.cutWeights}
-          onChange={(typed) => form.set("cutWeights", typed)}
-          error={form.errorFor("cutWeights")}
-        />
-      </FormControl>
-      {!correcting && <RecordedFigures group={group} />}
+      <RecordedFigures group={group} />
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "../../../components/feedback/Banner";
 import FormScreen from "../../../components/pages/FormScreen";
+import { takeReady } from "../../portions/steps";
 import RecordedFigures from "./RecordedFigures";
 import StageSteps from "./StageSteps";
 import { useStageForm } from "./useStageForm";
@@ -11,10 +12,15 @@ export default function ReadyForm({ resource }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const group = resource.data;
-  const form = useStageForm(group, "ready", false, { initial: {} });
+  const form = useStageForm(group, "ready", false, { initial: {}, step: () => takeReady(group) });
   const review = () => ({
     title: t("groups.progress.readyTitle"),
-    message: t("groups.progress.readyMessage"),
+    message: [
+      t("groups.progress.readyMessage"),
+      !group.lotsDrawnAt && t("portions.butchering.drawsLots"),
+    ]
+      .filter(Boolean)
+      .join(" "),
   });
   return (
     <FormScreen

@@ -35,7 +35,10 @@ export default function RecordedFigures({ group }) {
     <>
       {hasReached(group.status, "butchered") &&
         part("butchered", [
-          { label: t("groups.progress.meat"), value: format.apiKg(group.meatKg) },
+          {
+            label: t("groups.progress.meat"),
+            value: format.apiKg(group.meatKg, group.meatEstimated),
+          },
         ])}
       {part("purchased", settlementRows(group.settlement, t, format))}
       {part("animal", [

@@ -4,23 +4,33 @@ import { useTranslation } from "react-i18next";
 
 import { advanceGroup, editGroup } from "../../../api/groups";
 import { useForm } from "../../../hooks/useForm";
+import { showToast } from "../../../utils/toast";
 
-/** A form that takes the group to `stage`, or with `correcting` mends what was recorded there. */
+/**
+ * A form that takes the group to `stage`, or with `correcting` mends what was recorded there.
+ * With `step(input)` it goes through the outbox, and needs no signal.
+ */
 export function useStageForm(
   group,
   stage,
   correcting,
-  { toInput = (values) => values, ...options },
+  { toInput = (values) => values, step, onDone, ...options },
 ) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const done = t(`groups.progress.done.${stage}`);
   const recording = {
     draft: `${stage}:${group.id}`,
     toInput: (values) => ({ to: stage, ...toInput(values) }),
     schema: advanceSchema,
-    submit: (input) => advanceGroup(group.id, input),
-    success: t(`groups.progress.done.${stage}`),
-    onSuccess: () => navigation.popTo("GroupDetail", { groupId: group.id }),
+    offline: Boolean(step),
+    submit: step ?? ((input) => advanceGroup(group.id, input)),
+    arrivedText: () => done,
+    onSuccess(result) {
+      showToast(result?.waiting ? t("portions.step.kept") : done);
+      if (onDone) onDone();
+      else navigation.popTo("GroupDetail", { groupId: group.id });
+    },
   };
   const correction = {
     draft: `correct-${stage}:${group.id}`,

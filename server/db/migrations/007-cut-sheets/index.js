@@ -23,6 +23,8 @@ async function membersOf(db, groupId) {
 export async function cutSheets(db, { key, integer, tableSuffix }) {
   const statements = [
     `alter table groups add column "meatEstimated" ${integer} not null default 0`,
+    `alter table groups add column "lotsDrawnAt" ${integer}`,
+    `update groups set "lotsDrawnAt" = "butcheredAt"`,
     `alter table "portionRequests" add column version ${integer} not null default 0`,
     `alter table "portionRequests" add column "tooLate" text`,
     `create table "earlierRequests" (
