@@ -33,16 +33,17 @@ export const LIMITS = {
 
   // Sizes, refused with 413
   jsonBytes: 1 * MB,
+  jsonValues: 10_000,
   namedValues: 50,
   receiptBytes: 16 * MB,
   receiptPixels: 64_000_000,
   receiptSide: 20_000,
-  receiptScans: 100,
-  receiptDecodingBytes: 100 * MB,
+  receiptDecodingBytes: 75 * MB,
+  receiptDecodingTime: 15_000,
 
   // Work in flight in one process
   uploadsAtOnce: 48,
-  bytesInTransit: 24 * MB,
+  bytesInTransit: 16 * MB,
 
   // Messages to a closed app, which wait for the next day
   messagesADayForAMember: 5,

@@ -18,7 +18,7 @@ import { identifyCallers } from "./http/callers.js";
 import { serveAppLinks } from "./http/app-links.js";
 import { handleError } from "./http/errors.js";
 import { registerOpenApi } from "./http/openapi.js";
-import { notFound } from "./http/refusal.js";
+import { Refusal, notFound } from "./http/refusal.js";
 import { addRoutes } from "./http/routes.js";
 import { boundBytesInTransit } from "./http/transit.js";
 import { createUploads } from "./http/uploads.js";
@@ -79,9 +79,14 @@ async function registerPlugins(app, { tokens, rateLimitPerMinute, corsOrigins })
 
   // Clients often label a POST as JSON even when it has no body.
   const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, text, done) =>
-    text === "" ? done(null, {}) : parseJson(request, text, done),
-  );
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, text, done) => {
+    if (text === "") return done(null, {});
+    // A megabyte of tiny values takes many times as long to parse as one of text.
+    const most = LIMITS.jsonValues;
+    if (text.length > most && text.split(/[[{,]/, most + 1).length > most)
+      return done(new Refusal(413, "too_large"));
+    parseJson(request, text, done);
+  });
 }
 
 /** The whole server, not yet listening. `now` is its clock, in epoch milliseconds. */

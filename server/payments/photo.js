@@ -1,65 +1,58 @@
-import { LIMITS } from "#rules";
+import { fork } from "node:child_process";
+import { LIMITS, MINUTE } from "#rules";
 import { refuse, refuseField } from "../http/refusal.js";
 
-const STORED_SIDE = 2000;
-const START_OF_SCAN = Buffer.from([0xff, 0xda]);
-// About how many rows are held while a picture that is read row by row is shrunk.
-const ROWS_HELD = 1000;
+// Photos are decoded one at a time, in a process of their own. Inside the server, the memory that
+// decoding frees would never go back to the system, and a decoder that hangs could not be stopped.
 
-let loading;
+let decoder = null;
+let idleTimer;
+let lastTurn = Promise.resolve();
 
-/** Loaded on first use, since it is the server's largest library. */
-const loadSharp = () =>
-  (loading ??= import("sharp").then(({ default: sharp }) => {
-    sharp.cache(false);
-    sharp.concurrency(1);
-    sharp.block({ operation: ["VipsForeignLoad"] });
-    sharp.unblock({
-      operation: ["Jpeg", "Png", "Webp"].map((kind) => `VipsForeignLoad${kind}Buffer`),
-    });
-    return sharp;
-  }));
-
-/** The memory that decoding takes, which has little to do with the size of the file. */
-function bytesToDecode({ format, width, height, channels, depth, isProgressive }) {
-  const isHeldWhole = isProgressive || format === "webp";
-  // A progressive JPEG is held as coefficients, and a WebP beside a copy: two bytes a sample.
-  const sampleBytes = depth === "uchar" && format === "png" ? 1 : 2;
-  return width * (isHeldWhole ? height : ROWS_HELD) * channels * sampleBytes;
+function startDecoder() {
+  const child = fork(new URL("./photo-process.js", import.meta.url), {
+    execArgv: [],
+    serialization: "advanced",
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+    // With these, glibc gives large blocks back as soon as they are freed.
+    env: { ...process.env, MALLOC_ARENA_MAX: "1", MALLOC_MMAP_THRESHOLD_: "131072" },
+  });
+  const forget = () => decoder === child && (decoder = null);
+  child.on("error", forget).on("exit", forget);
+  child.unref();
+  child.channel?.unref();
+  return child;
 }
 
-/** Each scan of a progressive JPEG is a pass over the whole picture, and may be a few bytes long. */
-function hasTooManyScans(bytes) {
-  for (let scans = 0, at = -1; scans <= LIMITS.receiptScans; scans += 1) {
-    at = bytes.indexOf(START_OF_SCAN, at + 1);
-    if (at < 0) return false;
-  }
-  return true;
+function stopDecoder() {
+  decoder?.kill("SIGKILL");
+  decoder = null;
 }
 
-function isTooLarge(bytes, header) {
-  const { format, width, height, isProgressive } = header;
-  return (
-    width * height > LIMITS.receiptPixels ||
-    Math.max(width, height) > LIMITS.receiptSide ||
-    bytesToDecode(header) > LIMITS.receiptDecodingBytes ||
-    (format === "jpeg" && isProgressive && hasTooManyScans(bytes))
-  );
+function decode(file) {
+  clearTimeout(idleTimer);
+  const child = (decoder ??= startDecoder());
+  return new Promise((resolve) => {
+    function finish(answer) {
+      clearTimeout(timer);
+      child.off("message", finish).off("exit", lost).off("error", lost);
+      idleTimer = setTimeout(stopDecoder, MINUTE).unref();
+      resolve(answer);
+    }
+    const lost = () => finish({ error: "busy" });
+    const timer = setTimeout(() => {
+      stopDecoder();
+      finish({ error: "too_large" });
+    }, LIMITS.receiptDecodingTime);
+    child.on("message", finish).on("exit", lost).on("error", lost).send(file);
+  });
 }
 
-const notAnImage = () => refuseField("receipt", "not_an_image");
-
-/** A small upright JPEG. Encoding anew drops all metadata, the photo's location included. */
-export async function cleanPhoto(bytes) {
-  if (bytes.length === 0) notAnImage();
-  const sharp = await loadSharp();
-  const photo = sharp(bytes, { limitInputPixels: false, failOn: "error" });
-  if (isTooLarge(bytes, await photo.metadata().catch(notAnImage))) refuse(413, "too_large");
-  return photo
-    .autoOrient()
-    .resize(STORED_SIDE, STORED_SIDE, { fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    .jpeg({ quality: 70 })
-    .toBuffer()
-    .catch(notAnImage);
+/** The photo in `file` as it is stored: a small, upright JPEG with no metadata. */
+export async function cleanPhoto(file) {
+  const turn = lastTurn.then(() => decode(file));
+  lastTurn = Promise.allSettled([turn]).then(() => {});
+  const { image, error } = await turn;
+  if (error === "not_an_image") refuseField("receipt", error);
+  return image ?? refuse(error === "busy" ? 503 : 413, error);
 }

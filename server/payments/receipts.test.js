@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
+import { LIMITS } from "#rules";
 import { has, refused, useServer } from "../testing/suite.js";
 import { multipart, picture } from "../testing/uploads.js";
 
@@ -8,11 +9,11 @@ const server = useServer();
 
 async function scene() {
   const { organizer, members, memberships } = await server.groupAt("open");
-  const claim = await server.pay(members[1], memberships[1]);
-  const url = `/contributions/${claim.id}/receipt`;
+  const payment = await server.pay(members[1], memberships[1]);
+  const url = `/contributions/${payment.id}/receipt`;
   const attach = async (bytes, field) =>
     members[1].try.post(url, ...(await multipart(bytes, field)));
-  return { organizer, member: members[1], claim, url, attach };
+  return { organizer, member: members[1], payment, url, attach };
 }
 
 test("a 12 MB sideways photo is kept small, upright and without its metadata", async () => {
@@ -34,7 +35,7 @@ test("a 12 MB sideways photo is kept small, upright and without its metadata", a
 });
 
 test("what is no photo, or is too large, is refused and the payment stands", async () => {
-  const { member, claim, url, attach } = await scene();
+  const { member, payment, url, attach } = await scene();
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
   for (const bytes of [svg, "not an image", "", "\0\0\0\x18ftypheic\0\0\0\0mif1heic"])
     await refused(attach(bytes), 400, "not_an_image");
@@ -51,14 +52,45 @@ test("what is no photo, or is too large, is refused and the payment stands", asy
     400,
     "required",
   );
-  has(await member.get(`/contributions/${claim.id}`), { status: "pending", receiptUrl: null });
+  has(await member.get(`/contributions/${payment.id}`), { status: "pending", receiptUrl: null });
   has(await attach(await picture().png().toBuffer()), { status: 200 });
 });
 
 test("a photo can arrive after the confirmation, but not replace the one it rests on", async () => {
-  const { organizer, claim, attach } = await scene();
-  await server.confirm(organizer, claim);
+  const { organizer, payment, attach } = await scene();
+  await server.confirm(organizer, payment);
   const photo = await picture().jpeg().toBuffer();
   for (let tries = 0; tries < 2; tries += 1) has(await attach(photo), { status: 200 });
   await refused(attach(await picture(50).jpeg().toBuffer()), 409, "already_decided");
+});
+
+test("a small file that would take much memory is refused by its header", async () => {
+  const { attach } = await scene();
+  // The header of a small picture is made to payment a large one.
+  const jpeg = await picture().jpeg({ progressive: true }).toBuffer();
+  const huge = Buffer.from(jpeg);
+  const size = jpeg.indexOf(Buffer.from([0xff, 0xc2])) + 5;
+  for (const at of [size, size + 2]) huge.writeUInt16BE(8000, at);
+  const thin = await picture(30_000, 1).png().toBuffer();
+  for (const bytes of [huge, thin]) await refused(attach(bytes), 413, "too_large");
+
+  const cameras = await picture(4032, 3024).jpeg({ progressive: true }).toBuffer();
+  has(await attach(cameras), { status: 200 });
+});
+
+test("a payment that was taken back takes no photo", async () => {
+  const { member, payment, attach } = await scene();
+  await member.post(`/contributions/${payment.id}/retract`);
+  await refused(attach(await picture().jpeg().toBuffer()), 409, "claim_retracted");
+});
+
+test("a photo that takes too long is given up on, and the next is taken", async (t) => {
+  const { attach } = await scene();
+  const photo = await picture(3000, 3000).png().toBuffer();
+  const { receiptDecodingTime } = LIMITS;
+  t.after(() => Object.assign(LIMITS, { receiptDecodingTime }));
+  LIMITS.receiptDecodingTime = 1;
+  await refused(attach(photo), 413, "too_large");
+  LIMITS.receiptDecodingTime = receiptDecodingTime;
+  has(await attach(photo), { status: 200 });
 });
