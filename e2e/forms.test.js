@@ -115,7 +115,7 @@ e2e("a photo follows its lost report or correction by itself", async ({ server, 
 
   server.clock.advance(1000);
   await app.goto(minePath);
-  await app.tap("Correct");
+  await app.tap("Edit");
   await app.fill("Amount", "4000");
   await sendAndRestart("Resubmit", `/contributions/${first.id}/resubmit`);
   await until(async () => (await payment()).receiptUrl !== first.receiptUrl, "the second photo");

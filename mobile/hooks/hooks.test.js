@@ -2,11 +2,12 @@ import { readBirr } from "@kircha/rules";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ScrollView, View } from "react-native";
 
-import { post } from "../api/client";
+import { forgetTokens, post, send } from "../api/client";
 import FormField from "../components/fields/FormField";
 import FormScreen from "../components/pages/FormScreen";
 import ListScreen from "../components/pages/ListScreen";
 import Text from "../components/display/Text";
+import { endSession } from "../store/session";
 import { refreshVisible } from "../store/visible";
 import { NO_REPLY, refusal, renderScreen, settle, toasts } from "../testing";
 import { useForm } from "./useForm";
@@ -74,6 +75,29 @@ describe("a form", () => {
     type("5");
     await press("Send");
     expect(after.sent("POST /things")[1].id).not.toBe(sent.id);
+  });
+
+  test("that is changed after a lost reply still goes while nobody is signed in", async () => {
+    function ContactScreen() {
+      const form = useForm({
+        creates: true,
+        submit: (data) => send({ method: "post", url: "/auth/things", data }),
+      });
+      return (
+        <FormScreen form={form} submitLabel="Send">
+          <FormField form={form} name="amount" label="Amount" />
+        </FormScreen>
+      );
+    }
+    const server = await renderScreen(ContactScreen, {
+      replies: { "POST /auth/things": NO_REPLY },
+    });
+    await act(() => Promise.all([endSession(), forgetTokens()]));
+    for (const text of ["1", "2"]) {
+      type(text);
+      await press("Send");
+    }
+    expect(server.sent("POST /auth/things").map(({ amount }) => amount)).toEqual(["1", "2"]);
   });
 
   test("ignores a second tap while the first is out", async () => {

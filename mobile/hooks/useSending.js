@@ -21,6 +21,9 @@ export function useSending(draft, options) {
   // The request that this visit last sent, for as long as Retry would send it again.
   const unanswered = useRef(null);
 
+  // An edit that was changed again simply replaces whatever came of its first attempt.
+  const isInDoubt = () => Boolean(draft.read()?.[creates ? "id" : "sent"]);
+
   function arrived(found) {
     unanswered.current = null;
     if (creates || !found.changed) setEarlier(found);
@@ -31,8 +34,8 @@ export function useSending(draft, options) {
     // The outbox looks after its own steps.
     if (options.offline) return options.submit(request.input);
     const isRetry = request === unanswered.current;
-    const found = !isRetry && draft.read()?.id && (await findOut(draft));
-    if (found && (creates || !found.changed)) {
+    const found = !isRetry && isInDoubt() && (await findOut(draft));
+    if (found) {
       arrived(found);
       throw ARRIVED;
     }
@@ -55,7 +58,11 @@ export function useSending(draft, options) {
         ? options.submit({ ...input, id })
         : sendAs(id, () => options.submit(input)));
     } catch (error) {
-      if (error.retryable) throw error;
+      if (error.retryable) {
+        // Written again, since the server may have been asked while the request was out.
+        if (draft.read()) draft.write({ ...draft.read() });
+        throw error;
+      }
       // A second attempt is often refused by the very state that the first one made.
       const reused = error.code === "id_reused";
       const saved = reused || (inDoubt && !creates && (await wasSaved(id)));
@@ -88,7 +95,7 @@ export function useSending(draft, options) {
 
   // What failed on this visit has its Retry. What an earlier visit left is looked into at once.
   const lookIntoLost = useEffectEvent(() => {
-    if (action.busy || action.failure || !draft.read()?.id) return;
+    if (action.busy || action.failure || !isInDoubt()) return;
     findOut(draft).then(
       (found) => found && arrived(found),
       () => {},

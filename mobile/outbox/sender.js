@@ -49,8 +49,8 @@ async function deliver(step) {
     if (result && typeof result === "string") throw new ApiError({ code: "unexpected" });
     return result;
   } catch (error) {
-    // The first attempt may still have been under way when the server was asked.
-    if (step.tried && isRefusal(error) && (await wasSaved(step.id))) return undefined;
+    // An earlier attempt may have been under way just now, perhaps from another tab of a browser.
+    if (!isWatched && isRefusal(error) && (await wasSaved(step.id))) return undefined;
     throw error;
   }
 }

@@ -5,13 +5,15 @@ import { showToast } from "../utils/toast";
 import { useConnection } from "./connection";
 import { queueFormPhoto } from "./receipts";
 import { drafts } from "./userData";
-import { refreshVisible } from "./visible";
+import { refreshVisible, whileVisible } from "./visible";
 
 // A draft with an `id` made a request that was never answered. See hooks/useDraft.js.
 
 const TOAST_MS = 6000;
 const openKeys = new Set();
 const asking = new Map();
+// The drafts that the server has answered about. One that is written again is asked about again.
+const answered = new WeakSet();
 let watching = false;
 
 const savedDraft = (key) => ({
@@ -55,7 +57,11 @@ export function findOut(draft) {
 function findOutAll() {
   if (!watching || !useConnection.getState().online) return;
   for (const [key, draft] of Object.entries(drafts.all())) {
-    if (draft?.sent && !openKeys.has(key)) findOut(savedDraft(key)).catch(() => {});
+    if (!draft?.sent || answered.has(draft) || openKeys.has(key)) continue;
+    findOut(savedDraft(key)).then(
+      () => answered.add(draft),
+      () => {},
+    );
   }
 }
 
@@ -68,11 +74,11 @@ export function holdDraft(key) {
   };
 }
 
-/** Looks into unanswered requests now, and on every reconnection. Returns what stops it. */
+/** Looks into unanswered requests now, and with every reload. Returns what stops it. */
 export function watchLostRequests() {
   watching = true;
   findOutAll();
-  const unsubscribe = useConnection.subscribe((now, before) => !before.online && findOutAll());
+  const unsubscribe = whileVisible(findOutAll);
   return () => {
     watching = false;
     unsubscribe();

@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { colors, radius, space } from "../../theme";
 import Button from "../buttons/Button";
+import Text from "../display/Text";
 import Row from "../layout/Row";
 import Banner from "./Banner";
 
@@ -19,13 +22,32 @@ export default function DraftBanner({ form }) {
     );
   }
   if (!form.unsaved || form.busy || form.error) return null;
-  const offered = form.unsaved === "offered";
+  if (form.unsaved === "offered") {
+    return (
+      <Banner icon="create-outline" message={t("common.draft.offered")}>
+        <Row gap="sm" wrap>
+          {button("resume", () => form.resume())}
+          {button("discard", () => form.reset())}
+        </Row>
+      </Banner>
+    );
+  }
+  // One line, since it stays above the keyboard.
   return (
-    <Banner icon="create-outline" message={t(`common.draft.${form.unsaved}`)}>
-      <Row gap="sm" wrap>
-        {offered && button("resume", () => form.resume())}
-        {button(offered ? "discard" : "undo", () => form.reset())}
-      </Row>
-    </Banner>
+    <Row gap="sm" style={styles.line}>
+      <Text variant="label" color="warningText" style={styles.text}>
+        {t("common.draft.restored")}
+      </Text>
+      <Button compact variant="quiet" label={t("common.draft.undo")} onPress={() => form.reset()} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    paddingLeft: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.warningSoft,
+  },
+  text: { flex: 1 },
+});
