@@ -1,3 +1,5 @@
+import { Socket } from "node:net";
+
 // Smaller replies fit in the system's own buffer for the socket.
 const SMALLEST_COUNTED_REPLY = 32 * 1024;
 // What a piece of a body costs besides its bytes.
@@ -19,7 +21,8 @@ export function boundBytesInTransit(app, maxBytes) {
   /** Counts what `stream` holds until it closes. Returns the function that adds to that. */
   function hold(stream, socket) {
     const held = { socket, bytes: 0 };
-    holds.add(held);
+    // An injected request has no connection, and never closes.
+    if (socket instanceof Socket) holds.add(held);
     stream.once("close", () => release(held));
     return (bytes) => {
       if (!holds.has(held)) return;
