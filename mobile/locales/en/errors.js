@@ -2,8 +2,6 @@ import { ERROR_TEXT } from "@kircha/rules";
 
 export default {
   ...ERROR_TEXT,
-  id_reused:
-    "Your earlier attempt was saved, with the details that it had then. Check it before you send this as a new one.",
   keystore: "This phone could not read your sign-in just now. Try again, or restart the phone.",
   network: "The server could not be reached. Check your connection and try again.",
   timeout: "The server did not answer in time. Try again.",
