@@ -78,10 +78,10 @@ e2e(
     await app.tap("Edit group");
     await app.fill("Target price", "40,000");
     await app.fill("telebirr phone number", "0900000009");
-    const share = await server.join(abel, group);
     await app.tap("Save");
     await app.see("Was: 0900000000");
     await app.shot("edit-accounts");
+    const share = await server.join(abel, group);
     await app.tap("Change the accounts");
     await app.enabled("Drop my change to: Target price");
     await app.tap("Save");
@@ -98,9 +98,10 @@ e2e(
     await app.fill("Agreement text", "Sample agreement: bring a bag.");
     await app.tap("The members added by name have heard this change");
     await app.shot("edit-heard");
+    await app.tap("Save");
+    await app.enabled("Publish");
     for (const bill of [share, named])
       await server.pay(sara, bill, { method: "cash", reference: undefined });
-    await app.tap("Save");
     await app.tap("Publish");
     await app.see("The agreement cannot change once the group is funded.");
     await app.enabled("Drop my change to: Agreement text");

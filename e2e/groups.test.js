@@ -32,9 +32,10 @@ async function openAgreement({ server, open }, terms) {
 e2e(
   "acceptance check 1: both of Home's tabs start empty, with Create",
   async ({ server, open }) => {
-    const app = await open(await server.signIn("Sample Abel"));
+    const app = await open(await server.signIn("Sample Abel"), { notices: null });
     await app.see(EMPTY);
     await app.enabled("Create");
+    assert.ok(await isInView(app.control("Create")));
     await app.checkAccess();
     await app.tap("Discover");
     await app.see("open in Addis Ababa");
