@@ -39,7 +39,7 @@ e2e("a newcomer signs in by phone, and a restart stays signed in", async ({ serv
   await app.tap("Continue");
   await app.see("Fill this in.");
   await introduce(app, "Sample Abel");
-  await app.tap("Keep on");
+  await app.see("No groups yet");
 
   await app.restart();
   await app.tap("Profile");

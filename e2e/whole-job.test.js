@@ -12,7 +12,7 @@ async function signUp({ server, open }, name, phone) {
   await app.tap(/^City/);
   await app.tap(/^Addis Ababa/);
   await app.tap("Continue");
-  await app.tap("Keep on");
+  await app.see("No groups yet");
   return app;
 }
 
