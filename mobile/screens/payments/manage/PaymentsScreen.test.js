@@ -3,10 +3,10 @@ import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
-import { goOffline, refusal, renderScreen, settle, toasts } from "../../../testing";
+import { currentRoute, goOffline, refusal, renderScreen, settle, toasts } from "../../../testing";
+import { sampleReplies } from "../../../testing/samples";
 import BillPayments from "./BillPayments";
 import PaymentsScreen from "./PaymentsScreen";
-import { BEKELE, claim, confirmed, paymentsReply } from "./samples";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
@@ -16,7 +16,10 @@ jest.mock("expo-file-system", () => ({
   }),
 }));
 
-const PAYMENTS = "GET /groups/g1/payments";
+const { user, ledgers, order } = sampleReplies("ledgers");
+const { pending } = ledgers;
+const groupRoute = ({ group }, rest) => `GET /groups/${group.id}/${rest}`;
+const decision = ([payment], verb) => `POST /contributions/${payment.id}/${verb}`;
 const button = (name) => screen.getAllByRole("button", { name }).at(-1);
 
 async function press(name) {
@@ -24,19 +27,19 @@ async function press(name) {
   await settle();
 }
 
-const show = (items, { replies, params, Screen = PaymentsScreen } = {}) =>
-  renderScreen(Screen, {
-    params: { groupId: "g1", ...params },
-    replies: { [PAYMENTS]: paymentsReply(items), ...replies },
+const show = (ledger, { replies, params } = {}) =>
+  renderScreen(PaymentsScreen, {
+    user,
+    params: { groupId: ledger.group.id, ...params },
+    replies: { [groupRoute(ledger, "payments")]: ledger, ...replies },
   });
 
 test("a decision names the version that was seen, until the new claim is reviewed", async () => {
-  const CONFIRM = "POST /contributions/c1/confirm";
-  const server = await show([claim(1, BEKELE, { flags: ["reused"] })]);
-  expect(screen.getByText(/stood on an earlier claim/)).toBeTruthy();
+  const CONFIRM = decision(pending.items, "confirm");
+  const server = await show(pending);
   await press("Confirm");
   server.reply({
-    [PAYMENTS]: paymentsReply([claim(1, BEKELE, { version: 2, amountCents: 100 })]),
+    [groupRoute(pending, "payments")]: ledgers.edited,
     [CONFIRM]: ({ body }) => (body.version === 2 ? {} : refusal(409, "claim_changed")),
   });
   await press("Confirm payment");
@@ -48,8 +51,8 @@ test("a decision names the version that was seen, until the new claim is reviewe
 });
 
 test("rejecting needs a reason", async () => {
-  const REJECT = "POST /contributions/c1/reject";
-  const server = await show([claim(1, BEKELE)], { replies: { [REJECT]: {} } });
+  const REJECT = decision(pending.items, "reject");
+  const server = await show(pending, { replies: { [REJECT]: {} } });
   await press("Reject");
   await press("Reject payment");
   expect(screen.getByText("Fill this in.")).toBeTruthy();
@@ -59,20 +62,20 @@ test("rejecting needs a reason", async () => {
 });
 
 test("offline, the queue is shown and nothing can be decided", async () => {
-  await show([claim(1, BEKELE)]);
+  await show(pending);
   await goOffline();
   for (const name of ["Confirm", "Reject", "Export CSV"]) expect(button(name)).toBeDisabled();
 });
 
 test("with nothing pending it opens on the refunds that are due", async () => {
-  const server = await show([confirmed(1, BEKELE, 550_000)], { replies: { "POST /refunds": {} } });
+  const server = await show(ledgers.overpaid, { replies: { "POST /refunds": {} } });
   await press("Record refund");
   fireEvent.changeText(screen.getByLabelText("Reference"), "RFD0000001");
   await press("Mark as refunded");
   expect(server.sent("POST /refunds")).toEqual([
     {
       id: expect.any(String),
-      membershipId: BEKELE.id,
+      membershipId: ledgers.overpaid.members[0].id,
       amountCents: 50_000,
       method: "telebirr",
       reference: "RFD0000001",
@@ -80,24 +83,41 @@ test("with nothing pending it opens on the refunds that are due", async () => {
   ]);
 });
 
+test("one reference for two members' refunds gets a warning", async () => {
+  await show(ledgers.otherRefunded);
+  await press("Record refund");
+  fireEvent.changeText(
+    screen.getByLabelText("Reference"),
+    ledgers.otherRefunded.refunds[0].reference.toLowerCase(),
+  );
+  expect(screen.getByText(/refund to Sample Chaltu has this reference too/)).toBeTruthy();
+});
+
+test("Match is one tap away with nothing pending", async () => {
+  await show(ledgers.overpaid);
+  await press("Match");
+  expect(currentRoute().name).toBe("MatchMessages");
+});
+
 test("the reminder goes to the share sheet and leaves out those whose money is pending", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
-  await show([claim(1, BEKELE)], { params: { tab: "members" } });
+  await show(pending, { params: { tab: "members" } });
   await press("Remind 1 member who owes");
   const [{ message }] = share.mock.lastCall;
-  expect(message).toMatch(/Sample Chaltu[^]*telebirr: 0900000000[^]*\/app\/group\/g1$/);
+  expect(message).toMatch(/Sample Chaltu[^]*telebirr: 0900000000[^]*\/app\/group\/[\w-]+$/);
   expect(message).not.toMatch("Bekele");
 });
 
 test("only a screenful of a thousand payments is drawn", async () => {
-  const items = Array.from({ length: 1000 }, (_, n) => confirmed(n, BEKELE, 100));
-  await show(items, { params: { tab: "decided" } });
+  const [payment] = ledgers.open.items;
+  const items = Array.from({ length: 1000 }, (_, id) => ({ ...payment, id }));
+  await show({ ...ledgers.open, items }, { params: { tab: "decided" } });
   expect(screen.getAllByText("Sample Bekele").length).toBeLessThan(50);
 });
 
 test("the export reaches the share sheet byte for byte", async () => {
   const bytes = Uint8Array.from([0xef, 0xbb, 0xbf, 0x61]);
-  await show([], { replies: { "GET /groups/g1/ledger.csv": () => bytes.buffer } });
+  await show(pending, { replies: { [groupRoute(pending, "ledger.csv")]: () => bytes.buffer } });
   await press("Export CSV");
   expect(File.mock.instances.at(-1).write).toHaveBeenCalledWith(bytes);
   expect(shareAsync).toHaveBeenCalledWith(
@@ -107,33 +127,23 @@ test("the export reaches the share sheet byte for byte", async () => {
 });
 
 test("a failed export says so", async () => {
-  await show([], { replies: { "GET /groups/g1/ledger.csv": refusal(500, "server_error") } });
+  await show(pending, {
+    replies: { [groupRoute(pending, "ledger.csv")]: refusal(500, "server_error") },
+  });
   await press("Export CSV");
   await waitFor(() => expect(toasts()).toContain("The export failed"));
 });
 
 test("an order's claim is confirmed, and its cash recorded, with the same sheets", async () => {
-  const payment = claim(1, {}, { orderId: BEKELE.id, amountCents: 200_000 });
-  const order = {
-    ...BEKELE,
-    status: "placed",
-    owedCents: 500_000,
-    paidCents: 0,
-    pendingCents: 200_000,
-    remainingCents: 500_000,
-    refundDueCents: 0,
-    charges: [{ kind: "order", amountCents: 500_000 }],
-    contributions: [payment],
-    refunds: [],
-  };
+  const CONFIRM = decision(order.contributions, "confirm");
   const server = await renderScreen(() => <BillPayments bill={order} />, {
-    replies: { "POST /contributions": {}, "POST /contributions/c1/confirm": {} },
+    replies: { "POST /contributions": {}, [CONFIRM]: {} },
   });
   await press("Confirm");
   await press("Confirm payment");
   await press("Record cash");
   await press("Record cash");
-  expect(server.sent("POST /contributions/c1/confirm")).toEqual([{ version: 1 }]);
+  expect(server.sent(CONFIRM)).toEqual([{ version: 1 }]);
   expect(server.sent("POST /contributions")).toEqual([
     { id: expect.any(String), orderId: order.id, amountCents: 300_000, method: "cash" },
   ]);

@@ -3,8 +3,8 @@ import * as Clipboard from "expo-clipboard";
 
 import { drafts } from "../../../store/userData";
 import { currentRoute, goOffline, refusal, renderScreen, settle } from "../../../testing";
+import { sampleReplies } from "../../../testing/samples";
 import PayScreen from "./PayScreen";
-import { BILL_ROUTE, MEMBERSHIP_ID, ORDER_ID, sampleMembership } from "../samples";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
@@ -13,11 +13,14 @@ const SENT =
 const DEBITED =
   "Dear Selam your Account 1*****1234 has been debited with ETB 4,297.22. Your Current Balance is ETB 900.00. Thank you for Banking with CBE! https://apps.cbe.com.et:100/?id=FT27004DVCLV12341234";
 
-const open = (changes, replies) =>
+const { user, bills } = sampleReplies("bills");
+
+const open = (bill = bills.unpaid, replies = {}) =>
   renderScreen(PayScreen, {
-    params: { membershipId: MEMBERSHIP_ID },
+    user,
+    params: { membershipId: bill.id },
     replies: {
-      [BILL_ROUTE]: sampleMembership(changes),
+      [`GET /memberships/${bill.id}`]: bill,
       "POST /contributions": ({ body }) => body,
       ...replies,
     },
@@ -45,37 +48,30 @@ test("a pasted message is submitted as its three fields, and Group detail follow
   expect(server.sent("POST /contributions")).toEqual([
     {
       id: expect.any(String),
-      membershipId: MEMBERSHIP_ID,
+      membershipId: bills.unpaid.id,
       amountCents: 150000,
       method: "telebirr",
       reference: "EA47CKG7T3",
     },
   ]);
-  expect(currentRoute()).toEqual({ name: "GroupDetail", params: { groupId: "g1" } });
+  expect(currentRoute()).toEqual({
+    name: "GroupDetail",
+    params: { groupId: bills.unpaid.groupId },
+  });
 });
 
 test("an order is paid in cash with no reference, and Order detail follows", async () => {
-  const order = sampleMembership({
-    id: ORDER_ID,
-    groupId: undefined,
-    charges: [{ kind: "order", amountCents: 428572 }],
-    payee: {
-      acceptedMethods: ["cash"],
-      formerMethods: [],
-      receivingAccountName: "",
-      receivingAccounts: {},
-    },
-  });
+  const order = bills.cashOrder;
   const server = await renderScreen(PayScreen, {
-    params: { orderId: ORDER_ID },
-    replies: { [`GET /orders/${ORDER_ID}`]: order, "POST /contributions": ({ body }) => body },
+    params: { orderId: order.id },
+    replies: { [`GET /orders/${order.id}`]: order, "POST /contributions": ({ body }) => body },
   });
   expect(await screen.findByText("Pay the shop in cash.")).toBeTruthy();
   await submit();
   expect(server.sent("POST /contributions")).toMatchObject([
-    { orderId: ORDER_ID, method: "cash", amountCents: 428572 },
+    { orderId: order.id, method: "cash", amountCents: 428572 },
   ]);
-  expect(currentRoute()).toEqual({ name: "OrderDetail", params: { orderId: ORDER_ID } });
+  expect(currentRoute()).toEqual({ name: "OrderDetail", params: { orderId: order.id } });
 });
 
 test("a debit that may include fees is flagged until its amount is changed", async () => {
@@ -115,15 +111,15 @@ test("a refused clipboard offers a field to paste into", async () => {
 });
 
 test("a duplicate is refused and the form keeps its data", async () => {
-  await open({}, { "POST /contributions": refusal(409, "duplicate_reference") });
+  await open(bills.unpaid, { "POST /contributions": refusal(409, "duplicate_reference") });
   await paste(SENT);
   await submit();
   expect(await screen.findByText("This reference was already submitted.")).toBeTruthy();
   expect(screen.getByLabelText("Reference")).toHaveDisplayValue("EA47CKG7T3");
 });
 
-test("when a waiting claim covers everything, the form is behind a tap", async () => {
-  await open({ pendingCents: 428572 });
+test("when a waiting payment covers everything, the form is behind a tap", async () => {
+  await open(bills.allWaiting);
   expect(await screen.findByText(/Do not pay again/)).toBeTruthy();
   expect(screen.queryByLabelText("Amount")).toBeNull();
   await press("Report another payment");
@@ -131,7 +127,7 @@ test("when a waiting claim covers everything, the form is behind a tap", async (
 });
 
 test("a cancelled group shows no account to pay into, and still takes a report", async () => {
-  const server = await open({ charges: [], owedCents: 0, remainingCents: 0 });
+  const server = await open(bills.cancelled);
   expect(await screen.findByText("This group is cancelled")).toBeTruthy();
   expect(screen.queryByRole("button", { name: "Copy CBE" })).toBeNull();
   await paste(SENT);
@@ -140,9 +136,12 @@ test("a cancelled group shows no account to pay into, and still takes a report",
 });
 
 test("a changed agreement leads to Agreement", async () => {
-  await open({ mustAcceptAgreement: true });
+  await open(bills.newAgreement);
   await press("Read the new agreement");
-  expect(currentRoute()).toEqual({ name: "Agreement", params: { groupId: "g1" } });
+  expect(currentRoute()).toEqual({
+    name: "Agreement",
+    params: { groupId: bills.newAgreement.groupId },
+  });
 });
 
 test("submitting is disabled offline", async () => {
@@ -159,7 +158,7 @@ test("a whole message pasted into Reference is read, and its text is not saved",
   expect(screen.getByLabelText("Reference")).toHaveDisplayValue("FT27004DVCLV");
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("4297.22");
   expect(screen.getByRole("button", { name: "Method: CBE" })).toBeTruthy();
-  expect(JSON.stringify(drafts.get(`pay:${MEMBERSHIP_ID}`))).not.toContain("900.00");
+  expect(JSON.stringify(drafts.get(`pay:${bills.unpaid.id}`))).not.toContain("900.00");
 
   screen.unmount();
   await open();
@@ -167,8 +166,7 @@ test("a whole message pasted into Reference is read, and its text is not saved",
 });
 
 test("a message about a method that has since been dropped still fills the form", async () => {
-  const { payee } = sampleMembership();
-  await open({ payee: { ...payee, acceptedMethods: ["cbe"], formerMethods: ["telebirr"] } });
+  await open(bills.methodDropped);
   await paste(SENT);
   expect(screen.getByRole("button", { name: "Method: telebirr" })).toBeTruthy();
 });

@@ -6,9 +6,9 @@ import * as ImagePicker from "expo-image-picker";
 import { startOutbox } from "../../../outbox/sender";
 import { restoreSession } from "../../../store/session";
 import { NO_REPLY, refusal, renderScreen, settle } from "../../../testing";
+import { sampleReplies } from "../../../testing/samples";
 import MyPaymentsScreen from "../track/MyPaymentsScreen";
 import PayScreen from "../pay/PayScreen";
-import { BILL_ROUTE, MEMBERSHIP_ID, sampleMembership, samplePayment } from "../samples";
 
 jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -21,7 +21,10 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
 }));
 
-const UPLOAD = "POST /contributions/p1/receipt";
+const { user, bills } = sampleReplies("bills");
+const [payment] = bills.waiting.contributions;
+const RECEIPT = `/contributions/${payment.id}/receipt`;
+const UPLOAD = `POST ${RECEIPT}`;
 const HEIC = { assets: [{ uri: "file:///cache/IMG_1.heic", width: 3024, height: 4032 }] };
 const JPEG = btoa("a small sample JPEG");
 const nodeFormData = global.FormData;
@@ -54,10 +57,11 @@ afterAll(() => {
 
 const open = (Screen, replies, contributions = []) =>
   renderScreen(Screen, {
-    params: { membershipId: MEMBERSHIP_ID },
+    user,
+    params: { membershipId: bills.waiting.id },
     replies: {
-      [BILL_ROUTE]: sampleMembership({ contributions }),
-      "POST /contributions": samplePayment(),
+      [`GET /memberships/${bills.waiting.id}`]: { ...bills.waiting, contributions },
+      "POST /contributions": payment,
       ...replies,
     },
   });
@@ -74,7 +78,7 @@ async function submit() {
 }
 
 async function attachLater(upload) {
-  const server = await open(MyPaymentsScreen, { [UPLOAD]: upload }, [samplePayment()]);
+  const server = await open(MyPaymentsScreen, { [UPLOAD]: upload }, [payment]);
   await press("Add receipt");
   await press("Choose photo");
   return server;
@@ -99,7 +103,7 @@ test("a HEIC goes up after the payment as a small JPEG, in multipart from a file
     [UPLOAD]: ({ body }) => {
       [part] = body.getParts();
       content = new File(part.uri).base64Sync();
-      return samplePayment();
+      return payment;
     },
   });
   await press("Choose photo");
@@ -135,7 +139,7 @@ test("an upload shows its progress", async () => {
     return new Promise((resolve) => (finish = resolve));
   });
   expect(await screen.findByText("Sending the receipt photo: 40%")).toBeTruthy();
-  finish(samplePayment());
+  finish(payment);
   await waitFor(() => expect(screen.queryByText(/Sending the receipt/)).toBeNull());
 });
 
@@ -143,7 +147,7 @@ test("a failed upload leaves the payment standing, and goes by itself after a re
   const server = await attachLater(NO_REPLY);
   expect(await screen.findByText(/Your payment is saved/)).toBeTruthy();
 
-  server.reply({ [UPLOAD]: samplePayment() });
+  server.reply({ [UPLOAD]: payment });
   await act(restoreSession);
   let stop;
   await act(async () => (stop = startOutbox()));
@@ -160,8 +164,8 @@ test("a photo that the server refuses shows the reason, and can be replaced", as
 
 test("a saved receipt is fetched with the bearer token, and can be pinched", async () => {
   const bytes = Uint8Array.from({ length: 20_000 }, (_, index) => index % 251);
-  const server = await open(MyPaymentsScreen, { "GET /contributions/p1/receipt": bytes.buffer }, [
-    samplePayment({ receiptUrl: "/contributions/p1/receipt?at=1" }),
+  const server = await open(MyPaymentsScreen, { [`GET ${RECEIPT}`]: bytes.buffer }, [
+    { ...payment, receiptUrl: `${RECEIPT}?at=1` },
   ]);
   await press("View receipt");
   expect(screen.getByRole("img").props.source.uri).toBe(
