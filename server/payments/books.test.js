@@ -43,13 +43,14 @@ const STRAIGHT_RUN = [
   ["record", 1, 7],
   ...["join", "pay", "confirm"].map((name) => [name, 2, 0]),
   ["expect", 0, 1000],
+  ["move", 0, 3],
   ["settle", 0, 1500],
   ["serve", 0, 1],
 ];
 const sequence = fc.record({
   shareCount: fc.constantFrom(3, 3, 4),
   deliveryFeeCents: fc.constantFrom(0, 250),
-  lead: fc.constantFrom(0, 3, 6, 8, 8, 9, 10, 11),
+  lead: fc.constantFrom(0, 3, 6, 8, 8, 9, 10, 11, 12),
   steps: fc.array(step, { minLength: 4, maxLength: 14, size: "max" }),
 });
 

@@ -13,12 +13,9 @@ import {
   reverseContribution,
 } from "../payments/decisions.js";
 import { moveMoney, voidMove } from "../payments/moves.js";
+import { submitContribution } from "../payments/recording.js";
 import { recordRefund, voidRefund } from "../payments/refunds.js";
-import {
-  resubmitContribution,
-  retractContribution,
-  submitContribution,
-} from "../payments/reports.js";
+import { resubmitContribution, retractContribution } from "../payments/reports.js";
 
 // The steps of the random sequences that compare the real commands with the money model. A person
 // is a command's context with their API `client`; `self` is whoever acts for `member`.
@@ -96,11 +93,13 @@ export const STEPS = {
   record: onMember(({ model, member, organizer, dice }) => {
     if (member.userId === organizer.userId) return null;
     const amount = around(model.balance(member).remainingCents, dice);
-    const body = { ...transfer(member, amount), method: pick(["cash"], dice) };
+    const fromMessage = { reference: undefined, messageKey: randomUUID() };
+    const how = pick([{ method: "cash" }, { method: "cbe" }, fromMessage], dice >> 1);
+    const body = { ...transfer(member, amount), ...how };
     const payment = { id: body.id, amount, received: amount, version: 1, decided: true };
     return {
       allowed: true,
-      run: () => post(organizer, "/contributions", body),
+      run: () => submitContribution(organizer, body),
       apply: () => member.payments.push({ ...payment, status: "confirmed" }),
     };
   }),

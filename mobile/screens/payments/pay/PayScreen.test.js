@@ -140,7 +140,7 @@ test("a changed agreement leads to Agreement", async () => {
   await press("Read the new agreement");
   expect(currentRoute()).toEqual({
     name: "Agreement",
-    params: { groupId: bills.newAgreement.groupId },
+    params: { groupId: bills.newAgreement.groupId, membershipId: bills.newAgreement.id },
   });
 });
 
