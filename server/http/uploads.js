@@ -3,6 +3,7 @@ import { open, rm } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { refuse, refuseField } from "./refusal.js";
+import { createTurns } from "./turns.js";
 
 async function saveField(request, field, maxBytes, handle) {
   // The parser would wait for ever on a request that has already gone.
@@ -27,23 +28,20 @@ async function saveField(request, field, maxBytes, handle) {
  */
 export function createUploads(limits) {
   const inFlight = new Set();
-  const uploadsOf = (userId) => [...inFlight].filter((upload) => upload.userId === userId);
+  const inTurn = createTurns();
 
   return async function receive(request, field, use) {
-    const upload = { userId: request.userId };
-    if (uploadsOf(upload.userId).length >= limits.uploadsAtOncePerUser)
-      refuse(429, "too_many_uploads");
+    const own = [...inFlight].filter(({ userId }) => userId === request.userId);
+    if (own.length >= limits.uploadsAtOncePerUser) refuse(429, "too_many_uploads");
     if (inFlight.size >= limits.uploadsAtOnce) refuse(503, "busy");
-    inFlight.add(upload);
+    inFlight.add(request);
     const file = path.join(os.tmpdir(), `kircha-upload-${randomUUID()}`);
     try {
       const handle = await open(file, "wx", 0o600);
       await saveField(request, field, limits.receiptBytes, handle).finally(() => handle.close());
-      const earlier = uploadsOf(upload.userId).map(({ result }) => result);
-      upload.result = Promise.allSettled(earlier).then(() => use(file));
-      return await upload.result;
+      return await inTurn(request.userId, () => use(file));
     } finally {
-      inFlight.delete(upload);
+      inFlight.delete(request);
       await rm(file, { force: true });
     }
   };

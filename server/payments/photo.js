@@ -1,13 +1,14 @@
 import { fork } from "node:child_process";
 import { LIMITS, MINUTE } from "#rules";
 import { refuse, refuseField } from "../http/refusal.js";
+import { createTurns } from "../http/turns.js";
 
 // Photos are decoded one at a time, in a process of their own. Inside the server, the memory that
 // decoding frees would never go back to the system, and a decoder that hangs could not be stopped.
 
 let decoder = null;
 let idleTimer;
-let lastTurn = Promise.resolve();
+const inTurn = createTurns();
 
 function startDecoder() {
   const child = fork(new URL("./photo-process.js", import.meta.url), {
@@ -50,9 +51,7 @@ function decode(file) {
 
 /** The photo in `file` as it is stored: a small, upright JPEG with no metadata. */
 export async function cleanPhoto(file) {
-  const turn = lastTurn.then(() => decode(file));
-  lastTurn = Promise.allSettled([turn]).then(() => {});
-  const { image, error } = await turn;
+  const { image, error } = await inTurn("decoder", () => decode(file));
   if (error === "not_an_image") refuseField("receipt", error);
   return image ?? refuse(error === "busy" ? 503 : 413, error);
 }

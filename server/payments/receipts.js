@@ -1,6 +1,7 @@
 import { command } from "../db/command.js";
 import { updateRow } from "../db/rows.js";
 import { conflict, forbidden, notFound } from "../http/refusal.js";
+import { createTurns } from "../http/turns.js";
 import { isPayer, lockRecord } from "./bills.js";
 import { cleanPhoto } from "./photo.js";
 import { announcePayment } from "./reports.js";
@@ -33,7 +34,11 @@ export async function attachReceipt(ctx, id, request) {
   });
 }
 
-export async function readReceipt(ctx, id) {
-  await readContribution(ctx, id);
-  return ((await selectReceipt(ctx.db, id)) ?? notFound()).image;
-}
+// Photos are the largest reads by far, so one user's do not take every connection.
+const inTurn = createTurns();
+
+export const readReceipt = (ctx, id) =>
+  inTurn(ctx.userId, async () => {
+    await readContribution(ctx, id);
+    return ((await selectReceipt(ctx.db, id)) ?? notFound()).image;
+  });
