@@ -184,10 +184,10 @@ e2e("a member is reminded, pays part in cash, and is released", async ({ server,
   await app.checkAccess();
 
   await app.tap(/Sample Bekele/);
-  await app.tap("Record cash");
+  await app.tap("Record a payment");
   await app.fill("Amount", "2000");
   await app.see("3,000.00 ETB still owed");
-  await app.tap("Record cash");
+  await app.tap("Record payment");
   await app.control(/Cash.*2,000\.00 ETB/).waitFor();
   await app.checkAccess();
 

@@ -23,7 +23,7 @@ export function isOneSlip(first, second) {
 /** Two references show two transfers only if one provider gave both, and in one form. */
 const areTwoTransfers = (a, b) =>
   a.method === b.method &&
-  ![a, b].some(({ reference }) => isMadeUpReference(reference)) &&
+  ![a, b].some(({ reference }) => !reference || isMadeUpReference(reference)) &&
   !isFtAndToken(a.reference, b.reference) &&
   !looksAlike(a.reference, b.reference);
 
@@ -33,7 +33,7 @@ export function likelyDouble(payment, payments) {
   const isCounted = ({ status, messageKey }) =>
     status === "confirmed" && messageKey && isSameReference(messageKey, payment.reference);
   const isTwin = (other) =>
-    other.membershipId === payment.membershipId &&
+    (other.membershipId ?? other.orderId) === (payment.membershipId ?? payment.orderId) &&
     [other.amountCents, arrived(other)].includes(payment.amountCents) &&
     !areTwoTransfers(payment, other);
   return (

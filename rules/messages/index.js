@@ -10,4 +10,3 @@ export {
   normalizeReference,
   referenceLooksRight,
 } from "./references.js";
-export { matchClaims } from "./claims.js";

@@ -175,10 +175,10 @@ export function matchPastes(pastes, group) {
   );
 
   return rows.map(({ transfer, fits, ...result }) => {
-    const { amountCents, reference, name, phone, day, method, key, excerpt } = transfer;
+    const { amountCents, reference, name, phone, day, method, key, keys, excerpt } = transfer;
     const ranked = rank(transfer, fits, books);
     return {
-      ...{ amountCents, reference, name, phone, day, method, key, excerpt },
+      ...{ amountCents, reference, name, phone, day, method, key, keys, excerpt },
       ...UNKNOWN,
       ...result,
       ...(!result.verdict && guess({ transfer, ...result }, ranked, books)),

@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import fc from "fast-check";
 import { formatBirr } from "../money.js";
+import { matchInbox } from "./match.js";
 import { readPaymentMessages } from "./read.js";
 import { hostileTexts } from "./samples/hostile.js";
 
@@ -229,7 +230,10 @@ function measure(text) {
     return match;
   };
   try {
-    readPaymentMessages(text);
+    matchInbox(text, {
+      members: [{ id: 1, name: "Abel Alemu", remainingCents: 1 }],
+      contributions: [],
+    });
   } finally {
     RegExp.prototype.exec = exec;
   }

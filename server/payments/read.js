@@ -173,7 +173,7 @@ export async function groupPayments(ctx, id, { cursor, limit = PAYMENTS_PAGE }) 
   return {
     group: {
       ...groupSummary(group),
-      ...expose(group, PAYEE_FIELDS),
+      ...expose(group, ["createdAt", ...PAYEE_FIELDS]),
       expectedPriceCents: group.expectedPriceCents,
       settlement: settlementView(group),
     },

@@ -29,11 +29,16 @@ export default {
     from: "ከፋይ",
     claimed: "የተገለጸው",
     received: "የደረሰው",
+    passedOn: "ድርሻው አሁን የ{{name}} ነው፤ ክፍያውም ለዚያው ድርሻ ይቆጠራል።",
     own: "የራስዎ ክፍያ ነው። ራስዎ እንዳረጋገጡት ይመዘገባል።",
   },
   flag: {
     other_method: "ይህ የማመሳከሪያ ቁጥር በሌላ የክፍያ መንገድም ገብቷል።",
     reused: "ይህ የማመሳከሪያ ቁጥር ቀደም ሲል በሌላ ክፍያ ላይ ነበር። ሁለት ጊዜ እንዳይቆጠር ያጣሩ።",
+  },
+  double: {
+    confirmed: "ለ{{name}} {{amount}} አስቀድሞ ተቆጥሯል ({{method}}፣ {{day}})። ይህ ያው ገንዘብ ነው?",
+    pending: "{{name}} ያሳወቁት {{amount}} እየጠበቀ ነው ({{method}}፣ {{day}})። ይህ ያው ገንዘብ ነው?",
   },
   effect: {
     ifConfirmed: "ሲረጋገጥ፦ {{effect}}",
@@ -93,7 +98,7 @@ export default {
     search: "በስም ወይም በማመሳከሪያ ቁጥር ይፈልጉ",
     at: "የተወሰነበት",
     note: "ማስታወሻ",
-    cash: "ለከፋዩ የተመዘገበ ጥሬ ገንዘብ",
+    recorded: "ከፋዩ ያሳወቁት ሳይሆን የተመዘገበ",
     own: "ከፋዩ ራሱ ያረጋገጠው",
     refundDue: "ተመላሽ የሚደረግ",
     empty: "እስካሁን ውሳኔ የለም",
@@ -101,13 +106,14 @@ export default {
     noMatch: "የሚዛመድ ክፍያ የለም",
     noMatchHint: "ከስሙ ወይም ከቁጥሩ ከፊሉን ይሞክሩ።",
   },
-  cash: {
-    title: "ጥሬ ገንዘብ ከ{{name}}",
-    action: "ጥሬ ገንዘብ መዝግብ",
+  record: {
+    open: "ክፍያ መዝግብ",
+    title: "ክፍያ ከ{{name}}",
+    action: "ክፍያውን መዝግብ",
+    referenceHint: "ቁጥር ከሌለው የባንክዎን መልዕክት «አመሳክር» ላይ ይለጥፉ።",
+    done: "ክፍያው ተመዝግቧል",
     seenByGroup: "ወዲያውኑ ይቆጠራል፤ እርስዎ እንደመዘገቡትም አባላት ያያሉ።",
     seenByBuyer: "ወዲያውኑ ይቆጠራል፤ ለገዢውም ይነገራል።",
-    alreadyClaimed: "ማረጋገጫ የሚጠብቅ የጥሬ ገንዘብ ክፍያ አለ። ያው ገንዘብ ከሆነ እሱን ያረጋግጡ።",
-    done: "ጥሬ ገንዘቡ ተመዝግቧል",
   },
   member: {
     paidOf: "ከ{{total}} ውስጥ {{paid}} ተከፍሏል",

@@ -27,13 +27,20 @@ export default {
     confirm: "Confirm",
     reject: "Reject",
     from: "From",
-    claimed: "Claimed",
+    claimed: "Reported",
     received: "Received",
+    passedOn: "The share is now {{name}}'s, and this counts for it.",
     own: "Your own payment. It will be labelled as confirmed by you.",
   },
   flag: {
     other_method: "This reference was also submitted under another method.",
-    reused: "This reference stood on an earlier claim. Check that it is not counted twice.",
+    reused: "This reference stood on an earlier payment. Check that it is not counted twice.",
+  },
+  double: {
+    confirmed:
+      "{{amount}} is already counted for {{name}} ({{method}}, {{day}}). Is this the same money?",
+    pending:
+      "{{name}} has a report of {{amount}} waiting ({{method}}, {{day}}). Is this the same money?",
   },
   effect: {
     ifConfirmed: "If confirmed: {{effect}}",
@@ -45,9 +52,9 @@ export default {
     allBack: "Nothing is owed; {{amount}} to refund",
   },
   stale: {
-    changed: "{{name}} has changed this claim",
+    changed: "{{name}} has changed this payment",
     now: "It is now {{amount}}, {{details}}.",
-    review: "Review the new claim",
+    review: "Review the change",
     settled: "This payment has changed since you opened it. It is now: {{status}}.",
   },
   confirm: {
@@ -67,7 +74,7 @@ export default {
   reject: {
     title: "Reject this payment?",
     action: "Reject payment",
-    hint: "{{name}} sees this, and can correct the claim.",
+    hint: "{{name}} sees this, and can correct the payment.",
     reasons: {
       notArrived: "Nothing arrived",
       wrongReference: "Wrong reference",
@@ -93,7 +100,7 @@ export default {
     search: "Search by name or reference",
     at: "Decided",
     note: "Note",
-    cash: "Cash recorded for the payer",
+    recorded: "Recorded, not reported by the payer",
     own: "Confirmed by the person who paid",
     refundDue: "Marked for refund",
     empty: "No decisions yet",
@@ -101,13 +108,14 @@ export default {
     noMatch: "No payment matches",
     noMatchHint: "Try part of the name or of the reference.",
   },
-  cash: {
-    title: "Cash from {{name}}",
-    action: "Record cash",
+  record: {
+    open: "Record a payment",
+    title: "Payment from {{name}}",
+    action: "Record payment",
+    referenceHint: "No reference? Paste your bank's message in Match instead.",
+    done: "Payment recorded",
     seenByGroup: "It counts at once, and members see that you recorded it.",
     seenByBuyer: "It counts at once, and the buyer is told.",
-    alreadyClaimed: "A cash claim is already pending. If this is the same money, confirm that one.",
-    done: "Cash recorded",
   },
   member: {
     paidOf: "Paid {{paid}} of {{total}}",

@@ -23,10 +23,24 @@ const UNITS = {
   amharic: "ወደ ከ ብር 1 ",
 };
 
+// These repeat with a new number each time, so that no two messages are one.
+const NUMBERED = {
+  "distinct transfers": (n) =>
+    `Dear A, you received ETB 1.00 from Abel Alemu. Balance ETB ${n}.00. `,
+  "distinct reversals": (n) =>
+    `Dear A, you received ETB 1.00 from Abel Roba. Ref EA${1e7 + n}. Dear A, ETB 1.00 from Abel is reversed. `,
+};
+
+function repeated(unit, length) {
+  let text = "";
+  for (let n = 1; text.length < length; n += 1) text += typeof unit === "string" ? unit : unit(n);
+  return text;
+}
+
 /** `[name, text]` pairs, each text about `length` characters long. */
 export function hostileTexts(length) {
-  return Object.entries(UNITS).map(([name, unit]) => [
+  return Object.entries({ ...UNITS, ...NUMBERED }).map(([name, unit]) => [
     name,
-    `You have sent ETB 9.00 to ${unit.repeat(Math.ceil(length / unit.length))}.`,
+    `You have sent ETB 9.00 to ${repeated(unit, length)}.`,
   ]);
 }

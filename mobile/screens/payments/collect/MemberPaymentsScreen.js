@@ -19,7 +19,7 @@ import BillCard from "./BillCard";
 import { needsReminder } from "../manage/ledger";
 import LedgerRow from "../manage/LedgerRow";
 import OpenSheet from "../manage/OpenSheet";
-import RecordCashButton from "./RecordCashButton";
+import RecordButton from "./RecordButton";
 import { reminderText } from "./reminder";
 import { billRows } from "../manage/rows";
 import { useGroupLedger } from "../manage/useGroupLedger";
@@ -49,7 +49,7 @@ export default function MemberPaymentsScreen({ route, navigation }) {
           style={styles.action}
         />
       ) : (
-        <RecordCashButton bill={member} variant="light" onOpen={setSheet} style={styles.action} />
+        <RecordButton bill={member} variant="light" onOpen={setSheet} style={styles.action} />
       )}
       {needsReminder(member, user) && (
         <Button

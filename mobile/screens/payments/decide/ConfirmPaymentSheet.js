@@ -1,4 +1,4 @@
-import { confirmSchema, readBirr, toDecimal } from "@kircha/rules";
+import { confirmSchema, readBirr } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import { confirmContribution } from "../../../api/payments";
@@ -12,25 +12,16 @@ import { useFormat } from "../../../utils/format";
 import PaymentFlags from "./PaymentFlags";
 import DecisionSheet from "./DecisionSheet";
 import { describeConfirming } from "./effects";
-import { describeVerdict } from "../match/matching";
-import MessageExcerpt from "../match/MessageExcerpt";
-import Remark from "./Remark";
 
-export default function ConfirmPaymentSheet({ verdict, ...decision }) {
+export default function ConfirmPaymentSheet({ onReceived, ...decision }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { ledger, payment } = decision;
-  const arrived = verdict?.message?.amountCents ?? payment.amountCents;
-  const differs = arrived !== payment.amountCents;
+  const bill = ledger.billOf(payment);
 
   const form = {
-    // Nothing that was read from a message is saved on the phone.
-    draft: verdict ? undefined : `confirm:${payment.id}:${payment.version}`,
-    initial: {
-      differs,
-      receivedCents: differs ? toDecimal(arrived) : "",
-      note: differs ? t("ledger.confirm.notes.message") : "",
-    },
+    draft: `confirm:${payment.id}:${payment.version}`,
+    initial: { differs: false, receivedCents: "", note: "" },
     // The amount is read only while its field is shown.
     toInput: ({ differs: shown, receivedCents, note }) =>
       shown ? { receivedCents: readBirr(receivedCents).value, note } : {},
@@ -43,20 +34,15 @@ export default function ConfirmPaymentSheet({ verdict, ...decision }) {
       };
     },
     schema: confirmSchema,
-    submit: (input) =>
-      confirmContribution(payment.id, { ...input, messageKey: verdict?.message?.key }),
+    submit: (input) => confirmContribution(payment.id, input),
+    onSuccess: ({ receivedCents }) => onReceived(bill, receivedCents),
     success: t("ledger.confirm.done"),
   };
 
   function effect(values) {
     const cents = values.differs ? readBirr(values.receivedCents).value : payment.amountCents;
     if (!cents) return null;
-    const { tone, text } = describeConfirming(
-      { t, format },
-      ledger.billOf(payment),
-      cents,
-      ledger.group,
-    );
+    const { tone, text } = describeConfirming({ t, format }, bill, cents, ledger.group);
     return <Banner tone={tone} title={text} />;
   }
 
@@ -69,9 +55,7 @@ export default function ConfirmPaymentSheet({ verdict, ...decision }) {
     >
       {(live) => (
         <>
-          {verdict ? <Remark {...describeVerdict({ t, format }, verdict, payment)} /> : null}
-          <MessageExcerpt message={verdict?.message} />
-          <PaymentFlags payment={payment} />
+          <PaymentFlags ledger={ledger} payment={payment} />
           {!live.values.differs && effect(live.values)}
           <FormChoice
             form={live}
@@ -86,7 +70,7 @@ export default function ConfirmPaymentSheet({ verdict, ...decision }) {
                 name="receivedCents"
                 as={AmountField}
                 label={t("ledger.confirm.arrived")}
-                autoFocus={!differs && live.values.receivedCents === ""}
+                autoFocus={live.values.receivedCents === ""}
               />
               {effect(live.values)}
               <ReasonField

@@ -8,14 +8,15 @@ import Row from "../../../components/layout/Row";
 import SummaryRows from "../../../components/display/SummaryRows";
 import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
+import FreedBanner from "../track/FreedBanner";
 import PaymentRow from "../track/PaymentRow";
-import { shownReference } from "../paymentState";
+import { shownReference, stateOf } from "../paymentState";
 import ReceiptThumb from "../receipts/ReceiptThumb";
 import PaymentFlags from "./PaymentFlags";
 import Remark from "./Remark";
 
 /** A confirmed or rejected payment. A tap unfolds its details, and Reverse. */
-export default function DecidedCard({ payment, title, onOpen }) {
+export default function DecidedCard({ ledger, payment, title, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
@@ -48,11 +49,18 @@ export default function DecidedCard({ payment, title, onOpen }) {
               },
               decidedAt && { label: t("ledger.decided.at"), value: format.dateTime(decidedAt) },
               note && { label: t("ledger.decided.note"), value: note },
-              rejectReason && { label: t("common.reason"), value: rejectReason },
+              rejectReason &&
+                stateOf(payment) !== "freed" && { label: t("common.reason"), value: rejectReason },
             ]}
           />
-          <PaymentFlags payment={payment} />
-          {payment.recordedByConfirmer && <Remark tone="neutral" text={t("ledger.decided.cash")} />}
+          <FreedBanner payment={payment} />
+          <PaymentFlags ledger={ledger} payment={payment} />
+          {ledger.billOf(payment).userId === null && !payment.formerHolder && (
+            <Remark tone="neutral" text={t("members.named")} />
+          )}
+          {payment.recordedByConfirmer && (
+            <Remark tone="neutral" text={t("ledger.decided.recorded")} />
+          )}
           {payment.selfConfirmed && <Remark tone="neutral" text={t("ledger.decided.own")} />}
           {payment.refundDue && <Remark tone="warning" text={t("ledger.decided.refundDue")} />}
           {(Boolean(receiptUrl) || isConfirmed) && (

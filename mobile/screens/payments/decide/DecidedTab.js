@@ -34,7 +34,12 @@ export default function DecidedTab({ resource, onOpen }) {
         )
       }
       renderItem={(payment) => (
-        <DecidedCard payment={payment} title={ledger.billOf(payment).displayName} onOpen={onOpen} />
+        <DecidedCard
+          ledger={ledger}
+          payment={payment}
+          title={ledger.nameOn(payment)}
+          onOpen={onOpen}
+        />
       )}
       empty={
         <EmptyState

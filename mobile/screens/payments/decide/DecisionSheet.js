@@ -20,7 +20,7 @@ export default function DecisionSheet({ ledger, payment, onReview, form, childre
   const latest = ledger.payment(payment.id) ?? payment;
   const isSettled = latest.status !== payment.status;
   const isStale = isSettled || latest.version !== payment.version;
-  const name = ledger.billOf(payment).displayName;
+  const name = ledger.nameOn(payment);
   const reference = shownReference(payment);
 
   const rows = [

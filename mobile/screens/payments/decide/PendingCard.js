@@ -16,27 +16,25 @@ import { shownReference } from "../paymentState";
 import ReceiptThumb from "../receipts/ReceiptThumb";
 import PaymentFlags from "./PaymentFlags";
 import { describeConfirming } from "./effects";
-import { describeVerdict } from "../match/matching";
-import MessageExcerpt from "../match/MessageExcerpt";
 import Remark from "./Remark";
 
-/** A pending claim with what confirming will do. `verdict` is its mark against pasted messages. */
-export default function PendingCard({ ledger, payment, verdict, onOpen }) {
+/** A pending payment with what confirming will do. `quiet` leaves the filled button to another. */
+export default function PendingCard({ ledger, payment, quiet, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
   const user = useUser();
   const bill = ledger.billOf(payment);
   const reference = shownReference(payment);
-  const receivedCents = verdict?.message?.amountCents ?? payment.amountCents;
-  const effect = describeConfirming({ t, format }, bill, receivedCents, ledger.group);
-  const open = (kind) => onOpen({ kind, payment, verdict });
+  const name = ledger.nameOn(payment);
+  const effect = describeConfirming({ t, format }, bill, payment.amountCents, ledger.group);
+  const open = (kind) => onOpen({ kind, payment });
 
   return (
     <Card testID={`claim-${payment.id}`}>
       <ListRow
-        left={<Avatar name={bill.displayName} />}
-        title={bill.displayName}
+        left={<Avatar name={name} />}
+        title={name}
         subtitle={format.dateTime(payment.createdAt)}
       />
       <Row gap="md" style={styles.slip}>
@@ -51,11 +49,14 @@ export default function PendingCard({ ledger, payment, verdict, onOpen }) {
         {payment.receiptUrl ? <ReceiptThumb url={payment.receiptUrl} size={48} /> : null}
       </Row>
       <Stack gap={6}>
-        {verdict ? <Remark {...describeVerdict({ t, format }, verdict, payment)} /> : null}
-        <MessageExcerpt message={verdict?.message} />
-        <PaymentFlags payment={payment} />
-        {bill.userId === user.id && <Remark tone="neutral" text={t("ledger.claim.own")} />}
-        {verdict?.result !== "not_found" && (
+        {name !== bill.displayName && (
+          <Remark tone="neutral" text={t("ledger.claim.passedOn", { name: bill.displayName })} />
+        )}
+        <PaymentFlags ledger={ledger} payment={payment} />
+        {bill.userId === user.id && !payment.formerHolder && (
+          <Remark tone="neutral" text={t("ledger.claim.own")} />
+        )}
+        {!quiet && (
           <Remark
             tone={effect.tone}
             icon="arrow-forward"
@@ -74,7 +75,7 @@ export default function PendingCard({ ledger, payment, verdict, onOpen }) {
         />
         <Button
           compact
-          variant={verdict ? "secondary" : "primary"}
+          variant={quiet ? "secondary" : "primary"}
           label={t("ledger.claim.confirm")}
           disabled={!online}
           onPress={() => open("confirm")}

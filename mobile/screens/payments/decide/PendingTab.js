@@ -43,7 +43,7 @@ export default function PendingTab({ resource, onOpen, onTab }) {
       list={resource}
       items={({ pending }) => pending}
       rowsInView={3}
-      above={waits && match}
+      above={match}
       renderItem={(payment) => <PendingCard ledger={ledger} payment={payment} onOpen={onOpen} />}
       empty={empty}
       below={({ group }) => !waits && <StatementCard group={group} />}

@@ -30,7 +30,7 @@ export default function RejectSheet(decision) {
         <ReasonField
           form={form}
           reasons={reasons.map((key) => t(`ledger.reject.reasons.${key}`))}
-          hint={t("ledger.reject.hint", { name: ledger.billOf(payment).displayName })}
+          hint={t("ledger.reject.hint", { name: ledger.nameOn(payment) })}
         />
       )}
     </DecisionSheet>

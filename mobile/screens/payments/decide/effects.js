@@ -21,13 +21,13 @@ export function describeConfirming({ t, format }, bill, receivedCents, group) {
   };
 }
 
-/** What confirming all of `claims` in full will do together. */
-export function bulkEffect(ledger, claims) {
+/** What confirming all of `sums`, each a `{membershipId, amountCents}`, will do together. */
+export function bulkEffect(ledger, sums) {
   const group = { ...ledger.group };
   const total = { paidCount: 0, refundDueCents: 0, fundsGroup: false };
-  for (const bill of new Set(claims.map(ledger.billOf))) {
-    const own = claims.filter((claim) => ledger.billOf(claim) === bill);
-    const receivedCents = sum(own, (claim) => claim.amountCents);
+  for (const bill of new Set(sums.map(ledger.billOf))) {
+    const own = sums.filter((each) => ledger.billOf(each) === bill);
+    const receivedCents = sum(own, (each) => each.amountCents);
     const effect = confirmationEffect(bill, receivedCents, group);
     if (effect.paidInFull && bill.remainingCents > 0) total.paidCount += 1;
     if (effect.paidInFull && bill.status === "joined") group.sharesPaid += bill.shares;
@@ -36,6 +36,15 @@ export function bulkEffect(ledger, claims) {
   }
   return total;
 }
+
+/** The payment that another may be a double of, in a sentence. */
+export const describeDouble = ({ t, format }, ledger, payment) =>
+  t(`ledger.double.${payment.status}`, {
+    name: ledger.nameOn(payment),
+    amount: format.birr(payment.receivedCents ?? payment.amountCents),
+    method: t(`payments.method.${payment.method}`),
+    day: format.shortDate(payment.createdAt),
+  });
 
 /** What reversing a confirmed payment will undo, a sentence for each thing. */
 export function describeReversing({ t, format }, bill, payment, group) {

@@ -7,7 +7,7 @@ import BillCard from "../collect/BillCard";
 import { openLedger } from "./ledger";
 import LedgerRow from "./LedgerRow";
 import OpenSheet from "./OpenSheet";
-import RecordCashButton from "../collect/RecordCashButton";
+import RecordButton from "../collect/RecordButton";
 import { billRows } from "./rows";
 
 /** One order's balance, payments and refunds, with every action of its confirmer. */
@@ -21,13 +21,13 @@ export default function BillPayments({ bill, balance = true }) {
   }, [bill]);
 
   // A confirmer's own money is reported and then confirmed, so that it is labelled as that.
-  const cash = bill.remainingCents > 0 && bill.userId !== user.id && (
-    <RecordCashButton bill={bill} variant={balance ? "light" : "secondary"} onOpen={setSheet} />
+  const record = bill.remainingCents > 0 && bill.userId !== user.id && (
+    <RecordButton bill={bill} variant={balance ? "light" : "secondary"} onOpen={setSheet} />
   );
 
   return (
     <Stack>
-      {balance ? <BillCard bill={bill}>{cash}</BillCard> : cash}
+      {balance ? <BillCard bill={bill}>{record}</BillCard> : record}
       {billRows(t, ledger, bill).map((row) => (
         <LedgerRow key={row.key} ledger={ledger} row={row} onOpen={setSheet} />
       ))}

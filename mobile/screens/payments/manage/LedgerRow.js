@@ -19,7 +19,7 @@ export default function LedgerRow({ ledger, row, named, onOpen }) {
   if (kind === "move") return <MoveCard move={item} onOpen={onOpen} />;
   const title = named || item.formerHolder ? ledger.nameOn(item) : undefined;
   if (kind === "refund") return <RefundMadeCard refund={item} title={title} onOpen={onOpen} />;
-  return <DecidedCard payment={item} title={title} onOpen={onOpen} />;
+  return <DecidedCard ledger={ledger} payment={item} title={title} onOpen={onOpen} />;
 }
 
 const styles = StyleSheet.create({

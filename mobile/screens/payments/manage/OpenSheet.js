@@ -1,20 +1,18 @@
-import { confirmationEffect } from "@kircha/rules";
-
 import { useUser } from "../../../hooks/useUser";
-import CashSheet from "../collect/CashSheet";
+import RecordSheet from "../collect/RecordSheet";
 import ConfirmPaymentSheet from "../decide/ConfirmPaymentSheet";
 import MoveSheet from "../refund/MoveSheet";
 import RefundSheet from "../refund/RefundSheet";
 import RejectSheet from "../decide/RejectSheet";
 import ReverseSheet from "../decide/ReverseSheet";
 import VoidSheet from "../refund/VoidSheet";
-import { moveTargets } from "./ledger";
+import { moveOffer } from "./ledger";
 
 const SHEETS = {
   confirm: ConfirmPaymentSheet,
   reject: RejectSheet,
   reverse: ReverseSheet,
-  cash: CashSheet,
+  record: RecordSheet,
   refund: RefundSheet,
   move: MoveSheet,
   void: VoidSheet,
@@ -28,14 +26,6 @@ export default function OpenSheet({ ledger, sheet, onChange }) {
   const user = useUser();
   if (!sheet || !ledger) return null;
 
-  /** When money has come in that is more than `bill` owed, it may be meant for another share too. */
-  function offerMove(bill, receivedCents) {
-    const { refundDueCents } = confirmationEffect(bill, receivedCents);
-    const overpaid = { ...bill, refundDueCents };
-    const targets = moveTargets(ledger, overpaid, user);
-    if (targets.length > 0) onChange({ kind: "move", bill: overpaid, targets, offered: true });
-  }
-
   const { kind, ...subject } = sheet;
   const Sheet = SHEETS[kind];
   return (
@@ -43,7 +33,7 @@ export default function OpenSheet({ ledger, sheet, onChange }) {
       {...subject}
       ledger={ledger}
       onClose={() => onChange(null)}
-      onReceived={offerMove}
+      onReceived={(bill, cents) => onChange(moveOffer(ledger, bill, cents, user))}
       onReview={(payment) => onChange({ kind, payment })}
     />
   );

@@ -1,4 +1,4 @@
-import { amountToPay, can, matchesSearch, sum } from "@kircha/rules";
+import { amountToPay, can, confirmationEffect, matchesSearch, sum } from "@kircha/rules";
 
 // A ledger is what a confirmer looks after: the bills of a group, or one order.
 
@@ -49,6 +49,16 @@ export const moveTargets = ({ group, bills }, bill, user) =>
           can("moveMoneyTo", { userId: user.id, group, membership: bill, to }),
       )
     : [];
+
+/** More than `bill` owed may be meant for another share too: the sheet that offers that, or null. */
+export function moveOffer(ledger, bill, receivedCents, user) {
+  const overpaid = {
+    ...bill,
+    refundDueCents: confirmationEffect(bill, receivedCents).refundDueCents,
+  };
+  const targets = moveTargets(ledger, overpaid, user);
+  return targets.length > 0 ? { kind: "move", bill: overpaid, targets, offered: true } : null;
+}
 
 /** Those with most still to send first, and those who left last. */
 export const byDebt = (members) =>

@@ -1,132 +1,130 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { confirmClaims } from "../../../api/treasury";
-import Banner from "../../../components/feedback/Banner";
 import Button from "../../../components/buttons/Button";
-import EmptyState from "../../../components/feedback/EmptyState";
+import Banner from "../../../components/feedback/Banner";
 import ListScreen from "../../../components/pages/ListScreen";
-import Row from "../../../components/layout/Row";
-import Stack from "../../../components/layout/Stack";
-import { useAction } from "../../../hooks/useAction";
-import { errorText } from "../../../utils/errorText";
-import { showToast } from "../../../utils/toast";
-import ConfirmMatches from "./ConfirmMatches";
-import { matchRows, withResult } from "./matching";
-import MatchIntro from "./MatchIntro";
-import MatchRow from "./MatchRow";
-import MatchSummary from "./MatchSummary";
+import { useUser } from "../../../hooks/useUser";
+import PendingCard from "../decide/PendingCard";
+import { moveOffer } from "../manage/ledger";
+import LedgerRow from "../manage/LedgerRow";
 import OpenSheet from "../manage/OpenSheet";
-import PasteSheet from "./PasteSheet";
-import Remark from "../decide/Remark";
+import { section } from "../manage/rows";
 import { useGroupLedger } from "../manage/useGroupLedger";
-import { usePastedMessages } from "./usePastedMessages";
+import ConfirmSure from "./ConfirmSure";
+import MatchHeader from "./MatchHeader";
+import MemberSheet from "./MemberSheet";
+import PasteSheet from "./PasteSheet";
+import TransferCard from "./TransferCard";
+import { useCounting } from "./useCounting";
+import { useInbox } from "./useInbox";
+
+const PART_OF = { sure: "sure", likely: "check", unknown: "check", counted: "counted" };
+
+/** Every transfer and every pending report, each in one part of the list. */
+function partsOf(transfers, picks, { pending }) {
+  const parts = { sure: [], check: [], missing: [], counted: [], nobody: [] };
+  for (const found of transfers) {
+    // Once the organizer names someone else, a transfer is no longer confirmed with the rest.
+    const isDoubted =
+      found.verdict === "sure" && (picks[found.key] ?? found.membershipId) !== found.membershipId;
+    const transfer = { ...found, id: `${found.key} ${found.amountCents}` };
+    if (isDoubted) transfer.verdict = "likely";
+    parts[PART_OF[transfer.verdict] ?? "nobody"].push(transfer);
+  }
+  const answered = new Set(transfers.map(({ contributionId }) => contributionId));
+  parts.missing = pending.filter(({ id, method }) => method !== "cash" && !answered.has(id));
+  return parts;
+}
 
 export default function MatchMessagesScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const resource = useGroupLedger(route.params.groupId);
+  const user = useUser();
+  const { groupId } = route.params;
+  const resource = useGroupLedger(groupId);
   const ledger = resource.data;
   // Against only some of the payments, money already confirmed could be offered again.
-  const messages = usePastedMessages(resource.hasMore ? undefined : ledger?.payments);
-  const { match, problem } = messages;
+  const inbox = useInbox(groupId, resource.hasMore ? undefined : ledger);
+  const { transfers, problem } = inbox;
   const [sheet, setSheet] = useState(null);
   const [byHand, setByHand] = useState(false);
-  const [refused, setRefused] = useState([]);
+  const [picks, setPicks] = useState({});
+  const [picking, setPicking] = useState(null);
+  const counting = useCounting(ledger, (bill, cents) =>
+    setSheet(moveOffer(ledger, bill, cents, user)),
+  );
+  const parts = transfers && partsOf(transfers, picks, ledger);
+  const desk = { counting, inbox, picks, pick: setPicking, open: setSheet };
 
-  const confirming = useAction(confirmClaims, {
-    onSuccess(results) {
-      const count = results.filter(({ confirmed }) => confirmed).length;
-      if (count > 0) showToast(t("match.confirmed", { count }));
-      setRefused(results.filter(({ confirmed }) => !confirmed));
-    },
-  });
+  const rows = Object.entries(parts ?? {}).flatMap(([part, items]) =>
+    section(part, items, { title: t(`match.part.${part}`, { number: items.length }) }),
+  );
+
+  function renderRow(row) {
+    if (row.kind === "heading") return <LedgerRow row={row} />;
+    if (row.kind === "missing")
+      return <PendingCard quiet ledger={ledger} payment={row.item} onOpen={setSheet} />;
+    return <TransferCard ledger={ledger} transfer={row.item} desk={desk} />;
+  }
 
   function showPasteSheet(shown) {
-    if (problem) messages.clearProblem();
+    inbox.clearProblem();
     setByHand(shown);
   }
 
-  /** What came of the last bulk confirmation is shown until the next step is taken. */
-  const nextStep = (step) => (subject) => {
-    setRefused([]);
-    confirming.clearError();
-    return step(subject);
-  };
-
-  const small = (key, icon, onPress) => (
-    <Button compact variant="quiet" icon={icon} label={t(`match.${key}`)} onPress={onPress} />
-  );
-  const pasteByHand = small("byHand", "create-outline", () => showPasteSheet(true));
-
-  const intro = ({ pending }) => (
-    <>
-      <MatchIntro pendingCount={pending.length} />
-      <Banner title={t("match.warning")} message={t("match.warningWhy")} />
-    </>
-  );
-
-  const review = () => (
-    <Stack gap="xs">
-      {match.claims.length + match.unclaimed.length === 0 ? (
-        <EmptyState
-          icon="checkmark-done"
-          tone="success"
-          title={t("match.allDone")}
-          message={t("match.allDoneHint")}
-        />
-      ) : (
-        <Stack gap="sm">
-          <MatchSummary match={match} />
-          <Remark tone="warning" text={t("match.warning")} />
-        </Stack>
-      )}
-      <Row between wrap>
-        {small("addMore", "add", nextStep(messages.paste))}
-        {small("startOver", "refresh", nextStep(messages.clear))}
-      </Row>
-    </Stack>
-  );
-
   function mainAction() {
-    if (!match) {
-      return <Button icon="clipboard-outline" label={t("match.paste")} onPress={messages.paste} />;
-    }
-    const claims = withResult(match, "exact").map(({ id }) => ledger.payment(id));
-    if (claims.length > 0)
-      return <ConfirmMatches ledger={ledger} claims={claims} action={confirming} />;
+    if (!parts)
+      return <Button icon="clipboard-outline" label={t("match.paste")} onPress={inbox.paste} />;
+    if (parts.sure.length > 0)
+      return <ConfirmSure ledger={ledger} transfers={parts.sure} counting={counting} />;
     return <Button variant="secondary" label={t("ui.done")} onPress={() => navigation.goBack()} />;
   }
 
-  const refusals = () =>
-    refused.map(
-      ({ id, error }) => `${ledger.billOf(ledger.payment(id)).displayName}: ${errorText(t, error)}`,
+  function footer() {
+    const open = parts ? [...parts.sure, ...parts.check] : [];
+    const refused = open.filter(({ key }) => counting.refusalOf(key)).length;
+    return (
+      <>
+        {refused > 0 && <Banner message={t("match.refused", { count: refused })} />}
+        {problem && !byHand && <Banner tone="error" message={t(`match.problem.${problem}`)} />}
+        {mainAction()}
+        {(!parts || problem) && (
+          <Button
+            compact
+            variant="quiet"
+            icon="create-outline"
+            label={t("match.byHand")}
+            onPress={() => showPasteSheet(true)}
+          />
+        )}
+      </>
     );
-
-  const footer = () => (
-    <>
-      {refused.length > 0 && (
-        <Banner
-          title={t("match.refused", { count: refused.length })}
-          message={refusals().slice(0, 2).join("\n")}
-        />
-      )}
-      {problem && !byHand ? <Banner tone="error" message={t(`match.problem.${problem}`)} /> : null}
-      {mainAction()}
-      {!match || problem ? pasteByHand : null}
-    </>
-  );
+  }
 
   return (
     <>
       <ListScreen
         list={resource}
-        items={match ? matchRows(t, match) : []}
+        items={rows}
+        rowsInView={5}
         keyOf={(row) => row.key}
-        renderItem={(row) => <MatchRow ledger={ledger} row={row} onOpen={nextStep(setSheet)} />}
-        above={match ? review : intro}
+        renderItem={renderRow}
+        above={<MatchHeader parts={parts} inbox={inbox} />}
         footer={footer}
       />
-      {byHand && <PasteSheet messages={messages} onClose={() => showPasteSheet(false)} />}
+      {byHand && <PasteSheet inbox={inbox} onClose={() => showPasteSheet(false)} />}
+      {picking && (
+        <MemberSheet
+          ledger={ledger}
+          transfer={picking}
+          value={picks[picking.key] ?? picking.membershipId}
+          onChoose={(membershipId) => {
+            setPicks({ ...picks, [picking.key]: membershipId });
+            setPicking(null);
+          }}
+          onClose={() => setPicking(null)}
+        />
+      )}
       <OpenSheet ledger={ledger} sheet={sheet} onChange={setSheet} />
     </>
   );

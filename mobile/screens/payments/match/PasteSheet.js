@@ -6,14 +6,14 @@ import Button from "../../../components/buttons/Button";
 import Field from "../../../components/fields/Field";
 
 /** Pasting by hand, for when the clipboard is refused. */
-export default function PasteSheet({ messages, onClose }) {
+export default function PasteSheet({ inbox, onClose }) {
   const { t } = useTranslation();
   const [text, setText] = useState("");
-  const { problem } = messages;
+  const { problem } = inbox;
 
   function change(typed) {
     setText(typed);
-    if (problem) messages.clearProblem();
+    if (problem) inbox.clearProblem();
   }
 
   return (
@@ -25,7 +25,7 @@ export default function PasteSheet({ messages, onClose }) {
         <Button
           label={t("match.run")}
           disabled={text.trim() === ""}
-          onPress={() => messages.add(text) && onClose()}
+          onPress={() => inbox.add(text) && onClose()}
         />
       }
     >
