@@ -120,7 +120,7 @@ e2e("a shortfall is split, explained and topped up", async ({ server, open }) =>
   await app.checkAccess();
 
   await app.goto(`/app/pay?membershipId=${memberships[1].id}`);
-  await app.see("Top-up for the shortfall: 333.33 ETB");
+  await app.see("Top-up: 333.33 ETB");
   await app.fill("Reference", "EA47CKG7T3");
   await send(app);
   await backOnGroup(app);
@@ -152,8 +152,11 @@ e2e("someone who has left reports a transfer and is refunded", async ({ server, 
   await app.tap("Take back");
   await app.tap("Take it back");
   await app.see("Taken back");
+  await app.tap("Manage the share");
   await app.tap("Withdraw from the group");
   await app.tap("Withdraw");
+  await app.see("You have withdrawn");
+  await app.goto(minePath);
   await app.see("Send no more money");
 
   await app.tap(/^Report a payment/);
