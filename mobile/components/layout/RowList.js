@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { space } from "../../theme";
@@ -12,10 +12,20 @@ const Cell = memo(function Cell({ renderItem, item, index }) {
 
 /**
  * The FlatList of a ListScreen. Its rows are redrawn after whatever else a tap or a keystroke
- * changes, and `rowsInView` at a time, so that a long list never holds up the answer.
+ * changes, and `rowsInView` at a time, so that a long list never holds up the answer. With
+ * `onlyInView`, nothing below the screen is drawn until the list is first scrolled.
  */
-export default function RowList({ items, renderItem, keyOf, empty, rowsInView = 6, ...list }) {
+export default function RowList({
+  items,
+  renderItem,
+  keyOf,
+  empty,
+  rowsInView = 6,
+  onlyInView,
+  ...list
+}) {
   const rows = useDeferredValue({ items, renderItem, keyOf, empty });
+  const [atRest, setAtRest] = useState(Boolean(onlyInView));
   return (
     <FlatList
       {...list}
@@ -32,7 +42,8 @@ export default function RowList({ items, renderItem, keyOf, empty, rowsInView = 
       keyboardShouldPersistTaps="handled"
       initialNumToRender={rowsInView}
       maxToRenderPerBatch={rowsInView}
-      windowSize={5}
+      windowSize={atRest ? 1 : 5}
+      onScroll={atRest ? () => setAtRest(false) : undefined}
       contentContainerStyle={styles.content}
     />
   );

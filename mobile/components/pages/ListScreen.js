@@ -21,6 +21,7 @@ export default function ListScreen({
   renderItem,
   keyOf = idOf,
   rowsInView,
+  onlyInView,
   above,
   below,
   empty,
@@ -57,6 +58,7 @@ export default function ListScreen({
           renderItem={renderItem}
           keyOf={keyOf}
           rowsInView={rowsInView}
+          onlyInView={onlyInView}
           ListHeaderComponent={
             stale || head ? (
               <Stack gap="lg">

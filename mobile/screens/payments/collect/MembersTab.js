@@ -38,6 +38,7 @@ export default function MembersTab({ resource }) {
       list={resource}
       items={({ bills }) => byDebt(bills)}
       rowsInView={5}
+      onlyInView
       renderItem={(member) => <MemberCard member={member} onPress={() => open(member)} />}
       empty={
         <EmptyState

@@ -42,7 +42,8 @@ export default function PendingTab({ resource, onOpen, onTab }) {
     <ListScreen
       list={resource}
       items={({ pending }) => pending}
-      rowsInView={3}
+      rowsInView={2}
+      onlyInView
       above={match}
       renderItem={(payment) => <PendingCard ledger={ledger} payment={payment} onOpen={onOpen} />}
       empty={empty}

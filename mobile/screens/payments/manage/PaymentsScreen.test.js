@@ -141,8 +141,8 @@ test("an order's claim is confirmed, and its cash recorded, with the same sheets
   });
   await press("Confirm");
   await press("Confirm payment");
-  await press("Record cash");
-  await press("Record cash");
+  await press("Record a payment");
+  await press("Record payment");
   expect(server.sent(CONFIRM)).toEqual([{ version: 1 }]);
   expect(server.sent("POST /contributions")).toEqual([
     { id: expect.any(String), orderId: order.id, amountCents: 300_000, method: "cash" },

@@ -29,7 +29,8 @@ export default function StatementScreen({ route }) {
           key="summary"
           list={{ data, error, refresh }}
           items={({ members }) => members}
-          rowsInView={2}
+          rowsInView={3}
+          onlyInView
           above={(statement) => (
             <>
               <StatementFigures statement={statement} />
@@ -42,6 +43,8 @@ export default function StatementScreen({ route }) {
         <ListScreen
           key="history"
           list={list}
+          rowsInView={7}
+          onlyInView
           renderItem={(entry, index) => (
             <HistoryEntry entry={entry} newer={list.items[index - 1]} />
           )}
