@@ -1,8 +1,8 @@
+import { LIMITS } from "./limits.js";
 import { namedMemberSchema } from "./schemas/members.js";
 import { validate } from "./schemas/validate.js";
 import { cleanLine } from "./text.js";
 
-const MAX_LINE = 200;
 const LIST_MARK = /^(?:\d{1,2} ?[.)፡:/-]|[-–—*•·]) ?/;
 // An Ethiopian number in any of its forms, or a foreign one after its plus sign.
 const PHONE =
@@ -36,7 +36,7 @@ function readLine(line) {
 export function readMemberList(text) {
   const members = [];
   for (const raw of text.split(/[\r\n]+/)) {
-    const line = cleanLine(raw.slice(0, MAX_LINE));
+    const line = cleanLine(raw.slice(0, LIMITS.noteLength));
     if (line === "") continue;
     const { member, code, params } = readLine(line);
     if (!member) return { problem: { line, code, params } };

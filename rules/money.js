@@ -1,9 +1,10 @@
+import { LIMITS } from "./limits.js";
 import { plainLine } from "./text.js";
 
 /** 100 million birr. Any product of an amount and a share count stays an exact integer. */
-export const MAX_CENTS = 10_000_000_000;
+export const MAX_CENTS = LIMITS.birr * 100;
 /** 5,000 kg, in hundredths. */
-export const MAX_WEIGHT = 500_000;
+export const MAX_WEIGHT = LIMITS.kg * 100;
 
 const unitPattern = (names) =>
   new RegExp(`^(?:${names})(?:\\.(?!\\d))? ?| ?(?:${names})[.።]?$`, "gi");

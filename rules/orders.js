@@ -1,3 +1,5 @@
+import { LIMITS } from "./limits.js";
+
 export const ORDER_STAGES = ["placed", "paid", "preparing", "ready", "delivered"];
 export const ORDER_STATUSES = [...ORDER_STAGES, "cancelled"];
 
@@ -7,11 +9,10 @@ export const isFinishedOrder = ({ status }) => status === "delivered" || status 
 export const UNITS = { livestock: "head", processed: "kg" };
 
 /** Heads or kg on one line. It also stops "1,250", meant as 1.25 kg. */
-const MAX_QUANTITY = 500;
 
 /** Why `qty` (in hundredths of the unit) cannot be ordered, as an error code; or null. */
 export function quantityProblem(unit, qty) {
-  if (qty > MAX_QUANTITY * 100) return "number_too_large";
+  if (qty > LIMITS.orderQuantity * 100) return "number_too_large";
   if (unit === "head") return qty >= 100 && qty % 100 === 0 ? null : "whole_heads";
   return qty >= 50 && qty % 25 === 0 ? null : "quantity_step";
 }

@@ -1,9 +1,10 @@
+import { LIMITS } from "./limits.js";
 import { splitByLargestRemainder } from "./split.js";
 import { sum } from "./money.js";
 
 export const ANIMALS = ["ox", "goat", "sheep"];
 export const MIN_SHARES = 2;
-export const MAX_SHARES = 40;
+export const MAX_SHARES = LIMITS.shares;
 
 export const sharePrice = (targetPriceCents, shareCount) =>
   Math.ceil(targetPriceCents / shareCount);

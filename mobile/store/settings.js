@@ -1,3 +1,4 @@
+import { LIMITS } from "@kircha/rules";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { create } from "zustand";
@@ -19,8 +20,6 @@ export const useSettings = create(
   }),
 );
 
-const CODE_WAIT_MS = 10 * 60_000;
-
 export const setLanguage = (language) => useSettings.setState({ language });
 
 /**
@@ -32,5 +31,5 @@ export const awaitCode = (contact) =>
 
 export function awaitedContact() {
   const { codeSent } = useSettings.getState();
-  return codeSent && Date.now() - codeSent.at < CODE_WAIT_MS ? codeSent.contact : null;
+  return codeSent && Date.now() - codeSent.at < LIMITS.codeLifetime ? codeSent.contact : null;
 }

@@ -1,12 +1,12 @@
 // Fills the Pay form from the message that the payer's bank sent them.
 
+import { LIMITS } from "../limits.js";
 import { WALLETS } from "../methods.js";
 import { findAmounts } from "./amounts.js";
 import { readMessages } from "./read.js";
 import { normalizeReference, readReceiptLink, referenceLooksRight } from "./references.js";
 import { tidy } from "./split.js";
 
-const LONGEST_PASTE = 20_000;
 const BARE_REFERENCE = /^(?:v2-[\w-]{20}|(?=.{0,15}\d)(?=.{0,15}[A-Z])[A-Z0-9]{10,16}|\d{15})$/;
 
 export const PASTE_PROBLEMS = [
@@ -84,7 +84,7 @@ function fillFromReference(text, payee) {
  * reference and amount are each null when uncertain; `problem` is null or one of PASTE_PROBLEMS.
  */
 export function paymentFromMessage(text, payee) {
-  if (String(text ?? "").length > LONGEST_PASTE) return refuse("too_long");
+  if (String(text ?? "").length > LIMITS.pastedMessageLength) return refuse("too_long");
   const pasted = tidy(text);
   if (pasted === "") return refuse("empty");
 

@@ -1,13 +1,14 @@
 // Cuts pasted text into messages. Nothing reliable separates them: a message can hold blank lines,
 // and two can share a line. So a message starts at a greeting, or at a second sum of its own.
 
+import { LIMITS } from "../limits.js";
 import { plainLine } from "../text.js";
 import { couldBeWithFees, findAmounts } from "./amounts.js";
 import { receiptLinkIn, referencesIn } from "./identifiers.js";
 import { isCbeToken } from "./references.js";
 import { DEBITED, FOOTER, GREETING, MOVED, PAID, RECEIVED, SENT, TRANSFER } from "./words.js";
 
-export const LONGEST_PASTE = 200_000;
+export const LONGEST_PASTE = LIMITS.pastedInboxLength;
 
 /** No bank's message is this long, and the bound keeps the work on any text linear. */
 const LONGEST_MESSAGE = 1500;

@@ -7,7 +7,6 @@ export const GRADES = ["prime", "standard", "offal", "bone"];
 export const CUT_BY = ["pieces", "weight"];
 
 export const MAX_REQUESTED_CUTS = 3;
-export const MAX_PORTION_NOTE = 200;
 
 // Typical percentages of the meat weight. Sheep and goats have no hump.
 const CUTS = [

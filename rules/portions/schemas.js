@@ -1,9 +1,8 @@
 import * as v from "valibot";
+import { LIMITS } from "../limits.js";
 import * as field from "../schemas/fields.js";
 import { MAX_SHARES } from "../shares.js";
-import { CUT_BY, CUT_IDS, MAX_PORTION_NOTE, MAX_REQUESTED_CUTS } from "./cuts.js";
-
-const MAX_MARK_REASON = 200;
+import { CUT_BY, CUT_IDS, MAX_REQUESTED_CUTS } from "./cuts.js";
 
 /** Cuts in order of preference. Whether this animal has them is for the command to say. */
 export const portionRequestSchema = v.strictObject({
@@ -12,7 +11,7 @@ export const portionRequestSchema = v.strictObject({
     v.description(`Best first, from: ${CUT_IDS.join(", ")}`),
     v.check((cuts) => cuts.every((cut) => CUT_IDS.includes(cut)), "unknown_cut"),
   ),
-  note: v.nullish(field.textField(0, MAX_PORTION_NOTE), ""),
+  note: v.nullish(field.textField(0, LIMITS.noteLength), ""),
 });
 
 const chanceField = v.pipe(
@@ -34,7 +33,7 @@ export const lotsSchema = v.strictObject({ chance: v.optional(chanceField) });
 export const portionMarkSchema = v.strictObject({
   membershipId: field.idField,
   met: v.nullable(v.boolean()),
-  reason: v.nullish(field.lineField(0, MAX_MARK_REASON), ""),
+  reason: v.nullish(field.lineField(0, LIMITS.noteLength), ""),
 });
 
 export const portionMarksSchema = v.strictObject({

@@ -1,6 +1,14 @@
 import * as v from "valibot";
 import { parseContact } from "../contacts.js";
-import { cityField, codeField, idField, lineField, parsedField, phoneField } from "./fields.js";
+import {
+  cityField,
+  codeField,
+  idField,
+  nameField,
+  parsedField,
+  phoneField,
+  tokenField,
+} from "./fields.js";
 
 const contact = parsedField(parseContact, "bad_contact");
 const language = v.optional(v.picklist(["en", "am"]));
@@ -12,7 +20,7 @@ export const requestCodeSchema = v.strictObject({
 
 export const verifySchema = v.strictObject({ id: v.optional(idField), contact, code: codeField });
 
-export const refreshSchema = v.strictObject({ refreshToken: v.optional(lineField(1, 200)) });
+export const refreshSchema = v.strictObject({ refreshToken: v.optional(tokenField) });
 
 export const signOutSchema = v.strictObject({
   ...refreshSchema.entries,
@@ -20,10 +28,10 @@ export const signOutSchema = v.strictObject({
 });
 
 export const profileSchema = v.strictObject({
-  displayName: v.optional(lineField(2, 40)),
+  displayName: v.optional(nameField),
   city: v.optional(cityField),
   phone: v.nullish(phoneField),
-  pushToken: v.nullish(lineField(1, 200)),
+  pushToken: v.nullish(tokenField),
   language,
   wantsMessages: v.optional(v.boolean()),
 });

@@ -34,7 +34,7 @@ export const textField = (min, max) => cleaned(cleanText, min, max);
 /** Text that `parse` turns into its one stored form, or refuses with null. */
 export const parsedField = (parse, code) =>
   v.pipe(
-    lineField(1, 300),
+    lineField(1, LIMITS.contactLength),
     v.transform(parse),
     v.check((value) => value !== null, code),
   );
@@ -113,10 +113,12 @@ export const instantField = v.pipe(
 );
 
 export const idField = v.pipe(v.string(), v.uuid(), v.toLowerCase());
-export const reasonField = lineField(1, 200);
+export const nameField = lineField(2, LIMITS.nameLength);
+export const tokenField = lineField(1, LIMITS.tokenLength);
+export const reasonField = lineField(1, LIMITS.noteLength);
 export const methodField = v.picklist(METHODS);
 export const collectionField = v.picklist(["pickup", "delivery"]);
-export const cityField = v.pipe(lineField(2, 60), v.transform(canonicalCity));
+export const cityField = v.pipe(lineField(2, LIMITS.cityLength), v.transform(canonicalCity));
 export const phoneField = parsedField(parseCallablePhone, "bad_phone");
 export const codeField = parsedField(parseCode, "bad_code");
 export const flagField = v.picklist(["true", "false"]);
@@ -125,5 +127,5 @@ const cursorField = v.pipe(v.string(), v.regex(/^\d{1,15}(_[\da-f-]{36})?$/));
 /** The query of a paged list. */
 export const pageFields = {
   cursor: v.optional(cursorField),
-  limit: v.optional(v.pipe(v.string(), v.transform(Number), countField(1, 100))),
+  limit: v.optional(v.pipe(v.string(), v.transform(Number), countField(1, LIMITS.pageSize))),
 };

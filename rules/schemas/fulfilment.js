@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { LIMITS } from "../limits.js";
 import * as field from "./fields.js";
 import { onePayerCheck, payerFields } from "./payments.js";
 
@@ -6,7 +7,7 @@ const slotFields = {
   kind: field.collectionField,
   start: field.instantField,
   end: field.instantField,
-  capacity: field.countField(1, 1000),
+  capacity: field.countField(1, LIMITS.slotPlaces),
 };
 
 export const slotSchema = v.pipe(
@@ -30,14 +31,14 @@ export const bookingSchema = (more = {}) =>
       ...more,
       kind: v.literal("pickup"),
       slotId: field.idField,
-      address: v.nullish(field.lineField(0, 200)),
-      phone: v.nullish(field.lineField(0, 40)),
+      address: v.nullish(field.lineField(0, LIMITS.noteLength)),
+      phone: v.nullish(field.lineField(0, LIMITS.labelLength)),
     }),
     v.strictObject({
       ...more,
       kind: v.literal("delivery"),
       slotId: field.idField,
-      address: field.lineField(3, 200),
+      address: field.lineField(3, LIMITS.noteLength),
       phone: field.phoneField,
     }),
   ]);
@@ -56,7 +57,7 @@ export const missedSchema = v.strictObject(stepFields);
 export const handoverSchema = v.pipe(
   v.strictObject({
     code: v.optional(field.codeField),
-    collectedBy: v.optional(field.lineField(2, 40)),
+    collectedBy: v.optional(field.nameField),
     asPickup: v.optional(v.boolean()),
     ...stepFields,
   }),

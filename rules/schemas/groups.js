@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { LIMITS } from "../limits.js";
 import { METHODS } from "../methods.js";
 import { ANIMALS, MAX_SHARES, MIN_SHARES } from "../shares.js";
 import { GROUP_STATUSES } from "../stages.js";
@@ -10,10 +11,12 @@ const animal = v.picklist(ANIMALS);
 /** Where money is sent: the same for a group and for the shop. */
 export const payeeFields = {
   acceptedMethods: field.distinctListField(field.methodField, 1, METHODS.length),
-  receivingAccountName: field.lineField(2, 80),
+  receivingAccountName: field.lineField(2, LIMITS.accountNameLength),
   receivingAccounts: field.mapField(
     v.strictObject(
-      Object.fromEntries(METHODS.map((method) => [method, v.optional(field.lineField(0, 60))])),
+      Object.fromEntries(
+        METHODS.map((method) => [method, v.optional(field.lineField(0, LIMITS.accountLength))]),
+      ),
     ),
   ),
 };
@@ -22,15 +25,15 @@ export const payeeFields = {
 export const FROZEN_TERMS = ["animal", "targetPriceCents", "shareCount", "deliveryFeeCents"];
 
 const groupFields = {
-  title: field.lineField(3, 60),
+  title: field.lineField(3, LIMITS.titleLength),
   animal,
   targetPriceCents: field.centsField,
   shareCount: field.countField(MIN_SHARES, MAX_SHARES),
   city: field.cityField,
-  pickupPoint: field.lineField(2, 120),
+  pickupPoint: field.lineField(2, LIMITS.placeLength),
   closesAt: field.instantField,
   deliveryFeeCents: field.centsOrZeroField,
-  agreementText: field.textField(1, 5000),
+  agreementText: field.textField(1, LIMITS.agreementLength),
   listed: v.optional(v.boolean()),
   slaughterAt: v.nullish(field.instantField),
   contactPhone: v.nullish(field.phoneField),
@@ -55,7 +58,7 @@ export const reasonSchema = v.strictObject({ reason: field.reasonField });
 
 export const groupsQuery = v.object({
   ...field.pageFields,
-  city: v.optional(field.lineField(0, 60)),
+  city: v.optional(field.lineField(0, LIMITS.cityLength)),
   animal: v.optional(v.picklist(["", ...ANIMALS])),
   sort: v.optional(v.literal("closesAt")),
   mine: v.optional(field.flagField),

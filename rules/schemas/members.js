@@ -2,12 +2,12 @@ import * as v from "valibot";
 import { MAX_SHARES } from "../shares.js";
 import * as field from "./fields.js";
 
-const hash = field.lineField(1, 128);
+const hash = field.tokenField;
 const shares = field.countField(1, MAX_SHARES);
 const collection = v.optional(field.collectionField);
-const name = field.lineField(2, 40);
+const name = field.nameField;
 const phone = v.nullish(field.phoneField);
-const token = field.lineField(1, 128);
+const token = field.tokenField;
 
 export const joinSchema = v.strictObject({
   id: v.optional(field.idField),

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { LIMITS } from "../limits.js";
 import { normalizeReference } from "../messages/index.js";
 import { countLetters } from "../text.js";
 import * as field from "./fields.js";
@@ -12,14 +13,15 @@ export function readReference(method, text = "", { fromMessage } = {}) {
   if (value === "")
     return method === "cash" || fromMessage ? { value: null } : { error: "required" };
   if (countLetters(value) < 4) return { error: "too_short", params: { min: 4 } };
-  if (countLetters(value) > 40) return { error: "too_long", params: { max: 40 } };
+  const max = LIMITS.referenceLength;
+  if (countLetters(value) > max) return { error: "too_long", params: { max } };
   return { value };
 }
 
 // Long enough for a pasted receipt link; the real limit applies once it is normalised.
-const reference = v.optional(field.lineField(0, 500));
+const reference = v.optional(field.lineField(0, LIMITS.pastedReferenceLength));
 // Names the confirmer's own bank message, so that it counts for one payment only.
-const messageKey = field.lineField(1, 60);
+const messageKey = field.lineField(1, LIMITS.keyLength);
 const version = v.optional(field.countField(1, 1_000_000));
 
 export const payerFields = {
@@ -66,7 +68,11 @@ export const transferSchema = transferWith({});
 export const contributionSchema = transferWith({ messageKey: v.optional(messageKey) });
 
 export const recordManySchema = v.strictObject({
-  items: field.listField(transferWith({ id: field.idField, messageKey }), 1, 100),
+  items: field.listField(
+    transferWith({ id: field.idField, messageKey }),
+    1,
+    LIMITS.paymentsPerRequest,
+  ),
 });
 
 export const moveSchema = v.strictObject({
@@ -83,16 +89,22 @@ export const resubmitSchema = v.strictObject({
 
 export const confirmSchema = v.strictObject({
   receivedCents: v.optional(field.centsField),
-  note: v.optional(field.lineField(0, 200)),
+  note: v.optional(field.lineField(0, LIMITS.noteLength)),
   messageKey: v.optional(messageKey),
   version,
 });
 
 export const confirmManySchema = v.strictObject({
-  items: field.listField(v.strictObject({ id: field.idField, ...confirmSchema.entries }), 1, 100),
+  items: field.listField(
+    v.strictObject({ id: field.idField, ...confirmSchema.entries }),
+    1,
+    LIMITS.paymentsPerRequest,
+  ),
 });
 
 /** Rejecting or reversing. */
 export const rejectSchema = v.strictObject({ reason: field.reasonField, version });
 
-export const referenceQuery = v.object({ reference: field.lineField(1, 500) });
+export const referenceQuery = v.object({
+  reference: field.lineField(1, LIMITS.pastedReferenceLength),
+});

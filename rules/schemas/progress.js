@@ -1,13 +1,12 @@
 import * as v from "valibot";
+import { LIMITS } from "../limits.js";
 import { cuttingFields } from "../portions/schemas.js";
 import * as field from "./fields.js";
 
-export const MAX_MONEY_LINES = 20;
-
 const moneyLines = field.listField(
-  v.strictObject({ label: field.lineField(1, 40), amountCents: field.centsField }),
+  v.strictObject({ label: field.lineField(1, LIMITS.labelLength), amountCents: field.centsField }),
   0,
-  MAX_MONEY_LINES,
+  LIMITS.moneyLines,
 );
 
 const purchaseFields = {
@@ -19,7 +18,7 @@ const purchaseFields = {
 
 const butcheringFields = {
   meatKg: field.kgField,
-  cutWeights: field.mapField(v.record(field.lineField(1, 20), field.kgOrZeroField)),
+  cutWeights: field.mapField(v.record(field.lineField(1, LIMITS.labelLength), field.kgOrZeroField)),
 };
 
 /** The prices and weights that can be corrected. */

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { LIMITS } from "../limits.js";
 import { ORDER_STATUSES, UNITS } from "../orders.js";
 import { ANIMALS } from "../shares.js";
 import * as field from "./fields.js";
@@ -9,9 +10,9 @@ const category = v.picklist(Object.keys(UNITS));
 
 const itemFields = {
   animal: v.nullish(v.picklist(ANIMALS)),
-  name: field.lineField(2, 60),
+  name: field.lineField(2, LIMITS.titleLength),
   priceCents: field.centsField,
-  weightRange: v.nullish(field.lineField(0, 40)),
+  weightRange: v.nullish(field.lineField(0, LIMITS.labelLength)),
 };
 
 export const catalogItemSchema = v.pipe(
@@ -39,12 +40,16 @@ export const catalogQuery = v.object({
 
 export const shopSchema = v.strictObject({
   ...payeeFields,
-  pickupPoint: v.optional(field.lineField(0, 120), ""),
+  pickupPoint: v.optional(field.lineField(0, LIMITS.placeLength), ""),
 });
 
 export const orderSchema = v.strictObject({
   id: v.optional(field.idField),
-  items: field.listField(v.strictObject({ itemId: field.idField, qty: field.kgField }), 1, 20),
+  items: field.listField(
+    v.strictObject({ itemId: field.idField, qty: field.kgField }),
+    1,
+    LIMITS.orderLines,
+  ),
   fulfilment: v.optional(bookingSchema()),
   // The total that the buyer saw. The order is refused if prices have moved since.
   expectedTotalCents: v.optional(field.centsField),

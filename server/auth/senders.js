@@ -1,6 +1,4 @@
-import { MINUTE, contactKind } from "#rules";
-
-const TIMEOUT_MS = 10_000;
+import { LIMITS, MINUTE, contactKind } from "#rules";
 
 // Each text fits one SMS: 160 Latin characters, or 70 once any is Ethiopic.
 const WORDING = {
@@ -70,7 +68,7 @@ function smsSender({ kannelUrl, timeoutMs }) {
  */
 export async function createSenders(
   settings,
-  { print = console.log, timeoutMs = TIMEOUT_MS } = {},
+  { print = console.log, timeoutMs = LIMITS.gatewayWait } = {},
 ) {
   const { smtpUrl, mailFrom, kannelUrl } = settings;
   if (!smtpUrl && !kannelUrl) {

@@ -1,6 +1,4 @@
-import { DAY, idField, validate } from "#rules";
-
-const REMEMBERED_FOR = 60 * DAY;
+import { LIMITS, idField, validate } from "#rules";
 
 // A request that creates something leaves its id on that record.
 export const CREATED = [
@@ -25,7 +23,7 @@ export function rememberRequests(app, { db, clock }) {
     const id = isWrite && validate(idField, header).value;
     if (!id) return done();
     db.insertInto("requests")
-      .values({ id, userId: request.userId, expiresAt: clock() + REMEMBERED_FOR })
+      .values({ id, userId: request.userId, expiresAt: clock() + LIMITS.requestMemory })
       .onConflict((clash) => clash.doNothing())
       .execute()
       .catch((error) => request.log.error({ stack: error.stack }, "a request's id was not saved"))

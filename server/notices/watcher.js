@@ -1,5 +1,6 @@
-// Under the 30 to 60 seconds after which carriers and proxies drop a silent connection.
-const LONGEST_WAIT = 25_000;
+import { LIMITS } from "#rules";
+import { refuse } from "../http/refusal.js";
+
 const TICK = 1000;
 // PostgreSQL can commit a lower id after a higher one, so each look overlaps the last few.
 const OVERLAP_TICKS = 3;
@@ -64,8 +65,9 @@ export function createNoticeWatcher(db) {
         resume();
       }
       const listeners = waiting.get(userId) ?? new Set();
+      if (listeners.size >= LIMITS.noticeWaitsPerUser) refuse(429, "too_often");
       waiting.set(userId, listeners.add(listener));
-      const timeout = setTimeout(giveUp, LONGEST_WAIT);
+      const timeout = setTimeout(giveUp, LIMITS.noticeWait);
       response.on("close", giveUp);
       try {
         for (;;) {

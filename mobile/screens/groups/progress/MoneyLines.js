@@ -1,4 +1,4 @@
-import { MAX_MONEY_LINES } from "@kircha/rules";
+import { LIMITS } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -64,7 +64,7 @@ export default function MoneyLines({ form, name }) {
           </Card>
         </FormControl>
       ))}
-      {lines.length < MAX_MONEY_LINES && (
+      {lines.length < LIMITS.moneyLines && (
         <Row wrap style={styles.chips}>
           {unused.map((label) => (
             <Chip key={label} icon="add" label={label} onPress={() => add(label)} />

@@ -1,3 +1,4 @@
+import { LIMITS } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -48,7 +49,7 @@ export default function AgreementFields({ form }) {
         label={t("groups.form.agreementText")}
         multiline
         rows={11}
-        counter={5000}
+        counter={LIMITS.agreementLength}
       />
       <ConfirmSheet
         danger

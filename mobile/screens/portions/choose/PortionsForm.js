@@ -1,4 +1,4 @@
-import { MAX_PORTION_NOTE, previewHeap, TYPICAL_MEAT } from "@kircha/rules";
+import { LIMITS, previewHeap, TYPICAL_MEAT } from "@kircha/rules";
 import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -68,7 +68,7 @@ export default function PortionsForm({ form, group: { animal, shareCount }, shar
         optional
         multiline
         rows={3}
-        counter={MAX_PORTION_NOTE}
+        counter={LIMITS.noteLength}
       />
     </>
   );
