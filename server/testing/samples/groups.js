@@ -1,6 +1,6 @@
 import { DAY, STAGES, addisDay, addisInstant, endOfAddisDay } from "#rules";
 
-/** Groups as each kind of viewer reads them. Every sample is `{ user, group }`. */
+/** Groups as each kind of viewer reads them. Every sample is `{ user, group, portions? }`. */
 export default async function collect(server) {
   server.clock.set(Date.now());
   const day = addisDay(Date.now() + 7 * DAY);
@@ -69,6 +69,7 @@ export default async function collect(server) {
   for (const stage of STAGES.slice(1)) {
     const scene = await at(stage, meeting);
     await keep(`organizerAt-${stage}`, sara, scene);
+    samples[`organizerAt-${stage}`].portions = await sara.get(`/groups/${scene.group.id}/portions`);
     if (stage === "funded") await chooseCuts(scene);
     await keep(`memberAt-${stage}`, abel, scene);
     if (stage !== "funded" && stage !== "ready") continue;
