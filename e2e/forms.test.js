@@ -30,8 +30,10 @@ e2e("Retry sends the sum that was confirmed, though more is owed", async ({ serv
   assert.equal((await member.get(`/memberships/${id}`)).pendingCents, 600_000);
 });
 
-e2e("a correction that was left unsaved says so, and can be undone", async ({ server, open }) => {
-  const { group, organizer } = await server.groupAt("butchered");
+e2e("a weight or a mark left unsaved says so, and can be undone", async ({ server, open }) => {
+  const { group, organizer, members, memberships } = await server.groupAt("purchased");
+  await members[1].put(`/memberships/${memberships[1].id}/portions`, { cuts: ["ribs"] });
+  await organizer.post(`/groups/${group.id}/advance`, { to: "butchered", meatKg: 100 });
   const app = await open(organizer, { path: `/app/group/${group.id}/progress` });
   await app.tap(/^Correct weights/);
   await app.fill("Meat weight", "90");
@@ -43,6 +45,17 @@ e2e("a correction that was left unsaved says so, and can be undone", async ({ se
   await app.tap("Undo");
   await app.gone(UNSAVED);
   assert.equal(Number(await app.field("Meat weight").inputValue()), 100);
+
+  await app.goto(`/app/group/${group.id}/allocation`);
+  await app.tap(/^Requests/);
+  await app.tap("Mark: Sample Member 2");
+  await app.tap("Not met");
+  await app.tap("Cancel");
+  await app.tap("Mark: Sample Member 2");
+  await app.see(UNSAVED);
+  await app.shot("unsaved-mark");
+  await app.tap("Undo");
+  await app.role("radio", "Not met", { checked: false }).waitFor();
 });
 
 e2e("a lost order or group is found, and not confused with the next", async ({ server, open }) => {

@@ -14,11 +14,11 @@ export default {
   retryIsSafe: "ገንዘቡን ደግመው አይላኩ። እንደገና መሞከር ሁለት ጊዜ አያስመዘግብም።",
   storageFailed: "ስልኩ የቅርብ መረጃዎን ማስቀመጥ አልቻለም። እስኪላክ መተግበሪያውን አይዝጉ፤ በስልኩ ላይ ቦታ ያስለቅቁ።",
   draft: {
-    restored: "እነዚህ ለውጦች ገና አልተቀመጡም።",
+    restored: "ለውጦቹ ገና አልተቀመጡም።",
     undo: "ቀልብስ",
     offered: "እዚህ ያልተቀመጡ ለውጦች ትተው ነበር። ቅጹ የሚያሳየው የተቀመጠውን ነው።",
-    resume: "ለውጦቹን መልስ",
-    discard: "ለውጦቹን ተው",
+    resume: "መልሳቸው",
+    discard: "ተዋቸው",
     arrived: "ቀደም ብለው የላኩት ተቀምጧል",
     arrivedWhy: "የጠፋው መልሱ ብቻ ነው። እንደገና መላክ አያስፈልግም።",
     arrivedUnchanged: "ቀደም ብለው የላኩት ተቀምጧል፤ ከዚያ በኋላ ያደረጓቸው ለውጦች ግን አልገቡበትም።",
@@ -28,7 +28,7 @@ export default {
   outbox: {
     title: "ገና ያልተላኩ",
     waitingCount: "ለመላክ የሚጠብቁ፦ {{number}}",
-    refusedCount: "ተቀባይነት ያላገኙ፦ {{number}}። ምክንያቱን ይመልከቱ",
+    refusedCount: "ተቀባይነት ያላገኙ፦ {{number}}",
     hint: "እነዚህ በዚህ ስልክ ላይ ተይዘዋል፤ ኔትወርክ ሲኖር በራሳቸው ይላካሉ።",
     state: { waiting: "በመጠባበቅ ላይ", held: "ከላይ ያለውን ይጠብቃል", refused: "ተቀባይነት አላገኘም" },
     sendNow: "አሁን ላክ",

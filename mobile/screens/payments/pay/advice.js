@@ -1,5 +1,6 @@
 import Button from "../../../components/buttons/Button";
 import Text from "../../../components/display/Text";
+import { tones } from "../../../theme";
 import { wordingFor } from "../paymentState";
 import { isSameTransfer } from "./transfer";
 
@@ -20,7 +21,7 @@ export function adviceOn(form, bill, { t, openRecords }) {
   const code = form.failure?.code;
   if (code === "duplicate_reference") {
     return (
-      <Text variant="small" color="errorText">
+      <Text variant="small" color={tones.error.text}>
         {t(`payments.pay.${duplicateKey(form, bill)}`, wordingFor(bill))}
       </Text>
     );
