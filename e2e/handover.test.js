@@ -116,7 +116,7 @@ e2e(
 
     const phone = await open(taker, { path: `/app/membership/${memberships[1].id}/fulfilment` });
     await phone.see("Give the address and phone");
-    await phone.see(/^9:00–12:00/);
+    await phone.see(/^9:00.*12:00/);
     await phone.shot("give-address");
     await phone.fill("Delivery address", "New road");
     await phone.tap("Book delivery");

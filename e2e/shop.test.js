@@ -59,6 +59,9 @@ e2e("an order goes from a new catalogue item to delivered", async ({ server, ope
   await staff.fill(/name/i, "Sample Shop");
   await staff.fill("Pickup point", "Sample shop door");
   await staff.tap("Save");
+  await staff.see("Check every digit");
+  await staff.shot("accounts-review");
+  await staff.tap("Change the accounts");
   await staff.see("Shop details saved");
   await staff.tap("Add a slot");
   await staff.tap("Delivery");
@@ -214,9 +217,10 @@ e2e("the operator edits, archives and restores an item", async ({ server, open }
   assert.deepEqual(await prices(), []);
   await staff.tap("Archived");
   await staff.tap(/^Dried meat/);
+  await staff.fill("Price per kg", "2,700");
   await staff.tap("Put back on sale");
   await staff.see("Nothing is archived");
-  assert.deepEqual(await prices(), [265_050]);
+  assert.deepEqual(await prices(), [270_000]);
 });
 
 e2e("the operator frees a reference and cancels a group", async ({ server, open }) => {

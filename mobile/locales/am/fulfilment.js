@@ -100,6 +100,7 @@ export default {
     checkedLater: "ኢንተርኔት ሲያገኙ ይረጋገጣል",
     useName: "ኮድ የላቸውም",
     useCode: "በኮዱ አስረክብ",
+    booking: "ቀጠሮ",
     collector: "የተረካቢው ስም",
     collectorHint: "ማን እንደወሰደው ለ{{name}} ይነገራል",
     confirm: "አስረክብ",

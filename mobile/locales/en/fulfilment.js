@@ -100,6 +100,7 @@ export default {
     checkedLater: "It is checked once you are online",
     useName: "They have no code",
     useCode: "Use the code",
+    booking: "Booking",
     collector: "Collected by",
     collectorHint: "{{name}} is told who took it",
     confirm: "Hand over",

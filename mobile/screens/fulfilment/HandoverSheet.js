@@ -10,6 +10,7 @@ import Checkbox from "../../components/fields/Checkbox";
 import CodeField from "../../components/fields/CodeField";
 import FormChoice from "../../components/fields/FormChoice";
 import FormField from "../../components/fields/FormField";
+import Row from "../../components/layout/Row";
 import ActionSheet from "../../components/sheets/ActionSheet";
 import { useOnline } from "../../hooks/useOnline";
 import { usePermissions } from "../../hooks/usePermissions";
@@ -65,10 +66,20 @@ export default function HandoverSheet({ roster: { group, members }, member, onLe
           autoComplete="off"
         />
       )}
-      {!isNamed(member) &&
-        link(t(`fulfilment.handover.${form.values.byName ? "useCode" : "useName"}`), () =>
-          form.update({ byName: !form.values.byName, code: "", collectedBy: "" }),
+      <Row between wrap gap={0}>
+        {!isNamed(member) &&
+          link(t(`fulfilment.handover.${form.values.byName ? "useCode" : "useName"}`), () =>
+            form.update({ byName: !form.values.byName, code: "", collectedBy: "" }),
+          )}
+        {online &&
+          isNamed(member) &&
+          link(t("fulfilment.handover.booking"), () => onLeave("Fulfilment"))}
+        {link(
+          t(status === "missed" ? "fulfilment.missing.undo" : "fulfilment.missing.didNotCome"),
+          () => setMissing(true),
+          { variant: "dangerQuiet", disabled: form.busy },
         )}
+      </Row>
       {feeCents > 0 && (
         <FormChoice
           form={form}
@@ -89,12 +100,6 @@ export default function HandoverSheet({ roster: { group, members }, member, onLe
         </Banner>
       )}
       {phone && <CopyRow label={t("fulfilment.phone")} value={phone} />}
-      {online && isNamed(member) && link(t("fulfilment.title"), () => onLeave("Fulfilment"))}
-      {link(
-        t(status === "missed" ? "fulfilment.missing.undo" : "fulfilment.missing.didNotCome"),
-        () => setMissing(true),
-        { variant: "dangerQuiet", disabled: form.busy },
-      )}
     </>
   );
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { groupUrl } from "../../api/groups";
 import { primeResource } from "../../api/resources";
 import { drawnReply } from "../../outbox/overlay";
-import { currentRoute, goOffline, refusal, renderScreen, settle } from "../../testing";
+import { currentRoute, goOffline, NO_REPLY, refusal, renderScreen, settle } from "../../testing";
 import { sampleReplies } from "../../testing/samples";
 import SlotsScreen from "./SlotsScreen";
 
@@ -11,13 +11,14 @@ const { organizer, detail, rosters } = sampleReplies("handover");
 const [ALMAZ, DAWIT, ELDER] = ["Almaz", "Dawit", "Elder"].map(
   (name) => rosters.ready.members.find(({ displayName }) => displayName.endsWith(name)).id,
 );
+const ROSTER = `GET /groups/${detail.id}/roster`;
 const step = (id, verb) => `POST /memberships/${id}/${verb}`;
 
 const open = (roster, replies) =>
   renderScreen(SlotsScreen, {
     user: organizer,
     params: { groupId: detail.id },
-    replies: { [`GET /groups/${detail.id}/roster`]: roster, ...replies },
+    replies: { [ROSTER]: roster, ...replies },
   });
 
 async function press(name, role = "button") {
@@ -83,8 +84,10 @@ test("before Ready only a named member can be tapped, to book for them", async (
 });
 
 test("steps taken with no signal complete the saved group, and undoing one takes that back", async () => {
-  await open(rosters.ready);
+  const server = await open(rosters.ready);
   primeResource(groupUrl(detail.id), detail);
+  // The check of the connection stays out, so that it leaves no timer behind.
+  server.reply({ [ROSTER]: NO_REPLY, "HEAD /health": () => new Promise(() => {}) });
   await goOffline();
   await press(/Sample Elder/);
   await press("Hand over");
