@@ -1,13 +1,6 @@
 import assert from "node:assert/strict";
 import { e2e } from "./support/index.js";
-
-/** Waits until the phone's copy of the address that ends so holds `text`. */
-const saved = (app, ending, text = "") =>
-  app.page.waitForFunction(
-    ([end, part]) =>
-      Object.entries(localStorage).some(([key, copy]) => key.endsWith(end) && copy.includes(part)),
-    [ending, text],
-  );
+import { saved } from "./support/saved.js";
 
 async function restartOffline(app, path) {
   await app.goOffline();

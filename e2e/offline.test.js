@@ -1,10 +1,5 @@
 import { e2e } from "./support/index.js";
-
-const saved = (app, address) =>
-  app.page.waitForFunction(
-    (ending) => Object.keys(localStorage).some((key) => key.endsWith(ending)),
-    address,
-  );
+import { saved } from "./support/saved.js";
 
 e2e("a code and a heap that were never opened show offline", async ({ server, open }) => {
   const { group, members, memberships } = await server.groupAt("ready");
@@ -31,6 +26,6 @@ e2e("the cut sheet shows offline straight after the butchering", async ({ server
   await saved(app, "/roster");
   await app.goOffline();
   await app.restart();
-  await app.tap(/^The cut sheet is ready/);
-  await app.see("33.34");
+  await app.tap("Next");
+  await app.see("Cut into 6 equal pieces.");
 });

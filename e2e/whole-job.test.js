@@ -59,13 +59,13 @@ async function confirmAll(app, references) {
 }
 
 /** Opens Progress by the main action, which is also the name of the form's button. */
-async function record(app, action, fill) {
+async function record(app, action, fill, next = "Organizer console") {
   await app.tap(action);
   await app.role("heading", "Progress").waitFor();
   await fill?.();
   await app.tap(action);
   await app.tap("Confirm");
-  await app.see("Organizer console");
+  await app.see(next);
 }
 
 e2e("three people take an ox from Create group to their kilograms", async (scene) => {
@@ -111,10 +111,17 @@ e2e("three people take an ox from Create group to their kilograms", async (scene
   });
   await hana.see("Refund due to you");
   await hana.see("100.00 ETB");
-  await record(sara, "Record the butchering", async () => {
-    await sara.fill("Meat weight", "100");
-    await sara.shot("job-butchering");
-  });
+  await record(
+    sara,
+    "Record the butchering",
+    async () => {
+      await sara.fill("Meat weight", "100");
+      await sara.shot("job-butchering");
+    },
+    "Lay out 3 heaps",
+  );
+  for (let page = 0; page < 10; page += 1) await sara.tap("Next");
+  await sara.tap("Draw the lots");
   await record(sara, "Mark as ready");
   await sara.shot("job-ready");
 

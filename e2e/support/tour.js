@@ -59,6 +59,7 @@ function organizerStops(town) {
     ["Correction", `${ready}/progress/butchered`, `${ready}/progress`, "Correct weights"],
     ["Demand", `${purchased}/allocation`, purchased, /^Allocation/],
     ["Allocation", `${ready}/allocation`, ready, /^Allocation/],
+    ["Cutting", `${ready}/cutting`, `${ready}/allocation`, "Cutting steps"],
     ["Slots", `${ready}/slots`, ready, /^Slots/],
     ["Add a slot", `${ready}/slots/new`, `${ready}/slots`, "Add a slot"],
   ];

@@ -28,7 +28,7 @@ async function addGroups(server, people) {
     for (const { memberships } of [purchased, ready])
       await person.put(`/memberships/${memberships[index].id}/portions`, wish);
   }
-  await advance(ready, { to: "butchered", meatKg: 168.41 });
+  await advance(ready, { to: "butchered", meatKg: 168.41, cutBy: "pieces" });
   await advance(ready, { to: "ready" });
   const slot = await server.addSlot(organizer, ready.group);
   const booking = { kind: "pickup", slotId: slot.id };

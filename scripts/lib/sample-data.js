@@ -69,7 +69,7 @@ async function addGroups(scenes, everyone) {
     });
     for (const [index, cuts] of WISHES.entries())
       await everyone[index].put(`/memberships/${scene.memberships[index].id}/portions`, { cuts });
-    await advance(scene, { to: "butchered", meatKg: 168.4 });
+    await advance(scene, { to: "butchered", meatKg: 168.4, cutBy: "pieces" });
     const slot = await scenes.addSlot(organizer, scene.group, window("pickup", 7, 6));
     await scenes.addSlot(organizer, scene.group, window("delivery", 10, 4));
     if (!isReady) continue;

@@ -228,31 +228,6 @@ test("the purchase shows its shortfall, and names a cost that cannot be read", a
   ]);
 });
 
-test("the butchering refuses cuts that outweigh the meat, then sends both", async () => {
-  const advance = `POST ${pathOf("organizerAt-purchased")}/advance`;
-  const server = await openGroup(ProgressScreen, "organizerAt-purchased", {
-    writes: [advance],
-    replies: {
-      [`GET ${pathOf("organizerAt-purchased")}/portions`]:
-        SAMPLES["organizerAt-purchased"].portions,
-    },
-  });
-  press(/^By weight/, "radio");
-  type("Meat weight", "10");
-  press("Add real weights of cuts");
-  type("Ribs", "12,5");
-  await submit("Record the butchering");
-  screen.getByText("The cuts weigh 2.50 kg more than all the meat.");
-
-  type("Meat weight", "100");
-  expect(screen.queryByText(/more than all the meat/)).toBeNull();
-  await submit("Record the butchering");
-  await submit("Confirm");
-  expect(server.sent(advance)).toMatchObject([
-    { to: "butchered", cutBy: "weight", meatKg: 100, cutWeights: { ribs: 12.5 } },
-  ]);
-});
-
 test("Progress is for the organizer alone", async () => {
   await openGroup(ProgressScreen, "memberAt-funded");
   expect(screen.getByText("Only the organizer can open this")).toBeOnTheScreen();

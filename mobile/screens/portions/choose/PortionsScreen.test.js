@@ -1,28 +1,24 @@
-import { cutsOf, summariseDemand } from "@kircha/rules";
+import { cutsOf } from "@kircha/rules";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { currentRoute, goOffline, NO_REPLY, renderScreen, toasts } from "../../../testing";
+import { sampleReplies } from "../../../testing/samples";
 import { DIAGRAMS, WIDTH } from "./diagramShapes";
 import PortionsScreen from "./PortionsScreen";
 
 const READ = "GET /memberships/m1/portions";
 const SAVE = "PUT /memberships/m1/portions";
 
-function open({ animal = "ox", language, fontScale = 1, save = ({ body }) => body, ...more } = {}) {
+const { choosing, butchered, sheepRequest } = sampleReplies("portions");
+
+function open({
+  portions = choosing.request,
+  language,
+  fontScale = 1,
+  save = ({ body }) => body,
+} = {}) {
   Dimensions.set({ window: { width: 360, height: 740, scale: 2, fontScale } });
-  const others = Array(4).fill({ shares: 1, wishes: ["tenderloin"] });
-  const portions = {
-    group: { id: "g1", animal, shareCount: 10, status: "funded" },
-    shares: 1,
-    lockedBy: null,
-    request: null,
-    demand: summariseDemand(
-      cutsOf(animal).map((cut) => cut.id),
-      others,
-    ),
-    ...more,
-  };
   const replies = { [READ]: portions, [SAVE]: save };
   return renderScreen(PortionsScreen, { params: { membershipId: "m1" }, replies, language });
 }
@@ -45,17 +41,17 @@ test("ranks three cuts from the drawing, refuses a fourth and saves", async () =
 test("the preview follows each tap with no request to the server", async () => {
   const server = await open();
   fireEvent.press(patch("leg"));
-  expect(screen.getByLabelText("Loin: 0.60 kg, against 1.20 kg in the equal heap")).toBeTruthy();
-  expect(screen.getByLabelText(/^Leg: [67]\.\d\d kg, against 3\.75 kg/)).toBeTruthy();
+  expect(screen.getByLabelText("Loin, ≈ kg: Equal 4.00, Here 2.00, Change −2.00")).toBeTruthy();
+  expect(screen.getByLabelText(/^Leg, ≈ kg: Equal 12\.50, Here 2\d\.\d\d/)).toBeTruthy();
   expect(server.sent(READ)).toHaveLength(1);
 });
 
 test("the list offers a sheep's cuts, with their counts, in Amharic", async () => {
-  await open({ animal: "sheep", language: "am" });
+  await open({ portions: sheepRequest, language: "am" });
   expect(patch("hump")).toBeNull();
   press("ዝርዝር");
   expect(screen.getAllByRole("checkbox")).toHaveLength(8);
-  fireEvent.press(screen.getByRole("checkbox", { name: "ጭቅና, ሌሎች 4 ሰዎች ይፈልጉታል" }));
+  fireEvent.press(screen.getByRole("checkbox", { name: "ጭቅና, ሌሎች 2 ሰዎች ይፈልጉታል" }));
   expect(screen.getByRole("checkbox", { name: /ጭቅና.*1ኛ ምርጫ/ })).toBeChecked();
 });
 
@@ -75,11 +71,16 @@ test("a failed save keeps the choices, and offline nothing can be saved", async 
 });
 
 test("from Butchered on the choices can only be read", async () => {
-  await open({ lockedBy: "portions_locked", request: { cuts: ["leg"], note: "Lean", met: null } });
-  expect(screen.getByTestId("choice-1")).toHaveTextContent(/Leg/);
+  await open({ portions: butchered.request });
+  expect(screen.getByTestId("choice-1")).toHaveTextContent(/Tenderloin/);
   expect(screen.queryByRole("button", { name: /Save|Remove/ })).toBeNull();
   press("View my allocation");
-  expect(currentRoute()).toEqual({ name: "MyAllocation", params: { groupId: "g1" } });
+  expect(currentRoute()).toEqual({ name: "MyAllocation", params: { groupId: butchered.group.id } });
+});
+
+test("a named member's choices say whom they are for", async () => {
+  await open({ portions: choosing.namedRequest });
+  expect(screen.getByText("You are choosing for Sample Elder")).toBeTruthy();
 });
 
 test.each(Object.keys(DIAGRAMS))("every cut of the %s has its own 44 pt to tap", (animal) => {

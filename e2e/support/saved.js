@@ -1,0 +1,9 @@
+/** Waits until the phone has saved the reply whose address ends so, with `text` in it. */
+export const saved = (app, ending, text = "") =>
+  app.page.waitForFunction(
+    ([end, part]) =>
+      Object.entries(localStorage).some(
+        ([key, value]) => key.endsWith(end) && value.includes(part),
+      ),
+    [ending, text],
+  );
