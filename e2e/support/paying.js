@@ -33,8 +33,10 @@ export async function send(app, button = "Submit payment") {
 
 export const backOnGroup = (app) => app.page.waitForURL(/\/app\/group\/[\w-]+$/);
 
+let photos = 0;
+// Each differs, since the server takes the same photo again as no change.
 const smallPhoto = () =>
-  sharp({ create: { width: 64, height: 64, channels: 3, background: "red" } })
+  sharp({ create: { width: 64 + photos++, height: 64, channels: 3, background: "red" } })
     .jpeg()
     .toBuffer();
 
