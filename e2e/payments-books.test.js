@@ -102,7 +102,7 @@ e2e(
     await app.shot("expected");
     await app.checkAccess();
     await app.tap("Tell the members");
-    await app.see("Expected price: 56,000.00 ETB");
+    await app.see("Expected: 56,000.00 ETB");
     await app.shot("purchase");
     assert.equal(await owed(), 200_000);
     const statement = `/app/group/${group.id}/statement`;
@@ -179,7 +179,7 @@ e2e(
     await app.shot("inherited");
     await organizer.post(`/contributions/${waiting.id}/reject`, REASON);
     const former = await open(members[1], { path: "/app/notices", unread: true });
-    await former.tap(/50\.00 ETB was rejected/);
+    await former.tap(/50\.00 ETB was rejected.*Reason/);
     await former.see("This share is not yours now");
     await former.control("Copy Reference").first().waitFor();
     await former.see(REASON.reason);

@@ -217,7 +217,7 @@ export default {
   expected: {
     open: "Ask for more before buying",
     openHint: "If prices have risen",
-    set: "Expected price: {{amount}}",
+    set: "Expected: {{amount}}",
     field: "Expected price",
     effect:
       "The shares brought in {{amount}}. Members owe the rest as a top-up, until the real price replaces it.",

@@ -48,7 +48,7 @@ export default function StatementFigures({ statement }) {
           row("cameIn", totals.confirmedCents),
           totals.incomeCents > 0 && row("income", totals.incomeCents),
           row("spent", totals.spentCents),
-          row("refunded", totals.refundedCents),
+          totals.refundedCents > 0 && row("refunded", totals.refundedCents),
         ]}
       />
       {open.length > 0 && (
