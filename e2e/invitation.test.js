@@ -103,7 +103,8 @@ test(
       (await devtools.send("Page.getInstallabilityErrors")).installabilityErrors,
       [],
     );
-    const isOwnFile = (name) => /^\/(_expo\/|assets\/|index.html|favicon|manifest)/.test(name);
+    const isOwnFile = (name) =>
+      /^\/(_expo\/|assets\/|index.html|favicon|icon-|manifest)/.test(name);
     assert.deepEqual(
       (await cachedPaths(app)).filter((name) => !isOwnFile(name)),
       [],

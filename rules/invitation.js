@@ -3,7 +3,11 @@ import { formatFor } from "./format.js";
 // Here and not with the app's words, because the server writes them into the page.
 const WORDS = {
   en: {
-    invited: { ox: "Join us for an ox", goat: "Join us for a goat", sheep: "Join us for a sheep" },
+    invited: {
+      ox: "You are invited to share an ox",
+      goat: "You are invited to share a goat",
+      sheep: "You are invited to share a sheep",
+    },
     closed: "This group is not taking new members",
     sharePrice: "One share",
     city: "City",

@@ -6,7 +6,7 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import zlib from "node:zlib";
-import { deferSharedCode, writeServiceWorker } from "./lib/web-app.js";
+import { finishPage, writeServiceWorker } from "./lib/web-app.js";
 
 const MOBILE = fileURLToPath(new URL("../mobile", import.meta.url));
 const DEFAULT_OUTPUT = { web: "dist", android: ".expo/android", ios: ".expo/ios" };
@@ -47,7 +47,7 @@ if (present.length > 0 && !present.some((name) => EXPORTED.includes(name))) {
 
 process.exitCode = exportApp(platform, outDir);
 if (platform === "web" && process.exitCode === 0) {
-  await deferSharedCode(outDir);
+  await finishPage(outDir);
   await writeServiceWorker(outDir);
   const files = (await readdir(outDir, { recursive: true })).filter((f) => COMPRESSIBLE.test(f));
   await Promise.all(files.map((file) => compress(path.join(outDir, file))));

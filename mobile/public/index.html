@@ -19,6 +19,12 @@
       }
 
       /* What shows until the script has run, in the colours of theme.js. */
+      @font-face {
+        font-family: Launch-Ethiopic;
+        src: local("Noto Sans Ethiopic"), url("Ethiopic-Regular.ttf");
+        font-display: swap;
+        unicode-range: U+1200-139F;
+      }
       #launch {
         position: fixed;
         inset: 0;
@@ -27,7 +33,9 @@
         padding: 0 max(20px, 50% - 260px);
         background: #f9fafb;
         color: #111827;
-        font: 14px/20px sans-serif;
+        font:
+          14px/20px sans-serif,
+          Launch-Ethiopic;
       }
       #launch header {
         display: flex;
@@ -79,7 +87,7 @@
   </head>
   <body>
     <div id="launch">
-      <header><img src="/favicon.ico" width="32" height="32" alt="" />Kircha · ቅርጫ</header>
+      <header><img src="/icon-192.png" width="32" height="32" alt="" />Kircha</header>
       <!-- invitation -->
       <progress aria-label="Kircha"></progress>
       <noscript>Kircha needs JavaScript. ቅርጫ ጃቫስክሪፕት ያስፈልገዋል።</noscript>
