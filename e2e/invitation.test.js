@@ -186,3 +186,16 @@ e2e(
   },
   { webDir },
 );
+
+e2e("a phone's browser hands an invitation to its share sheet", async ({ server, open }) => {
+  const organizer = await server.signIn();
+  const group = await server.createGroup(organizer);
+  const app = await open(organizer, { path: `/app/group/${group.id}` });
+  const devtools = await app.page.context().newCDPSession(app.page);
+  await devtools.send("Emulation.setTouchEmulationEnabled", { enabled: true });
+  // Chromium on Linux has no share sheet of its own.
+  await app.page.evaluate(() => void (navigator.share = async ({ text }) => (window.sent = text)));
+  await app.tap("Invite people");
+  const sent = await (await app.page.waitForFunction(() => window.sent)).jsonValue();
+  assert.ok(sent.includes(`${server.url}/app/group/${group.id}`));
+});

@@ -111,4 +111,9 @@ test("text is shared through the phone's share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
   await shareText("የገና ቅርጫ");
   expect(share).toHaveBeenCalledWith({ message: "የገና ቅርጫ" });
+  expect(toasts()).toEqual([]);
+
+  share.mockRejectedValue(new Error("No app can take it"));
+  await shareText("የገና ቅርጫ");
+  expect(toasts()).toHaveLength(1);
 });
