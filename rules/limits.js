@@ -29,6 +29,7 @@ export const LIMITS = {
   wrongCodesFromAddressPerHour: 15,
   uploadsAtOncePerUser: 4,
   noticeWaitsPerUser: 20,
+  repeatsToldADay: 3,
   joinsPerHour: 30,
   wrongHandoverCodesPerHour: 5,
 

@@ -1,5 +1,6 @@
-import { FROZEN_TERMS, expiryOf } from "#rules";
+import { DAY, FROZEN_TERMS, expiryOf } from "#rules";
 import { createOnce } from "../db/command.js";
+import { countUp } from "../db/counters.js";
 import { expose, findRow } from "../db/rows.js";
 import { aboutGroup } from "../groups/about.js";
 import { checkedPayee } from "../groups/payee.js";
@@ -31,6 +32,8 @@ async function checkQuota({ db, userId, now, limits }) {
 async function tellEarlierMembers(tx, group, earlierId) {
   const earlier = decodeGroup(await findRow(tx.db, "groups", earlierId));
   permit(tx, "repeatGroup", { group: earlier });
+  // Creating and cancelling over and over must not flood them.
+  if ((await countUp(tx, `repeats:${earlierId}`, DAY)) > tx.limits.repeatsToldADay) return;
   const about = { ...aboutGroup(group), audiences: aboutGroup(earlier).audiences };
   await tell(tx, about, "group", "group_repeated", { earlierTitle: earlier.title });
 }

@@ -154,3 +154,11 @@ test("what cancelling would refund counts someone who withdrew unrefunded", asyn
     handedOverCount: 0,
   });
 });
+
+test("repeating a group over and over tells its members only so often", async () => {
+  const { group, organizer, members } = await server.groupAt("completed");
+  for (let turn = 0; turn < 5; turn += 1)
+    await server.createGroup(organizer, { repeats: group.id });
+  const told = (await noticeTypes(members[1])).filter((type) => type === "group_repeated");
+  assert.equal(told.length, 3);
+});
