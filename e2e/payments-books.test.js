@@ -183,6 +183,8 @@ e2e(
     await former.see("This share is not yours now");
     await former.control("Copy Reference").first().waitFor();
     await former.see(REASON.reason);
+    await former.see("The organizer's reason");
+    await former.checkAccess();
     await former.shot("earlier");
 
     await organizer.post(`/memberships/${share.id}/handover`, { collectedBy: "Sample Son" });
@@ -190,6 +192,9 @@ e2e(
     await app.see("You collected your meat before that.");
     await app.gone("Refund due to you");
     await app.shot("collected");
+    await app.goto(`/app/group/${group.id}`);
+    await app.see("Paid before the cancellation");
+    await app.gone("due back to you");
     const statement = `/app/group/${group.id}/statement`;
     await app.goto(statement);
     await app.see("Meat handed over to");

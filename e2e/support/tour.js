@@ -57,6 +57,8 @@ function organizerStops(town) {
     ["Purchase", `${funded}/progress`, funded, /^Progress/],
     ["Butchering", `${purchased}/progress`, purchased, /^Progress/],
     ["Correction", `${ready}/progress/butchered`, `${ready}/progress`, "Correct weights"],
+    ["Late bills", `${ready}/progress/purchased`, `${ready}/progress`, "Correct prices"],
+    ["Live weight", `${ready}/progress/animal`, `${ready}/progress`, "Correct live weight"],
     ["Demand", `${purchased}/allocation`, purchased, /^Allocation/],
     ["Allocation", `${ready}/allocation`, ready, /^Allocation/],
     ["Cutting", `${ready}/cutting`, `${ready}/allocation`, "Cutting steps"],

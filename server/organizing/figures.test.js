@@ -48,6 +48,14 @@ test("an expected price is a top-up, until the real price replaces it", async ()
   await refused(edit({ expectedPriceCents: 4_000_000 }), 409, "wrong_stage");
 });
 
+test("a co-organizer can ask for more, and a member cannot", async () => {
+  const { url, organizer, members, memberships, bill } = await scene("funded");
+  await organizer.put(`/memberships/${memberships[2].id}/co-organizer`);
+  await refused(members[1].try.patch(url, { expectedPriceCents: 3_300_000 }), 403, "forbidden");
+  await members[2].patch(url, { expectedPriceCents: 3_300_000 });
+  has(await bill(), { remainingCents: 100_000 });
+});
+
 test("an expected price makes no credit, can be withdrawn, and waits for Funded", async () => {
   const { edit, bill } = await scene("funded");
   for (const expectedPriceCents of [2_000_000, null]) {

@@ -218,6 +218,7 @@ export default {
     toCome: "ከአባላት የሚጠበቅ",
     pending: "የቀረበ፣ ገና ያልተረጋገጠ",
     refundsDue: "መመለስ ያለበት",
+    marked: "ለተመላሽ የተያዘ",
     purchase: "ግዢው",
     shareMoney: "የድርሻ መዋጮ",
     surplus: "የተረፈ",

@@ -227,6 +227,7 @@ export default {
     toCome: "Members still owe",
     pending: "Reported, not yet confirmed",
     refundsDue: "Refunds due",
+    marked: "Marked for refund",
     purchase: "The purchase",
     shareMoney: "Share money",
     surplus: "Surplus",

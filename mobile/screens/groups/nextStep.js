@@ -1,5 +1,6 @@
 import { amountToPay, extensionLimit, hasReached, isCollecting } from "@kircha/rules";
 
+import { collectedAnyway } from "../payments/paymentState";
 import { isPastClosing, sharesLeft, takesMembers } from "./closing";
 
 const RUNNING_STEPS = {
@@ -42,7 +43,7 @@ function candidates(group, can, now) {
     own?.fulfilmentStatus === "scheduled" && status === "ready" && "collect",
     status === "completed" && membership?.refundDueCents > 0 && "awaitRefund",
     own && hasReached(status, "butchered") && "viewAllocation",
-    membership?.refundDueCents > 0 && "awaitRefund",
+    membership?.refundDueCents > 0 && !collectedAnyway(membership) && "awaitRefund",
     membership?.pendingCount > 0 && "awaitConfirmation",
     can("seeInside") && takesMembers(group, now) && "invite",
     runs && status === "open" && sharesLeft(group) === 0 && "matchMessages",

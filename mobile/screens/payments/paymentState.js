@@ -1,4 +1,4 @@
-import { amountToPay, isMadeUpReference, paymentState } from "@kircha/rules";
+import { amountToPay, isMadeUpReference } from "@kircha/rules";
 
 export const STATE_TONES = {
   pending: "warning",
@@ -8,8 +8,6 @@ export const STATE_TONES = {
   retracted: "neutral",
   freed: "neutral",
 };
-
-export const stateOf = paymentState;
 
 /** Null for a reference that the server made up, which means nothing to anyone, and for a private one. */
 export const shownReference = ({ reference }) => (isMadeUpReference(reference) ? null : reference);
@@ -28,7 +26,7 @@ export const leadsToPay = (bill) => amountToPay(bill) > 0 && !bill.toFixCount &&
 
 /** Whether the meat was handed over before the group was cancelled, so that no full refund is certain. */
 export const collectedAnyway = (bill) =>
-  isClosed(bill) && Boolean(bill.hasCollected || bill.fulfilmentStatus === "handed_over");
+  Boolean(bill.hasCollected) || (bill.fulfilmentStatus === "handed_over" && isClosed(bill));
 
 /** Why a bill stands as it does, a line for each charge and one for money moved. */
 export const billLines = ({ charges, shares, movedCents }, t, format) =>

@@ -43,7 +43,7 @@ export default function OwnOrder({ resource }) {
     >
       <OrderItems order={order} />
       <StandingBanners bill={order} />
-      {order.rejectedCount > 0 && records}
+      {order.toFixCount > 0 && records}
       {fulfilment && (
         <Section title={t("fulfilment.yourBooking")}>
           <BookingCard fulfilment={fulfilment} pickupPoint={order.pickupPoint} onChange={book} />
@@ -61,7 +61,7 @@ export default function OwnOrder({ resource }) {
         />
       )}
       <BalanceCard bill={order} />
-      {order.rejectedCount === 0 && records}
+      {order.toFixCount === 0 && records}
       <OrderTimeline order={order} />
       {!leadsToPay(order) && (toPay > 0 || order.status !== "delivered") && (
         <Button {...pay} variant="quiet" label={t("shop.order.report")} />

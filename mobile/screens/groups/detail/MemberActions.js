@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import ActionRows from "../../../components/layout/ActionRows";
 import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
+import { collectedAnyway } from "../../payments/paymentState";
 import { STEPS, plainRow, stepWords } from "../steps";
 
 /** The balance in a line, where no card shows it: once settled, and for those who run the group. */
@@ -14,7 +15,7 @@ function balanceLine(group, runs, t, format) {
     return t("groups.detail.paidInFull", { amount: format.birr(paidCents) });
   const step = [
     amountToPay(membership) > 0 && "pay",
-    refundDueCents > 0 && "awaitRefund",
+    refundDueCents > 0 && !collectedAnyway(membership) && "awaitRefund",
     pendingCents > 0 && "awaitConfirmation",
   ].find(Boolean);
   return runs && step && stepWords(step, group, t, format).reason;

@@ -1,3 +1,4 @@
+import { paymentState } from "@kircha/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +11,7 @@ import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
 import FreedBanner from "../track/FreedBanner";
 import PaymentRow from "../track/PaymentRow";
-import { shownReference, stateOf } from "../paymentState";
+import { shownReference } from "../paymentState";
 import ReceiptThumb from "../receipts/ReceiptThumb";
 import PaymentFlags from "./PaymentFlags";
 import Remark from "./Remark";
@@ -50,7 +51,10 @@ export default function DecidedCard({ ledger, payment, title, onOpen }) {
               decidedAt && { label: t("ledger.decided.at"), value: format.dateTime(decidedAt) },
               note && { label: t("ledger.decided.note"), value: note },
               rejectReason &&
-                stateOf(payment) !== "freed" && { label: t("common.reason"), value: rejectReason },
+                paymentState(payment) !== "freed" && {
+                  label: t("common.reason"),
+                  value: rejectReason,
+                },
             ]}
           />
           <FreedBanner payment={payment} />

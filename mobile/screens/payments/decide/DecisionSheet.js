@@ -1,3 +1,4 @@
+import { paymentState } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import ActionSheet from "../../../components/sheets/ActionSheet";
@@ -5,7 +6,7 @@ import Banner from "../../../components/feedback/Banner";
 import Button from "../../../components/buttons/Button";
 import SummaryRows from "../../../components/display/SummaryRows";
 import { useFormat } from "../../../utils/format";
-import { shownReference, stateOf } from "../paymentState";
+import { shownReference } from "../paymentState";
 
 const methodAndReference = (t, record) =>
   [t(`payments.method.${record.method}`), shownReference(record)].filter(Boolean).join(" · ");
@@ -38,7 +39,9 @@ export default function DecisionSheet({ ledger, payment, onReview, form, childre
     isSettled ? (
       <Banner
         tone="info"
-        message={t("ledger.stale.settled", { status: t(`payments.status.${stateOf(latest)}`) })}
+        message={t("ledger.stale.settled", {
+          status: t(`payments.status.${paymentState(latest)}`),
+        })}
       />
     ) : (
       <Banner

@@ -2,7 +2,18 @@ import { METHODS, WALLETS } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import SelectField from "../../../components/fields/SelectField";
-import { METHOD_INITIALS } from "../methods";
+
+const INITIALS = {
+  telebirr: "TB",
+  cbe: "CBE",
+  cbe_birr: "CB",
+  mpesa: "MP",
+  awash: "AW",
+  dashen: "DB",
+  abyssinia: "BoA",
+  other_bank: "B",
+  cash: "Br",
+};
 
 function iconOf(method) {
   if (method === "cash") return "cash-outline";
@@ -14,7 +25,7 @@ export default function MethodField({ methods = METHODS, label, ...props }) {
   const options = methods.map((method) => ({
     value: method,
     label: t(`payments.method.${method}`),
-    initials: METHOD_INITIALS[method],
+    initials: INITIALS[method],
   }));
   return (
     <SelectField

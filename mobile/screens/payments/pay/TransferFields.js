@@ -1,4 +1,4 @@
-import { normalizeReference, parseBirr, toDecimal } from "@kircha/rules";
+import { normalizeReference, parseBirr, paymentState, toDecimal } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import AmountField from "../../../components/fields/AmountField";
@@ -8,7 +8,7 @@ import FormField from "../../../components/fields/FormField";
 import Stack from "../../../components/layout/Stack";
 import { useFormat } from "../../../utils/format";
 import MethodField from "./MethodField";
-import { stateOf, wordingFor } from "../paymentState";
+import { wordingFor } from "../paymentState";
 import { isSameTransfer, oddReference, openCents, outcomeOf } from "./transfer";
 
 const BIRR = 100;
@@ -28,7 +28,8 @@ function referenceHint({ method, reference }, others, t) {
   const stored = normalizeReference(method, reference);
   if (!method || stored === "") return t("payments.reference.where");
   const twin = others.find((other) => isSameTransfer(other, { method, reference }));
-  if (twin) return t("payments.reference.own", { status: t(`payments.status.${stateOf(twin)}`) });
+  if (twin)
+    return t("payments.reference.own", { status: t(`payments.status.${paymentState(twin)}`) });
   return oddReference({ method, reference }, t);
 }
 

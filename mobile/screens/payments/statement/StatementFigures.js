@@ -25,7 +25,7 @@ export default function StatementFigures({ statement }) {
   const row = (key, cents) => ({ label: say(key), value: format.birr(cents) });
   const open = [
     ["toCome", totals.remainingCents],
-    ["refundsDue", totals.refundDueCents],
+    [purchase && !settlement ? "marked" : "refundsDue", totals.refundDueCents],
     ["deliveryFees", totals.deliveryFeesCents],
     ["pending", totals.pendingCents],
   ].filter(([, cents]) => cents > 0);

@@ -66,3 +66,10 @@ test("a correction lists only what changed", () => {
     "Weighed cuts: from – to Ribs 12.50 kg",
   ]);
 });
+
+test("the history names who acted for a member, but not the staff", () => {
+  const data = { amountCents: 100, method: "cash" };
+  expect(say("payment_retracted", data).details).toEqual(["By Dawit"]);
+  expect(say("payment_rejected", data).details).toEqual([]);
+  expect(say("reference_freed", data).details).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { paymentState } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +17,7 @@ import { space } from "../../../theme";
 import { useFormat } from "../../../utils/format";
 import PaymentNotes from "./PaymentNotes";
 import PaymentRow from "./PaymentRow";
-import { payerOf, shownReference, stateOf } from "../paymentState";
+import { payerOf, shownReference } from "../paymentState";
 import PhotoButtons from "../receipts/PhotoButtons";
 import ReceiptUpload from "../receipts/ReceiptUpload";
 import ReceiptViewer from "../receipts/ReceiptViewer";
@@ -38,7 +39,7 @@ export default function PaymentCard({ payment, bill }) {
     close();
   });
 
-  const state = stateOf(payment);
+  const state = paymentState(payment);
   const editable = !payment.formerHolder && !payment.freedReason;
   const waits = editable && state === "pending";
   const turnedDown = editable && (state === "rejected" || state === "reversed");

@@ -1,11 +1,11 @@
-import { needsFixing } from "@kircha/rules";
+import { needsFixing, paymentState } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import Banner from "../../../components/feedback/Banner";
 import SummaryRows from "../../../components/display/SummaryRows";
 import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
-import { stateOf, wordingFor } from "../paymentState";
+import { collectedAnyway } from "../paymentState";
 import FreedBanner from "./FreedBanner";
 
 /** What others added to a payment: another amount, a note, a reason, or the record itself. */
@@ -13,14 +13,15 @@ export default function PaymentNotes({ payment, bill }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { amountCents, receivedCents, note } = payment;
-  const say = (key, more) => t(`payments.record.${key}`, { ...wordingFor(bill), ...more });
-  const state = stateOf(payment);
+  const context = payment.orderId ? "shop" : undefined;
+  const say = (key, more) => t(`payments.record.${key}`, { context, ...more });
+  const state = paymentState(payment);
   const lines = [
     payment.formerHolder && say("earlier", { name: payment.formerHolder }),
     note && say("note", { note }),
     payment.recordedByConfirmer && say("recorded"),
     payment.selfConfirmed && !payment.recordedByConfirmer && say("selfConfirmed"),
-    payment.refundDue && say("refundDue"),
+    payment.refundDue && !collectedAnyway(bill) && say("refundDue"),
   ].filter(Boolean);
 
   return (

@@ -1,9 +1,10 @@
+import { paymentState } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import ListRow from "../../../components/layout/ListRow";
 import StatusPill from "../../../components/display/StatusPill";
 import { useFormat } from "../../../utils/format";
-import { STATE_TONES, stateOf } from "../paymentState";
+import { STATE_TONES } from "../paymentState";
 
 const ICONS = {
   pending: "time-outline",
@@ -19,7 +20,7 @@ const AMOUNT_COLORS = { pending: "text", confirmed: "primary" };
 export default function PaymentRow({ payment, title, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const state = stateOf(payment);
+  const state = paymentState(payment);
   const method = t(`payments.method.${payment.method}`);
   return (
     <ListRow
