@@ -1,14 +1,16 @@
-import { post, url } from "./client";
+import { LIMITS } from "@kircha/rules";
 
-const MOST_PER_REQUEST = 100;
+import { post, url } from "./client";
 
 export const countedElsewhereUrl = (id) => url("/groups/:id/counted-elsewhere", { id });
 
 /** Sends any number of items, and gives `{id, confirmed, error?}` for each. */
 const inBatches = (address) => async (items) => {
   const results = [];
-  for (let start = 0; start < items.length; start += MOST_PER_REQUEST) {
-    const reply = await post(address, { items: items.slice(start, start + MOST_PER_REQUEST) });
+  for (let start = 0; start < items.length; start += LIMITS.paymentsPerRequest) {
+    const reply = await post(address, {
+      items: items.slice(start, start + LIMITS.paymentsPerRequest),
+    });
     results.push(...reply.items);
   }
   return results;
