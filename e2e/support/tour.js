@@ -34,6 +34,7 @@ function memberStops({ open, purchased, ready, joinable, rejected, item, order }
     ["Order booking", `order/${order.id}/booking`, `order/${order.id}`, "Change booking"],
     ["Profile", "profile", HOME, "Profile"],
     ["Edit profile", "profile/edit", "profile", /Edit profile/],
+    ["Not sent yet", "outbox"],
     ["Past groups", "profile/past-groups", "profile", /^Past groups/],
   ];
 }
@@ -98,13 +99,13 @@ function operatorStops({ order }) {
 const describe = ([name, path, from, tap]) => ({
   name,
   path: `/app/${path}`,
-  from: `/app/${from}`,
+  from: tap && `/app/${from}`,
   tap,
 });
 
 /**
  * Every screen of a town, by the role that sees it: its `name`, its `path`, and the English name of
- * the control to `tap` on the screen that it is reached `from`.
+ * the control to `tap` on the screen that it is reached `from`, unless none leads there in a town.
  */
 export const tourOf = (town) => ({
   member: memberStops(town).map(describe),
