@@ -1,4 +1,4 @@
-// Sample people. Nine of the twelve want the tenderloin, and the last has no phone.
+// Sample people. Most want the tenderloin, and the last has no phone.
 export const TWELVE = [
   ["Almaz Tesfaye", ["tenderloin", "hump"]],
   ["Bekele Girma", null],

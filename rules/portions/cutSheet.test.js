@@ -19,7 +19,7 @@ function share(cuts, wishLists) {
 const ox = (entered) => cutWeights("ox", 12000, entered).cuts;
 const others = (count, wishes = []) => Array(count).fill(wishes);
 
-test("the worked example of the manual", () => {
+test("a small table, worked by hand", () => {
   const cuts = [
     { id: "tenderloin", grade: "prime", weight: 600 },
     { id: "leg", grade: "standard", weight: 3600 },

@@ -46,7 +46,10 @@ export function explainWishes(heap, wishLists) {
     const asking = wishLists.filter((wishes) => wishes.includes(cut));
     const askers = asking.length;
     const outcome = heap.outcomes[rank];
-    const atCap = outcome === "capped" && compareCut(heap, cut, CAP);
+    const againstCap = compareCut(heap, cut, CAP);
+    // Whole pieces can reach the cap where the exact amount fell just short of it.
+    if (heap.pieces?.[cut] && againstCap === "same") return { cut, askers, reason: "capped" };
+    const atCap = outcome === "capped" && againstCap;
     if (atCap === "more") return { cut, askers, reason: "topped_up" };
     if (atCap === "less" && heap.pieces) return { cut, askers, reason: "rounded" };
     if (outcome !== "ran_out") return { cut, askers, reason: outcome };

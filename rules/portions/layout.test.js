@@ -3,6 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { sum } from "../money.js";
 import { CUT_BY, cutsOf, estimateMeat } from "./cuts.js";
+import { explainWishes } from "./explain.js";
 import { correctLayout, drawLots, layOut } from "./layout.js";
 import { cuttingPlan } from "./plan.js";
 
@@ -36,6 +37,24 @@ function assertEven(counts, outcomes) {
   for (const count of counts) assert.ok(Math.abs(count - fair) < 4 * Math.sqrt(fair), `${counts}`);
 }
 
+test("the worked example of the manual", () => {
+  const members = [["tenderloin", "ribs"], ["tenderloin"], ["offal"], []].map((wishes, at) => ({
+    id: "ABCD"[at],
+    shares: 1,
+    wishes,
+  }));
+  const { layout } = layOut({ ...OX, meat: 16000 }, members, { cutBy: "pieces", chance: "sample" });
+  assert.deepEqual(
+    layout.heaps.map(({ pieces, cuts }) => [Object.values(pieces).join(""), cuts.leg]),
+    [
+      ["31142212", 880],
+      ["33322222", 760],
+      ["11112242", 1080],
+      ["13312212", 1280],
+    ],
+  );
+});
+
 test("a second choice that everyone else puts first still brings the equal amount", () => {
   for (const cutBy of CUT_BY) {
     const [heap] = lay([["ribs", "tenderloin"], ...others(9, ["tenderloin"])], { cutBy }).heaps;
@@ -67,6 +86,13 @@ test("where equal requests must differ, each has the same chance of the extra pi
       (heap) => heap.pieces.tenderloin === 3,
     );
   assertEven(tally(winner), 3);
+});
+
+test("twice the equal pieces is explained as the most that a request brings", () => {
+  const wishLists = [["ribs"], [], []];
+  const [heap] = lay(wishLists).heaps;
+  assert.equal(heap.pieces.ribs, 4);
+  assert.equal(explainWishes(heap, wishLists)[0].reason, "capped");
 });
 
 test("a heap's number says nothing of who joined first", () => {

@@ -46,7 +46,7 @@ const butcheringStep = defineStep("butchering", {
     advanceGroup(groupId, { ...input, happenedAt: takenAt }),
   key: ({ groupId }) => `butchered:${groupId}`,
   label: (_, t) => t("portions.step.butchering"),
-  open: ({ groupId }) => ["GroupDetail", { groupId }],
+  open: ({ groupId }) => ["Allocation", { groupId }],
   apply({ groupId, at, input: { meatKg, meatEstimated, cutWeights }, layout, members }, replies) {
     const facts = { status: "butchered", butcheredAt: at, meatKg, meatEstimated, cutWeights };
     const isBefore = (group) => group.status === "purchased";
