@@ -117,3 +117,14 @@ test("with a gateway, a failed send can be retried, and the log holds nothing pr
   }
   assert.doesNotMatch(output, new RegExp(`(?<![\\d.])${await lastCode()}(?!\\d)`));
 });
+
+test("a share's link is never logged, even when every request is", async (t) => {
+  const WEB_DIR = scratchFolder();
+  writeFileSync(path.join(WEB_DIR, "index.html"), "<title>Kircha</title>");
+  const server = await start(t, { WEB_DIR, LOG_LEVEL: "info" });
+  for (const ending of ["", "/more", "%zz"])
+    await (await fetch(`${server.url}/app/share/id/sample-token${ending}`)).text();
+  const { output } = await server.stop();
+  assert.match(output, /"route":"\/app\/share\/\*"/);
+  assert.doesNotMatch(output, /sample-token/);
+});

@@ -40,14 +40,21 @@ test("both languages use the same placeholders", () => {
   expect(differing).toEqual([]);
 });
 
+const sources = SOURCE_FOLDERS.flatMap((folder) =>
+  readdirSync(path.join(MOBILE, folder), { recursive: true })
+    .filter((file) => file.endsWith(".js") && !file.endsWith(".test.js"))
+    .map((file) => ({ file, source: readFileSync(path.join(MOBILE, folder, file), "utf8") })),
+);
+
+// A browser would get such words with the screens' shared code, too late for the first screen.
+test("no code imports a language's own files", () => {
+  const importers = sources.filter(({ source }) => /from ".*locales\/(en|am)\b/.test(source));
+  expect(importers.map(({ file }) => file)).toEqual([]);
+});
+
 test("every key written in the code exists", () => {
-  const used = SOURCE_FOLDERS.flatMap((folder) =>
-    readdirSync(path.join(MOBILE, folder), { recursive: true })
-      .filter((file) => file.endsWith(".js") && !file.endsWith(".test.js"))
-      .flatMap((file) => {
-        const source = readFileSync(path.join(MOBILE, folder, file), "utf8");
-        return [...source.matchAll(/\bt\(\s*"([^"]+)"/g)].map(([, key]) => ({ file, key }));
-      }),
+  const used = sources.flatMap(({ file, source }) =>
+    [...source.matchAll(/\bt\(\s*"([^"]+)"/g)].map(([, key]) => ({ file, key })),
   );
   expect(used.length).toBeGreaterThan(50);
   expect(used.filter(({ key }) => !exists(key))).toEqual([]);

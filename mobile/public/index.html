@@ -78,10 +78,19 @@
         font-weight: 600;
         text-align: right;
       }
-      #launch progress {
-        width: 100%;
-        margin-top: 16px;
-        accent-color: #047857;
+      /* Not a <progress>, whose drawing would take time from the script on a slow phone. */
+      #launch [role="progressbar"] {
+        width: 64px;
+        height: 4px;
+        margin: 32px auto;
+        border-radius: 2px;
+        background: #10b981;
+        animation: waiting 0.8s infinite alternate;
+      }
+      @keyframes waiting {
+        to {
+          opacity: 0.2;
+        }
       }
     </style>
   </head>
@@ -89,7 +98,7 @@
     <div id="launch">
       <header><img src="/icon-192.png" width="32" height="32" alt="" />Kircha</header>
       <!-- invitation -->
-      <progress aria-label="Kircha"></progress>
+      <div role="progressbar" aria-label="Kircha"></div>
       <noscript>Kircha needs JavaScript. ቅርጫ ጃቫስክሪፕት ያስፈልገዋል።</noscript>
     </div>
     <div id="root"></div>
