@@ -136,7 +136,7 @@ e2e("a co-organizer decides the doubtful transfers one by one", async ({ server,
   await app.role("radio").first().click();
   await app.shot("inbox-chosen");
   await app.tap("Record for ሰለሞን ወርቁ");
-  await app.tap(/^To /);
+  await app.tap(/^For whom/);
   await app.tap(/^Chaltu Gemechu/);
   await app.shot("inbox-move");
   await app.tap(/^Move/);

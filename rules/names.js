@@ -71,15 +71,16 @@ export const readName = (name) =>
   }));
 
 function compareFrom(a, b, agreed) {
-  const [[x], [y]] = [a, b];
+  const x = a[0];
+  const y = b[0];
   if (!x || !y) return agreed >= 2 ? "same" : agreed === 1 ? "partial" : null;
   if (x.joined && isSameWord(x.joined, y)) return compareFrom(a.slice(2), b.slice(1), agreed + 1);
   if (y.joined && isSameWord(x, y.joined)) return compareFrom(a.slice(1), b.slice(2), agreed + 1);
   if (isSameWord(x, y)) return compareFrom(a.slice(1), b.slice(1), agreed + 1);
   // Banks cut a long name off, and people give a father's name by its initial.
   const [short, long] = x.letters < y.letters ? [x, y] : [y, x];
-  if (!opensWith(long, short)) return null;
-  return agreed >= 2 ? "same" : agreed === 1 && short.letters === 1 ? "partial" : null;
+  if (agreed === 0 || !opensWith(long, short)) return null;
+  return agreed >= 2 ? "same" : short.letters === 1 ? "partial" : null;
 }
 
 /**

@@ -7,6 +7,8 @@ import { arrived, isOneSlip, looksAlike } from "./doubles.js";
 import { isAlertKey, isShortenedKey } from "./keys.js";
 import { isSameReference } from "./references.js";
 
+const partsOf = (words) => ({ words, ownName: words.slice(0, 1), fathersName: words.slice(1, 2) });
+
 /** Whoever could have sent money: each member, and an earlier holder whose report still waits. */
 export function peopleOf(members, payments) {
   return members.flatMap((member) => {
@@ -15,7 +17,7 @@ export function peopleOf(members, payments) {
     const formerHolders = new Set(pending.map(({ formerHolder }) => formerHolder).filter(Boolean));
     const person = (name, formerHolder) => ({
       id: member.id,
-      words: readName(name),
+      ...partsOf(readName(name)),
       phone: formerHolder ? null : parsePhone(member.phone ?? "")?.slice(-9),
       remainingCents: formerHolder ? 0 : member.remainingCents,
       reports: pending.filter((report) => (report.formerHolder ?? null) === formerHolder),
@@ -30,16 +32,16 @@ const fitsMask = (mask, phone) => [...mask].every((digit, at) => ["*", phone[at]
 
 /** `{ name, phone, kin }`: what speaks for each of `people` being the sender. */
 export function fitsOf(transfer, people) {
-  const sender = readName(transfer.name);
+  const { sender } = transfer;
+  const fathers = sender.slice(1);
   return people.map((person) => {
     const phone = Boolean(transfer.phone && person.phone) && fitsMask(transfer.phone, person.phone);
     const name = compareNames(sender, person.words);
-    const [own, fathers] = [0, 1].map((from) => person.words.slice(from, from + 1));
     // A child carries the parent's names after their own, and siblings share the second.
     const kin =
-      compareNames(sender.slice(1), person.words) ??
-      compareNames(sender, own) ??
-      compareNames(sender.slice(1), fathers);
+      compareNames(fathers, person.words) ??
+      compareNames(sender, person.ownName) ??
+      compareNames(fathers, person.fathersName);
     return { person, name: name && phone ? "same" : name, phone, kin };
   });
 }

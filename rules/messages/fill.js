@@ -4,7 +4,12 @@ import { LIMITS } from "../limits.js";
 import { WALLETS } from "../methods.js";
 import { findAmounts } from "./amounts.js";
 import { readMessages } from "./read.js";
-import { normalizeReference, readReceiptLink, referenceLooksRight } from "./references.js";
+import {
+  isCbeToken,
+  normalizeReference,
+  readReceiptLink,
+  referenceLooksRight,
+} from "./references.js";
 import { tidy } from "./split.js";
 
 const BARE_REFERENCE = /^(?:v2-[\w-]{20}|(?=.{0,15}\d)(?=.{0,15}[A-Z])[A-Z0-9]{10,16}|\d{15})$/;
@@ -73,8 +78,10 @@ function fillFromReference(text, payee) {
   if (link && referenceLooksRight(link.method, link.reference)) {
     return fill({ payment: { ...link, amountCents: null }, otherMethod: null }, payee);
   }
-  const reference = normalizeReference(null, text);
-  return !link && BARE_REFERENCE.test(reference)
+  const token = /\d/.test(text) && normalizeReference("cbe", text);
+  const isToken = token && !token.startsWith("v2-") && isCbeToken(token);
+  const reference = isToken ? token : normalizeReference(null, text);
+  return !link && (isToken || BARE_REFERENCE.test(reference))
     ? { ...NOTHING, reference }
     : refuse("not_a_payment");
 }

@@ -91,3 +91,23 @@ test("anything else fills nothing and says why", () => {
     filled({ problem: "method_not_accepted", method: "cbe" }),
   );
 });
+
+test("CBE's own success screen, its plain token and Zemen's link fill the form", () => {
+  const payee = (cbe) => ({ acceptedMethods: ["cbe", "other_bank"], receivingAccounts: { cbe } });
+  const screen =
+    "ETB 4,500.00 debited from SAMPLE PAYER for SAMPLE ORGANIZER-ETB-7731 on 05-Jan-2027 with transaction ID: FT27005H3K8D.";
+  assert.deepEqual(
+    ["1000000007731", "1000000001111"].map(
+      (own) => paymentFromMessage(screen, payee(own)).toOtherAccount,
+    ),
+    [false, true],
+  );
+  for (const [text, reference] of [
+    [screen, "FT27005H3K8D"],
+    ["fHCxSample0002aBcD", "fHCxSample0002aBcD"],
+    ["https://mbreciept.cbe.com.et/fHCxSample0002aBcD", "fHCxSample0002aBcD"],
+    ["https://share.zemenbank.com/ft/10204410133IBET270050021/pdf", "133IBET270050021"],
+  ]) {
+    assert.equal(paymentFromMessage(text, payee()).reference, reference, text);
+  }
+});

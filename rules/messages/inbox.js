@@ -29,7 +29,14 @@ export function readPaste(pasted) {
       const references = [reference, altReference].filter(Boolean);
       const key = keyOf(message);
       const keys = [...new Set([key, ...references])];
-      return { ...message, references, key, keys, firstKeys: [firstKeyOf(message)] };
+      return {
+        ...message,
+        sender: readName(message.name),
+        references,
+        key,
+        keys,
+        firstKeys: [firstKeyOf(message)],
+      };
     });
   const problem = problemOf(text, transfers, received.length + reversals.length);
   return { problem, received, reversals };
@@ -48,7 +55,7 @@ function combine(first, second) {
 }
 
 const agree = (a, b) => a === null || b === null || a === b;
-const isOnePerson = (a, b) => Boolean(a && b && compareNames(readName(a), readName(b)));
+const isOnePerson = (a, b) => Boolean(compareNames(a, b));
 
 /** How far apart two unlike messages are in time if they tell of one transfer; otherwise null. */
 function distance(a, b) {
@@ -58,7 +65,7 @@ function distance(a, b) {
   if (gap > ALERT_DELAY) return null;
   if (a.reference && b.reference) {
     const isTwice = isFtAndToken(a.reference, b.reference) && a.balanceCents && b.balanceCents;
-    return isTwice && isOnePerson(a.name, b.name) ? 0 : null;
+    return isTwice && isOnePerson(a.sender, b.sender) ? 0 : null;
   }
   // An alert gives the balance and no more; its notice gives the sender or the reference.
   const [alert, notice] = a.name || (a.reference && !b.name) ? [b, a] : [a, b];
@@ -103,9 +110,10 @@ function markReversed(transfers, reversals) {
   const withReference = indexBy(transfers, ({ references }) => references);
   const withAmount = indexBy(transfers, ({ amountCents }) => [amountCents]);
   for (const { references, amountCents, name } of reversals) {
+    const sender = readName(name);
     const fits = (transfer) =>
       (references.length === 0 || (name && !transfer.reference)) &&
-      (!name || !transfer.name || isOnePerson(name, transfer.name));
+      (!name || !transfer.name || isOnePerson(sender, transfer.sender));
     const named = new Set(references.flatMap(withReference));
     const undone = named.size > 0 ? [...named] : withAmount(amountCents).filter(fits);
     for (const transfer of undone)

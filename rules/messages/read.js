@@ -93,6 +93,7 @@ function readMessage(lines) {
   const kind = findKind(account, opening, method, Boolean(references.reference ?? balance));
   const amount = kind && transferAmount(flat, amounts, kind);
   if (!amount) return null;
+  const told = Math.min(body.length, balance?.start ?? Infinity);
 
   return {
     payment: {
@@ -106,7 +107,7 @@ function readMessage(lines) {
     otherAccounts: findOtherAccounts(account),
     excerpt: excerptOf(opening),
     details: kind === "received" && {
-      ...findSender(text.slice(0, Math.min(body.length, balance?.start ?? Infinity))),
+      ...findSender(text.slice(0, told), text.slice(told, body.length)),
       ...findDate(account),
       balanceCents: amounts.find(({ role }) => role === "balance")?.cents ?? null,
     },

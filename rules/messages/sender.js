@@ -12,20 +12,23 @@ const OWN_NUMBER = /(?:\byour(?: [a-z-]{2,12}){0,3}|ዎ|[ሂሒ]ሳብ ቁጥር
 const NUMBER_FIRST = /^(?:[a-z/.-]{2,10} ){0,3}[('+]{0,2}\d[\d*x]{3,18}[)']?(?: ?[-,(:] ?| )/i;
 // Some of these are given names too, but a person has two.
 const BANK_ALONE = /^(?:awash|dashen|abyssinia|zemen|wegagen|hibret|nib|ahadu|coop|amhara)$/i;
+// Past the balance come offers and advice, so there a name needs its label.
+const LABELLED = /\b(?:sender|payer|from)(?: name)? ?:.{1,80}/i;
 const WORD = /^[a-zሀ-ፚ][a-zሀ-ፚ'/-]{0,30}/i;
 const KEEPS_ITS_STOP = /^(?:[a-z]|ato|mrs?|ms|dr|prof|eng|w\/?r[oi]?t?|w\/t)$/i;
 
 /** The name that `text` opens with; null when it opens with a bank's or with other words. */
 function nameAtStart(text) {
   const words = [];
-  let rest = text;
+  let rest = text.replace(/^["“'(]/, "").replace(/-(?=ETB|\d)/, ",");
   while (words.length < LONGEST_NAME) {
     const word = WORD.exec(rest)?.[0];
     if (!word) break;
     rest = rest.slice(word.length);
-    if (ORGANIZATION.test(word)) return null;
     // A word that runs into a colon is the next label.
-    if (NO_NAME.test(word) || /^[:\d]/.test(rest)) break;
+    if (rest.startsWith(":")) break;
+    if (ORGANIZATION.test(word)) return null;
+    if (NO_NAME.test(word) || /^\d/.test(rest)) break;
     const stop = KEEPS_ITS_STOP.test(word) && /^\.(?! ?(?:your|avail|ref|th))/i.test(rest);
     words.push(stop ? `${word}.` : word);
     if (!stop && !rest.startsWith(" ")) break;
@@ -64,8 +67,9 @@ function findName(text) {
  * `{ name, phone }` from the words of a received transfer, each null when they do not tell. The
  * phone is its last nine digits, with "*" for those that are masked.
  */
-export function findSender(lines) {
-  const text = lines.replace(GREETING, "").replace(/[ \n]{1,3}/g, " ");
+export function findSender(lines, afterBalance = "") {
+  const labelled = LABELLED.exec(afterBalance)?.[0] ?? "";
+  const text = `${lines.replace(GREETING, "")}. ${labelled}`.replace(/[ \n]{1,3}/g, " ");
   const phone = [...text.matchAll(PHONE)].find(
     ({ index }) => !OWN_NUMBER.test(text.slice(Math.max(0, index - 50), index)),
   );

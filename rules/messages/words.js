@@ -189,6 +189,7 @@ export const SENDER_AHEAD = [
   /\b(?:sender|payer|remitter|depositor)(?:'s)?(?: name)?(?: ?: ?| is | )/gi,
   /\bfrom ?:? ?(?<![a-z])|(?<![ሀ-ፚ])(?:ከ|ካብ) |\b(?:ka heshay|soo diray) /gi,
   /\bby ?:? ?(?<![a-z])/gi,
+  /\bfrom (?:[a-z]{2,15} ){1,3}bank ?[(-] ?/gi,
   /(?<![ሀ-ፚ])ከ/g,
 ];
 
@@ -213,7 +214,7 @@ export const NO_NAME = new RegExp(
     "your?|ref|reference|txn|trx|transaction|transfer|receipt|date|dated|time|reason|remark|info",
     "account|acct?|a/c|number|no|phone|tel|amount|etb|birr|br|available|avail|current|new|balance",
     "bal|thanks?|successfully|today|other|another|customer|someone|received|credited|sent|just",
-    "qarshii|irraa|gaafa|taariikhda|lambarka|ayaa[a-z]?",
+    "በ(?:ቴሌ?ብር|ሞባይል|ባንክ|ኩል).{0,3}|qarshii|irraa|gaafa|taariikhda|lambarka|ayaa[a-z]?",
     "ብር|በ|ብ|ወደ.{0,12}|ናብ|ላይ|በ?ቀን|ገቢ|ተቀብ.{1,5}|ተልኮ.{0,6}|ተላል.{1,4}|የተላከ.{0,5}|ተ[ቐቀ]ቢል.{0,3}",
     "[በየ]?(?:[ሂሒ]ሳብ|አካውንት|ቁጥር|ግብይት|ደረሰኝ).{0,2}",
   ].join("|")})$`,

@@ -1,6 +1,6 @@
 export default {
   title: "Match my messages",
-  invite: "Paste your bank's SMS to see who paid",
+  invite: "See who paid, from your SMS",
   steps: {
     copy: "Copy your bank's messages",
     copyHint: "One or many, that say you received money.",
@@ -34,10 +34,11 @@ export default {
     nobody: "Not counted ({{number}})",
   },
   noSender: "Sender not named",
+  from: "From {{name}}",
   outcome: {
-    sure: "For {{name}}",
-    counted: "Counted for {{name}}",
-    probably: "An equal message is counted for {{name}}",
+    counted: "Counted",
+    probably: "An equal message is counted",
+    probablyElsewhere: "An equal message is counted in another group",
     elsewhere: "Counted in another group",
     reversed: "Reversed by the bank",
     old: "Older than this group",

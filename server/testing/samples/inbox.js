@@ -1,4 +1,4 @@
-/** The ledger of three who owe 9,000 each. Two have reported, and then the first is confirmed. */
+/** The ledger of three who owe 9,000 each. Two report; one then reports double, and the other is confirmed. */
 export default async function collect(server) {
   const organizer = await server.signIn("Sample Organizer");
   const members = [await server.signIn("Meron Alemu"), await server.signIn("Almaz Tadesse")];
@@ -13,9 +13,11 @@ export default async function collect(server) {
 
   const ledger = (query = "") => organizer.get(`/groups/${group.id}/payments${query}`);
   const reported = await ledger();
+  await members[1].post(`/contributions/${reports[1].id}/resubmit`, { amountCents: 1_800_000 });
+  const forTwo = await ledger();
   await server.confirm(organizer, reports[0]);
   const firstPage = await ledger("?limit=1");
   const secondPage = await ledger(`?cursor=${firstPage.nextCursor}`);
   const elsewhere = await organizer.get(`/groups/${group.id}/counted-elsewhere`);
-  return { user: organizer.user, memberships, reports, reported, firstPage, secondPage, elsewhere };
+  return { memberships, reports, reported, forTwo, firstPage, secondPage, elsewhere };
 }

@@ -4,9 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/buttons/Button";
 import Banner from "../../../components/feedback/Banner";
 import ListScreen from "../../../components/pages/ListScreen";
-import { useUser } from "../../../hooks/useUser";
 import PendingCard from "../decide/PendingCard";
-import { moveOffer } from "../manage/ledger";
 import LedgerRow from "../manage/LedgerRow";
 import OpenSheet from "../manage/OpenSheet";
 import { section } from "../manage/rows";
@@ -39,7 +37,6 @@ function partsOf(transfers, picks, { pending }) {
 
 export default function MatchMessagesScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const user = useUser();
   const { groupId } = route.params;
   const resource = useGroupLedger(groupId);
   const ledger = resource.data;
@@ -50,9 +47,7 @@ export default function MatchMessagesScreen({ route, navigation }) {
   const [byHand, setByHand] = useState(false);
   const [picks, setPicks] = useState({});
   const [picking, setPicking] = useState(null);
-  const counting = useCounting(ledger, (bill, cents) =>
-    setSheet(moveOffer(ledger, bill, cents, user)),
-  );
+  const counting = useCounting(ledger, setSheet);
   const parts = transfers && partsOf(transfers, picks, ledger);
   const desk = { counting, inbox, picks, pick: setPicking, open: setSheet };
 

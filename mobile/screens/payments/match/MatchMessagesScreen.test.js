@@ -87,12 +87,24 @@ test("a refused transfer says why, and one whose reference is taken goes again w
 test("a sure transfer that is given to someone else is no longer confirmed with the rest", async () => {
   await show();
   await press("Paste messages", abyssinia("DAWIT HAILE DESTA"));
-  await press(/DAWIT HAILE DESTA/);
+  await press(/Dawit Haile/);
   await press("Someone else");
   fireEvent.press(screen.getByRole("radio", { name: /Almaz Tadesse/ }));
   await settle();
   expect(screen.getByRole("button", { name: /^Confirm for Almaz Tadesse/ })).toBeTruthy();
   expect(screen.queryByRole("button", { name: "Confirm 1 payment" })).toBeNull();
+});
+
+test("a sure transfer that pays for two offers the rest to those who still owe", async () => {
+  await show({ [LEDGER]: sample.forTwo, [CONFIRM]: acceptAll, [RECORD]: acceptAll });
+  const inbox = [
+    from("Almaz Tadesse", almaz.reference, { cents: 1_800_000 }),
+    abyssinia("DAWIT HAILE"),
+  ];
+  await press("Paste messages", inbox.join("\n"));
+  await press("Confirm 2 payments");
+  expect(await screen.findByText("Is the rest for someone else?")).toBeTruthy();
+  expect(screen.getByRole("button", { name: /^For whom.*Meron Alemu/ })).toBeTruthy();
 });
 
 test("a refused clipboard leads to pasting by hand, and a payer's message adds nothing", async () => {
@@ -110,7 +122,7 @@ test("a refused clipboard leads to pasting by hand, and a payer's message adds n
 test("a payment on a later page is known as counted", async () => {
   await show({ [LEDGER]: ({ query }) => (query.cursor ? sample.secondPage : sample.firstPage) });
   await press("Paste messages", from("Meron Alemu", meron.reference));
-  expect(await screen.findByText("Counted for Meron Alemu")).toBeTruthy();
+  expect(await screen.findByText("Counted · From Meron Alemu")).toBeTruthy();
 });
 
 test("more payments than one request takes are confirmed in several", async () => {

@@ -7,10 +7,12 @@ import Button from "../../../components/buttons/Button";
 import Text from "../../../components/display/Text";
 import Card from "../../../components/layout/Card";
 import ListRow from "../../../components/layout/ListRow";
+import Stack from "../../../components/layout/Stack";
 import { useOnline } from "../../../hooks/useOnline";
 import { colors, space } from "../../../theme";
 import { errorText } from "../../../utils/errorText";
 import { useFormat } from "../../../utils/format";
+import PaymentFlags from "../decide/PaymentFlags";
 import Remark from "../decide/Remark";
 import TransferChoice from "./TransferChoice";
 
@@ -22,12 +24,12 @@ const MARKS = {
 };
 const NO_MONEY = ["close-circle-outline", "textSecondary"];
 
-/** What a settled transfer came to, in a few words. */
-function outcomeOf(t, { verdict, reason, membershipId }, ledger) {
-  const name = membershipId && ledger.billOf({ membershipId }).displayName;
-  if (verdict !== "counted") return t(`match.outcome.${verdict}`, { name });
-  if (!name) return t("match.outcome.elsewhere");
-  return t(`match.outcome.${reason ?? "counted"}`, { name });
+/** Who sent a transfer and, once that is settled, what it came to. */
+function outcomeOf(t, { verdict, reason, name }, member) {
+  const from = name ? t("match.from", { name }) : t("match.noSender");
+  if (verdict === "sure") return from;
+  if (member) return `${t(`match.outcome.${reason ?? verdict}`)} · ${from}`;
+  return t(`match.outcome.${reason === "probably" ? "probablyElsewhere" : (reason ?? verdict)}`);
 }
 
 /** One received transfer: its sender and message, and whose it is or what must be decided. */
@@ -38,6 +40,7 @@ export default function TransferCard({ ledger, transfer, desk }) {
   const [unfolded, setUnfolded] = useState(false);
   const { verdict, reason, amountCents, key } = transfer;
   const isOpen = verdict === "likely" || verdict === "unknown";
+  const member = !isOpen && transfer.membershipId ? ledger.billOf(transfer) : null;
   const unfolds = verdict === "sure" || reason === "probably";
   const [icon, color] = MARKS[verdict] ?? NO_MONEY;
   const refusal = verdict !== "counted" && desk.counting.refusalOf(key);
@@ -51,17 +54,23 @@ export default function TransferCard({ ledger, transfer, desk }) {
     <Card gap="sm" style={styles.card} testID={`transfer-${verdict}`}>
       <ListRow
         left={<Icon name={icon} size={22} color={color} />}
-        title={transfer.name ?? t("match.noSender")}
-        subtitle={isOpen ? undefined : outcomeOf(t, transfer, ledger)}
+        title={member?.displayName ?? transfer.name ?? t("match.noSender")}
         value={format.birr(amountCents)}
         right={unfolds && <Icon name="chevron-down" size={18} color="textSecondary" />}
         chevron={false}
         aria-expanded={unfolds ? unfolded : undefined}
         onPress={unfolds ? () => setUnfolded(!unfolded) : undefined}
+        style={styles.head}
       />
-      <Text variant="caption" color="textSecondary" style={styles.quote}>
-        {transfer.excerpt}
-      </Text>
+      <Stack gap={2} style={styles.quote}>
+        {!isOpen && <Text variant="caption">{outcomeOf(t, transfer, member)}</Text>}
+        <Text variant="caption" color="textSecondary">
+          {transfer.excerpt}
+        </Text>
+      </Stack>
+      {verdict === "sure" && payment && !unfolded && (
+        <PaymentFlags ledger={ledger} payment={payment} />
+      )}
       {differs && (
         <Remark
           tone="warning"
@@ -106,7 +115,8 @@ export default function TransferCard({ ledger, transfer, desk }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm, paddingHorizontal: space.md },
+  card: { paddingTop: space.xs, paddingBottom: space.sm, paddingHorizontal: space.md },
+  head: { gap: space.sm, marginBottom: -space.xs },
   quote: {
     marginBottom: space.xs,
     paddingLeft: space.sm,

@@ -1,8 +1,9 @@
-import { referenceLooksRight } from "@kircha/rules";
+import { referenceLooksRight, sum } from "@kircha/rules";
 
 import { confirmPayments, recordPayments } from "../../../api/inbox";
 import { confirmContribution, submitContribution } from "../../../api/payments";
 import { newId } from "../../../utils/newId";
+import { moveOffer } from "../manage/ledger";
 
 // The requests that make a transfer count. A choice is `{membershipId, contributionId}`: whose money
 // it is and, if there is one, the payment that stands for it.
@@ -54,4 +55,16 @@ export async function countAll(desk, transfers) {
   ];
   const errors = [...reported, ...unreported].map(({ key }, at) => [key, results[at].error]);
   return Object.fromEntries(errors.filter(([, error]) => error));
+}
+
+/** The sheet that offers to move the first overpayment among the transfers just `counted`, or null. */
+export function moveOfferAfter(ledger, counted, user) {
+  const received = ({ id }) =>
+    sum(counted, (each) => (each.membershipId === id ? each.amountCents : 0));
+  const overpaid = ledger.bills.find((bill) => received(bill) > bill.remainingCents);
+  const bills = ledger.bills.map((bill) => ({
+    ...bill,
+    remainingCents: Math.max(0, bill.remainingCents - received(bill)),
+  }));
+  return overpaid ? moveOffer({ ...ledger, bills }, overpaid, received(overpaid), user) : null;
 }
