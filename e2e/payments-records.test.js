@@ -139,7 +139,7 @@ e2e("a shortfall is split, explained and topped up", async ({ server, open }) =>
   await app.shot("statement-members");
   await app.tap("History");
   await app.see("Sample Member 1 confirmed 333.33 ETB from Sample Member 2.");
-  await app.see("Cash recorded by the organizer");
+  await app.see("Recorded, not reported by the payer");
   await app.see("Self-confirmed");
   await app.shot("history");
   await app.checkAccess();

@@ -84,13 +84,13 @@ e2e(
     };
     await app.page.route("**/confirm", correctFirst, { times: 1 });
     await app.tap("Confirm payment");
-    await app.see("Sample Bekele has changed this claim");
+    await app.see("Sample Bekele has changed this payment");
     await app.see("It is now 5,000.00 ETB");
     await app.disabled("Confirm payment");
     await app.shot("treasury-changed");
     assert.equal((await balance(members[1], memberships[1])).paidCents, 0);
 
-    await app.tap("Review the new claim");
+    await app.tap("Review the change");
     await app.tap("Confirm payment");
     await app.see("Nothing to confirm");
     assert.equal((await balance(members[1], memberships[1])).paidCents, 500_000);

@@ -52,7 +52,7 @@ function moneyRows(scene, account, confirmer) {
     return { id: pending.id, body, headers };
   };
   return [
-    row("POST /contributions", scene, OWNER, transfer()),
+    row("POST /contributions", scene, parties, transfer()),
     row("POST /contributions", scene, parties, transfer({ method: "cash" })),
     row("GET /contributions/:id", scene, parties, on("confirmed")),
     row(

@@ -34,7 +34,7 @@ const show = (ledger, { replies, params } = {}) =>
     replies: { [groupRoute(ledger, "payments")]: ledger, ...replies },
   });
 
-test("a decision names the version that was seen, until the new claim is reviewed", async () => {
+test("a decision names the version that was seen, until the change is reviewed", async () => {
   const CONFIRM = decision(pending.items, "confirm");
   const server = await show(pending);
   await press("Confirm");
@@ -43,9 +43,9 @@ test("a decision names the version that was seen, until the new claim is reviewe
     [CONFIRM]: ({ body }) => (body.version === 2 ? {} : refusal(409, "claim_changed")),
   });
   await press("Confirm payment");
-  expect(await screen.findByText("Sample Bekele has changed this claim")).toBeTruthy();
+  expect(await screen.findByText("Sample Bekele has changed this payment")).toBeTruthy();
   expect(button("Confirm payment")).toBeDisabled();
-  await press("Review the new claim");
+  await press("Review the change");
   await press("Confirm payment");
   expect(server.sent(CONFIRM)).toEqual([{ version: 1 }, { version: 2 }]);
 });
