@@ -1,11 +1,12 @@
 // One transfer counts once. A bank message's key is held by one confirmed payment in the inbox that
 // the message came from: the organizer's, for all of their groups and whoever acts, or the Shop's.
 
+import { sql } from "kysely";
 import { firstFormsOf, isMadeUpReference, keyDigest } from "#rules";
+import { prepare } from "../db/prepare.js";
 import { readGroup } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { conflict } from "../http/refusal.js";
-import { onBill } from "./bills.js";
 
 const MOST_ELSEWHERE = 2000;
 
@@ -43,40 +44,58 @@ export async function holdKey(tx, bill, payment, messageKey) {
 export const releaseKeys = (tx, payment) =>
   tx.db.deleteFrom("messageKeys").where("contributionId", "=", payment.id).execute();
 
+// One query, since every report asks it. Held and freed references are indexed apart.
+const selectUses = prepare((db, $) => {
+  const uses = (as, where) =>
+    db
+      .selectFrom("contributions")
+      .select(["id", "method", "status", "userId", "membershipId", "orderId", "formerHolder"])
+      .select(sql.lit(as).as("use"))
+      .where(where);
+  const held = sql`"freedAt" is null`;
+  return uses("reference", sql`reference = ${$.reference} and ${held}`)
+    .unionAll(
+      uses(
+        "freed",
+        sql`reference = ${$.reference} and "freedAt" is not null and "freedReason" is not null`,
+      ),
+    )
+    .unionAll(
+      uses(
+        "key",
+        sql`(("groupId" = ${$.groupId} and "membershipId" = ${$.membershipId}) or "orderId" = ${$.orderId})
+          and "messageKey" = ${$.reference} and ${held}`,
+      ),
+    );
+});
+
 /**
  * Refuses a reference that the unique index would let through, or that it would refuse without
- * saying that this very bill has been credited with it.
+ * saying that this very bill has been credited with it. Gives `wasFreed`: whether an operator took
+ * the reference from this bill's payer.
  */
-export async function checkReferenceIsNew(tx, bill, { id = "", method, reference }) {
-  const firstForms = firstFormsOf(reference);
-  const counted =
-    bill.totals.confirmedCents > 0 &&
-    (await tx.db
-      .selectFrom("contributions")
-      .select("id")
-      .where(onBill(bill))
-      .where("status", "=", "confirmed")
-      .where("freedAt", "is", null)
-      .where("formerHolder", "is", null)
-      .where((eb) =>
-        eb("messageKey", "=", reference).or(
-          eb("method", "=", method).and("reference", "in", [reference, ...firstForms]),
-        ),
-      )
-      .executeTakeFirst());
-  if (counted) conflict("duplicate_reference", { counted: true });
+export async function checkReferenceIsNew(tx, bill, { id, method, reference }) {
+  const { membershipId, orderId, userId } = bill.keys;
+  const usesOf = (form) => selectUses(tx.db, { ...bill.keys, reference: form });
+  const uses = await usesOf(reference);
+  const firstUses = [];
+  for (const form of firstFormsOf(reference)) firstUses.push(...(await usesOf(form)));
 
-  const taken =
-    firstForms.length > 0 &&
-    (await tx.db
-      .selectFrom("contributions")
-      .select("id")
-      .where("reference", "in", firstForms)
-      .where("method", "=", method)
-      .where("freedAt", "is", null)
-      .where("id", "<>", id)
-      .executeTakeFirst());
-  if (taken) conflict("duplicate_reference");
+  const holdsIt = (row) => row.use === "reference" && row.method === method;
+  const countsHere = (row) =>
+    row.status === "confirmed" &&
+    !row.formerHolder &&
+    row.membershipId === membershipId &&
+    row.orderId === orderId;
+  const same = [
+    ...uses.filter((row) => row.use === "key" || holdsIt(row)),
+    ...firstUses.filter(holdsIt),
+  ];
+  if (same.some(countsHere)) conflict("duplicate_reference", { counted: true });
+  if (firstUses.some((row) => holdsIt(row) && row.id !== id)) conflict("duplicate_reference");
+  return {
+    wasFreed: userId !== null && uses.some((row) => row.use === "freed" && row.userId === userId),
+  };
 }
 
 /** The latest transfers that the organizer's other groups count, as digests for matching. */

@@ -1,20 +1,24 @@
 import { isAlertKey, isShortenedKey } from "#rules";
 import { command } from "../db/command.js";
-import { updateRow } from "../db/rows.js";
+import { findRow, updateRow } from "../db/rows.js";
 import { conflict, Refusal } from "../http/refusal.js";
-import { isPayer, lockRecord, requireConfirmer } from "./bills.js";
+import { isPayer, lockBill, requireConfirmer } from "./bills.js";
 import { holdKey, releaseKeys } from "./counted.js";
+import { findFlagged } from "./read.js";
 import { announcePayment, saveContribution } from "./reports.js";
+import { contributionView, isBeingRefunded } from "./views.js";
 
-/** Runs a decision on the payment as the confirmer saw it. */
+/** Runs a decision on the payment as the confirmer saw it, and gives the payment as it then is. */
 const decide = (ctx, id, { version }, work) =>
   command(ctx, async (tx) => {
-    const [bill, payment] = await lockRecord(tx, "contributions", id);
+    const bill = await lockBill(tx, await findRow(tx.db, "contributions", id));
+    const payment = await findFlagged(tx.db, id);
     await requireConfirmer(bill);
     if (version === undefined ? payment.editedAt : version !== payment.version)
       conflict("claim_changed");
     if (payment.retractedAt && !payment.decidedAt) conflict("claim_retracted");
     await work(tx, bill, payment);
+    return contributionView(payment, isBeingRefunded(bill.charges(), bill.totals));
   });
 
 const decidedNow = (tx, status) => ({ status, decidedBy: tx.userId, decidedAt: tx.now });
@@ -56,7 +60,7 @@ export const confirmContribution = (ctx, id, body) =>
       ...decidedNow(tx, "confirmed"),
       receivedCents,
       note,
-      messageKey: body.messageKey,
+      messageKey: body.messageKey ?? null,
     });
   });
 

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { METHODS, isActive, normalizeReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
+import { prepare } from "../db/prepare.js";
 import { expose, findRow, readPage } from "../db/rows.js";
 import { membershipBill } from "../groups/bill.js";
 import { readGroup, readMembership } from "../groups/lock.js";
@@ -35,6 +36,11 @@ const selectContributions = (db, forConfirmer) =>
         twin(true, sql`twin.method = contributions.method`).as("usedBefore"),
       ]),
     );
+
+const selectFlagged = prepare((db, $) => selectContributions(db, true).where("id", "=", $.id));
+
+/** A contribution as its confirmer reads it. */
+export const findFlagged = async (db, id) => (await selectFlagged(db, { id }))[0];
 
 const newestFirst = (query) => query.orderBy("createdAt", "desc").orderBy("id").execute();
 
@@ -126,9 +132,7 @@ export async function readContribution(ctx, id) {
 
 export async function contributionDetail(ctx, id) {
   const { payment, bill } = await readContribution(ctx, id);
-  const shown = (await bill.isConfirmer())
-    ? await selectContributions(ctx.db, true).where("id", "=", id).executeTakeFirst()
-    : payment;
+  const shown = (await bill.isConfirmer()) ? await findFlagged(ctx.db, id) : payment;
   return contributionView(shown, isBeingRefunded(bill.charges(), bill.totals));
 }
 

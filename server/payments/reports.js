@@ -3,7 +3,6 @@ import { readReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { command } from "../db/command.js";
 import { isUniqueViolation } from "../db/failures.js";
-import { prepare } from "../db/prepare.js";
 import { changedFrom, updateRow } from "../db/rows.js";
 import { conflict, refuseField } from "../http/refusal.js";
 import { lockRecord, rebalance, requireEditor } from "./bills.js";
@@ -44,22 +43,6 @@ async function checkMethod(bill, method) {
     refuseField("method", "method_not_accepted");
 }
 
-const selectFreed = prepare((db, $) =>
-  db
-    .selectFrom("contributions")
-    .select("id")
-    .where("reference", "=", $.reference)
-    .where("freedAt", "is not", null)
-    .where("freedReason", "is not", null)
-    .where("userId", "=", $.userId),
-);
-
-/** Whoever an operator took a reference from cannot use it again, under any method. */
-async function checkNotFreed(tx, bill, reference) {
-  const freed = await selectFreed(tx.db, { reference, userId: bill.keys.userId });
-  if (freed.length > 0) conflict("reference_freed");
-}
-
 function checkQuota(count, max, code) {
   if (count >= max) conflict(code, { max });
 }
@@ -90,12 +73,12 @@ export const insertPayment = (tx, bill, insert, values) =>
 /** The payer's report on their locked bill, which waits for the confirmer. */
 export async function fileReport(tx, bill, insert, { amountCents, method, reference: typed }) {
   const report = { amountCents, method, reference: referenceOf(method, typed), status: "pending" };
-  await checkReferenceIsNew(tx, bill, report);
+  const { wasFreed } = await checkReferenceIsNew(tx, bill, report);
   const payment = await insertPayment(tx, bill, insert, report);
 
   // Checked after the insert, so that a duplicate is always called a duplicate.
   await checkMethod(bill, method);
-  await checkNotFreed(tx, bill, payment.reference);
+  if (wasFreed) conflict("reference_freed");
   bill.checkPayable();
   checkRoomToWait(tx, bill);
   checkQuota(bill.totals.reportedCount, tx.limits.paymentsPerBill, "too_many_payments");
@@ -121,9 +104,10 @@ export const resubmitContribution = (ctx, id, body) =>
     if (!edited && payment.status !== "rejected") return;
     if (payment.status === "confirmed") conflict("already_decided");
     if (edits.method) await checkMethod(bill, method);
-    if (edits.reference || edits.method)
-      await checkReferenceIsNew(tx, bill, { id, method, reference });
-    if (edits.reference) await checkNotFreed(tx, bill, reference);
+    if (edits.reference || edits.method) {
+      const { wasFreed } = await checkReferenceIsNew(tx, bill, { id, method, reference });
+      if (wasFreed) conflict("reference_freed");
+    }
     if (payment.status === "rejected") checkRoomToWait(tx, bill);
     checkQuota(payment.version - 1, tx.limits.editsPerPayment, "too_many_edits");
 

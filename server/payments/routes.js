@@ -49,7 +49,7 @@ export const paymentRoutes = {
   "POST /contributions/:id/confirm": {
     summary: "Confirm a payment, or the amount that really arrived",
     body: confirmSchema,
-    run: thenRead(confirmContribution, contributionDetail),
+    run: (ctx, { id, body }) => confirmContribution(ctx, id, body),
   },
   "POST /contributions/confirm": {
     summary: "Confirm several payments, each with its own result",
@@ -64,12 +64,12 @@ export const paymentRoutes = {
   "POST /contributions/:id/reject": {
     summary: "Reject a payment",
     body: rejectSchema,
-    run: thenRead(rejectContribution, contributionDetail),
+    run: (ctx, { id, body }) => rejectContribution(ctx, id, body),
   },
   "POST /contributions/:id/reverse": {
     summary: "Undo a wrong confirmation",
     body: rejectSchema,
-    run: thenRead(reverseContribution, contributionDetail),
+    run: (ctx, { id, body }) => reverseContribution(ctx, id, body),
   },
   "POST /contributions/:id/resubmit": {
     summary: "Correct a rejected or pending payment",
