@@ -27,18 +27,17 @@ async function followsAnother(tx, group, type) {
 
 async function announceInGroup(tx, group, type, slot) {
   const fulfilments = await fulfilmentsOf(tx.db, group.id);
-  const waiting = (await activeMembersOf(tx.db, group.id))
-    .map((member) => ({
-      ...fulfilments.find(({ membershipId }) => membershipId === member.id),
-      // The organizer passes the news on to a named member.
-      userId: member.userId ?? group.organizerId,
-    }))
-    .filter(({ status }) => status !== "handed_over");
-  const users = (inSlot) =>
-    waiting.filter(({ slotId }) => (slotId === slot.id) === inSlot).map(({ userId }) => userId);
+  const booked = [];
+  const waiting = [];
+  for (const { id, userId } of await activeMembersOf(tx.db, group.id)) {
+    const own = fulfilments.find(({ membershipId }) => membershipId === id);
+    if (own?.status === "handed_over") continue;
+    // The organizer passes the news on to a named member.
+    (userId && own?.slotId === slot.id ? booked : waiting).push(userId ?? group.organizerId);
+  }
 
   const about = aboutGroup(group);
-  Object.assign(about.audiences, { booked: () => users(true), waiting: () => users(false) });
+  Object.assign(about.audiences, { booked: () => booked, waiting: () => waiting });
   const again = await followsAnother(tx, group, type);
   await announce(tx, about, type, { ...slotFacts(slot), again });
 }

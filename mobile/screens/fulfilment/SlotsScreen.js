@@ -23,7 +23,8 @@ function rowsOf({ group, slots, members }) {
     members
       .filter((member) => (member.fulfilment?.slotId ?? null) === slotId)
       .map((member) => ({ id: member.id, member }));
-  const unbooked = hasReached(group.status, "funded") ? bookedIn(null) : [];
+  const listedFrom = slots.length > 0 ? "funded" : "butchered";
+  const unbooked = hasReached(group.status, listedFrom) ? bookedIn(null) : [];
   return [
     ...slots.flatMap((slot) => [{ id: slot.id, slot }, ...bookedIn(slot.id)]),
     ...(unbooked.length > 0 ? [{ id: "unbooked" }, ...unbooked] : []),
