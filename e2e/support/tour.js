@@ -65,6 +65,12 @@ function organizerStops(town) {
     ["Cutting", `${ready}/cutting`, `${ready}/allocation`, "Cutting steps"],
     ["Slots", `${ready}/slots`, ready, /^Slots/],
     ["Add a slot", `${ready}/slots/new`, `${ready}/slots`, "Add a slot"],
+    [
+      "Correct a slot",
+      `slot/${town.ready.slot.id}?groupId=${town.ready.group.id}`,
+      `${ready}/slots`,
+      /^Correct slot/,
+    ],
   ];
 }
 

@@ -30,8 +30,8 @@ async function addGroups(server, people) {
   }
   await advance(ready, { to: "butchered", meatKg: 168.41, cutBy: "pieces" });
   await advance(ready, { to: "ready" });
-  const slot = await server.addSlot(organizer, ready.group);
-  const booking = { kind: "pickup", slotId: slot.id };
+  ready.slot = await server.addSlot(organizer, ready.group);
+  const booking = { kind: "pickup", slotId: ready.slot.id };
   await organizer.post("/fulfilments", { membershipId: ready.memberships[0].id, ...booking });
 
   // Everyone has paid a part and claimed another, and one member has overpaid.
