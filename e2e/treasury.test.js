@@ -104,6 +104,7 @@ e2e("an overpayment is refunded in two parts, and one is voided", async ({ serve
   await app.see("Paid in full; 500.00 ETB too much, to refund");
   await app.tap("Confirm");
   await app.tap("Confirm payment");
+  await app.tap("No, it is due back");
   await app.tap("See refunds due");
   await app.see("Paid too much");
 
@@ -191,10 +192,13 @@ e2e("a member is reminded, pays part in cash, and is released", async ({ server,
   await app.control(/Cash.*2,000\.00 ETB/).waitFor();
   await app.checkAccess();
 
+  await app.tap("Manage the share");
   await app.tap("Release from the group");
   await app.see("You will owe them");
   await app.tap("Did not pay in time");
   await app.tap("Release");
+  await app.see("Sample Bekele was released");
+  await app.goto(`${paymentsPath(group)}/member/${memberships[1].id}`);
   await app.enabled("Record refund");
   const after = await balance(members[1], memberships[1]);
   assert.deepEqual([after.status, after.refundDueCents], ["withdrawn", 200_000]);

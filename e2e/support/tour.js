@@ -20,6 +20,7 @@ function memberStops({ open, purchased, ready, joinable, rejected, item, order }
     ["Agreement", `${groupOf(joinable)}/agreement`, groupOf(joinable), "Join"],
     ["Pay", `pay?${paying}`, groupOf(open), "Pay"],
     ["My payments", myPayments, groupOf(open), /^My payments/],
+    ["Earlier payments", `${shareOf(open)}/earlier-payments`],
     ["Correct payment", `payment/${rejected.id}/correct?${paying}`, myPayments, /^Correct and/],
     ["Statement", `${groupOf(ready)}/statement`, groupOf(ready), /^Statement/],
     ["Portions", `${shareOf(purchased)}/portions`, groupOf(purchased), /^Set preferences/],
