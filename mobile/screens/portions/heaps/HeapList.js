@@ -43,7 +43,8 @@ export default function HeapList({ resource, group, sheet, above, footer }) {
         list={resource}
         items={inHeapOrder(sheet)}
         keyOf={keyOfMember}
-        rowsInView={4}
+        rowsInView={above ? 7 : 5}
+        onlyInView
         above={above ?? summary}
         renderItem={(heap) => (
           <Card style={styles.line} onPress={() => setOpenId(heap.membershipId)}>

@@ -61,6 +61,7 @@ export default function DemandList({ portions }) {
       items={[...waiting, ...chosen]}
       keyOf={keyOfMember}
       rowsInView={4}
+      onlyInView
       above={members.length > 0 && summary}
       renderItem={drawMember}
       empty={

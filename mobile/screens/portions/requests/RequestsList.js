@@ -30,7 +30,8 @@ export default function RequestsList({ portions }) {
         list={portions}
         items={inHeapOrder(sheet).filter(hasRequest)}
         keyOf={keyOfMember}
-        rowsInView={3}
+        rowsInView={4}
+        onlyInView
         renderItem={(heap) => (
           <RequestCard sheet={sheet} heap={heap} onMark={() => setMarking(heap)} />
         )}
