@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { LIMITS } from "#rules";
 import { waitFor } from "../../scripts/lib/wait.js";
 import { through } from "../testing/remote.js";
-import { stallJson, stallUpload } from "../testing/sockets.js";
+import { stall, stallJson, stallUpload } from "../testing/sockets.js";
 import { has, useServer } from "../testing/suite.js";
 import { multipart, picture } from "../testing/uploads.js";
 
@@ -53,4 +53,15 @@ test("half-sent bodies lose their connection, oldest first, and whole ones never
     assert.equal(await status, 400);
     socket.destroy();
   }
+});
+
+test("a user's waits for notices are bounded", async () => {
+  const member = await server.signIn();
+  const { marker } = await member.get("/notices");
+  const headers = { authorization: `Bearer ${member.token}` };
+  const waits = [];
+  while (waits.length <= LIMITS.noticeWaitsPerUser)
+    waits.push(await stall(await address(), `GET /notices?after=${marker}`, headers));
+  assert.equal(await Promise.race(waits.map(({ status }) => status)), 429);
+  for (const { socket } of waits) socket.destroy();
 });
