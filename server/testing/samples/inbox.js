@@ -19,5 +19,6 @@ export default async function collect(server) {
   const firstPage = await ledger("?limit=1");
   const secondPage = await ledger(`?cursor=${firstPage.nextCursor}`);
   const elsewhere = await organizer.get(`/groups/${group.id}/counted-elsewhere`);
-  return { memberships, reports, reported, forTwo, firstPage, secondPage, elsewhere };
+  const { user } = organizer;
+  return { user, memberships, reports, reported, forTwo, firstPage, secondPage, elsewhere };
 }

@@ -101,7 +101,7 @@ export default function MatchMessagesScreen({ route, navigation }) {
       <ListScreen
         list={resource}
         items={rows}
-        rowsInView={5}
+        rowsInView={4}
         keyOf={(row) => row.key}
         renderItem={renderRow}
         above={<MatchHeader parts={parts} inbox={inbox} />}

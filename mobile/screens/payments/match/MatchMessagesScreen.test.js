@@ -27,6 +27,7 @@ const acceptAll = ({ body }) => ({ items: body.items.map(({ id }) => ({ id, conf
 const show = (replies) =>
   renderScreen(MatchMessagesScreen, {
     params: { groupId },
+    user: sample.user,
     replies: {
       [LEDGER]: sample.reported,
       [`GET /groups/${groupId}/counted-elsewhere`]: sample.elsewhere,
