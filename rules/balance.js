@@ -31,7 +31,7 @@ export function totalsOf(contributions, refunds) {
 }
 
 /** `movedCents` is what a share got from other shares, less what it gave to them. */
-const paidOf = ({ confirmedCents, movedCents = 0, refundedCents }) =>
+export const paidOf = ({ confirmedCents, movedCents = 0, refundedCents }) =>
   confirmedCents + movedCents - refundedCents;
 
 /**

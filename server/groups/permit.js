@@ -1,4 +1,4 @@
-import { can, isActive, whyNot } from "#rules";
+import { can, isActive, paidOf, whyNot } from "#rules";
 import { conflict, forbidden } from "../http/refusal.js";
 
 // `held` is `{ group, membership?, isOperator? }`; see rules/permissions.js.
@@ -17,8 +17,16 @@ export function permit(ctx, action, held, { done = false } = {}) {
   return code === null || conflict(code);
 }
 
-/** The caller's membership among a group's: the current one, or else the one left last. */
+/**
+ * The caller's membership among a group's. Taking a share can leave one person with several, so it
+ * is the current one, or else one that bars them or has money open, or else the one left last.
+ */
 export function ownAmong({ userId }, members) {
   const own = members.filter((member) => member.userId === userId);
-  return own.find(isActive) ?? own.sort((a, b) => b.leftAt - a.leftAt)[0];
+  return (
+    own.find(isActive) ??
+    own.find((member) => member.barredAt) ??
+    own.find((member) => paidOf(member) !== 0 || member.pendingCents > 0) ??
+    own.sort((a, b) => b.leftAt - a.leftAt)[0]
+  );
 }
