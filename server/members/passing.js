@@ -63,7 +63,8 @@ export const takeShare = (ctx, id, { token, agreementVersionHash, name, phone = 
     const offer = await findOffer(tx, id, token);
     const takenBy = JSON.stringify([tx.userId, name]);
     // A retry, whose first reply was lost.
-    if (offer.takenBy === takenBy && may(tx, "actForShare", held)) return;
+    const stillHeld = membership.userId === (name ? null : tx.userId);
+    if (offer.takenBy === takenBy && stillHeld) return;
     await checkOffer(tx, held, offer);
     if (name) permit(tx, "runGroup", held);
     else permit(tx, "takeShare", { group, membership: (await findOwn(tx, group)).standing });

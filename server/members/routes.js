@@ -10,6 +10,8 @@ import {
 } from "#rules";
 import { findRow } from "../db/rows.js";
 import { withHandover } from "../fulfilment/store.js";
+import { readMembership } from "../groups/lock.js";
+import { may } from "../groups/permit.js";
 import { groupDetail } from "../groups/read.js";
 import { thenRead } from "../http/routes.js";
 import { membershipDetail } from "../payments/read.js";
@@ -28,6 +30,14 @@ async function readShare(ctx, id) {
     phone: holderPhone,
     offerExpiresAt: await offerExpiry(ctx, detail),
   });
+}
+
+/** A co-organizer who gives their own share to a name has no part in the group afterwards. */
+async function readTakenShare(ctx, id) {
+  const held = await readMembership(ctx, id);
+  return may(ctx, "seeShare", held)
+    ? readShare(ctx, id)
+    : { id, groupId: held.group.id, restricted: true };
 }
 
 export const memberRoutes = {
@@ -105,6 +115,6 @@ export const memberRoutes = {
   "POST /memberships/:id/take": {
     summary: "Take a share on offer, for oneself or for a named person",
     body: takeSchema,
-    run: thenRead(takeShare, readShare),
+    run: thenRead(takeShare, readTakenShare),
   },
 };

@@ -36,7 +36,10 @@ export default function TakeShareForm({ offer, token }) {
     schema: takeSchema,
     submit: (input) => takeShare(membership.id, input),
     success: t("members.take.done"),
-    onSuccess: () => navigation.popTo("GroupDetail", { groupId: group.id }),
+    onSuccess: ({ restricted }) =>
+      restricted
+        ? navigation.popTo("Tabs")
+        : navigation.popTo("GroupDetail", { groupId: group.id }),
     onError: (error) => error.status === 409 && offer.refresh(),
   });
   const { forName } = form.values;
