@@ -140,6 +140,8 @@ e2e("a shortfall is split, explained and topped up", async ({ server, open }) =>
   await app.tap("History");
   await app.see("Sample Member 1 confirmed 333.33 ETB from Sample Member 2.");
   await app.see("Recorded, not reported by the payer");
+  await app.page.mouse.move(180, 500);
+  await app.page.mouse.wheel(0, 400);
   await app.see("Self-confirmed");
   await app.shot("history");
   await app.checkAccess();
