@@ -35,7 +35,6 @@ export const LIMITS = {
 
   // Sizes, refused with 413
   jsonBytes: 1 * MB,
-  jsonValues: 10_000,
   receiptBytes: 16 * MB,
   receiptPixels: 64_000_000,
   receiptSide: 20_000,
@@ -53,6 +52,7 @@ export const LIMITS = {
   paymentsPerRequest: 100,
   noticesPerRequest: 1000,
   pageSize: 100,
+  jsonValues: 10_000,
   namedValues: 50,
   nameLength: 40,
   labelLength: 40,

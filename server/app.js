@@ -84,7 +84,7 @@ async function registerPlugins(app, { tokens, rateLimitPerMinute, corsOrigins })
     // A megabyte of tiny values takes many times as long to parse as one of text.
     const most = LIMITS.jsonValues;
     if (text.length > most && text.split(/[[{,]/, most + 1).length > most)
-      return done(new Refusal(413, "too_large"));
+      return done(new Refusal(400, "malformed"));
     parseJson(request, text, done);
   });
 }

@@ -28,7 +28,7 @@ test("unreadable and oversized requests get the one error shape", async () => {
     "malformed",
   );
   await refused(member.try.patch("/users/me", { city: "x".repeat(1_100_000) }), 413, "too_large");
-  await refused(member.try.patch("/users/me", { city: Array(20_000).fill(1) }), 413, "too_large");
+  await refused(member.try.patch("/users/me", { city: Array(20_000).fill(1) }), 400, "malformed");
   await refused(member.try.get("/groups/%zz"), 400, "malformed");
   await refused(member.try.get("/groups/7"), 404, "not_found");
 });
