@@ -22,11 +22,18 @@ async function restore() {
   await Promise.allSettled([speakChosenLanguage(), findPlace()]);
 }
 
-export default function App() {
+// The fonts are asked for only here, so that in a browser they do not hold up the language's words.
+function Screens() {
   const fontsReady = useAppFonts();
-  const [restored, setRestored] = useState(false);
   const signedIn = useSession(({ user }) => Boolean(user));
   const named = useSession(({ user }) => Boolean(user?.displayName));
+  if (!fontsReady) return null;
+  if (named) return <AppNavigator onReady={hideLaunchScreen} />;
+  return <AuthNavigator signedIn={signedIn} onReady={hideLaunchScreen} />;
+}
+
+export default function App() {
+  const [restored, setRestored] = useState(false);
 
   useEffect(watchConnection, []);
   useEffect(watchPlace, []);
@@ -38,15 +45,7 @@ export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
       <StatusBar style="dark" />
-      <View style={styles.column}>
-        {fontsReady &&
-          restored &&
-          (named ? (
-            <AppNavigator onReady={hideLaunchScreen} />
-          ) : (
-            <AuthNavigator signedIn={signedIn} onReady={hideLaunchScreen} />
-          ))}
-      </View>
+      <View style={styles.column}>{restored && <Screens />}</View>
     </SafeAreaProvider>
   );
 }

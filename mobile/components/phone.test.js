@@ -1,4 +1,6 @@
 // The shared parts against what a browser does not have: a keyboard, safe areas and native motion.
+import "../locales";
+
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
 import {
@@ -11,7 +13,6 @@ import {
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
-import { settle } from "../testing";
 import { showToast } from "../utils/toast";
 import Text from "./display/Text";
 import ToastHost from "./feedback/ToastHost";
@@ -74,7 +75,8 @@ test("a screen with no tab bar under it, as Sign in is, keeps clear of the home 
   expect(screen.queryByTestId("home-bar")).toBeNull();
 });
 
-test("a toast shows over an open sheet, and stays when the sheet closes", async () => {
+test("a toast shows over an open sheet, and stays when the sheet closes", () => {
+  jest.useFakeTimers();
   const library = jest.requireActual("react-native-toast-message").default;
   Toast.mockImplementation(library);
   Toast.show.mockImplementation(library.show);
@@ -86,13 +88,15 @@ test("a toast shows over an open sheet, and stays when the sheet closes", async 
   );
   render(page(false));
   screen.rerender(page(true));
-  await settle();
   act(() => showToast("Saved"));
   const options = { includeHiddenElements: true };
   expect(within(screen.UNSAFE_getByType(Modal)).getByText("Saved", options)).toBeOnTheScreen();
   screen.rerender(page(false));
-  await settle();
   expect(screen.getByText("Saved")).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(4000));
+  expect(screen.queryByText("Saved")).toBeNull();
+  screen.unmount();
+  jest.useRealTimers();
 });
 
 test.each([
