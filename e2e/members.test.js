@@ -93,6 +93,16 @@ e2e(
       members.map(({ displayName, status }) => [displayName, status]),
       ["Sample Treasurer", "Sample Cousin", "Sample Neighbour"].map((name) => [name, "paid"]),
     );
+
+    await helper.goto(sharePath(scene, treasurers));
+    await helper.tap("Pass the share on");
+    await helper.tap("Give it to someone without the app");
+    await helper.fill("Name", "Sample Aunt");
+    await helper.tap("They have heard the agreement and accept it");
+    await helper.tap("Give them this share");
+    await helper.see("The share has changed hands");
+    await helper.see("No groups yet");
+    await helper.shot("members-gave-own");
   },
 );
 
