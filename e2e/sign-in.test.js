@@ -92,8 +92,8 @@ e2e("a toast covers neither a screen's content nor Back", async ({ server, open 
       ),
     );
     await app.shot(`toast-${language}`);
-    // A page begins with 8 points of padding.
-    assert.ok(box.y + box.height <= content.y + 8, JSON.stringify({ box, content }));
+    // A page begins with 8 points of padding, and the toast's spring settles by fractions.
+    assert.ok(Math.round(box.y + box.height) <= content.y + 8, JSON.stringify({ box, content }));
     assert.ok(box.x >= back.x + back.width);
     await app.page.close();
   }
