@@ -5,7 +5,7 @@ e2e("a code and a heap that were never opened show offline", async ({ server, op
   const { group, members, memberships } = await server.groupAt("ready");
   const { confirmationCode } = await members[1].get(`/memberships/${memberships[1].id}/fulfilment`);
   const app = await open(members[1]);
-  await saved(app, `/groups/${group.id}`);
+  await saved(app, `/groups/${group.id}/allocations`);
   await app.goOffline();
   await app.restart();
   await app.tap(/Sample Genna ox/);

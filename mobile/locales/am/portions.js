@@ -233,6 +233,7 @@ export default {
     heaps: "መደብ {{first}} እና {{last}}",
     others: "ሌሎቹ ሁሉ",
     everyHeap: "እያንዳንዱ መደብ",
+    note: "መደብ {{number}}፦ «{{note}}»",
     lots: {
       title: "መደቦቹ ተመድበዋል",
       hint: "ተመሳሳይ መደቦች ለባለቤቶቻቸው በዕጣ ይሰጣሉ። ዕጣ የሚወጣው አንድ ጊዜ ብቻ ነው።",

@@ -238,6 +238,7 @@ export default {
     heaps: "Heaps {{first}} and {{last}}",
     others: "All others",
     everyHeap: "Every heap",
+    note: "Heap {{number}}: “{{note}}”",
     lots: {
       title: "The heaps are laid",
       hint: "Heaps that are alike go to their owners by lot. The lots are drawn once.",

@@ -82,7 +82,7 @@ test("the cutting shows numbers and notes, and names only after lots drawn offli
   await open(CuttingScreen, butchered);
   await goOffline();
   for (let page = 0; page < 10; page += 1) {
-    await screen.findByText("A private note");
+    await screen.findByText(/^Heap \d: “A private note”/);
     expect(screen.queryByText(/Sample/)).toBeNull();
     await press("Next");
   }

@@ -6,7 +6,6 @@ import Card from "../../../components/layout/Card";
 import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
 import Stack from "../../../components/layout/Stack";
-import Note from "../Note";
 
 // Already as large as a small phone can hold.
 const LARGE = { variant: "title", role: undefined, maxFontSizeMultiplier: 1.2 };
@@ -52,11 +51,11 @@ export default function CuttingPage({ title, subtitle, instruction, rows = [], h
       )}
       {hint ? <Text color="textSecondary">{hint}</Text> : null}
       {notes.length > 0 && (
-        <Stack gap="sm">
-          {notes.map(({ heaps, text }) => (
-            <Note key={heaps} title={heaps} text={text} />
+        <Card tone="neutral" gap="sm">
+          {notes.map((note) => (
+            <Text key={note}>{note}</Text>
           ))}
-        </Stack>
+        </Card>
       )}
     </>
   );

@@ -44,7 +44,7 @@ export default function CuttingPages({ portions }) {
   const heaps = [...layout.heaps].sort((a, b) => a.number - b.number);
   const notes = heaps
     .filter(noteOf)
-    .map((heap) => ({ heaps: heapsName([heap.number], t), text: noteOf(heap) }));
+    .map((heap) => t("portions.cutting.note", { number: heap.number, note: noteOf(heap) }));
 
   function pageWords() {
     if (page === last) {
