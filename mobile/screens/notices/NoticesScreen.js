@@ -1,3 +1,4 @@
+import { LIMITS } from "@kircha/rules";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,8 @@ import { useOnline } from "../../hooks/useOnline";
 import { usePagedList } from "../../hooks/usePagedList";
 import { refreshVisible } from "../../store/visible";
 import NoticeCard from "./NoticeCard";
+
+const RETRY_MS = 3000;
 
 export default function NoticesScreen() {
   const { t } = useTranslation();
@@ -24,13 +27,23 @@ export default function NoticesScreen() {
   const toMark = list.items
     .filter(({ id, read }) => !read && shownIds.includes(id))
     .map(({ id }) => id)
+    .slice(-LIMITS.noticesPerRequest)
     .join();
 
   useFocusEffect(
     useCallback(() => {
-      // If this fails they simply stay unread.
-      if (online && toMark)
-        markNoticesRead(toMark.split(",").map(Number)).then(refreshVisible, () => {});
+      if (!online || !toMark) return undefined;
+      let wanted = true;
+      let timer;
+      const mark = () =>
+        markNoticesRead(toMark.split(",").map(Number)).then(refreshVisible, (error) => {
+          if (wanted && error.retryable) timer = setTimeout(mark, RETRY_MS);
+        });
+      mark();
+      return () => {
+        wanted = false;
+        clearTimeout(timer);
+      };
     }, [online, toMark]),
   );
 

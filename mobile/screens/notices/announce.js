@@ -2,6 +2,7 @@ import { markNoticesRead, noticesUrl } from "../../api/notices";
 import { loadResource } from "../../api/resources";
 import { i18n } from "../../locales";
 import { navigationRef } from "../../navigation/navigationRef";
+import { cache } from "../../store/userData";
 import { formatFor } from "../../utils/format";
 import { showToast } from "../../utils/toast";
 import { describeNotice } from "./describeNotice";
@@ -14,9 +15,11 @@ export function announceNotices(notices) {
   const { t, language } = i18n;
   const { headline, subject, tone, target } = describeNotice(notices[0], t, formatFor(language));
   const several = notices.length > 1;
+  // The bell's number: `notices` holds one page at most.
+  const total = cache.get(noticesUrl())?.data.unreadCount ?? notices.length;
   showToast(headline, {
     type: tone === "success" || tone === "error" ? tone : "info",
-    message: several ? `${subject} · ${t("notices.several", { total: notices.length })}` : subject,
+    message: several ? `${subject} · ${t("notices.several", { total })}` : subject,
     duration: DURATION_MS,
     onPress() {
       if (!several)
