@@ -28,12 +28,17 @@ const clockText = (hour, minute = 0) =>
   [hour, minute].map((part) => String(part).padStart(2, "0")).join(":");
 const twoHoursAfter = (time) => clockText(Math.min(23, parseInt(time, 10) + 2));
 
-/** Tomorrow morning; but meat has no cooling, so once it is cut, later today if that is daylight. */
+const HOURS_TO_BUTCHER = 3;
+
+/** Meat has no cooling, so the first daylight after it is cut. With no day set, tomorrow morning. */
 function firstWindow(group, now) {
-  const nextHour = Math.max(7, addisClock(now).hour + 1);
-  const isToday = hasReached(group?.status, "butchered") && nextHour <= 18;
-  const start = clockText(isToday ? nextHour : 7);
-  return { day: addDays(addisDay(now), isToday ? 0 : 1), start, end: twoHoursAfter(start) };
+  const isCut = hasReached(group?.status, "butchered");
+  const isPlanned = !isCut && Date.parse(group?.slaughterAt) > now;
+  const from = isPlanned ? group.slaughterAt : now;
+  const hour = Math.max(7, addisClock(from).hour + (isPlanned ? HOURS_TO_BUTCHER : 1));
+  const sameDay = (isCut || isPlanned) && hour <= 18;
+  const start = clockText(sameDay ? hour : 7);
+  return { day: addDays(addisDay(from), sameDay ? 0 : 1), start, end: twoHoursAfter(start) };
 }
 
 function valuesOf({ kind, start, end, capacity }) {
