@@ -112,7 +112,7 @@ e2e("twelve members go from Purchased to Completed with no signal", async ({ ser
     await row.click();
     if (at === 1) await tapAll(app, "They did not come", "Mark as missed");
     else {
-      if (codes[at]) await app.fill("Confirmation code", codes[at]);
+      if (codes[at]) await app.fill("Handover code", codes[at]);
       await app.tap("Hand over");
     }
     await app.page.getByRole("dialog").waitFor({ state: "detached" });

@@ -10,7 +10,7 @@ const book = (member, { id }, slot, more) =>
 
 async function handOver(app, name, code) {
   await app.tap(new RegExp(`^${name}`));
-  await app.fill("Confirmation code", code);
+  await app.fill("Handover code", code);
   await app.tap("Hand over");
 }
 
@@ -51,7 +51,7 @@ e2e("acceptance check 12: codes hand over and complete the group", async ({ serv
   await handOver(app, "Sample Member 2", shown === "000000" ? "000001" : "000000");
   await app.see("That is not this member's code. Tries left: 4.");
   await app.shot("wrong-code");
-  await app.fill("Confirmation code", shown);
+  await app.fill("Handover code", shown);
   await app.tap("Hand over");
   await app.see("Handed over to Sample Member 2");
   const first = await bookingOf(members[1], memberships[1]);
@@ -130,7 +130,7 @@ e2e("a booking moves the fee, and its code shows offline", async ({ server, open
   await app.tap("Book delivery");
   await app.shot("fee-summary");
   await app.tap("Confirm");
-  await app.see("+251911000001");
+  await app.see("+251 911 000 001");
   await app.gone("due back to you");
 
   await app.goOffline();
@@ -152,7 +152,7 @@ e2e("a member who never booked is marked missed and collects later", async ({ se
   const codeOf = async (n) => (await bookingOf(members[n], memberships[n])).confirmationCode;
 
   const app = await open(organizer, { path: slotsPath(group) });
-  await app.see(/Heap \d · 33.33 kg\sSample street\s\+251911000001/);
+  await app.see(/Heap \d · 33.33 kg\sSample street\s\+251 911 000 001/);
   await app.see("Still owes 300.00 ETB");
   await app.shot("roster");
   await app.checkAccess();

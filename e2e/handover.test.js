@@ -34,7 +34,7 @@ e2e(
     await app.goOffline();
     for (const [index, person] of people.entries()) {
       await app.tap(new RegExp(`^${person.user.displayName}`));
-      await app.fill("Confirmation code", codes[index]);
+      await app.fill("Handover code", codes[index]);
       if (index === 0) await app.shot("offline-code");
       await app.tap("Hand over");
     }

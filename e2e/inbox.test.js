@@ -62,7 +62,7 @@ e2e("nine of twelve are Paid from the inbox alone, and only once", async ({ serv
     document.addEventListener("pointerdown", () => (window.taps += 1), true);
   });
 
-  await app.tap(/^Match my bank messages/);
+  await app.tap(/^Match my messages/);
   await app.see("Never use a forwarded message.");
   await app.shot("inbox-intro");
   await app.tap("Paste messages");

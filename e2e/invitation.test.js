@@ -119,7 +119,7 @@ test(
     await app.see("ከመስመር ውጭ");
     await app.page.goto(`/app/group/${group.id}`);
     await app.tap(SHOW_CODE);
-    await app.page.getByLabel(`የማረጋገጫ ኮድ ${[...confirmationCode].join(" ")}`).waitFor();
+    await app.page.getByLabel(`የርክክብ ኮድ ${[...confirmationCode].join(" ")}`).waitFor();
     await app.shot("code-offline-am");
   },
 );

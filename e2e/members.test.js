@@ -78,6 +78,13 @@ e2e(
     await taker.tap("ድርሻውን ተረከብ");
     await taker.see("ድርሻው ተላልፏል");
     await leaver.see("This share has been passed on");
+    await leaver.back();
+    await leaver.see("This is not open to you");
+    await leaver.tap("Home");
+    await leaver.see("No groups yet");
+    await leaver.goto(`/app/membership/${dropouts.id}/payments`);
+    await leaver.see("This share is not yours now");
+    assert.equal(await leaver.text("who held the share then").count(), 0);
     await leaver.goto(path);
     await leaver.see("This link has already been used.");
 
@@ -139,8 +146,17 @@ e2e("the bell counts every notice, and only those drawn are read", async ({ serv
   for (let gate = 0; gate < 38; gate += 1)
     await organizer.patch(`/groups/${group.id}`, { pickupPoint: `Gate ${gate}` });
   const app = await open(members[1], { unread: true, language: "am" });
+  // The toast lies over the bell, and repeats the newest notice.
+  await app.see("38 አዲስ");
+  await app.gone("38 አዲስ");
+  let busy = true;
+  await app.page.route("**/notices/read", (route) =>
+    busy ? route.fulfill({ status: 503, json: {} }) : route.fallback(),
+  );
   await app.tap(/38/);
-  await app.see("Gate 37");
+  await app.see("Gate 36");
+  await app.page.waitForTimeout(1500);
+  busy = false;
   const unread = async () => (await members[1].get("/notices")).unreadCount;
   await waitFor("some to be read", async () => (await unread()) < 38, { timeoutMs: 15_000 });
   assert.ok((await unread()) >= 8);

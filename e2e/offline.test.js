@@ -12,7 +12,7 @@ e2e("a code and a heap that were never opened show offline", async ({ server, op
   await app.tap(/^View my allocation/);
   await app.see("33.33");
   await app.tap("Pickup or delivery");
-  await app.page.getByLabel(`Confirmation code ${[...confirmationCode].join(" ")}`).waitFor();
+  await app.page.getByLabel(`Handover code ${[...confirmationCode].join(" ")}`).waitFor();
 });
 
 e2e("the cut sheet shows offline straight after the butchering", async ({ server, open }) => {

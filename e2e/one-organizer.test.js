@@ -51,7 +51,7 @@ e2e("one organizer takes twelve named members from Create to Completed", async (
     abyssinia(name.toUpperCase(), { balance: `1${n},000.00` }),
   );
   await app.setClipboard(banked.join("\n\n"));
-  await tapAll(app, /^Match my bank messages/, "Paste messages", "Confirm 11 payments", "Done");
+  await tapAll(app, /^Match my messages/, "Paste messages", "Confirm 11 payments", "Done");
   await tapAll(app, "All 12", /አስቴር/, "Portion preferences", "List", /^Ribs/, "Save preferences");
   await tapAll(app, "Payments", "Record a payment", "Record payment");
   await app.see("Payment recorded");

@@ -49,8 +49,8 @@ e2e("twelve members with clashing requests reach marked allocations", async ({ s
   await chaltu.tap("ጭቅና, ሌሎች 8 ሰዎች ይፈልጉታል");
   await chaltu.shot("portions-list-am");
   await chaltu.checkAccess();
-  await chaltu.tap("ምርጫዬን አስቀምጥ");
-  await chaltu.see("ምርጫዎ ተቀምጧል");
+  await chaltu.tap("ምርጫውን አስቀምጥ");
+  await chaltu.see("ምርጫው ተቀምጧል");
 
   const almaz = await open(organizer, { path: `/app/group/${group.id}/allocation` });
   await almaz.see("11 of 12 members have chosen");

@@ -59,6 +59,13 @@ function timeFormats(words) {
   return { clockFace, clock, time, timeRange };
 }
 
+/** Groups a number for reading aloud: phones as they are printed, accounts in fours. */
+function spaced(value) {
+  if (!/^\+?\d+$/.test(value)) return value;
+  const phone = /^(\+251)?(0?\d{3})(\d{3})(\d{3})$/.exec(value);
+  return phone ? phone.slice(1).join(" ").trim() : value.replace(/(\S{4})(?=\S{2})/g, "$1 ");
+}
+
 function createFormat(language) {
   const words = WORDS[language];
   const dates = dateFormats(words);
@@ -93,6 +100,7 @@ function createFormat(language) {
     dateTime,
     window,
     city,
+    spaced,
   };
 }
 

@@ -2,6 +2,7 @@ import * as Clipboard from "expo-clipboard";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useFormat } from "../../utils/format";
 import Button from "./Button";
 import Row from "../layout/Row";
 import Stack from "../layout/Stack";
@@ -10,15 +11,9 @@ import Text from "../display/Text";
 const OUTCOME_MS = 2000;
 const ICONS = { copy: "copy-outline", copied: "checkmark", copyFailed: "alert-circle-outline" };
 
-/** Groups a number for reading aloud: phones as they are printed, accounts in fours. */
-function spaceOut(value) {
-  if (!/^\+?\d+$/.test(value)) return value;
-  const phone = /^(\+251)?(0?\d{3})(\d{3})(\d{3})$/.exec(value);
-  return phone ? phone.slice(1).join(" ").trim() : value.replace(/(\S{4})(?=\S{2})/g, "$1 ");
-}
-
 export default function CopyRow({ label, value, spaced, onDark, ...props }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [state, setState] = useState("copy");
 
   useEffect(() => {
@@ -45,7 +40,7 @@ export default function CopyRow({ label, value, spaced, onDark, ...props }) {
           color={onDark ? "onDark" : "text"}
           style={spaced && styles.spaced}
         >
-          {spaced && value ? spaceOut(value) : value}
+          {spaced ? format.spaced(value) : value}
         </Text>
       </Stack>
       <Button

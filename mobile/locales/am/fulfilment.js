@@ -27,7 +27,7 @@ export default {
   thenOwed: "ቀሪ ክፍያ",
   thenDue: "ተመላሽ",
   heap: "መደብ {{heap}}",
-  codeSpoken: "የማረጋገጫ ኮድ {{digits}}",
+  codeSpoken: "የርክክብ ኮድ {{digits}}",
   codeHint: "ይህን ኮድ የሚሰጡት ሥጋዎን ሲረከቡ ብቻ ነው። ያለ ኢንተርኔትም ይታያል።",
   youOwe: "{{amount}} ይቀርብዎታል",
   payIt: "በመተግበሪያው ይክፈሉ ወይም ለአዘጋጁ በጥሬ ገንዘብ ይስጡ።",
@@ -95,7 +95,7 @@ export default {
     },
   },
   handover: {
-    code: "የማረጋገጫ ኮድ",
+    code: "የርክክብ ኮድ",
     codeHint: "በአባሉ ስልክ ላይ ያሉት 6 አሃዞች",
     checkedLater: "ኢንተርኔት ሲያገኙ ይረጋገጣል",
     useName: "ኮድ የላቸውም",

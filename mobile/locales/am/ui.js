@@ -15,6 +15,7 @@ export default {
   copyLabel: "{{label}} ቅዳ",
   decrease: "ቀንስ",
   increase: "ጨምር",
+  refused: "ይህ ለእርስዎ ክፍት አይደለም",
   errorTitle: "መጫን አልተቻለም",
   withCount: "{{label}}፣ {{number}}",
   animal: { ox: "በሬ", goat: "ፍየል", sheep: "በግ" },

@@ -27,7 +27,7 @@ export default {
   thenOwed: "Then owed",
   thenDue: "Then due back",
   heap: "Heap {{heap}}",
-  codeSpoken: "Confirmation code {{digits}}",
+  codeSpoken: "Handover code {{digits}}",
   codeHint: "Give this code only when you get your meat. It shows offline too.",
   youOwe: "You still owe {{amount}}",
   payIt: "Pay in the app, or give the organizer cash.",
@@ -95,7 +95,7 @@ export default {
     },
   },
   handover: {
-    code: "Confirmation code",
+    code: "Handover code",
     codeHint: "The 6 digits on the member's phone",
     checkedLater: "It is checked once you are online",
     useName: "They have no code",

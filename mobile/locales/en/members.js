@@ -7,13 +7,6 @@ export default {
   named: "Added by the organizer",
   name: "Name",
   phone: "Phone",
-  balance: {
-    owed: "Owed",
-    paid: "Paid",
-    pending: "Waiting for confirmation",
-    remaining: "Still to pay",
-    refundDue: "Due back",
-  },
   share: {
     title: "Member",
     own: "My share",
@@ -91,6 +84,7 @@ export default {
     changedHint: "Accept the new version before your next payment.",
     changedHintOpen:
       "Accept the new version before your next payment. If you disagree, you can withdraw.",
+    acceptingFor: "You are accepting for {{name}}",
     acceptNew: "Accept the new version",
     accepted: "Agreement accepted",
     acceptedOn: "You accepted this on {{date}}.",

@@ -36,7 +36,7 @@ export default {
   choose: {
     choosingFor: "You are choosing for {{name}}",
     title: "Portion preferences",
-    prompt: "Tap up to three cuts, your favourite first",
+    prompt: "Tap up to three cuts, the favourite first",
     drawing: "Drawing",
     list: "List",
     legend: "Others who want it",
@@ -46,12 +46,15 @@ export default {
     full: "You have three already. Remove one to choose another.",
     yours: "Your choices",
     none: "No cuts chosen. You get at least an equal part of the prime meat.",
+    none_named: "No cuts chosen. They get at least an equal part of the prime meat.",
     rank: "Choice {{rank}}",
     moveUp: "Move {{cut}} up",
     remove: "Remove {{cut}}",
     note: "Note to the organizer",
+    note_named: "Note for the cutting",
     notePlaceholder: "Lean meat for kitfo, please",
     locksAt: "You can change this until the animal is butchered. It never changes your kg.",
+    locksAt_named: "You can change this until the animal is butchered. It never changes their kg.",
     save: "Save preferences",
     saved: "Preferences saved",
     locked: {
@@ -60,6 +63,7 @@ export default {
       not_a_member: "You are no longer a member of this group.",
     },
     nothingAsked: "You asked for no particular cut.",
+    nothingAsked_named: "They asked for no particular cut.",
     viewAllocation: "View my allocation",
     unsaved: "Not saved yet",
   },
@@ -67,7 +71,10 @@ export default {
   preview: {
     tradeOff:
       "You get at least the equal amount of each cut that you ask for. More of one means less of others.",
+    tradeOff_named:
+      "They get at least the equal amount of each cut that they ask for. More of one means less of others.",
     title: "Your heap would be",
+    title_named: "Their heap would be",
     estimate: "Estimate",
     basis: "From a typical {{meat}} of meat and what others have asked for so far.",
   },

@@ -15,6 +15,7 @@ export default {
   copyLabel: "Copy {{label}}",
   decrease: "Decrease",
   increase: "Increase",
+  refused: "This is not open to you",
   errorTitle: "That did not load",
   withCount: "{{label}}, {{number}}",
   animal: { ox: "Ox", goat: "Goat", sheep: "Sheep" },

@@ -26,7 +26,11 @@ export default function BookingCard({ fulfilment, pickupPoint, onChange }) {
       <ListRow
         icon={KIND_ICONS[kind]}
         title={t(`fulfilment.kind.${kind}`)}
-        subtitle={kind === "pickup" ? pickupPoint : [address, phone].filter(Boolean).join("\n")}
+        subtitle={
+          kind === "pickup"
+            ? pickupPoint
+            : [address, format.spaced(phone)].filter(Boolean).join("\n")
+        }
       />
       {onChange && (
         <Button

@@ -58,7 +58,7 @@ test("delivery shows its fee first and starts from the holder's phone", async ()
 test("the code keeps its leading zero and stays offline, in Amharic too", async () => {
   await open({ ...booked, confirmationCode: "012345" }, {}, "am");
   await goOffline();
-  expect(screen.getByLabelText("የማረጋገጫ ኮድ 0 1 2 3 4 5")).toBeTruthy();
+  expect(screen.getByLabelText("የርክክብ ኮድ 0 1 2 3 4 5")).toBeTruthy();
   expect(screen.getByRole("button", { name: "ቀጠሮ ቀይር" })).toBeDisabled();
 });
 

@@ -99,7 +99,7 @@ export default function HandoverSheet({ roster: { group, members }, member, onLe
             )}
         </Banner>
       )}
-      {phone && <CopyRow label={t("fulfilment.phone")} value={phone} />}
+      {phone && <CopyRow spaced label={t("fulfilment.phone")} value={phone} />}
     </>
   );
 

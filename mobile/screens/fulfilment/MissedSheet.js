@@ -42,7 +42,7 @@ export default function MissedSheet({ group, member, onClose }) {
       {end && Date.parse(end) > now && (
         <Banner title={t("fulfilment.missing.early")} message={format.window(start, end)} />
       )}
-      {phone && <CopyRow label={t("fulfilment.phone")} value={phone} />}
+      {phone && <CopyRow spaced label={t("fulfilment.phone")} value={phone} />}
     </ActionSheet>
   );
 }

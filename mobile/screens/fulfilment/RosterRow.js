@@ -29,7 +29,7 @@ export default function RosterRow({ group, member, onPress }) {
     !slotId && feeCents > 0 && t("fulfilment.roster.charged", { amount: format.birr(feeCents) }),
     lacksAddress(member.fulfilment) && t("fulfilment.roster.noAddress"),
     address,
-    phone,
+    format.spaced(phone),
     collectedBy && t("fulfilment.collectedBy", { name: collectedBy }),
   ];
   const note = (text, color) =>

@@ -33,7 +33,7 @@ test("a code is sent with the pickup, and a wrong one gives the tries left", asy
   });
   await press(/Sample Dawit/);
   expect(screen.getByText(/This first handover locks the weights/)).toBeTruthy();
-  fireEvent.changeText(screen.getByLabelText("Confirmation code"), "012 345");
+  fireEvent.changeText(screen.getByLabelText("Handover code"), "012 345");
   await press("Collected in person", "checkbox");
   await press("Hand over");
   expect(await screen.findByText(/Tries left: 3/)).toBeTruthy();

@@ -33,7 +33,7 @@ export function meetingLines(group, t, format) {
     contactPhone && {
       key: "phone",
       icon: "phone-portrait-outline",
-      text: t("groups.meeting.call", { phone: contactPhone }),
+      text: t("groups.meeting.call", { phone: format.spaced(contactPhone) }),
     },
   ].filter(Boolean);
 }

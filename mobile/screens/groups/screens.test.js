@@ -156,7 +156,7 @@ test("the group's link goes to the phone's share sheet", async () => {
 
 test("a co-organizer has the console, but not the terms or cancelling", async () => {
   await openGroup(GroupDetailScreen, "coOrganizer");
-  for (const name of [/^Payments/, /^Slots/, "Add members by name", "Match my bank messages"])
+  for (const name of [/^Payments/, /^Slots/, "Add members by name", "Match my messages"])
     expect(control("button", name)).toBeEnabled();
   expect(screen.queryByText(/Edit group|Cancel the group/)).toBeNull();
 });

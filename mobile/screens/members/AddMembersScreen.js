@@ -65,7 +65,9 @@ function AddMembersForm({ resource, names = "" }) {
     title: t("members.add.review", { count: items.length }),
     message: items.some(({ name }) => taken.has(name)) && t("members.add.sameName"),
     rows: items.map(({ name, shares, phone }) => ({
-      label: [name, t("groups.shares", { count: shares }), phone].filter(Boolean).join(" · "),
+      label: [name, t("groups.shares", { count: shares }), format.spaced(phone)]
+        .filter(Boolean)
+        .join(" · "),
       value: format.birr(shares * group.sharePriceCents + deliveryFeeFor(group, collection)),
     })),
   });

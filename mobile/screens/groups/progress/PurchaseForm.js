@@ -47,7 +47,9 @@ export default function PurchaseForm({ resource, correcting }) {
   const label = t(correcting ? "groups.progress.saveCorrection" : "groups.step.recordPurchase");
   const note = (settlement) =>
     [
-      t(`groups.progress.${outcomeOf(settlement)}Note`),
+      t(`groups.progress.${outcomeOf(settlement)}Note`, {
+        context: correcting ? "correcting" : undefined,
+      }),
       !correcting && expectedTopUp(group) > 0 && t("ledger.expected.replaced"),
     ]
       .filter(Boolean)

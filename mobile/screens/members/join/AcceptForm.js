@@ -22,6 +22,7 @@ export default function AcceptForm({ resource, namedId }) {
     success: t("members.agreement.accepted"),
     onSuccess: () => navigation.goBack(),
   });
+  const named = group.members?.find(({ id }) => id === namedId);
   const hint = group.status === "open" ? "changedHintOpen" : "changedHint";
   return (
     <FormScreen
@@ -30,6 +31,13 @@ export default function AcceptForm({ resource, namedId }) {
       submitLabel={t("members.agreement.acceptNew")}
       disabled={!isAccepted(form, group)}
     >
+      {named && (
+        <Banner
+          tone="info"
+          icon="person"
+          title={t("members.agreement.acceptingFor", { name: named.displayName })}
+        />
+      )}
       {!namedId && (
         <>
           <Banner title={t("members.agreement.changed")} message={t(`members.agreement.${hint}`)} />

@@ -9,6 +9,7 @@ import Screen from "../../../components/pages/Screen";
 import { usePermissions } from "../../../hooks/usePermissions";
 import { useResource } from "../../../hooks/useResource";
 import { useUser } from "../../../hooks/useUser";
+import { useFormat } from "../../../utils/format";
 import AddSharesSheet from "./AddSharesSheet";
 import CollectionSheet from "./CollectionSheet";
 import CoOrganizerSheet from "./CoOrganizerSheet";
@@ -31,6 +32,7 @@ const SHEETS = {
 /** Everything that the viewer can do for one share: their own, or any in a group that they run. */
 export default function MemberScreen({ route, navigation }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { groupId, membershipId } = route.params;
   const resource = useResource(membershipUrl(membershipId));
   const membership = resource.data;
@@ -66,7 +68,7 @@ export default function MemberScreen({ route, navigation }) {
     page(isOwn ? "MyPayments" : "MemberPayments", "receipt-outline", t("members.share.payments")),
     membership.mustAcceptAgreement &&
       can("editShare") &&
-      page("Agreement", "document-text-outline", t("members.agreement.acceptNew")),
+      page("Agreement", "document-text-outline", t("groups.step.acceptAgreement")),
     can("choosePortions") && page("Portions", "restaurant-outline", t("members.share.cuts")),
     can("book") && page("Fulfilment", "calendar-outline", t("members.share.booking")),
   ];
@@ -83,7 +85,7 @@ export default function MemberScreen({ route, navigation }) {
         t(`members.collection.${membership.collection ?? "delivery"}`),
       ),
     can("editNamedMember") &&
-      opens("rename", "create-outline", t("members.rename.title"), membership.phone),
+      opens("rename", "create-outline", t("members.rename.title"), format.spaced(membership.phone)),
     can("passShareOn") && page("PassOn", "paper-plane-outline", t("members.pass.title")),
     (membership.isCoOrganizer ? can("dismissCoOrganizer") : can("appointCoOrganizer")) &&
       opens(

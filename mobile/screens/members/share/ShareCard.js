@@ -7,13 +7,21 @@ import ListRow from "../../../components/layout/ListRow";
 import { useFormat } from "../../../utils/format";
 import { describeMember, MemberStatus } from "../MemberRow";
 
+const LABELS = {
+  owed: "payments.balance.owed",
+  paid: "payments.balance.paid",
+  pending: "payments.balance.pending",
+  remaining: "payments.balance.remaining",
+  refundDue: "payments.statement.getsBack",
+};
+
 /** Whose a share is, and its balance. */
 export default function ShareCard({ membership, isOwn = false }) {
   const { t } = useTranslation();
   const format = useFormat();
   const row = (name, always, more) =>
     (always || membership[`${name}Cents`] > 0) && {
-      label: t(`members.balance.${name}`),
+      label: t(LABELS[name]),
       value: format.birr(membership[`${name}Cents`]),
       ...more,
     };

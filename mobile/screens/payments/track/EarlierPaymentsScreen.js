@@ -18,7 +18,7 @@ export default function EarlierPaymentsScreen({ route }) {
             title={t("payments.earlier.title")}
             message={t(`payments.earlier.${records.contributions.length > 0 ? "kept" : "none"}`)}
           />
-          <PaymentRecords bill={records} />
+          <PaymentRecords bill={{ ...records, passedOnByViewer: true }} />
         </>
       )}
     </Screen>

@@ -17,7 +17,9 @@ export default function PaymentNotes({ payment, bill }) {
   const say = (key, more) => t(`payments.record.${key}`, { context, ...more });
   const state = paymentState(payment);
   const lines = [
-    payment.formerHolder && say("earlier", { name: payment.formerHolder }),
+    payment.formerHolder &&
+      !bill.passedOnByViewer &&
+      say("earlier", { name: payment.formerHolder }),
     note && say("note", { note }),
     payment.recordedByConfirmer && say("recorded"),
     payment.selfConfirmed && !payment.recordedByConfirmer && say("selfConfirmed"),

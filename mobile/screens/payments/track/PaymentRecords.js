@@ -31,7 +31,7 @@ export default function PaymentRecords({ bill }) {
               {shownReference(refund) && (
                 <CopyRow label={t("payments.field.reference")} value={refund.reference} />
               )}
-              {refund.formerHolder && (
+              {refund.formerHolder && !bill.passedOnByViewer && (
                 <Text variant="small" color="textSecondary">
                   {t("payments.record.earlierRefund", { name: refund.formerHolder })}
                 </Text>

@@ -15,7 +15,9 @@ import CutPicker from "./CutPicker";
 import HeapComparison from "../heaps/HeapComparison";
 import RankedChoices from "./RankedChoices";
 
-export default function PortionsForm({ form, group: { animal, shareCount }, shares, demand }) {
+/** `context` is "named" when the cuts are chosen for a named member. */
+export default function PortionsForm({ form, group, shares, demand, context }) {
+  const { animal, shareCount } = group;
   const { t } = useTranslation();
   const format = useFormat();
   const wishes = form.values.cuts;
@@ -37,7 +39,7 @@ export default function PortionsForm({ form, group: { animal, shareCount }, shar
           {wishes.length > 0 ? (
             <RankedChoices value={wishes} preview={heap} onChange={setWishes} />
           ) : (
-            <Banner tone="neutral" message={t("portions.choose.none")} />
+            <Banner tone="neutral" message={t("portions.choose.none", { context })} />
           )}
         </Stack>
       </FormControl>
@@ -46,7 +48,7 @@ export default function PortionsForm({ form, group: { animal, shareCount }, shar
         <Row between align="flex-start">
           <Stack gap={0} flex>
             <Text variant="small" color="textSecondary">
-              {t("portions.preview.title")}
+              {t("portions.preview.title", { context })}
             </Text>
             <Text variant="title" role={undefined}>
               {t("portions.about", { kg: format.kg(heap.weight) })}
@@ -56,14 +58,14 @@ export default function PortionsForm({ form, group: { animal, shareCount }, shar
         </Row>
         <HeapComparison heap={compared} estimated />
         <Text variant="caption" color="textSecondary">
-          {`${t("portions.preview.tradeOff")} ${basis}`}
+          {`${t("portions.preview.tradeOff", { context })} ${basis}`}
         </Text>
       </Card>
 
       <FormField
         form={form}
         name="note"
-        label={t("portions.choose.note")}
+        label={t("portions.choose.note", { context })}
         placeholder={t("portions.choose.notePlaceholder")}
         optional
         multiline

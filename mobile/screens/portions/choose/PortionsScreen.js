@@ -22,6 +22,7 @@ export default function PortionsScreen({ route, navigation }) {
   const { membershipId } = route.params;
   const portions = useResource(portionRequestUrl(membershipId));
   const { group, request, lockedBy, namedMember } = portions.data ?? {};
+  const context = namedMember ? "named" : undefined;
   const saved = { cuts: request?.cuts ?? NO_CUTS, note: request?.note ?? "" };
   const form = useForm({
     draft: `portions:${membershipId}`,
@@ -49,7 +50,7 @@ export default function PortionsScreen({ route, navigation }) {
             {request?.cuts.length > 0 ? (
               <RankedChoices value={request.cuts} />
             ) : (
-              <Text color="textSecondary">{t("portions.choose.nothingAsked")}</Text>
+              <Text color="textSecondary">{t("portions.choose.nothingAsked", { context })}</Text>
             )}
             <Note text={request?.note} />
             <RequestBanners request={request} />
@@ -82,10 +83,16 @@ export default function PortionsScreen({ route, navigation }) {
             />
           ) : null}
           <Text variant="small" color="textSecondary">
-            {t("portions.choose.locksAt")}
+            {t("portions.choose.locksAt", { context })}
           </Text>
           <RequestBanners request={request} />
-          <PortionsForm form={form} group={group} shares={shares} demand={demand} />
+          <PortionsForm
+            form={form}
+            group={group}
+            shares={shares}
+            demand={demand}
+            context={context}
+          />
         </>
       )}
     </FormScreen>

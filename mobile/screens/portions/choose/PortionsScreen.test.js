@@ -38,6 +38,12 @@ test("ranks three cuts from the drawing, refuses a fourth and saves", async () =
   expect(server.sent(SAVE)).toEqual([{ cuts: ["hump", "offal"], note: "For tibs" }]);
 });
 
+test("a named member's heap and kg are theirs, not yours", async () => {
+  await open({ portions: { ...choosing.request, namedMember: "Sample Elder" } });
+  expect(screen.getByText("Their heap would be")).toBeTruthy();
+  expect(screen.queryByText(/\byour\b|You get/i)).toBeNull();
+});
+
 test("the preview follows each tap with no request to the server", async () => {
   const server = await open();
   fireEvent.press(patch("leg"));
