@@ -1,4 +1,5 @@
 // Saves this release's stored data, with one record of every kind, for later releases to open.
+import { randomUUID } from "node:crypto";
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";
@@ -36,6 +37,34 @@ await organizer.post(`/fulfilments/${ready.fulfilment.id}/handover`, {
 });
 await organizer.post(`/memberships/${ready.fellowMembership.id}/missed`);
 await organizer.post(`/groups/${scenes.funded.group.id}/cancel`, reason);
+
+// A named member, money from a bank's message and moved on, a changed request, pieces and lots.
+const office = await server.groupAt("open", {
+  organizer,
+  members: [owner, "Sample Elder"],
+  shares: [1, 1],
+  terms: { listed: false, slaughterAt: "2027-01-12T02:00:00Z", contactPhone: "0900000000" },
+});
+const [sons, elders] = office.memberships;
+const group = `/groups/${office.group.id}`;
+await server.pay(organizer, sons, { amountCents: 3_000_000, messageKey: "SAMPLEKEY1" });
+await owner.post(`/memberships/${sons.id}/move`, {
+  toMembershipId: elders.id,
+  amountCents: 1_500_000,
+});
+await organizer.patch(group, { expectedPriceCents: 3_200_000 });
+const income = [{ label: "Hide", amountCents: 50_001 }];
+await organizer.post(`${group}/advance`, {
+  to: "purchased",
+  actualPriceCents: 3_100_000,
+  liveWeightKg: 300,
+  income,
+});
+for (const cuts of [["ribs"], ["loin", "ribs"]])
+  await owner.put(`/memberships/${sons.id}/portions`, { cuts });
+await organizer.post(`${group}/advance`, { to: "butchered", meatKg: 135, cutBy: "pieces" });
+await organizer.post(`${group}/advance`, { to: "ready" }, { "request-id": randomUUID() });
+await organizer.post(`/memberships/${elders.id}/handover`, { collectedBy: "Sample Son" });
 await server.anonymous.post("/auth/request-code", { contact: "sample@example.org" });
 
 const reads = [];
@@ -46,6 +75,11 @@ for (const { route, scene, allowed, make } of REQUESTS) {
   const { body, raw } = await send(client, route, request);
   const reply = typeof body === "object" ? body : raw.toString("base64");
   reads.push({ route, request, refreshToken: client.refreshToken, reply });
+}
+for (const end of ["", "/payments", "/statement", "/allocations", "/roster"]) {
+  const [route, request] = [`GET /groups/:id${end}`, { id: office.group.id }];
+  const { body } = await send(organizer, route, request);
+  reads.push({ route, request, refreshToken: organizer.refreshToken, reply: body });
 }
 const rows = await server.db
   .selectFrom("kysely_migration")

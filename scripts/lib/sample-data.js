@@ -44,6 +44,8 @@ async function addGroups(scenes, everyone) {
         targetPriceCents: birr * 100,
         closesAt: endOfAddisDay(inDays(5)),
         pickupPoint: "Sample pickup point, Bole",
+        slaughterAt: addisInstant(inDays(stage === "open" ? 7 : 1), 5),
+        contactPhone: "0900000000",
         agreementText: AGREEMENT,
         receivingAccountName: organizer.user.displayName,
         ...terms,
@@ -92,6 +94,9 @@ async function addGroups(scenes, everyone) {
   const pay = (index, more) => scenes.pay(everyone[index], open.memberships[index], more);
   for (const index of [0, 2]) await scenes.confirm(organizer, await pay(index));
   await scenes.confirm(organizer, await pay(1, { amountCents: 400_000 }));
+  await organizer.put(`/memberships/${open.memberships[2].id}/co-organizer`);
+  const elder = await scenes.addNamed(organizer, open.group, "ወ/ሮ አስቴር (sample)");
+  await scenes.pay(organizer, elder, { method: "cash", reference: undefined });
   await pay(3);
   await pay(4, { amountCents: 500_000, method: "cbe", reference: "FT27001SMPL1" });
 
