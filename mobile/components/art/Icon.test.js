@@ -10,7 +10,7 @@ test("the icon font has every name in use (if not, run: node scripts/assets.js i
 });
 
 test("all fonts together are at most 600 KB", () => {
-  const dir = path.join(__dirname, "../assets/fonts");
+  const dir = path.join(__dirname, "../../assets/fonts");
   const sizes = readdirSync(dir).map((file) => statSync(path.join(dir, file)).size);
   expect(sizes.reduce((total, size) => total + size)).toBeLessThanOrEqual(600_000);
 });
