@@ -155,7 +155,7 @@ e2e(
     await member.see("The hide");
     await member.shot("statement");
     await member.tap("History");
-    await member.see("Costs: from – to Butcher 2,000.00 ETB");
+    await member.see("Costs: from nothing to Butcher 2,000.00 ETB");
     await member.shot("history");
     await lookInAmharic(open, organizer, { recorded: progress, statement });
   },
@@ -195,6 +195,10 @@ e2e(
     await app.goto(`/app/group/${group.id}`);
     await app.see("Paid before the cancellation");
     await app.gone("due back to you");
+    await app.tap(/^My share/);
+    await app.role("heading", "My share").waitFor();
+    await app.loaded();
+    assert.equal(await app.text("Refund due").count(), 0);
     const statement = `/app/group/${group.id}/statement`;
     await app.goto(statement);
     await app.see("Meat handed over to");

@@ -110,3 +110,10 @@ export function confirmationEffect(balance, receivedCents, group) {
     fundsGroup: becomesPaid && group.sharesPaid + balance.shares === group.shareCount,
   };
 }
+
+/** Whether the payer has left, or the group or order is cancelled, so that nothing is owed. */
+export const isClosed = ({ charges }) => charges.length === 0;
+
+/** Whether the meat was handed over before the group was cancelled, so that no full refund is certain. */
+export const collectedAnyway = (bill) =>
+  Boolean(bill.hasCollected) || (bill.fulfilmentStatus === "handed_over" && isClosed(bill));

@@ -196,7 +196,7 @@ export default {
     statementHint: "ሁሉም አባላት የሚያዩት",
   },
   export: { action: "CSV አውርድ", failed: "ፋይሉን ማውረድ አልተቻለም" },
-  match: "አዛምድ",
+  match: "አመሳክር",
   move: {
     open: "ለሌላ ድርሻ ክፈል",
     openHint: "ከሚመለሰው ገንዘብ",

@@ -7,7 +7,13 @@ export default {
   named: "በአዘጋጁ የተመዘገቡ",
   name: "ስም",
   phone: "ስልክ",
-  share: { title: "አባል", own: "የእኔ ድርሻ", payments: "ክፍያዎች", cuts: "የሥጋ ምርጫ", booking: "የርክክብ ቀጠሮ" },
+  share: {
+    title: "አባል",
+    own: "የእኔ ድርሻ",
+    payments: "ክፍያዎች",
+    cuts: "የሥጋ ብልት ምርጫ",
+    booking: "የርክክብ ቀጠሮ",
+  },
   add: {
     title: "በስም መዝግብ",
     list: "ሰዎች፤ በአንድ መስመር አንድ ሰው",
@@ -82,8 +88,8 @@ export default {
   },
   collection: {
     title: "መውሰድ ወይም ማድረስ",
-    pickup: "መጥቼ እወስዳለሁ",
-    delivery: "ይድረስልኝ",
+    pickup: "መውሰድ",
+    delivery: "ማድረስ",
     required: "መውሰድን ወይም ማድረስን ይምረጡ።",
     change: "በክፍያው ላይ ያለው ለውጥ",
   },

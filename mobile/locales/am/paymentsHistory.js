@@ -89,6 +89,7 @@ export default {
   income: "ገቢ፦ {{amount}}",
   note: "ማስታወሻ፦ {{note}}",
   change: "{{field}}፦ ከ{{before}} ወደ {{after}}",
+  none: "ምንም",
   listed: "በሊንክ እና በ«ያስሱ»",
   unlisted: "በሊንክ ብቻ",
   field: {

@@ -91,6 +91,7 @@ export default {
   income: "Income: {{amount}}",
   note: "Note: {{note}}",
   change: "{{field}}: from {{before}} to {{after}}",
+  none: "nothing",
   listed: "The link and Discover",
   unlisted: "The link only",
   field: {

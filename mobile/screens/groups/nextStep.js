@@ -1,6 +1,11 @@
-import { amountToPay, extensionLimit, hasReached, isCollecting } from "@kircha/rules";
+import {
+  amountToPay,
+  collectedAnyway,
+  extensionLimit,
+  hasReached,
+  isCollecting,
+} from "@kircha/rules";
 
-import { collectedAnyway } from "../payments/paymentState";
 import { isPastClosing, sharesLeft, takesMembers } from "./closing";
 
 const RUNNING_STEPS = {

@@ -1,4 +1,4 @@
-import { amountToPay, isMadeUpReference } from "@kircha/rules";
+import { amountToPay, isClosed, isMadeUpReference } from "@kircha/rules";
 
 export const STATE_TONES = {
   pending: "warning",
@@ -18,15 +18,8 @@ export const payerOf = ({ id, groupId }) => (groupId ? { membershipId: id } : { 
 /** i18next's context for sentences that name the shop in place of the organizer. */
 export const wordingFor = ({ groupId }) => ({ context: groupId ? undefined : "shop" });
 
-/** Whether the payer has left, or the group or order is cancelled, so that nothing is owed. */
-export const isClosed = ({ charges }) => charges.length === 0;
-
 /** A rejected payment is usually a slip in its report, so correcting it comes before paying again. */
 export const leadsToPay = (bill) => amountToPay(bill) > 0 && !bill.toFixCount && !isClosed(bill);
-
-/** Whether the meat was handed over before the group was cancelled, so that no full refund is certain. */
-export const collectedAnyway = (bill) =>
-  Boolean(bill.hasCollected) || (bill.fulfilmentStatus === "handed_over" && isClosed(bill));
 
 /** Why a bill stands as it does, a line for each charge and one for money moved. */
 export const billLines = ({ charges, shares, movedCents }, t, format) =>

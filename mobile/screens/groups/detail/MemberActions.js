@@ -1,10 +1,9 @@
-import { amountToPay, hasReached } from "@kircha/rules";
+import { amountToPay, collectedAnyway, hasReached } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import ActionRows from "../../../components/layout/ActionRows";
 import { useOnline } from "../../../hooks/useOnline";
 import { useFormat } from "../../../utils/format";
-import { collectedAnyway } from "../../payments/paymentState";
 import { STEPS, plainRow, stepWords } from "../steps";
 
 /** The balance in a line, where no card shows it: once settled, and for those who run the group. */

@@ -1,3 +1,4 @@
+import { collectedAnyway } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import Avatar from "../../../components/art/Avatar";
@@ -39,7 +40,7 @@ export default function ShareCard({ membership, isOwn = false }) {
           row("paid", true),
           row("pending"),
           row("remaining", false, { strong: true }),
-          row("refundDue", false, { strong: true }),
+          !collectedAnyway(membership) && row("refundDue", false, { strong: true }),
         ]}
       />
     </Card>

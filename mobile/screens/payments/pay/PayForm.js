@@ -1,4 +1,4 @@
-import { amountToPay, toDecimal } from "@kircha/rules";
+import { amountToPay, isClosed, toDecimal } from "@kircha/rules";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +13,6 @@ import { useFormat } from "../../../utils/format";
 import BalanceCard from "../track/BalanceCard";
 import PasteMessage from "./PasteMessage";
 import PayeeAccounts from "./PayeeAccounts";
-import { isClosed } from "../paymentState";
 import ReceiptField from "../receipts/ReceiptField";
 import StandingBanners from "../track/StandingBanners";
 import { payDraftKey, usualMethod } from "./transfer";

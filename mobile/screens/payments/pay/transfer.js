@@ -1,6 +1,12 @@
-import { normalizeReference, readBirr, referenceLooksRight, transferSchema } from "@kircha/rules";
+import {
+  isClosed,
+  normalizeReference,
+  readBirr,
+  referenceLooksRight,
+  transferSchema,
+} from "@kircha/rules";
 
-import { isClosed, payerOf, shownReference, wordingFor } from "../paymentState";
+import { payerOf, shownReference, wordingFor } from "../paymentState";
 
 export const payDraftKey = (bill) => `pay:${bill.id}`;
 

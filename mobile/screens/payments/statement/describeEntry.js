@@ -44,13 +44,12 @@ const LOOKS = {
   group_cancelled: { icon: "close", tone: "error" },
 };
 
-const listOrDash = (items) => items.join(", ") || "–";
-
 /** How each field that an entry can report as changed is written. */
 function fieldWriters(t, format) {
+  const list = (items) => items.join(", ") || t("payments.history.none");
   const method = (id) => t(`payments.method.${id}`);
   const lines = (all) =>
-    listOrDash(all.map(({ label, amountCents }) => `${label} ${format.birr(amountCents)}`));
+    list(all.map(({ label, amountCents }) => `${label} ${format.birr(amountCents)}`));
   return {
     title: String,
     animal: (animal) => t(`ui.animal.${animal}`),
@@ -62,17 +61,17 @@ function fieldWriters(t, format) {
     slaughterAt: format.dateTime,
     contactPhone: String,
     listed: (listed) => t(`payments.history.${listed ? "listed" : "unlisted"}`),
-    acceptedMethods: (ids) => listOrDash(ids.map(method)),
+    acceptedMethods: (ids) => list(ids.map(method)),
     receivingAccountName: String,
     receivingAccounts: (bills) =>
-      listOrDash(Object.entries(bills).map(([id, number]) => `${method(id)} ${number}`)),
+      list(Object.entries(bills).map(([id, number]) => `${method(id)} ${number}`)),
     actualPriceCents: format.birr,
     liveWeightKg: (kg) => format.apiKg(kg),
     costs: lines,
     income: lines,
     meatKg: (kg, figures) => format.apiKg(kg, figures.meatEstimated),
     cutWeights: (weights) =>
-      listOrDash(
+      list(
         Object.entries(weights).map(([id, kg]) => `${t(`portions.cut.${id}`)} ${format.apiKg(kg)}`),
       ),
   };
@@ -82,7 +81,7 @@ function changesOf({ from, to }, t, format) {
   if (!to) return [];
   return Object.entries(fieldWriters(t, format)).flatMap(([name, write]) => {
     const [before, after] = [from, to].map((figures) =>
-      (figures[name] ?? null) === null ? "–" : write(figures[name], figures),
+      (figures[name] ?? null) === null ? t("payments.history.none") : write(figures[name], figures),
     );
     if (before === after) return [];
     return t("payments.history.change", {

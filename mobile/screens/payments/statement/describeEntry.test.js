@@ -63,7 +63,7 @@ test("a correction lists only what changed", () => {
   const to = { ...from, actualPriceCents: 3100000, cutWeights: { ribs: 12.5 } };
   expect(say("group_corrected", { from, to }).details).toEqual([
     "Price: from 30,000.00 ETB to 31,000.00 ETB",
-    "Weighed cuts: from – to Ribs 12.50 kg",
+    "Weighed cuts: from nothing to Ribs 12.50 kg",
   ]);
 });
 

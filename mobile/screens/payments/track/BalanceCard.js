@@ -1,10 +1,10 @@
-import { amountToPay } from "@kircha/rules";
+import { amountToPay, collectedAnyway, isClosed } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import MoneyCard from "../../../components/display/MoneyCard";
 import StatusPill from "../../../components/display/StatusPill";
 import { useFormat } from "../../../utils/format";
-import { billLines, collectedAnyway, isClosed } from "../paymentState";
+import { billLines } from "../paymentState";
 
 /** The one figure that matters now. Money that is on its way is never shown as still to send. */
 function headline(bill) {

@@ -1,11 +1,10 @@
-import { needsFixing, paymentState } from "@kircha/rules";
+import { collectedAnyway, needsFixing, paymentState } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import Banner from "../../../components/feedback/Banner";
 import SummaryRows from "../../../components/display/SummaryRows";
 import Text from "../../../components/display/Text";
 import { useFormat } from "../../../utils/format";
-import { collectedAnyway } from "../paymentState";
 import FreedBanner from "./FreedBanner";
 
 /** What others added to a payment: another amount, a note, a reason, or the record itself. */

@@ -1,9 +1,9 @@
-import { amountToPay } from "@kircha/rules";
+import { amountToPay, collectedAnyway, isClosed } from "@kircha/rules";
 import { useTranslation } from "react-i18next";
 
 import Banner from "../../../components/feedback/Banner";
 import { useFormat } from "../../../utils/format";
-import { collectedAnyway, isClosed, wordingFor } from "../paymentState";
+import { wordingFor } from "../paymentState";
 
 function closedKind({ groupId, leftAt, releaseReason }) {
   if (!groupId) return "orderCancelled";
