@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { cuttingPlan } from "#rules";
 import { noticeTypes } from "../server/testing/suite.js";
 import { e2e } from "./support/index.js";
+import { reveal } from "./support/reveal.js";
 import { saved } from "./support/saved.js";
 import { shows, TWELVE, twelveAtPurchase } from "./support/twelve.js";
 
@@ -44,16 +45,6 @@ async function amountsShown(app) {
   return TWELVE.map((_, at) => (rows.find(namesHeap(at + 1)) ?? rows.at(-1))[1]);
 }
 
-/** Scrolls a long list until `row` is drawn. */
-async function reveal(app, row) {
-  await app.page.mouse.move(180, 450);
-  for (let turn = 0; turn < 40 && (await row.count()) === 0; turn += 1) {
-    await app.page.mouse.wheel(0, turn < 20 ? 250 : -250);
-    await app.page.waitForTimeout(100);
-  }
-  return row;
-}
-
 e2e("twelve members go from Purchased to Completed with no signal", async ({ server, open }) => {
   const scene = await twelveAtPurchase(server);
   const { group, organizer, members, memberships } = scene;
@@ -81,7 +72,7 @@ e2e("twelve members go from Purchased to Completed with no signal", async ({ ser
     piecesSeen.push(await amountsShown(app));
     assert.doesNotMatch(await list.innerText(), /Almaz|Dawit|Lemma/);
     if (cut === "Tenderloin") await app.shot("cutting-tenderloin");
-    await app.text("For soup").scrollIntoViewIfNeeded();
+    await list.evaluate((scroller) => (scroller.scrollTop = scroller.scrollHeight));
   }
   await app.checkAccess();
   await app.tap("Next");

@@ -1,4 +1,5 @@
 import { e2e } from "./support/index.js";
+import { reveal } from "./support/reveal.js";
 
 const TITLE = "Sample Genna ox";
 
@@ -50,7 +51,7 @@ async function pay(app, reference, amount) {
 async function confirmAll(app, references) {
   await app.tap("Review payments");
   for (const reference of references) {
-    const claim = app.testId(/^claim-/).filter({ hasText: reference });
+    const claim = await reveal(app, app.testId(/^claim-/).filter({ hasText: reference }));
     await claim.getByRole("button", { name: "Confirm" }).click();
     await app.tap("Confirm payment");
     await claim.waitFor({ state: "detached" });
