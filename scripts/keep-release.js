@@ -38,7 +38,7 @@ await organizer.post(`/fulfilments/${ready.fulfilment.id}/handover`, {
 await organizer.post(`/memberships/${ready.fellowMembership.id}/missed`);
 await organizer.post(`/groups/${scenes.funded.group.id}/cancel`, reason);
 
-// A named member, money from a bank's message and moved on, a changed request, pieces and lots.
+// A named member, money from a bank's message and moved on, pieces and lots.
 const office = await server.groupAt("open", {
   organizer,
   members: [owner, "Sample Elder"],
@@ -60,11 +60,14 @@ await organizer.post(`${group}/advance`, {
   liveWeightKg: 300,
   income,
 });
-for (const cuts of [["ribs"], ["loin", "ribs"]])
-  await owner.put(`/memberships/${sons.id}/portions`, { cuts });
+await owner.put(`/memberships/${sons.id}/portions`, { cuts: ["loin", "ribs"] });
 await organizer.post(`${group}/advance`, { to: "butchered", meatKg: 135, cutBy: "pieces" });
 await organizer.post(`${group}/advance`, { to: "ready" }, { "request-id": randomUUID() });
 await organizer.post(`/memberships/${elders.id}/handover`, { collectedBy: "Sample Son" });
+
+const bought = await server.groupAt("purchased", { members: [owner, fellow], shares: [1, 1] });
+for (const cuts of [["ribs"], ["leg"]])
+  await owner.put(`/memberships/${bought.memberships[0].id}/portions`, { cuts });
 await server.anonymous.post("/auth/request-code", { contact: "sample@example.org" });
 
 const reads = [];
