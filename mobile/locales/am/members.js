@@ -20,7 +20,7 @@ export default {
     example: "ስም\nስም፣ ድርሻ\nስም፣ ድርሻ፣ ስልክ",
     hint: "የተጻፈ ድርሻ፦ {{shares}}። ያልተያዘ፦ {{left}}።",
     action: "መዝግብ",
-    review_one: "እኚህ አባል ይመዝገቡ?",
+    review_one: "{{count}} አባል ይመዝገቡ?",
     review_other: "{{count}} አባላት ይመዝገቡ?",
     sameName: "ከእነዚህ ስሞች በአንዱ የሚጠራ ሰው በቡድኑ አለ።",
     done: "ተመዝግበዋል",
