@@ -3,7 +3,7 @@
 import { parsePhone } from "../contacts.js";
 import { compareNames, readName } from "../names.js";
 import { couldBeWithFees } from "./amounts.js";
-import { arrived, isOneSlip, looksAlike } from "./doubles.js";
+import { arrived, isOneSlip } from "./doubles.js";
 import { isAlertKey, isShortenedKey } from "./keys.js";
 import { isSameReference } from "./references.js";
 
@@ -11,8 +11,10 @@ const partsOf = (words) => ({ words, ownName: words.slice(0, 1), fathersName: wo
 
 /** Whoever could have sent money: each member, and an earlier holder whose report still waits. */
 export function peopleOf(members, payments) {
+  const byMember = new Map(members.map(({ id }) => [id, []]));
+  for (const payment of payments) byMember.get(payment.membershipId)?.push(payment);
   return members.flatMap((member) => {
-    const own = payments.filter(({ membershipId }) => membershipId === member.id);
+    const own = byMember.get(member.id);
     const pending = own.filter(({ status, method }) => status === "pending" && method !== "cash");
     const formerHolders = new Set(pending.map(({ formerHolder }) => formerHolder).filter(Boolean));
     const person = (name, formerHolder) => ({
@@ -46,8 +48,13 @@ export function fitsOf(transfer, people) {
   });
 }
 
-export const carries = (transfer, { reference }, isLike = isSameReference) =>
-  transfer.references.some((each) => isLike(each, reference));
+export const carries = (transfer, { reference }) =>
+  transfer.references.some((each) => isSameReference(each, reference));
+
+// Every transfer meets every payment, so both come with their references already `blurred`.
+const carriesAlike = (transfer, { blurred }) => transfer.blurred.includes(blurred);
+const carriesSlip = (transfer, { blurred }) =>
+  transfer.blurred.some((each) => isOneSlip(each, blurred));
 
 /** The report among `reports` that the transfer most probably is, or undefined. */
 export function reportFor(transfer, reports) {
@@ -55,8 +62,8 @@ export function reportFor(transfer, reports) {
   const equal = reports.filter((report) => report.amountCents === amountCents);
   return (
     reports.find((report) => carries(transfer, report)) ??
-    reports.find((report) => carries(transfer, report, looksAlike)) ??
-    equal.find((report) => carries(transfer, report, isOneSlip)) ??
+    reports.find((report) => carriesAlike(transfer, report)) ??
+    equal.find((report) => carriesSlip(transfer, report)) ??
     equal.find((report) => report.method === method) ??
     equal[0] ??
     reports.find((report) => couldBeWithFees(report.amountCents, amountCents))
@@ -65,11 +72,13 @@ export function reportFor(transfer, reports) {
 
 /** A confirmed payment of this amount that no whole message accounts for, so it may be this one. */
 export const twinFor = (transfer, confirmed) =>
-  confirmed.find(
-    ({ messageKey: key, ...payment }) =>
+  confirmed.find((payment) => {
+    const key = payment.messageKey;
+    return (
       arrived(payment) === transfer.amountCents &&
-      (!key || (isAlertKey(key) && !isAlertKey(transfer.key)) || isShortenedKey(key, transfer.key)),
-  );
+      (!key || (isAlertKey(key) && !isAlertKey(transfer.key)) || isShortenedKey(key, transfer.key))
+    );
+  });
 
 // Each sign outweighs all those after it.
 const weigh = (signs) => signs.reduce((score, holds) => score * 2 + Number(Boolean(holds)), 0);
@@ -86,9 +95,9 @@ export function rank(transfer, fits, books) {
       const owed = books.owed(person);
       const isReported = report?.amountCents === transfer.amountCents;
       const hasReference =
-        (report && carries(transfer, report, looksAlike)) ||
+        (report && carriesAlike(transfer, report)) ||
         person.rejected.some((payment) => carries(transfer, payment));
-      const isNear = isReported && carries(transfer, report, isOneSlip);
+      const isNear = isReported && carriesSlip(transfer, report);
       const fitsAmount = isReported || owed === transfer.amountCents || twin;
       const score = weigh([
         name === "same",

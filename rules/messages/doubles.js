@@ -5,17 +5,17 @@ import { isFtAndToken, isMadeUpReference, isSameReference } from "./references.j
 export const arrived = (payment) => payment.receivedCents ?? payment.amountCents;
 
 const LOOKALIKES = { O: "0", I: "1", L: "1", S: "5", B: "8", Z: "2" };
-const blur = (reference) => reference.toUpperCase().replace(/[OILSBZ]/g, (c) => LOOKALIKES[c]);
 
-/** The same but for letters that are read for digits, such as O for 0. */
-export const looksAlike = (a, b) => blur(a) === blur(b);
+/** A reference without the difference between letters and the digits they are read for. */
+export const blur = (reference) =>
+  reference.toUpperCase().replace(/[OILSBZ]/g, (c) => LOOKALIKES[c]);
 
-/** Alike, or with one character wrong, missing or added, or two neighbours swapped. */
-export function isOneSlip(first, second) {
-  const [a, b] = [blur(first), blur(second)];
+/** Whether two blurred references are equal but for one character wrong, missing or added, or two neighbours swapped. */
+export function isOneSlip(a, b) {
   let at = 0;
   while (at < a.length && a[at] === b[at]) at += 1;
-  const restAgrees = (skipA, skipB) => a.slice(at + skipA) === b.slice(at + skipB);
+  const restAgrees = (skipA, skipB) =>
+    a[at + skipA] === b[at + skipB] && a.slice(at + skipA) === b.slice(at + skipB);
   const isSwap = a[at] === b[at + 1] && a[at + 1] === b[at] && restAgrees(2, 2);
   return restAgrees(1, 1) || restAgrees(1, 0) || restAgrees(0, 1) || isSwap;
 }
@@ -25,7 +25,7 @@ const areTwoTransfers = (a, b) =>
   a.method === b.method &&
   ![a, b].some(({ reference }) => !reference || isMadeUpReference(reference)) &&
   !isFtAndToken(a.reference, b.reference) &&
-  !looksAlike(a.reference, b.reference);
+  blur(a.reference) !== blur(b.reference);
 
 /** Another of `payments` that may be the same money as the pending `payment`, or undefined. */
 export function likelyDouble(payment, payments) {

@@ -2,6 +2,7 @@
 
 import { addisDay, MINUTE } from "../calendar.js";
 import { carries, fitsOf, peopleOf, rank, reportFor, twinFor } from "./choices.js";
+import { blur } from "./doubles.js";
 import { readPaste, transfersIn } from "./inbox.js";
 import { keyDigest } from "./keys.js";
 import { isFtAndToken, normalizeReference } from "./references.js";
@@ -15,7 +16,7 @@ function openBooks() {
     owed,
     take: (payment, transfer) => takenBy.has(payment) || takenBy.set(payment, transfer),
     open: (payments, transfer) =>
-      payments.filter((payment) => [undefined, transfer].includes(takenBy.get(payment))),
+      payments.filter((payment) => (takenBy.get(payment) ?? transfer) === transfer),
     count: ({ id }, cents) => sureCents.set(id, (sureCents.get(id) ?? 0) + cents),
   };
 }
@@ -33,7 +34,8 @@ function findCounted(transfers, confirmed, books) {
   const holdsFirstKey = (transfer, { messageKey }) => transfer.firstKeys.includes(messageKey);
   for (const holds of [holdsKey, holdsReference, holdsFirstKey]) {
     for (const transfer of transfers.filter((each) => !counted.has(each))) {
-      const payment = books.open(confirmed, transfer).find((each) => holds(transfer, each));
+      const holding = confirmed.filter((each) => holds(transfer, each));
+      const payment = books.open(holding, transfer)[0];
       if (!payment) continue;
       books.take(payment, transfer);
       counted.set(transfer, { payment, reason: holds === holdsFirstKey ? "probably" : null });
@@ -144,13 +146,16 @@ const UNKNOWN = { reason: null, membershipId: null, contributionId: null, twinId
  */
 export function matchPastes(pastes, group) {
   const { members, contributions, since, countedElsewhere = [], setAside = [] } = group;
-  const transfers = transfersIn(pastes);
-  const payments = contributions.map((payment) => ({
-    ...payment,
-    // A cash reference is made up, so it must never meet a bank's.
-    reference:
-      payment.method === "cash" ? "" : normalizeReference(payment.method, payment.reference),
+  const transfers = transfersIn(pastes).map((transfer) => ({
+    ...transfer,
+    blurred: transfer.references.map(blur),
   }));
+  const payments = contributions.map((payment) => {
+    // A cash reference is made up, so it must never meet a bank's.
+    const reference =
+      payment.method === "cash" ? "" : normalizeReference(payment.method, payment.reference);
+    return { ...payment, reference, blurred: blur(reference) };
+  });
   const people = peopleOf(members, payments);
   const confirmed = payments.filter(({ status }) => status === "confirmed");
   const books = openBooks();
