@@ -6,26 +6,31 @@ import { whileVisible } from "../store/visible";
 import { fulfilmentUrl, rosterUrl } from "./fulfilment";
 import { groupUrl, myGroupsUrl } from "./groups";
 import { myOrdersUrl, orderUrl } from "./orders";
-import { billUrl } from "./payments";
-import { allocationsUrl, groupPortionsUrl } from "./portions";
+import { billUrl, groupPaymentsUrl } from "./payments";
+import { allocationsUrl, groupPortionsUrl, portionRequestUrl } from "./portions";
 import { loadCopy, onOutdatedCopy } from "./resources";
 
 const VERSIONS = "/versions";
 // Long enough for the open screen to ask first.
 const DELAY_MS = 300;
 
-/** What a group's people need at the carcass and the pickup point, where there may be no signal. */
+/**
+ * What a group's people need at the carcass and the pickup point, where there may be no signal, and
+ * what they will open next.
+ */
 function groupCopies({ id, status, membershipId, runs }) {
   const from = (stage, ...addresses) => (hasReached(status, stage) ? addresses : []);
   const forMember = () => [
     ...from("funded", fulfilmentUrl(membershipId)),
     ...from(runs ? "purchased" : "butchered", allocationsUrl(id)),
     billUrl({ membershipId }),
+    ...(["funded", "purchased"].includes(status) ? [portionRequestUrl(membershipId)] : []),
   ];
   return [
     groupUrl(id),
     ...(runs ? [...from("funded", rosterUrl(id)), ...from("purchased", groupPortionsUrl(id))] : []),
     ...(membershipId ? forMember() : []),
+    ...(runs ? [groupPaymentsUrl(id)] : []),
   ];
 }
 

@@ -29,8 +29,9 @@ function AmountScreen() {
   );
 }
 
-function RowsScreen() {
-  return <ListScreen list={usePagedList("/rows")} renderItem={({ name }) => <Text>{name}</Text>} />;
+function RowsScreen({ route }) {
+  const list = usePagedList("/rows", route.params);
+  return <ListScreen list={list} renderItem={({ name }) => <Text>{name}</Text>} />;
 }
 
 const type = (text) => fireEvent.changeText(screen.getByLabelText("Amount"), text);
@@ -258,6 +259,24 @@ describe("a list", () => {
     await act(refreshVisible);
     expect(names()).toEqual(["a1", "b1", "c2"]);
     expect(server.requests).toHaveLength(4);
+  });
+
+  test("that is wanted whole asks for each page once, and again after a failure", async () => {
+    const server = await renderScreen(RowsScreen, {
+      params: { whole: true },
+      replies: {
+        "GET /rows": page(["a1"], "2"),
+        "GET /rows?cursor=2": page(["b1"], "3"),
+        "GET /rows?cursor=3": refusal(500, "server_error"),
+      },
+    });
+    await screen.findByRole("button", { name: "Retry" });
+    expect(server.requests).toHaveLength(3);
+
+    server.reply({ "GET /rows?cursor=3": page(["c1"]) });
+    await press("Retry");
+    expect(screen.getAllByText(/^[abc]1$/)).toHaveLength(3);
+    expect(server.requests).toHaveLength(5);
   });
 
   test("offers Retry on a failure, and keeps saved rows through a later one", async () => {

@@ -16,8 +16,11 @@ function mergeItems(pages) {
     .filter(({ id }) => id === undefined || (!seen.has(id) && seen.add(id)));
 }
 
-/** A list of `{items, nextCursor}` pages. The first is saved; the rest load on demand. */
-export function usePagedList(address) {
+/**
+ * A list of `{items, nextCursor}` pages. The first is saved; the rest load on demand or, for a
+ * `whole` list, all together after the first.
+ */
+export function usePagedList(address, { whole } = {}) {
   const first = useResource(address);
   const [later, setLater] = useState({ address, pages: NO_PAGES });
   const [more, setMore] = useState({ busy: false, error: null });
@@ -53,10 +56,12 @@ export function usePagedList(address) {
   // Rows on later pages change too, and dropping them would lose the reader's place.
   const refreshFirst = first.refresh;
   const refreshLater = useCallback(async () => {
-    if (run.current.address !== address || run.current.count === 0) return;
+    const wanted = () => (run.current.address === address ? run.current.count : 0);
+    if (!whole && wanted() === 0) return;
     await refreshFirst();
-    await loadUntil(NO_PAGES, run.current.count);
-  }, [address, refreshFirst, loadUntil]);
+    if (wanted() > 0 || cache.get(address)?.data.nextCursor)
+      await loadUntil(NO_PAGES, whole ? Infinity : wanted());
+  }, [address, whole, refreshFirst, loadUntil]);
 
   useFocusEffect(
     useCallback(() => {
@@ -73,10 +78,11 @@ export function usePagedList(address) {
   return {
     ...first,
     items,
-    refresh: () => (pages.length ? refreshLater() : refreshFirst()),
+    refresh: () => (whole || pages.length ? refreshLater() : refreshFirst()),
     hasMore: Boolean(nextCursor),
     loadingMore: more.busy,
     moreError: more.error,
-    loadMore: () => nextCursor && !run.current.busy && loadUntil(pages, pages.length + 1),
+    loadMore: () =>
+      nextCursor && !run.current.busy && loadUntil(pages, whole ? Infinity : pages.length + 1),
   };
 }

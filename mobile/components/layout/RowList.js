@@ -6,6 +6,9 @@ import { space } from "../../theme";
 // Not a `gap`: when the edge of its window falls between two rows, FlatList draws every row.
 const Separator = () => <View style={styles.spaced} />;
 
+// More rows than any screen can show.
+const FAR_DOWN = 50;
+
 const Cell = memo(function Cell({ renderItem, item, index }) {
   return renderItem(item, index);
 });
@@ -22,6 +25,7 @@ export default function RowList({
   empty,
   rowsInView = 6,
   onlyInView,
+  footer,
   ...list
 }) {
   const rows = useDeferredValue({ items, renderItem, keyOf, empty });
@@ -35,6 +39,7 @@ export default function RowList({
         <Cell renderItem={rows.renderItem} item={item} index={index} />
       )}
       ListEmptyComponent={rows.empty}
+      ListFooterComponent={atRest && items.length > FAR_DOWN ? null : footer}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.spaced}
       ListFooterComponentStyle={styles.footer}

@@ -68,7 +68,7 @@ export default function ListScreen({
             ) : null
           }
           empty={ready ? draw(empty) : <ResourceState resource={list} />}
-          ListFooterComponent={
+          footer={
             more || tail ? (
               <Stack gap="lg">
                 {more}

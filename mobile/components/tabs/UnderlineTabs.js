@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, space, TOUCH } from "../../theme";
 import Badge from "../display/Badge";
@@ -10,12 +10,19 @@ const PEEK = 72;
 
 export default function UnderlineTabs({ options, value, onChange, style, ...props }) {
   const scroller = useRef(null);
-  const [offsets, setOffsets] = useState({});
-  const offset = offsets[value] ?? 0;
+  // Not state: measuring the tabs must not interrupt the drawing of the list under them.
+  const offsets = useRef(new Map());
 
-  useEffect(() => {
-    scroller.current.scrollTo({ x: Math.max(0, offset - PEEK) });
-  }, [offset]);
+  const reveal = useCallback((name) => {
+    const offset = offsets.current.get(name);
+    if (offset !== undefined) scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK) });
+  }, []);
+  useEffect(() => reveal(value), [reveal, value]);
+
+  function measured(name, { x }) {
+    offsets.current.set(name, x);
+    if (name === value && x > PEEK) reveal(name);
+  }
 
   return (
     <View style={[styles.bar, style]} {...props}>
@@ -34,9 +41,7 @@ export default function UnderlineTabs({ options, value, onChange, style, ...prop
                 role="tab"
                 aria-selected={selected}
                 onPress={() => onChange(option.value)}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setOffsets((known) => ({ ...known, [option.value]: layout.x }))
-                }
+                onLayout={({ nativeEvent }) => measured(option.value, nativeEvent.layout)}
                 style={[styles.tab, selected && styles.selected]}
               >
                 <Text variant="label" color={selected ? "primary" : "textSecondary"}>

@@ -81,6 +81,7 @@ export default function SlotsScreen({ route, navigation }) {
       <ListScreen
         list={resource}
         items={rowsOf}
+        onlyInView
         above={() => <RosterSummary roster={roster} />}
         renderItem={renderRow}
         empty={

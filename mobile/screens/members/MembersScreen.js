@@ -22,6 +22,7 @@ export default function MembersScreen({ route, navigation }) {
       list={resource}
       items={({ members }) => members}
       rowsInView={10}
+      onlyInView
       renderItem={row}
       empty={<EmptyState icon="people-outline" title={t("members.none")} />}
       below={({ released }) =>

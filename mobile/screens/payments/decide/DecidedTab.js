@@ -21,6 +21,7 @@ export default function DecidedTab({ resource, onOpen }) {
     <ListScreen
       list={resource}
       items={found}
+      rowsInView={5}
       onlyInView
       above={({ decided }) =>
         (decided.length >= WORTH_SEARCHING || typed !== "") && (

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 
 import { groupPaymentsUrl } from "../../../api/payments";
 import { usePagedList } from "../../../hooks/usePagedList";
@@ -9,12 +9,8 @@ import { openLedger } from "./ledger";
  * has more than one page loads the rest at once.
  */
 export function useGroupLedger(groupId) {
-  const list = usePagedList(groupPaymentsUrl(groupId));
-  const { data, items, hasMore, moreError, loadMore } = list;
-
-  useEffect(() => {
-    if (hasMore && !moreError) loadMore();
-  }, [hasMore, moreError, loadMore]);
+  const list = usePagedList(groupPaymentsUrl(groupId), { whole: true });
+  const { data, items } = list;
 
   const ledger = useMemo(
     () =>

@@ -102,6 +102,7 @@ export default function MatchMessagesScreen({ route, navigation }) {
         list={resource}
         items={rows}
         rowsInView={4}
+        onlyInView
         keyOf={(row) => row.key}
         renderItem={renderRow}
         above={<MatchHeader parts={parts} inbox={inbox} />}
