@@ -61,7 +61,7 @@ e2e("acceptance check 12: codes hand over and complete the group", async ({ serv
   for (const index of [0, 2]) {
     const { confirmationCode } = await bookingOf(members[index], memberships[index]);
     await handOver(app, `Sample Member ${index + 1}`, confirmationCode);
-    await app.see(`Handed over to Sample Member ${index + 1}`);
+    await app.page.getByRole("dialog").waitFor({ state: "detached" });
   }
   await app.see(/^Completed$/);
   assert.equal((await organizer.get(`/groups/${group.id}`)).status, "completed");

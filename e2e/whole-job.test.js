@@ -51,10 +51,10 @@ async function pay(app, reference, amount) {
 async function confirmAll(app, references) {
   await app.tap("Review payments");
   for (const reference of references) {
-    const claim = await reveal(app, app.testId(/^claim-/).filter({ hasText: reference }));
-    await claim.getByRole("button", { name: "Confirm" }).click();
+    const card = await reveal(app, app.testId(/^pending-/).filter({ hasText: reference }));
+    await card.getByRole("button", { name: "Confirm" }).click();
     await app.tap("Confirm payment");
-    await claim.waitFor({ state: "detached" });
+    await card.waitFor({ state: "detached" });
   }
   await app.back();
 }

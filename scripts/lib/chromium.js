@@ -4,6 +4,26 @@ import { findOrInstall, findProgram } from "./programs.js";
 const NAMES = ["chromium", "chromium-browser", "google-chrome", "Google Chrome"];
 const MACOS_PLACES = ["/Applications/Google Chrome.app/Contents/MacOS"];
 
+// The address bar's two pop-ups cost each new window a second of processor time. Naming them
+// replaces Playwright's own list, so what tests need of that list is here too.
+const DISABLED_FEATURES = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "Translate",
+];
+
 // The browser talks to the server under test and to nothing else.
 const FLAGS = [
   "--disable-gpu",
@@ -12,6 +32,7 @@ const FLAGS = [
   "--disable-background-networking",
   "--disable-component-update",
   "--disable-sync",
+  `--disable-features=${DISABLED_FEATURES.join()}`,
 ];
 
 /** The path of the browser that the end-to-end tests drive. */

@@ -23,7 +23,7 @@ export default {
     emptyHint: "አባል መክፈሉን ሲያሳውቅ እዚህ ይጠብቅዎታል።",
     see: { refunds: "የሚመለሰውን ይመልከቱ", members: "ያልከፈሉትን ይመልከቱ" },
   },
-  claim: {
+  payment: {
     confirm: "አረጋግጥ",
     reject: "ውድቅ አድርግ",
     from: "ከፋይ",

@@ -23,7 +23,7 @@ export default {
     emptyHint: "When a member reports a payment, it waits for you here.",
     see: { refunds: "See refunds due", members: "See who owes" },
   },
-  claim: {
+  payment: {
     confirm: "Confirm",
     reject: "Reject",
     from: "From",

@@ -43,9 +43,9 @@ export default function DecidedCard({ ledger, payment, title, onOpen }) {
           <SummaryRows
             rows={[
               reference && { label: t("payments.field.reference"), value: reference },
-              { label: t("ledger.claim.claimed"), value: format.birr(amountCents) },
+              { label: t("ledger.payment.claimed"), value: format.birr(amountCents) },
               receivedCents && {
-                label: t("ledger.claim.received"),
+                label: t("ledger.payment.received"),
                 value: format.birr(receivedCents),
               },
               decidedAt && { label: t("ledger.decided.at"), value: format.dateTime(decidedAt) },

@@ -25,11 +25,11 @@ export default function DecisionSheet({ ledger, payment, onReview, form, childre
   const reference = shownReference(payment);
 
   const rows = [
-    { label: t("ledger.claim.from"), value: name },
+    { label: t("ledger.payment.from"), value: name },
     { label: t("payments.field.method"), value: t(`payments.method.${payment.method}`) },
     reference && { label: t("payments.field.reference"), value: reference },
     {
-      label: t(`ledger.claim.${payment.status === "pending" ? "claimed" : "received"}`),
+      label: t(`ledger.payment.${payment.status === "pending" ? "claimed" : "received"}`),
       value: format.birr(payment.receivedCents ?? payment.amountCents),
       strong: true,
     },

@@ -31,7 +31,7 @@ export default function PendingCard({ ledger, payment, quiet, onOpen }) {
   const open = (kind) => onOpen({ kind, payment });
 
   return (
-    <Card testID={`claim-${payment.id}`}>
+    <Card testID={`pending-${payment.id}`}>
       <ListRow
         left={<Avatar name={name} />}
         title={name}
@@ -50,11 +50,11 @@ export default function PendingCard({ ledger, payment, quiet, onOpen }) {
       </Row>
       <Stack gap={6}>
         {name !== bill.displayName && (
-          <Remark tone="neutral" text={t("ledger.claim.passedOn", { name: bill.displayName })} />
+          <Remark tone="neutral" text={t("ledger.payment.passedOn", { name: bill.displayName })} />
         )}
         <PaymentFlags ledger={ledger} payment={payment} />
         {bill.userId === user.id && !payment.formerHolder && (
-          <Remark tone="neutral" text={t("ledger.claim.own")} />
+          <Remark tone="neutral" text={t("ledger.payment.own")} />
         )}
         {!quiet && (
           <Remark
@@ -68,7 +68,7 @@ export default function PendingCard({ ledger, payment, quiet, onOpen }) {
         <Button
           compact
           variant="dangerQuiet"
-          label={t("ledger.claim.reject")}
+          label={t("ledger.payment.reject")}
           disabled={!online}
           onPress={() => open("reject")}
           style={styles.lesser}
@@ -76,7 +76,7 @@ export default function PendingCard({ ledger, payment, quiet, onOpen }) {
         <Button
           compact
           variant={quiet ? "secondary" : "primary"}
-          label={t("ledger.claim.confirm")}
+          label={t("ledger.payment.confirm")}
           disabled={!online}
           onPress={() => open("confirm")}
           style={styles.main}
