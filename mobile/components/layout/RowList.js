@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from "react";
+import { memo, useDeferredValue, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { space } from "../../theme";
@@ -25,20 +25,35 @@ export default function RowList({
   empty,
   rowsInView = 6,
   onlyInView,
+  header,
   footer,
+  onEndReached,
   ...list
 }) {
   const rows = useDeferredValue({ items, renderItem, keyOf, empty });
   const [atRest, setAtRest] = useState(Boolean(onlyInView));
+  // When the header leaves no row in view, FlatList cannot place its window, and draws every row.
+  const [headerFills, setHeaderFills] = useState(false);
+  const heights = useRef({});
+  const hidesRows = atRest && Boolean(header) && headerFills;
+
+  function measured(part, { nativeEvent }) {
+    heights.current[part] = nativeEvent.layout.height;
+    setHeaderFills(heights.current.header + space.sm + space.md >= heights.current.list);
+  }
+
   return (
     <FlatList
       {...list}
-      data={rows.items}
+      data={hidesRows ? rows.items.slice(0, rowsInView) : rows.items}
       keyExtractor={(item, index) => String(rows.keyOf(item, index))}
       renderItem={({ item, index }) => (
         <Cell renderItem={rows.renderItem} item={item} index={index} />
       )}
       ListEmptyComponent={rows.empty}
+      ListHeaderComponent={
+        header && <View onLayout={(event) => measured("header", event)}>{header}</View>
+      }
       ListFooterComponent={atRest && items.length > FAR_DOWN ? null : footer}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.spaced}
@@ -48,6 +63,8 @@ export default function RowList({
       initialNumToRender={rowsInView}
       maxToRenderPerBatch={rowsInView}
       windowSize={atRest ? 1 : 5}
+      onLayout={(event) => measured("list", event)}
+      onEndReached={hidesRows ? undefined : onEndReached}
       onScroll={atRest ? () => setAtRest(false) : undefined}
       contentContainerStyle={styles.content}
     />

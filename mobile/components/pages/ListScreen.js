@@ -59,7 +59,7 @@ export default function ListScreen({
           keyOf={keyOf}
           rowsInView={rowsInView}
           onlyInView={onlyInView}
-          ListHeaderComponent={
+          header={
             stale || head ? (
               <Stack gap="lg">
                 <ResourceState resource={list} />

@@ -21,7 +21,7 @@ export default function MembersScreen({ route, navigation }) {
     <ListScreen
       list={resource}
       items={({ members }) => members}
-      rowsInView={10}
+      rowsInView={11}
       onlyInView
       renderItem={row}
       empty={<EmptyState icon="people-outline" title={t("members.none")} />}
