@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { ROOT, sourceFiles } from "../scripts/lib/files.js";
+import { ROOMY_LIMITS } from "../server/testing/server.js";
 import { e2e } from "./support/index.js";
 import { tourOf } from "./support/tour.js";
 import { buildTown } from "./support/town.js";
@@ -56,4 +57,5 @@ e2e(
       assert.ok((await app.control("Confirm").count()) < 10);
     }
   },
+  { limits: ROOMY_LIMITS },
 );
