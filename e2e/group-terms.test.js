@@ -50,7 +50,7 @@ e2e("a private group with a day is repeated, named members and all", async ({ se
   await invited.tap(/A new group follows/);
   for (const text of [
     "Slaughter: Sat 9 Jan",
-    "911000222",
+    /911.?000.?222/,
     "Sample pickup point",
     "Sample Organizer",
   ])
@@ -132,7 +132,7 @@ e2e("once funded, the day and the booking lead, whatever went before", async ({ 
   for (const text of ["Slaughter: Thu 7 Jan", "Your pickup: Tue 5 Jan", "30,000.00 ETB collected"])
     await app.see(text);
   await app.tap(/Sample Genna ox/);
-  await app.role("link", /911000222/).waitFor();
+  await app.role("link", /911.?000.?222/).waitFor();
   await app.enabled("Set preferences");
   await app.gone("Review the new agreement");
   const height = await scrollHeight(app);

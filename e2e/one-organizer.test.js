@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { abyssinia } from "../rules/messages/samples/inbox.js";
-import { waitFor } from "../scripts/lib/wait.js";
 import { assertBooksBalance } from "../server/testing/books.js";
 import { e2e } from "./support/index.js";
+import { reveal } from "./support/reveal.js";
 
 // Sample people. All but the last pay through the bank.
 const NAMES = [
@@ -52,7 +52,10 @@ e2e("one organizer takes twelve named members from Create to Completed", async (
   );
   await app.setClipboard(banked.join("\n\n"));
   await tapAll(app, /^Match my messages/, "Paste messages", "Confirm 11 payments", "Done");
-  await tapAll(app, "All 12", /አስቴር/, "Portion preferences", "List", /^Ribs/, "Save preferences");
+  await app.tap("All 12");
+  await app.role("heading", "Members").waitFor();
+  await (await reveal(app, app.control(/አስቴር/))).click();
+  await tapAll(app, "Portion preferences", "List", /^Ribs/, "Save preferences");
   await tapAll(app, "Payments", "Record a payment", "Record payment");
   await app.see("Payment recorded");
 
@@ -76,10 +79,7 @@ e2e("one organizer takes twelve named members from Create to Completed", async (
   await app.see("Organizer console");
   await app.tap(/^Slots/);
   for (const name of NAMES) {
-    const row = app.control(new RegExp(`^${name}`));
-    await app.page.mouse.move(180, 450);
-    await waitFor(name, async () => (await row.count()) > 0 || app.page.mouse.wheel(0, 200));
-    await row.click();
+    await (await reveal(app, app.control(new RegExp(`^${name}`)))).click();
     await app.tap("Hand over");
     await app.page.getByRole("dialog").waitFor({ state: "detached" });
   }
