@@ -126,14 +126,15 @@ e2e("three people take an ox from Create group to their kilograms", async (scene
   await record(sara, "Mark as ready");
   await sara.shot("job-ready");
 
-  for (const [app, kg] of [
-    [sara, "33.34 kg"],
-    [abel, "33.33 kg"],
-    [hana, "33.33 kg"],
+  for (const [app, next, kg] of [
+    [sara, "Enter each member's code", "33.34 kg"],
+    [abel, "Choose when to get your meat", "33.33 kg"],
+    [hana, "Choose when to get your meat", "33.33 kg"],
   ]) {
-    await app.see("Book pickup or delivery");
+    await app.see(next);
     await app.tap(/^View my allocation/);
+    await app.see("What you asked for");
     await app.see(kg);
   }
-  await abel.see("What you asked for");
+  await abel.see("Ribs");
 });

@@ -19,7 +19,9 @@ export default function MainAction({ group, can, now, step, act }) {
         {reason}
       </Text>
       {step && (
+        // The step can change under a finger, and a press must not pass to the new one.
         <Button
+          key={step}
           label={label}
           icon={STEPS[step].icon}
           disabled={STEPS[step].online && !online}
