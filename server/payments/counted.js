@@ -3,7 +3,7 @@
 
 import { sql } from "kysely";
 import { firstFormsOf, isMadeUpReference, keyDigest } from "#rules";
-import { prepare } from "../db/prepare.js";
+import { prepare, prepareWrite } from "../db/prepare.js";
 import { readGroup } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { conflict } from "../http/refusal.js";
@@ -19,9 +19,30 @@ const confirmedIn = (db, inbox) =>
     .where("contributions.status", "=", "confirmed")
     .where("groups.organizerId", ...(inbox === "shop" ? ["is", null] : ["=", inbox]));
 
+const insertKey = prepare((db, $) =>
+  db
+    .insertInto("messageKeys")
+    .values({ inbox: $.inbox, messageKey: $.messageKey, contributionId: $.contributionId })
+    .onConflict((clash) => clash.doNothing())
+    .returning("messageKey"),
+);
+
+const deleteKeys = prepareWrite((db, $) =>
+  db.deleteFrom("messageKeys").where("contributionId", "=", $.id),
+);
+
+/** Whoever takes the same key in another command waits here until this one ends. */
+async function takeKey(tx, inbox, payment, messageKey) {
+  const [taken] = await insertKey(tx.db, { inbox, messageKey, contributionId: payment.id });
+  if (!taken) conflict("message_counted");
+}
+
+export const releaseKeys = (tx, { id }) => deleteKeys(tx.db, { id });
+
 /** Gives the key to a payment of a locked bill, or refuses if that transfer already counts. */
 export async function holdKey(tx, bill, payment, messageKey) {
   const inbox = await inboxOf(bill);
+  await takeKey(tx, inbox, payment, messageKey);
   // A payment that was confirmed without its message still stands for its reference.
   const byReference = await confirmedIn(tx.db, inbox)
     .select("contributions.id")
@@ -30,19 +51,22 @@ export async function holdKey(tx, bill, payment, messageKey) {
     .where("messageKey", "is", null)
     .where("contributions.id", "<>", payment.id)
     .executeTakeFirst();
-  const held =
-    !byReference &&
-    (await tx.db
-      .insertInto("messageKeys")
-      .values({ inbox, messageKey, contributionId: payment.id })
-      .onConflict((clash) => clash.doNothing())
-      .returning("messageKey")
-      .executeTakeFirst());
-  if (!held) conflict("message_counted");
+  if (byReference) conflict("message_counted");
 }
 
-export const releaseKeys = (tx, payment) =>
-  tx.db.deleteFrom("messageKeys").where("contributionId", "=", payment.id).execute();
+/**
+ * Refuses a payment that is about to count if its transfer already does. Without a message, its
+ * reference must be nobody's key. It does not stay one, since another method may have the same.
+ */
+export async function countOnce(tx, bill, payment, messageKey) {
+  if (messageKey) return holdKey(tx, bill, payment, messageKey);
+  const { reference } = payment;
+  if (isMadeUpReference(reference)) return;
+  const inbox = await inboxOf(bill);
+  for (const form of [reference, ...firstFormsOf(reference)])
+    await takeKey(tx, inbox, payment, form);
+  await releaseKeys(tx, payment);
+}
 
 // One query, since every report asks it. Held and freed references are indexed apart.
 const selectUses = prepare((db, $) => {

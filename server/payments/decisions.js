@@ -3,7 +3,7 @@ import { command } from "../db/command.js";
 import { findRow, updateRow } from "../db/rows.js";
 import { conflict, Refusal } from "../http/refusal.js";
 import { isPayer, lockBill, requireConfirmer } from "./bills.js";
-import { holdKey, releaseKeys } from "./counted.js";
+import { countOnce, holdKey, releaseKeys } from "./counted.js";
 import { findFlagged } from "./read.js";
 import { announcePayment, saveContribution } from "./reports.js";
 import { contributionView, isBeingRefunded } from "./views.js";
@@ -38,7 +38,7 @@ export const confirmContribution = (ctx, id, body) =>
     if (payment.status === "confirmed" && payment.receivedCents === receivedCents)
       return tieToMessage(tx, bill, payment, body.messageKey);
     if (payment.status !== "pending") conflict("already_decided");
-    if (body.messageKey) await holdKey(tx, bill, payment, body.messageKey);
+    await countOnce(tx, bill, payment, body.messageKey);
 
     const note = body.note || null;
     const differs = receivedCents !== payment.amountCents;

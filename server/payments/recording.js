@@ -4,7 +4,7 @@ import { balanceOf } from "#rules";
 import { createOnce } from "../db/command.js";
 import { conflict } from "../http/refusal.js";
 import { isPayer, lockBill, rebalance, requireConfirmer } from "./bills.js";
-import { checkReferenceIsNew, holdKey } from "./counted.js";
+import { checkReferenceIsNew, countOnce } from "./counted.js";
 import { eachOnItsOwn } from "./decisions.js";
 import { announcePayment, fileReport, insertPayment, referenceOf } from "./reports.js";
 
@@ -22,7 +22,7 @@ async function record(tx, bill, insert, { amountCents, method, reference: typed,
     decidedBy: tx.userId,
     decidedAt: tx.now,
   });
-  if (messageKey) await holdKey(tx, bill, payment, messageKey);
+  await countOnce(tx, bill, payment, messageKey);
   const type = method === "cash" ? "cash_recorded" : "payment_recorded";
   const data = isPayer(tx, bill) ? { selfConfirmed: true } : {};
   await announcePayment(tx, bill, type, payment, { data });

@@ -97,6 +97,38 @@ test("a payment confirmed without its message still stands for its reference", a
   await refused(send(organizer, named, fromMessage(reference)), 409, "message_counted");
 });
 
+test("a reference that is another payment's key does not count again without its message", async () => {
+  const first = await scene();
+  const second = await scene(first.organizer);
+  const reference = newKey();
+  const early = await server.pay(first.helper, first.memberships[2], { reference });
+  const { body: counted } = await first.send(first.helper, first.named, fromMessage(reference));
+  const late = await server.pay(second.member, second.share, { reference, method: "cbe" });
+
+  for (const report of [early, late])
+    await refused(first.decide(report, "confirm"), 409, "message_counted");
+  const recorded = second.send(second.helper, second.named, { reference, method: "awash" });
+  await refused(recorded, 409, "message_counted");
+  has(await second.member.get(`/memberships/${second.share.id}`), { paidCents: 0 });
+
+  assert.equal((await first.decide(early, "confirm", { messageKey: newKey() })).status, 200);
+  await first.decide(counted, "reverse", { reason: "Wrong member" });
+  assert.equal((await first.decide(late, "confirm")).status, 200);
+});
+
+test("of a message and a report of it that two groups count at once, one does", async () => {
+  const first = await scene();
+  const second = await scene(first.organizer);
+  for (let round = 0; round < 5; round++) {
+    const report = await server.pay(second.member, second.share, { amountCents: 100 });
+    const replies = await Promise.all([
+      first.send(first.helper, first.named, fromMessage(report.reference)),
+      second.decide(report, "confirm"),
+    ]);
+    assert.equal(replies.filter(({ status }) => status < 300).length, 1);
+  }
+});
+
 test("a member who reports what was recorded hears that it is counted, and nobody else does", async () => {
   const { organizer, helper, member, share, memberships, send } = await scene();
   const [reference, messageKey] = [newKey(), newKey()];
