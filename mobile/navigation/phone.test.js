@@ -3,7 +3,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as SecureStore from "expo-secure-store";
-import { AppState, Linking } from "react-native";
+import { AppState, Linking, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { forgetTokens, get } from "../api/client";
 import { readCredential } from "../store/credential";
@@ -164,6 +165,22 @@ test("coming back to the app checks the connection again", async () => {
   await becomes("active");
   expect(NetInfo.refresh).toHaveBeenCalled();
   expect(screen.queryByText("Offline — showing saved data")).toBeNull();
+});
+
+test.each([
+  ["Sign in", "Send code", () => {}],
+  ["Welcome", "Continue", () => signIn({ displayName: null, city: null })],
+])("%s keeps its button clear of the home bar", async (_, button, prepare) => {
+  const usual = useSafeAreaInsets.getMockImplementation();
+  useSafeAreaInsets.mockImplementation(() => ({ top: 24, bottom: 37, left: 0, right: 0 }));
+  await prepare();
+  await launch(null);
+  await screen.findByRole("button", { name: button });
+  const heights = screen.root
+    .findAllByType("View")
+    .map(({ props }) => StyleSheet.flatten(props.style)?.height);
+  useSafeAreaInsets.mockImplementation(usual);
+  expect(heights.filter((height) => height === 37)).toHaveLength(1);
 });
 
 describe("a keystore that cannot be read", () => {

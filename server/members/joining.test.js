@@ -181,7 +181,9 @@ test("a change of account is logged and announced", async () => {
   await organizer.patch(`/groups/${group.id}`, {
     receivingAccounts: { ...group.receivingAccounts, cbe: "1000000000999" },
   });
-  assert.equal((await noticeTypes(members[1]))[0], "accounts_changed");
+  // The organizer too, in case someone else holds their phone.
+  for (const told of [members[1], organizer])
+    assert.equal((await noticeTypes(told))[0], "accounts_changed");
   const [entry] = (await members[1].get(`/groups/${group.id}/statement`)).items;
   assert.deepEqual(
     [entry.data.from.receivingAccounts.cbe, entry.data.to.receivingAccounts.cbe],

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { command } from "../db/command.js";
+import { announce } from "../history/announce.js";
 import { startTestServer } from "../testing/server.js";
 import { has, useServer } from "../testing/suite.js";
 
@@ -70,4 +72,12 @@ test("a notice that commits after a later one was read is still unread", async (
   await member.post("/notices/read");
   await server.db.insertInto("notices").values(notice(900_001)).execute();
   has(await member.get("/notices"), { unreadCount: 1 });
+});
+
+test("no entry is written of a kind for which nobody has said who is told", async () => {
+  const { group } = await server.groupAt("open");
+  const ctx = { db: server.db, now: server.clock.now(), userId: null };
+  const write = (type) => command(ctx, (tx) => announce(tx, { groupId: group.id }, type));
+  await write("terms_changed");
+  await assert.rejects(write("ox_renamed"), /Unlisted history type: ox_renamed/);
 });

@@ -73,6 +73,16 @@ test("cancelling after the purchase voids the settlement", async () => {
   assert.equal((await noticeTypes(scene.members[2]))[0], "group_cancelled");
 });
 
+test("a cancellation is told to someone who left, if they are still owed money", async () => {
+  const scene = await server.groupAt("open");
+  const { organizer, members, memberships } = scene;
+  await server.confirm(organizer, await server.pay(members[1], memberships[1]));
+  for (const at of [1, 2]) await members[at].post(`/memberships/${memberships[at].id}/withdraw`);
+  await cancel(organizer, scene);
+  const isTold = async (at) => (await noticeTypes(members[at])).includes("group_cancelled");
+  assert.deepEqual([await isTold(1), await isTold(2)], [true, false]);
+});
+
 test("from Butchered on only an operator cancels, and nobody once Completed", async () => {
   const operator = await server.signInOperator();
   const scene = await server.groupAt("butchered");

@@ -119,6 +119,7 @@ test("a payment taken back loses its photo, unless it was ever confirmed", async
   await refused(again, 409, "claim_retracted");
   assert.match(await csv(), new RegExp(`${never.reference},1.00,taken back,`));
   assert.match(await csv(), new RegExp(`${reversed.reference},1.00,reversed,`));
+  has(await member.get(`/contributions/${reversed.id}`), { status: "rejected" });
 });
 
 test("a rejected payment needs fixing only until the bill is paid without it", async () => {
