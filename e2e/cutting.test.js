@@ -58,7 +58,7 @@ e2e("twelve members go from Purchased to Completed with no signal", async ({ ser
 
   // The cutting, with a restart in the middle of it.
   const CUTS = ["Tenderloin", "Loin", "Hump", "Ribs", "Shoulder", "Brisket", "Liver", "Bones"];
-  const piecesSeen = [];
+  const [piecesSeen, scrolledBy] = [[], []];
   for (const cut of CUTS) {
     await app.tap("Next");
     if (cut === "Ribs") {
@@ -73,7 +73,9 @@ e2e("twelve members go from Purchased to Completed with no signal", async ({ ser
     assert.doesNotMatch(await list.innerText(), /Almaz|Dawit|Lemma/);
     if (cut === "Tenderloin") await app.shot("cutting-tenderloin");
     await list.evaluate((scroller) => (scroller.scrollTop = scroller.scrollHeight));
+    scrolledBy.push(await list.evaluate((scroller) => scroller.scrollTop));
   }
+  assert.ok(scrolledBy[0] > 0, `No page was long enough to scroll: ${scrolledBy}`);
   await app.checkAccess();
   await app.tap("Next");
   await app.see("Add it until each heap weighs this much.");

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import { e2e } from "./support/index.js";
 import { backOnGroup, choosePhoto, joined, send, until } from "./support/paying.js";
+import { saved } from "./support/saved.js";
 
 const QUANTA = { category: "processed", unit: "kg", name: "Dried meat", priceCents: 240_000 };
 const UNSAVED = "These changes are not saved yet.";
@@ -172,6 +173,34 @@ e2e("a full phone says so, and signing out names an unsent photo", async ({ serv
   await app.shot("sign-out");
 });
 
+e2e("a draft and an unsent photo outlast any number of later ones", async ({ server, open }) => {
+  const { member, membership, current, payPath, minePath } = await joined(server);
+  await server.pay(member, membership, { amountCents: 100 });
+  const app = await open(member, { path: payPath });
+  await app.fill("Reference", "EA47CKG7T3");
+  await saved(app, `:pay:${membership.id}`, "EA47CKG7T3");
+  await app.goto(minePath);
+  await app.tap("Add receipt");
+  await app.page.route("**/receipt", (route) => route.abort());
+  const tried = app.page.waitForRequest("**/receipt");
+  await choosePhoto(app);
+  await tried;
+
+  await app.page.evaluate((userId) => {
+    const record = JSON.stringify({ version: 1, savedAt: Date.now() + 1, value: { edits: {} } });
+    for (let count = 0; count < 300; count += 1)
+      localStorage.setItem(`kircha:draft:${userId}:sample:${count}`, record);
+  }, member.user.id);
+  await app.goto("/app/create-group");
+  await app.fill("Title", "Sample Genna ox");
+  await saved(app, ":create-group", "Sample Genna ox");
+
+  await app.page.unroute("**/receipt");
+  await app.goto(payPath);
+  await holds(app, { Reference: "EA47CKG7T3" });
+  await until(async () => (await current()).contributions[0].receiptUrl, "the photo");
+});
+
 e2e("drafts and photos that version 0.1.0 saved still open", async ({ server, open }) => {
   const user = await server.signInOperator("Sample Almaz");
   const own = (stage) => server.groupAt(stage, { members: [user] });
@@ -191,7 +220,7 @@ e2e("drafts and photos that version 0.1.0 saved still open", async ({ server, op
     .readFileSync(new URL("support/drafts-0.1.0.json", import.meta.url), "utf8")
     .replace(/<(\w+)>/g, (_, name) => ids[name]);
   const app = await open(user, { path: "/openapi.json" });
-  await app.page.evaluate((saved) => Object.assign(localStorage, JSON.parse(saved)), records);
+  await app.page.evaluate((json) => Object.assign(localStorage, JSON.parse(json)), records);
 
   const forms = {
     "create-group": { Title: "Sample Fasika ox", "telebirr phone number": "0900000001" },

@@ -147,6 +147,18 @@ e2e("once funded, the day and the booking lead, whatever went before", async ({ 
   await app.gone("Check the rejected payment");
 });
 
+e2e("Cancel counts the refund of someone who withdrew", async ({ server, open }) => {
+  const { group, organizer, members, memberships } = await server.groupAt("open");
+  await server.confirm(organizer, await server.pay(members[1], memberships[1]));
+  const half = await server.pay(members[2], memberships[2], { amountCents: 500_000 });
+  await server.confirm(organizer, half);
+  await members[2].post(`/memberships/${memberships[2].id}/withdraw`);
+  const app = await open(organizer, at(group));
+  await app.tap("Cancel the group");
+  await app.see("To refund");
+  assert.match(await app.page.getByRole("dialog").innerText(), /To refund\s+15,000.00 ETB/);
+});
+
 e2e(
   "an operator is told what was spent and handed over before cancelling",
   async ({ server, open }) => {

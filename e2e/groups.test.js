@@ -7,7 +7,8 @@ const at = (group, rest = "") => ({ path: `/app/group/${group.id}${rest}` });
 const isInView = (locator) =>
   locator.evaluate((node) => {
     const { x, y, width, height } = node.getBoundingClientRect();
-    return node.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    const edges = [y + 1, y + height - 1];
+    return edges.every((edge) => node.contains(document.elementFromPoint(x + width / 2, edge)));
   });
 
 async function fillTerms(app) {
@@ -32,7 +33,9 @@ async function openAgreement({ server, open }, terms) {
 e2e(
   "acceptance check 1: both of Home's tabs start empty, with Create",
   async ({ server, open }) => {
-    const app = await open(await server.signIn("Sample Abel"), { notices: null });
+    // What Android's status and navigation bars leave of a screen of 740 points.
+    const height = 740 - 24 - 48;
+    const app = await open(await server.signIn("Sample Abel"), { notices: null, height });
     await app.see(EMPTY);
     await app.enabled("Create");
     assert.ok(await isInView(app.control("Create")));

@@ -30,7 +30,7 @@ e2e("a refused report says what the payer can do", async ({ server, open }) => {
   await app.see("EA47CKG7T2");
 });
 
-e2e("Pay brings up the agreement and Paid only where they matter", async ({ server, open }) => {
+e2e("the agreement and Paid are brought up only where they hold", async ({ server, open }) => {
   const { group, organizer, members, memberships } = await server.groupAt("open");
   const [, member] = members;
   const payPath = ({ id }) => `/app/pay?membershipId=${id}`;
@@ -51,4 +51,8 @@ e2e("Pay brings up the agreement and Paid only where they matter", async ({ serv
   await app.goto(payPath(dearer.memberships[1]));
   await app.fill("Amount", "400");
   await app.see(/^This leaves 600\.00 ETB to pay\.$/);
+  await app.goto(`/app/group/${dearer.group.id}`);
+  await app.see("Sample Member 3");
+  const page = await app.testId("page-content").innerText();
+  assert.equal(/Sample Member 3[^]*?(Paid|Owes more)/.exec(page)[1], "Owes more");
 });

@@ -119,7 +119,7 @@ e2e(
     await app.see("This replaces the top-up that was asked for.");
     await app.shot("purchase-review");
     await app.tap("Confirm");
-    await app.see("Purchase recorded");
+    await app.enabled("Record the butchering");
     assert.equal(await owed(), 100_000);
 
     await app.goto(progress);
@@ -140,6 +140,7 @@ e2e(
     assert.equal(await app.control(/^Correct (live )?weight/).count(), 0);
     await app.shot("recorded");
     await app.tap("Correct prices");
+    await app.field("Actual price").waitFor();
     assert.equal(await app.field("Live weight").count(), 0);
     await app.tap("Butcher");
     await app.fill("Amount of cost 1", "2,000");
@@ -202,7 +203,7 @@ e2e(
     const statement = `/app/group/${group.id}/statement`;
     await app.goto(statement);
     await app.see("Meat handed over to");
-    await app.see(/^48,000\.00$/);
+    assert.match(await app.testId("page-content").innerText(), /Spent\s+48,000\.00/);
     await app.shot("cancelled");
     await lookInAmharic(open, heir, { collected: minePath(share), cancelled: statement });
   },
