@@ -7,7 +7,7 @@ import { forbidden, notFound } from "../http/refusal.js";
 import { PAYEE_FIELDS } from "./payee.js";
 import { currentGroup } from "./lock.js";
 import { may, ownAmong } from "./permit.js";
-import { selectMembers } from "./store.js";
+import { selectMemberLines, selectMembers } from "./store.js";
 import {
   figuresView,
   groupAsSeen,
@@ -40,27 +40,25 @@ const DETAIL = [
   "firstHandoverAt",
 ];
 
-/** For the caller's own membership alone, what its next step depends on. */
-function nextStepColumns({ userId, now }) {
-  const own = (query) => sql`case when memberships."userId" = ${userId} then (${query}) end`;
-  const booked = (column) =>
-    own(sql`select ${sql.ref(column)} from fulfilments left join slots on slots.id = "slotId"
-      where "membershipId" = memberships.id`);
-  return [
-    own(sql`select cuts from "portionRequests" where "membershipId" = memberships.id`).as(
-      "requestedCuts",
-    ),
-    own(sql`select 1 from slots
-      where slots."groupId" = memberships."groupId" and slots."end" > ${now} limit 1`).as(
-      "slotsOffered",
-    ),
-    booked("fulfilments.status").as("fulfilmentStatus"),
-    booked("slots.kind").as("slotKind"),
-    booked("slots.start").as("slotStart"),
-    booked("slots.end").as("slotEnd"),
-    booked("fulfilments.address").as("address"),
-  ];
-}
+/** The caller's memberships, with what their next step depends on. */
+const selectOwn = (db, { userId, now }) =>
+  selectMembers(db)
+    .leftJoin("portionRequests", "portionRequests.membershipId", "memberships.id")
+    .leftJoin("fulfilments", "fulfilments.membershipId", "memberships.id")
+    .leftJoin("slots", "slots.id", "fulfilments.slotId")
+    .select([
+      "portionRequests.cuts as requestedCuts",
+      "fulfilments.status as fulfilmentStatus",
+      "fulfilments.address",
+      "slots.kind as slotKind",
+      "slots.start as slotStart",
+      "slots.end as slotEnd",
+      sql`(select 1 from slots
+        where slots."groupId" = memberships."groupId" and slots."end" > ${now} limit 1)`.as(
+        "slotsOffered",
+      ),
+    ])
+    .where("memberships.userId", "=", userId);
 
 const ownView = (group, own) =>
   Object.assign(membershipView(group, own), {
@@ -76,8 +74,8 @@ const ownView = (group, own) =>
   });
 
 /** The caller's own part in a group: their membership and, if they run it, what waits. */
-function ownPart(ctx, group, members) {
-  const own = ownAmong(ctx, members);
+function ownPart(ctx, group, { held, members }) {
+  const own = ownAmong(ctx, held);
   return {
     membership: own ? ownView(group, own) : null,
     tasks: may(ctx, "runGroup", { group }) ? organizerTasks(group, members) : null,
@@ -98,20 +96,19 @@ const selectGroups = (db) =>
 // One query, so that the group and its members are of the same moment.
 const selectDetail = prepare(
   (db, $, { jsonArrayFrom }) => {
-    const members = selectMembers(db)
-      .select(nextStepColumns($))
-      .where("groupId", "=", $.id)
-      .orderBy("position");
+    const members = selectMemberLines(db).where("groupId", "=", $.id).orderBy("position");
+    const held = selectOwn(db, $).where("memberships.groupId", "=", $.id);
     return selectGroups(db)
       .innerJoin("agreements", (join) =>
         join
           .onRef("agreements.groupId", "=", "groups.id")
           .onRef("agreements.version", "=", "groups.agreementVersion"),
       )
-      .select(["agreements.text as agreementText", jsonArrayFrom(members).as("members")])
+      .select("agreements.text as agreementText")
+      .select([jsonArrayFrom(members).as("members"), jsonArrayFrom(held).as("held")])
       .where("groups.id", "=", $.id);
   },
-  { nested: ["members"] },
+  { nested: ["members", "held"] },
 );
 
 export const agreementText = async (db, groupId, hash) =>
@@ -146,7 +143,7 @@ export async function groupDetail(ctx, id) {
   const group = await currentGroup(ctx, row ?? notFound());
   const { members } = row;
 
-  const own = ownPart(ctx, group, members);
+  const own = ownPart(ctx, group, row);
   const held = { group, membership: own.membership };
   if (!may(ctx, "seeGroup", held) && !(await isOperator(ctx)))
     return own.membership ? leftBehind(ctx, group, own) : forbidden();
@@ -220,18 +217,17 @@ export async function listGroups(ctx, query) {
   const organized = groups
     .filter((group) => may(ctx, "runGroup", { group }))
     .map((group) => group.id);
-  const members = await selectMembers(ctx.db)
-    .select(nextStepColumns(ctx))
-    .where((eb) =>
-      eb.or([
-        eb.and([eb("userId", "=", ctx.userId), eb("groupId", "in", ids)]),
-        ...(organized.length > 0 ? [eb("groupId", "in", organized)] : []),
-      ]),
-    )
-    .execute();
+  const ownRows = await selectOwn(ctx.db, ctx).where("memberships.groupId", "in", ids).execute();
+  const lines =
+    organized.length > 0
+      ? await selectMemberLines(ctx.db)
+          .select("groupId")
+          .where("groupId", "in", organized)
+          .execute()
+      : [];
   const items = groups.map((group) => {
-    const theirs = members.filter((member) => member.groupId === group.id);
-    const own = ownPart(ctx, group, theirs);
+    const inGroup = (rows) => rows.filter((row) => row.groupId === group.id);
+    const own = ownPart(ctx, group, { held: inGroup(ownRows), members: inGroup(lines) });
     const held = { group, membership: own.membership };
     if (query.mine === "true" && !may(ctx, "seeGroup", held)) return leftBehind(ctx, group, own);
     const summary = may(ctx, "seeInside", held) ? groupAsSeen(ctx, held) : groupSummary(group);

@@ -21,43 +21,49 @@ export function decodeGroup(row) {
 export const saveGroup = (tx, group, changes) =>
   updateRow(tx.db, "groups", group, { ...changes, expiresAt: expiryOf({ ...group, ...changes }) });
 
-// JSON cannot be built from "*".
-const MEMBER_COLUMNS = [
+// JSON cannot be built from "*". These give a member's line in the group, with their balance.
+const LINE_COLUMNS = [
   "id",
-  "groupId",
   "userId",
-  "position",
   "shares",
-  "covered",
   "status",
   "collection",
-  "requiredFeeCents",
   "settlementCents",
   "confirmedCents",
   "pendingCents",
   "refundedCents",
+  "movedCents",
   "pendingCount",
+  "leftAt",
+  "barredAt",
+];
+const OTHER_COLUMNS = [
+  "groupId",
+  "position",
+  "covered",
+  "requiredFeeCents",
   "rejectedCount",
   "toFixCount",
   "reportedCount",
-  "movedCents",
   "agreementAcceptedAt",
   "agreementVersionHash",
-  "leftAt",
   "releaseReason",
-  "barredAt",
-].map((column) => `memberships.${column}`);
+];
+const ofMemberships = (columns) => columns.map((column) => `memberships.${column}`);
 
-/** Memberships with their holders' names and phones. */
-export const selectMembers = (db) =>
+/** What a list of a group's members needs of each, with their holders' names and phones. */
+export const selectMemberLines = (db) =>
   db
     .selectFrom("memberships")
     .leftJoin("users", "users.id", "memberships.userId")
-    .select(MEMBER_COLUMNS)
+    .select(ofMemberships(LINE_COLUMNS))
     .select((eb) => [
       eb.fn.coalesce("users.displayName", "memberships.holderName").as("displayName"),
       eb.fn.coalesce("users.phone", "memberships.holderPhone").as("phone"),
     ]);
+
+/** Whole memberships. */
+export const selectMembers = (db) => selectMemberLines(db).select(ofMemberships(OTHER_COLUMNS));
 
 const selectMembersOf = prepare((db, $) =>
   selectMembers(db).where("groupId", "=", $.groupId).orderBy("position"),
