@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { before, describe, test } from "node:test";
 import { ROUTES } from "./app.js";
+import { createTokens } from "./auth/tokens.js";
+import { createClient } from "./testing/client.js";
 import { ACCOUNT_NUMBER, PRIVATE, furnishGroup, signInCast } from "./testing/everything.js";
 import { REQUESTS, ROLES, buildScene, send } from "./testing/requests.js";
 import { ROOMY_LIMITS } from "./testing/server.js";
@@ -54,6 +56,22 @@ describe("who may do what", () => {
       }
     });
   }
+
+  test("no write is taken from a session that has ended", async () => {
+    const tokens = await createTokens(server.db, server.clock.now);
+    const scenes = {};
+    const entries = () => server.db.selectFrom("history").select("id").execute();
+    for (const { route, scene, make, allowed } of REQUESTS) {
+      if (route.startsWith("GET") || ROUTES[route].open) continue;
+      scenes[scene] ??= await buildScene(server, cast, scene);
+      const request = await make(scenes[scene], server);
+      const token = tokens.issue(cast[allowed[0]].user.id, "ended");
+      const before = await entries();
+      const { status } = await send(createClient(server.app, { token }), route, request);
+      assert.equal(status, 401, route);
+      assert.equal((await entries()).length, before.length, route);
+    }
+  });
 
   test("someone who has left keeps their own records and loses the group's", async () => {
     const { group, fellowMembership } = await furnishGroup(server, cast, "open");

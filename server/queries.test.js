@@ -24,7 +24,8 @@ function wholeTableScans({ sql, parameters }) {
     }
     // On small tables the planner prefers a scan, so ask whether it could do without one.
     await db.executeQuery(CompiledQuery.raw("set local enable_seqscan = off"));
-    const steps = (await explain(db, "explain")).rows.map((row) => row["QUERY PLAN"]);
+    const { rows } = await explain(db, "explain");
+    const steps = (await rows).map((row) => row["QUERY PLAN"]);
     return steps.filter((step) => step.includes("Seq Scan"));
   });
 }

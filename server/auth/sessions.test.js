@@ -42,6 +42,14 @@ test("a retry does not bring back a session that has ended", async () => {
   await refused(post("/auth/verify", attempt), 400, "wrong_code");
 });
 
+test("a session that has ended cannot even repeat a payment", async () => {
+  const { members, memberships } = await server.groupAt("open");
+  const payment = { id: randomUUID(), ...server.paymentFor(memberships[1]) };
+  await members[1].post("/contributions", payment);
+  await post("/auth/sign-out", { refreshToken: members[1].refreshToken });
+  await refused(tokenOf(members[1]).try.post("/contributions", payment), 401, "signed_out");
+});
+
 test("signing out everywhere ends every phone's writes at once, and nobody else's", async () => {
   const { group, organizer: lost, members } = await server.groupAt("open");
   const found = await anotherPhone(lost);

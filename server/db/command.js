@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { LIMITS } from "#rules";
 import { Refusal, conflict } from "../http/refusal.js";
 import { lostLock } from "./failures.js";
-import { prepare, prepareByShape, prepareWrite } from "./prepare.js";
+import { prepare, prepareByShape, prepareWrite, together } from "./prepare.js";
 import { encode, selectRow } from "./rows.js";
 
 const insertRow = prepareByShape(prepareWrite, (db, $, table, slots) =>
@@ -22,10 +22,10 @@ async function insertRows(db, table, rows) {
   if (rows.length > 1) await db.insertInto(table).values(rows).execute();
 }
 
-const attempt = ({ db, now, userId, limits }, work) =>
+const attempt = ({ db, now, userId, limits, admit }, work) =>
   db.transaction().execute(async (trx) => {
     const tx = { db: trx, now, userId, limits, history: [], notices: [] };
-    const result = await work(tx);
+    const [, result] = await together(admit?.(tx), work(tx));
     await insertRows(trx, "history", tx.history);
     await insertRows(trx, "notices", tx.notices);
     return result;
@@ -36,6 +36,7 @@ const attempt = ({ db, now, userId, limits }, work) =>
  * transaction; the history entries and notices that the work adds to it commit along with it.
  * The work must begin by locking the group or order that it is about. While another holds that
  * lock for long, the work is begun anew, so it must change nothing outside the database.
+ * `ctx.admit(tx)`, if there is one, runs beside the work's first queries and may refuse all of it.
  */
 export async function command(ctx, work) {
   const giveUpAt = performance.now() + LIMITS.lockWait;
@@ -71,7 +72,8 @@ export async function createOnce(ctx, table, request, work) {
     return await command(ctx, create);
   } catch (error) {
     // A retry is refused by the very state that its first attempt made, so look only then.
-    const first = error instanceof Refusal && request.id && (await selectRow(ctx.db, table, id));
+    const mayBeRetry = error instanceof Refusal && error.statusCode !== 401 && request.id;
+    const first = mayBeRetry && (await selectRow(ctx.db, table, id));
     if (!first) throw error;
     return first.fingerprint === fingerprint ? first : conflict("id_reused");
   }

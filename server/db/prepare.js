@@ -7,6 +7,7 @@
 // travel with the next statement whose answer is needed. They still run in the order written, so a
 // later read sees them. Only their failure comes late: it is thrown by that next statement or by
 // the commit, and nothing is saved. So never catch an error around a single prepared write.
+// Prepared queries of one transaction that are awaited `together` also share one round trip.
 
 import { PostgresAdapter } from "kysely";
 import * as postgresHelpers from "kysely/helpers/postgres";
@@ -15,6 +16,8 @@ import { rememberByList } from "./remember.js";
 
 /** Ends a statement that the PostgreSQL client may send along with the next one. */
 export const QUEUED = " -- queued";
+/** Ends a query whose `rows` that client may give as a promise, so that the next can follow it. */
+export const PIPELINED = " -- pipelined";
 
 class Slot {
   constructor(name) {
@@ -35,7 +38,7 @@ const SQLITE = {
 // A row comes as one JSON value, because pg is slow to take in the descriptions of many columns.
 const POSTGRES = {
   helpers: postgresHelpers,
-  wrap: (sql) => `with found as (${sql}) select to_json(found) as found from found`,
+  wrap: (sql) => `with found as (${sql}) select to_json(found) as found from found${PIPELINED}`,
   unwrap: ({ found }) => found,
 };
 
@@ -65,8 +68,20 @@ export function prepare(build, { nested = [] } = {}) {
   const bind = compileOnce(build, (sql, dialect) => dialect.wrap(sql));
   return async (db, values) => {
     const { unwrap } = dialectOf(db);
-    return (await db.executeQuery(bind(db, values))).rows.map((row) => unwrap(row, nested));
+    const { rows } = await db.executeQuery(bind(db, values));
+    return (await rows).map((row) => unwrap(row, nested));
   };
+}
+
+/**
+ * Like Promise.all, but every step ends before a failure is thrown, so that none outlives its
+ * transaction. The failure is that of the earliest step.
+ */
+export async function together(...steps) {
+  const ends = await Promise.allSettled(steps);
+  const failed = ends.find(({ status }) => status === "rejected");
+  if (failed) throw failed.reason;
+  return ends.map(({ value }) => value);
 }
 
 /** The same for a write that returns nothing, which is pipelined. */

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { useServer } from "../testing/suite.js";
 import { isUniqueViolation } from "./failures.js";
-import { prepare, prepareWrite } from "./prepare.js";
+import { prepare, prepareWrite, together } from "./prepare.js";
 
 const server = useServer();
 const add = prepareWrite((db, $) =>
@@ -50,4 +50,32 @@ test("a queued write that cannot even be sent commits nothing around it", async 
   });
   await assert.rejects(failing);
   for (const name of ["before", "after"]) assert.deepEqual(await find(server.db, { name }), []);
+});
+
+test("steps taken together run in the order written, and give their own results", async () => {
+  const name = "together";
+  const [before, , after] = await inTransaction((trx) =>
+    together(find(trx, { name }), add(trx, { name }), find(trx, { name })),
+  );
+  assert.deepEqual([before, after], [[], [{ name }]]);
+});
+
+test("a failure among steps taken together waits for the rest, and saves none of them", async () => {
+  const failing = inTransaction((trx) =>
+    together(
+      Promise.reject(new Error("refused")),
+      find(trx, { name: "any" }).then(() => add(trx, { name: "late" })),
+    ),
+  );
+  await assert.rejects(failing, /refused/);
+  assert.deepEqual(await find(server.db, { name: "late" }), []);
+});
+
+test("queries taken together after a failed write all name that failure", async () => {
+  const failing = inTransaction(async (trx) => {
+    for (const name of ["twice", "twice"]) await add(trx, { name });
+    const ends = await Promise.allSettled([find(trx, { name: "a" }), find(trx, { name: "b" })]);
+    assert.ok(ends.every(({ reason }) => isUniqueViolation(reason)));
+  });
+  await assert.rejects(failing, isUniqueViolation);
 });

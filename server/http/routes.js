@@ -23,7 +23,8 @@ function sendUnlessHeld(request, reply, result) {
  * Adds routes given as `{ "POST /groups/:id/join": { summary, body, query, status, run } }`, where
  * `body` and `query` are schemas from the rules. Sign-in is required unless `open` is set.
  * `run(ctx, { id, body, query, request, reply })` gets clean input and returns the response; `ctx`
- * holds `db`, `now`, `userId` and the app's services.
+ * holds `db`, `now`, `userId` and the app's services. A write's session is checked first; where
+ * `isCommand` says that `run` begins with a command, it is checked inside that, to save a round trip.
  */
 export function addRoutes(app, services, routes) {
   for (const [signature, route] of Object.entries(routes)) {
@@ -50,7 +51,9 @@ export function addRoutes(app, services, routes) {
         if (!route.unlimited && services.presence.isBehind())
           await services.presence.note().catch(() => {});
         const ctx = { now: services.clock(), userId: request.userId, ...services };
-        if (!route.open && method !== "GET") await requireSession(ctx, request.sessionId);
+        const admit = (within) => requireSession(within, request.sessionId);
+        if (route.isCommand) ctx.admit = admit;
+        else if (!route.open && method !== "GET") await admit(ctx);
         const result = await route.run(ctx, input);
         // The app keeps its own copy and clears it at sign-out, which a browser's cache would not.
         reply.code(route.status ?? 200).header("cache-control", "no-store");

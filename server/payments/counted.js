@@ -10,7 +10,7 @@ import { conflict } from "../http/refusal.js";
 
 const MOST_ELSEWHERE = 2000;
 
-const inboxOf = async (bill) => (bill.keys.orderId ? "shop" : (await bill.payee()).organizerId);
+const inboxOf = (bill) => (bill.keys.orderId ? "shop" : bill.payee().organizerId);
 
 const confirmedIn = (db, inbox) =>
   db
@@ -41,7 +41,7 @@ export const releaseKeys = (tx, { id }) => deleteKeys(tx.db, { id });
 
 /** Gives the key to a payment of a locked bill, or refuses if that transfer already counts. */
 export async function holdKey(tx, bill, payment, messageKey) {
-  const inbox = await inboxOf(bill);
+  const inbox = inboxOf(bill);
   await takeKey(tx, inbox, payment, messageKey);
   // A payment that was confirmed without its message still stands for its reference.
   const byReference = await confirmedIn(tx.db, inbox)
@@ -62,7 +62,7 @@ export async function countOnce(tx, bill, payment, messageKey) {
   if (messageKey) return holdKey(tx, bill, payment, messageKey);
   const { reference } = payment;
   if (isMadeUpReference(reference)) return;
-  const inbox = await inboxOf(bill);
+  const inbox = inboxOf(bill);
   for (const form of [reference, ...firstFormsOf(reference)])
     await takeKey(tx, inbox, payment, form);
   await releaseKeys(tx, payment);
@@ -87,8 +87,8 @@ const selectUses = prepare((db, $) => {
     .unionAll(
       uses(
         "key",
-        sql`(("groupId" = ${$.groupId} and "membershipId" = ${$.membershipId}) or "orderId" = ${$.orderId})
-          and "messageKey" = ${$.reference} and ${held}`,
+        sql`id = (select "contributionId" from "messageKeys"
+          where inbox = ${$.inbox} and "messageKey" = ${$.reference}) and ${held}`,
       ),
     );
 });
@@ -100,10 +100,12 @@ const selectUses = prepare((db, $) => {
  */
 export async function checkReferenceIsNew(tx, bill, { id, method, reference }) {
   const { membershipId, orderId, userId } = bill.keys;
-  const usesOf = (form) => selectUses(tx.db, { ...bill.keys, reference: form });
-  const uses = await usesOf(reference);
-  const firstUses = [];
-  for (const form of firstFormsOf(reference)) firstUses.push(...(await usesOf(form)));
+  const [uses, ...ofFirstForms] = await Promise.all(
+    [reference, ...firstFormsOf(reference)].map((form) =>
+      selectUses(tx.db, { inbox: inboxOf(bill), reference: form }),
+    ),
+  );
+  const firstUses = ofFirstForms.flat();
 
   const holdsIt = (row) => row.use === "reference" && row.method === method;
   const countsHere = (row) =>

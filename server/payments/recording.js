@@ -4,15 +4,14 @@ import { balanceOf } from "#rules";
 import { createOnce } from "../db/command.js";
 import { conflict } from "../http/refusal.js";
 import { isPayer, lockBill, rebalance, requireConfirmer } from "./bills.js";
-import { checkReferenceIsNew, countOnce } from "./counted.js";
+import { countOnce } from "./counted.js";
 import { eachOnItsOwn } from "./decisions.js";
 import { announcePayment, fileReport, insertPayment, referenceOf } from "./reports.js";
 
 async function record(tx, bill, insert, { amountCents, method, reference: typed, messageKey }) {
   await requireConfirmer(bill);
   const reference = referenceOf(method, typed, { fromMessage: Boolean(messageKey) });
-  await checkReferenceIsNew(tx, bill, { method, reference });
-  const payment = await insertPayment(tx, bill, insert, {
+  const { payment } = await insertPayment(tx, bill, insert, {
     amountCents,
     method,
     reference,

@@ -3,6 +3,7 @@ import { readReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
 import { command } from "../db/command.js";
 import { isUniqueViolation } from "../db/failures.js";
+import { together } from "../db/prepare.js";
 import { changedFrom, updateRow } from "../db/rows.js";
 import { conflict, refuseField } from "../http/refusal.js";
 import { lockRecord, rebalance, requireEditor } from "./bills.js";
@@ -63,18 +64,23 @@ const UNDECIDED = {
   supersededAt: null,
 };
 
-/** Makes a payment on a locked bill with `createOnce`'s `insert`. */
-export const insertPayment = (tx, bill, insert, values) =>
-  insert(
-    { ...values, version: 1, createdBy: tx.userId, createdAt: tx.now, ...bill.keys },
-    "duplicate_reference",
+/**
+ * Makes a payment on a locked bill with `createOnce`'s `insert`, unless its reference is taken.
+ * Gives `{ payment, wasFreed }`; see `checkReferenceIsNew`.
+ */
+export async function insertPayment(tx, bill, insert, values) {
+  const made = { version: 1, createdBy: tx.userId, createdAt: tx.now };
+  const [{ wasFreed }, payment] = await together(
+    checkReferenceIsNew(tx, bill, values),
+    insert(Object.assign(made, values, bill.keys), "duplicate_reference"),
   );
+  return { payment, wasFreed };
+}
 
 /** The payer's report on their locked bill, which waits for the confirmer. */
 export async function fileReport(tx, bill, insert, { amountCents, method, reference: typed }) {
   const report = { amountCents, method, reference: referenceOf(method, typed), status: "pending" };
-  const { wasFreed } = await checkReferenceIsNew(tx, bill, report);
-  const payment = await insertPayment(tx, bill, insert, report);
+  const { payment, wasFreed } = await insertPayment(tx, bill, insert, report);
 
   // Checked after the insert, so that a duplicate is always called a duplicate.
   await checkMethod(bill, method);

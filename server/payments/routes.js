@@ -40,6 +40,7 @@ export const paymentRoutes = {
     summary: "Report a payment; from a confirmer, record one that has arrived",
     body: contributionSchema,
     status: 201,
+    isCommand: true,
     run: async (ctx, { body }) => contributionView(await submitContribution(ctx, body)),
   },
   "GET /contributions/:id": {
@@ -49,6 +50,7 @@ export const paymentRoutes = {
   "POST /contributions/:id/confirm": {
     summary: "Confirm a payment, or the amount that really arrived",
     body: confirmSchema,
+    isCommand: true,
     run: (ctx, { id, body }) => confirmContribution(ctx, id, body),
   },
   "POST /contributions/confirm": {
@@ -64,6 +66,7 @@ export const paymentRoutes = {
   "POST /contributions/:id/reject": {
     summary: "Reject a payment",
     body: rejectSchema,
+    isCommand: true,
     run: (ctx, { id, body }) => rejectContribution(ctx, id, body),
   },
   "POST /contributions/:id/reverse": {
@@ -74,6 +77,7 @@ export const paymentRoutes = {
   "POST /contributions/:id/resubmit": {
     summary: "Correct a rejected or pending payment",
     body: resubmitSchema,
+    isCommand: true,
     run: thenRead(resubmitContribution, contributionDetail),
   },
   "POST /contributions/:id/retract": {
