@@ -1,8 +1,6 @@
 import { LIMITS } from "@kircha/rules";
 
-import { post, url } from "./client";
-
-export const countedElsewhereUrl = (id) => url("/groups/:id/counted-elsewhere", { id });
+import { post } from "./client";
 
 /** Sends any number of items, and gives `{id, confirmed, error?}` for each. */
 const inBatches = (address) => async (items) => {

@@ -4,8 +4,6 @@
 import { sql } from "kysely";
 import { firstFormsOf, isMadeUpReference, keyDigest } from "#rules";
 import { prepare, prepareWrite } from "../db/prepare.js";
-import { readGroup } from "../groups/lock.js";
-import { permit } from "../groups/permit.js";
 import { conflict } from "../http/refusal.js";
 
 const MOST_ELSEWHERE = 2000;
@@ -125,10 +123,8 @@ export async function checkReferenceIsNew(tx, bill, { id, method, reference }) {
 }
 
 /** The latest transfers that the organizer's other groups count, as digests for matching. */
-export async function countedElsewhere(ctx, id) {
-  const group = await readGroup(ctx, id);
-  permit(ctx, "decidePayments", { group });
-  const payments = await confirmedIn(ctx.db, group.organizerId)
+export async function countedElsewhere(db, { id, organizerId }) {
+  const payments = await confirmedIn(db, organizerId)
     .select(["messageKey", "reference"])
     .where("groups.id", "<>", id)
     .orderBy("decidedAt", "desc")
@@ -136,5 +132,5 @@ export async function countedElsewhere(ctx, id) {
     .limit(MOST_ELSEWHERE)
     .execute();
   const keys = payments.map(({ messageKey, reference }) => messageKey ?? reference);
-  return { digests: keys.filter((key) => !isMadeUpReference(key)).map(keyDigest) };
+  return keys.filter((key) => !isMadeUpReference(key)).map(keyDigest);
 }

@@ -15,6 +15,7 @@ import {
   settlementView,
 } from "../groups/views.js";
 import { isOwnRecord, onBill, readBill, requireConfirmer, requireParty } from "./bills.js";
+import { countedElsewhere } from "./counted.js";
 import { PAYEE_FIELDS } from "../groups/payee.js";
 import { withoutPrivate } from "./holders.js";
 import { movesOf } from "./moves.js";
@@ -184,6 +185,7 @@ export async function groupPayments(ctx, id, { cursor, limit = PAYMENTS_PAGE }) 
     members: views,
     refunds: refunds.map(refundView),
     moves: (await movesOf(ctx.db, id)).map(moveView),
+    ...(!cursor && { countedElsewhere: await countedElsewhere(ctx.db, group) }),
     items: rows.map((payment) =>
       contributionView(payment, beingRefunded.has(payment.membershipId)),
     ),

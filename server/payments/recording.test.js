@@ -68,8 +68,8 @@ test("a key counts once in all of an organizer's groups, whoever acts and howeve
     items: [{ id: report.id, messageKey }],
   });
   assert.equal(many.items[0].error.code, "message_counted");
-  assert.deepEqual(await helper.get(`/groups/${share.groupId}/counted-elsewhere`), {
-    digests: [keyDigest(messageKey)],
+  has(await helper.get(`/groups/${share.groupId}/payments`), {
+    countedElsewhere: [keyDigest(messageKey)],
   });
   const other = await scene();
   assert.equal(

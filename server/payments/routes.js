@@ -26,7 +26,6 @@ import {
   groupPayments,
   referenceDetail,
 } from "./read.js";
-import { countedElsewhere } from "./counted.js";
 import { recordMany, submitContribution } from "./recording.js";
 import { moveMoney, voidMove } from "./moves.js";
 import { attachReceipt, readReceipt } from "./receipts.js";
@@ -137,10 +136,6 @@ export const paymentRoutes = {
     summary: "For the organizer, every balance, contribution and refund",
     query: pageQuery,
     run: (ctx, { id, query }) => groupPayments(ctx, id, query),
-  },
-  "GET /groups/:id/counted-elsewhere": {
-    summary: "Digests of the transfers that the organizer's other groups count",
-    run: (ctx, { id }) => countedElsewhere(ctx, id),
   },
   "GET /groups/:id/statement": {
     summary: "The group's statement, with its history as `items`",

@@ -150,7 +150,6 @@ export const REQUESTS = [
     conflicts: MEMBERS,
   },
   row("GET /groups/:id/payments", "ready", RUNNERS, on("group")),
-  row("GET /groups/:id/counted-elsewhere", "ready", RUNNERS, on("group")),
   row("GET /groups/:id/statement", "ready", INSIDERS, on("group")),
   row("GET /groups/:id/ledger.csv", "ready", RUNNERS, on("group")),
   row("GET /memberships/:id", "ready", [...OWNER, ...RUNNERS], on("membership")),

@@ -18,7 +18,6 @@ export default async function collect(server) {
   await server.confirm(organizer, reports[0]);
   const firstPage = await ledger("?limit=1");
   const secondPage = await ledger(`?cursor=${firstPage.nextCursor}`);
-  const elsewhere = await organizer.get(`/groups/${group.id}/counted-elsewhere`);
   const { user } = organizer;
-  return { user, memberships, reports, reported, forTwo, firstPage, secondPage, elsewhere };
+  return { user, memberships, reports, reported, forTwo, firstPage, secondPage };
 }

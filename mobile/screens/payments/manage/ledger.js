@@ -8,7 +8,7 @@ const isPending = (payment) => payment.status === "pending";
 const decidedAt = (payment) => payment.retractedAt ?? payment.decidedAt;
 const compare = (a, b) => Number(a > b) - Number(a < b);
 
-export function openLedger({ group, bills, payments, refunds, moves = [] }) {
+export function openLedger({ group, bills, payments, refunds, moves = [], countedElsewhere }) {
   const byId = new Map(bills.map((bill) => [bill.id, bill]));
   // A later page of payments can be newer than the bills that came with the first.
   const known = payments.filter((payment) => byId.has(billIdOf(payment)));
@@ -19,6 +19,7 @@ export function openLedger({ group, bills, payments, refunds, moves = [] }) {
     payments: known,
     refunds,
     moves,
+    countedElsewhere,
     billOf: (record) => byId.get(billIdOf(record)),
     /** Who gave a payment or got a refund: not always the share's present holder. */
     nameOn: (record) => record.formerHolder ?? byId.get(billIdOf(record)).displayName,

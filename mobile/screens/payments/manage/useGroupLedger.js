@@ -21,6 +21,7 @@ export function useGroupLedger(groupId) {
         payments: items,
         refunds: data.refunds,
         moves: data.moves,
+        countedElsewhere: data.countedElsewhere,
       }),
     [data, items],
   );

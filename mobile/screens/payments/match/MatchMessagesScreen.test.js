@@ -1,4 +1,4 @@
-import { readPaste } from "@kircha/rules";
+import { keyDigest, readPaste } from "@kircha/rules";
 import { abyssinia, telebirr } from "@kircha/rules/messages/samples/inbox";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
@@ -28,11 +28,7 @@ const show = (replies) =>
   renderScreen(MatchMessagesScreen, {
     params: { groupId },
     user: sample.user,
-    replies: {
-      [LEDGER]: sample.reported,
-      [`GET /groups/${groupId}/counted-elsewhere`]: sample.elsewhere,
-      ...replies,
-    },
+    replies: { [LEDGER]: sample.reported, ...replies },
   });
 
 async function press(name, clipboard) {
@@ -125,6 +121,14 @@ test("a payment on a later page is known as counted", async () => {
   await show({ [LEDGER]: ({ query }) => (query.cursor ? sample.secondPage : sample.firstPage) });
   await press("Paste messages", from("Meron Alemu", meron.reference));
   expect(await screen.findByText("Counted · From Meron Alemu")).toBeTruthy();
+});
+
+test("one request also tells what the organizer's other groups have counted", async () => {
+  const countedElsewhere = [keyDigest("EA9SAMPLE9")];
+  const server = await show({ [LEDGER]: { ...sample.reported, countedElsewhere } });
+  await press("Paste messages", from("Dawit Haile", "EA9SAMPLE9"));
+  expect(screen.getByText(/^Counted in another group/)).toBeTruthy();
+  expect(server.requests.map(({ route }) => route)).toEqual([LEDGER]);
 });
 
 test("more payments than one request takes are confirmed in several", async () => {

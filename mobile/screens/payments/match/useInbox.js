@@ -2,8 +2,6 @@ import { matchPastes, readPaste } from "@kircha/rules";
 import { getStringAsync } from "expo-clipboard";
 import { useMemo, useState } from "react";
 
-import { countedElsewhereUrl } from "../../../api/inbox";
-import { useResource } from "../../../hooks/useResource";
 import { choices } from "../../../store/userData";
 
 const NONE = [];
@@ -32,17 +30,14 @@ export function useInbox(groupId, ledger) {
   const [problem, setProblem] = useState(null);
   const asideKey = `aside:${groupId}`;
   const setAside = choices.useValue(asideKey) ?? NONE;
-  const elsewhere = useResource(countedElsewhereUrl(groupId));
-  const countedElsewhere = elsewhere.data?.digests;
-  const isReady = Boolean(ledger) && !elsewhere.loading;
 
   const transfers = useMemo(() => {
-    if (!isReady || pastes.length === 0) return null;
-    const { group, payments: contributions } = ledger;
+    if (!ledger || pastes.length === 0) return null;
+    const { group, payments: contributions, countedElsewhere } = ledger;
     const members = membersOf(ledger);
     const since = group.createdAt;
     return matchPastes(pastes, { members, contributions, since, countedElsewhere, setAside });
-  }, [isReady, pastes, ledger, countedElsewhere, setAside]);
+  }, [pastes, ledger, setAside]);
 
   /** Returns whether `text` was taken. If not, `problem` says why and earlier messages stay. */
   function add(text) {
