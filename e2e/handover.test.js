@@ -71,6 +71,52 @@ e2e(
   },
 );
 
+e2e("a refused handover ends once a co-organizer has recorded it", async ({ server, open }) => {
+  const [helper, dawit] = [
+    await server.signIn("Sample Helper"),
+    await server.signIn("Sample Dawit"),
+  ];
+  const { group, organizer, memberships } = await server.groupAt("ready", {
+    organizer: await server.signIn(),
+    members: [helper, dawit, "Sample Elder", "Sample Widow"],
+    shares: [1, 1, 1, 1],
+  });
+  const [helpers, dawits, elders, widows] = memberships;
+  await organizer.put(`/memberships/${helpers.id}/co-organizer`);
+  const record = ({ id }, collectedBy) =>
+    helper.post(`/memberships/${id}/handover`, { collectedBy });
+  const { confirmationCode } = await shareOf(dawit, dawits);
+  const { confirmationCode: rightCode } = await shareOf(helper, helpers);
+
+  const app = await open(organizer, { path: slotsPath(group) });
+  await app.see("Sample Elder");
+  await app.goOffline();
+  for (const [name, code] of [
+    [/^Sample Helper/, rightCode],
+    [/^Sample Dawit/, confirmationCode === "000000" ? "000001" : "000000"],
+  ]) {
+    await app.tap(name);
+    await app.fill("Handover code", code);
+    await app.tap("Hand over");
+  }
+  await tapAll(app, /^Sample Elder/, "Hand over", /^Sample Widow/, "Hand over");
+  await app.see("Waiting to be sent: 4");
+  await record(helpers, "Sample Helper");
+  await record(elders, "sample elder");
+  await record(widows, "Sample Nephew");
+
+  await app.goOnline();
+  await app.tap(/^Not accepted/);
+  await app.testId(`step-handover:${widows.id}`).getByText("already been handed over").waitFor();
+  await app.see("That is not this member's code.");
+  for (const { id } of [helpers, elders])
+    await app.testId(`step-handover:${id}`).waitFor({ state: "detached" });
+
+  await record(dawits, "Sample Dawit");
+  await app.gone("That is not this member's code.");
+  await app.see("already been handed over");
+});
+
 e2e(
   "a co-organizer books, moves a slot, undoes missed and records a pickup",
   async ({ server, open }) => {

@@ -2,7 +2,7 @@ import { primeResource } from "../api/resources";
 import { cache, outbox } from "../store/userData";
 import { isWaiting, kindOf, listSteps, useOutboxState } from "./queue";
 
-const savedReply = (address) => cache.get(address)?.data;
+export const savedReply = (address) => cache.get(address)?.data;
 
 /** The replies that `steps` change, by address, and the saved replies that those rest on. */
 function applySteps(steps) {

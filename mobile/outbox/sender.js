@@ -3,9 +3,9 @@ import { create } from "zustand";
 import { ApiError } from "../api/ApiError";
 import { sendAs, wasSaved } from "../api/requestIds";
 import { useConnection } from "../store/connection";
-import { outbox } from "../store/userData";
+import { cache, outbox } from "../store/userData";
 import { refreshVisible } from "../store/visible";
-import { keepEffect } from "./overlay";
+import { keepEffect, savedReply } from "./overlay";
 import {
   changeStep,
   isWaiting,
@@ -75,6 +75,12 @@ async function attempt(step) {
   }
 }
 
+/** Ends each refused step whose result the saved replies show, such as by someone else's doing. */
+function endNeedless() {
+  const isNeedless = (step) => step.refusal && kindOf(step)?.isDone?.(step.data, savedReply);
+  for (const { id } of listSteps().filter(isNeedless)) dropStep(id);
+}
+
 function retryLater() {
   clearTimeout(retryTimer);
   const delay = RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1);
@@ -101,6 +107,7 @@ export async function sendLane(lane, onOutcome) {
     answered = true;
   }
   busyLanes.delete(lane);
+  endNeedless();
   if (answered) refreshVisible();
 }
 
@@ -128,11 +135,14 @@ export function startOutbox(kindFiles = []) {
   started = true;
   setKindFiles(kindFiles);
   sendWaiting();
-  const unsubscribe = useConnection.subscribe((now, before) => !before.online && sendWaiting());
+  const stops = [
+    useConnection.subscribe((now, before) => !before.online && sendWaiting()),
+    cache.subscribe(endNeedless),
+  ];
   return () => {
     started = false;
     failures = 0;
     clearTimeout(retryTimer);
-    unsubscribe();
+    stops.forEach((stop) => stop());
   };
 }

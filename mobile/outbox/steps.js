@@ -61,6 +61,7 @@ async function takeStep(kind, definition, data) {
  * - `label(data, t)`: its name in the list. `open(data)`: the `[screen, params]` that mend a refusal.
  * - `apply(data, {read, change})` calls `change(address, (reply) => newReply)` for each saved reply
  *   that it alters. It must be harmless on a reply that already shows the step.
+ * - `isDone(data, read)`: whether the saved replies show its result, which ends it if it was refused.
  *
  * Taking a step resolves to the server's answer or throws its refusal, if that can be had at once.
  * Otherwise, and always for a `background` kind, it resolves to `{waiting: true}`.

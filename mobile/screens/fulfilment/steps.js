@@ -1,3 +1,5 @@
+import { compareNames, readName } from "@kircha/rules";
+
 import { handOver, fulfilmentUrl, markMissed, rosterUrl, undoMissed } from "../../api/fulfilment";
 import { groupUrl, myGroupsUrl } from "../../api/groups";
 import { defineStep } from "../../outbox/steps";
@@ -18,15 +20,19 @@ export const stepData = (group, member, input) => ({
 
 const isSettled = ({ fulfilment }) => Boolean(fulfilment) && fulfilment.status !== "scheduled";
 
+/** The step's line of the roster, unless the share has changed hands since. */
+const lineOf = (roster, { membershipId, timesPassed }) =>
+  roster?.members.find((line) => line.id === membershipId && line.timesPassed === timesPassed);
+
 /** Draws `changeLine(line, data)` on every saved reply that shows the share or the group's stage. */
 const drawing =
   (changeLine) =>
   (data, { read, change }) => {
-    const { groupId, membershipId, timesPassed, at } = data;
+    const { groupId, membershipId, at } = data;
     const roster = read(rosterUrl(groupId));
-    const before = roster?.members.find(({ id }) => id === membershipId);
+    const before = lineOf(roster, data);
     // The server will refuse a step that the roster has outrun.
-    if (!before || before.timesPassed !== timesPassed) return;
+    if (!before) return;
     if (roster.group.status === "cancelled" || before.fulfilment?.status === "handed_over") return;
 
     const line = changeLine(before, data);
@@ -74,7 +80,17 @@ const expectedAgain = ({ fulfilment, ...line }) => ({
   fulfilment: fulfilment?.slotId ? { ...fulfilment, status: "scheduled", settledAt: null } : null,
 });
 
-const define = (kind, send, changeLine) =>
+const areTwoPeople = (a, b) => Boolean(a && b) && !compareNames(readName(a), readName(b));
+
+/** With another collector on record the meat may have gone twice, which somebody must look into. */
+const isHandedOver = (fulfilment, { collectedBy, asPickup } = {}) =>
+  fulfilment?.status === "handed_over" &&
+  !areTwoPeople(collectedBy, fulfilment.collectedBy) &&
+  (!asPickup || fulfilment.kind === "pickup");
+
+const isMissed = (fulfilment) => fulfilment?.status === "missed";
+
+const define = (kind, send, changeLine, shows) =>
   defineStep(kind, {
     send: ({ membershipId, timesPassed, input }, { takenAt }) =>
       send(membershipId, { ...input, timesPassed, happenedAt: takenAt }),
@@ -83,8 +99,17 @@ const define = (kind, send, changeLine) =>
     label: ({ name }, t) => t(`fulfilment.step.${kind}`, { name }),
     open: ({ groupId, membershipId }) => ["Slots", { groupId, membershipId }],
     apply: drawing(changeLine),
+    isDone(data, read) {
+      const line = lineOf(read(rosterUrl(data.groupId)), data);
+      return Boolean(line) && shows(line.fulfilment, data.input);
+    },
   });
 
-export const handoverStep = define("handover", handOver, settledAs("handed_over"));
-export const missedStep = define("missed", markMissed, settledAs("missed"));
-export const undoMissedStep = define("undoMissed", undoMissed, expectedAgain);
+export const handoverStep = define("handover", handOver, settledAs("handed_over"), isHandedOver);
+export const missedStep = define("missed", markMissed, settledAs("missed"), isMissed);
+export const undoMissedStep = define(
+  "undoMissed",
+  undoMissed,
+  expectedAgain,
+  (now) => !isMissed(now),
+);
