@@ -82,6 +82,13 @@ e2e(
     await leaver.see("This is not open to you");
     await leaver.tap("Home");
     await leaver.see("No groups yet");
+    await leaver.tap("Profile");
+    await leaver.tap(/^Past groups/);
+    await leaver.see("You passed your share on");
+    await leaver.shot("members-passed-on");
+    await leaver.tap(/You passed your share on/);
+    await leaver.see("What you paid stays on the share");
+    await leaver.shot("members-earlier");
     await leaver.goto(`/app/membership/${dropouts.id}/payments`);
     await leaver.see("This share is not yours now");
     assert.equal(await leaver.text("who held the share then").count(), 0);

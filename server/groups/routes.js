@@ -1,11 +1,16 @@
 import { groupsQuery } from "#rules";
+import { sharesPassedOn } from "./passed.js";
 import { groupDetail, listGroups } from "./read.js";
 
 export const groupRoutes = {
   "GET /groups": {
     summary: "Open groups by closing date; the caller's with `mine`; for an operator, `all`",
     query: groupsQuery,
-    run: (ctx, { query }) => listGroups(ctx, query),
+    async run(ctx, { query }) {
+      const page = await listGroups(ctx, query);
+      if (query.past === "true" && !query.cursor) page.passedOn = await sharesPassedOn(ctx);
+      return page;
+    },
   },
   "GET /groups/:id": {
     summary: "A group, its members and the caller's membership",

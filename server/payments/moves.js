@@ -7,7 +7,7 @@ import { lockMembership } from "../groups/lock.js";
 import { permit } from "../groups/permit.js";
 import { membersOf } from "../groups/store.js";
 import { memberBalance } from "../groups/views.js";
-import { announce } from "../history/announce.js";
+import { announce, tell } from "../history/announce.js";
 import { conflict, refuseField } from "../http/refusal.js";
 import { saveTotals } from "./bills.js";
 
@@ -33,6 +33,20 @@ function announceMove(tx, { group, membership, to }, type, move, reason) {
   about.audiences.receiver = () => [to.userId];
   const told = { secret: { reason }, notice: { name, membershipId: to.id } };
   return announce(tx, about, type, { moveId, amountCents, toName }, told);
+}
+
+/** Whoever gave or got the money and has since passed their share on may have to settle anew. */
+async function tellEarlierHolders(tx, { group, membership, to }, move, reason) {
+  const facts = { ...move, name: move.fromName, reason };
+  for (const [share, userId] of [
+    [membership, move.fromUserId],
+    [to, move.toUserId],
+  ]) {
+    if (userId === share.userId) continue;
+    const about = aboutShare({ group, membership: share });
+    about.audiences.holder = () => [userId];
+    await tell(tx, about, "holder", "move_voided", facts);
+  }
 }
 
 /** The share that loses comes first, so that the group is never funded by money counted twice. */
@@ -69,6 +83,8 @@ export const moveMoney = (ctx, id, body) =>
       groupId: group.id,
       fromMembershipId: id,
       toMembershipId,
+      fromUserId: membership.userId,
+      toUserId: to.userId,
       fromName: membership.displayName,
       toName: to.displayName,
       amountCents,
@@ -88,6 +104,7 @@ export const voidMove = (ctx, id, { reason }) =>
     if (move.voidedAt) return move;
     const to = await findMember(tx, held.group, move.toMembershipId);
     await announceMove(tx, { ...held, to }, "move_voided", move, reason);
+    await tellEarlierHolders(tx, { ...held, to }, move, reason);
     await shift(tx, held.group, to, held.membership, move.amountCents);
     return updateRow(tx.db, "moves", move, { voidedAt: tx.now, voidReason: reason });
   });

@@ -96,6 +96,30 @@ test("voiding a move gives the money back, and tells both", async () => {
   assert.equal((await noticeTypes(mother))[0], "received_money_voided");
 });
 
+test("those who have since passed their shares on hear of a voided move, and can read it", async () => {
+  const { organizer, son, mother, his, hers, move } = await sonPaysTwice();
+  const { id } = (await move(son, hers)).body;
+  const heirs = [await server.signIn(), await server.signIn()];
+  await server.passOn(son, his, heirs[0]);
+  await server.passOn(mother, hers, heirs[1]);
+  await organizer.post(`/moves/${id}/void`, REASON);
+
+  const latest = async (person) => (await person.get("/notices")).items[0];
+  const earlier = (person, share) => person.get(`/memberships/${share.id}/earlier-payments`);
+  for (const [person, share] of [
+    [son, his],
+    [mother, hers],
+  ]) {
+    const { type, data } = await latest(person);
+    assert.equal(type, "move_voided");
+    has(data, { membershipId: share.id, name: "Sample Son", toName: "Sample Mother", ...REASON });
+    has((await earlier(person, share)).moves[0], { id, voidReason: REASON.reason });
+  }
+  has(await latest(heirs[0]), { type: "move_voided" });
+  has(await latest(heirs[1]), { type: "received_money_voided" });
+  assert.deepEqual((await earlier(heirs[0], his)).moves, []);
+});
+
 test("reversing the first payment leaves its payer owing for both", async () => {
   const { organizer, son, his, hers, payment, move, bill } = await sonPaysTwice();
   await move(son, hers);

@@ -62,7 +62,7 @@ export async function recordsOf(ctx, bill) {
   };
 }
 
-/** What the caller paid and got back on a share, for one who has since passed it on. */
+/** What the caller paid, got back and moved on a share, for one who has since passed it on. */
 export async function earlierRecords(ctx, id) {
   const held = await readMembership(ctx, id);
   const given = (table) =>
@@ -74,9 +74,12 @@ export async function earlierRecords(ctx, id) {
         .where("userId", "=", ctx.userId)
         .where("formerHolder", "is not", null),
     );
+  const wasTheirs = (move) =>
+    ctx.userId === (move.fromMembershipId === id ? move.fromUserId : move.toUserId);
   return {
     contributions: (await given("contributions")).map((payment) => contributionView(payment)),
     refunds: (await given("refunds")).map(refundView),
+    moves: (await movesOf(ctx.db, held.group.id, id)).filter(wasTheirs).map(moveView),
   };
 }
 

@@ -230,6 +230,9 @@ test("a share's earlier payments stay their payer's, on every route and in later
     assert.doesNotMatch(JSON.stringify(await heir.get(url)), /private/i, url);
   has(await heir.get(bill), { paidCents: 1_000_599, toFixCount: 0 });
   has((await heir.get(statement)).items[0], { type: "payment_rejected", subjectName: giver });
+  const passedOn = async (person) => (await person.get("/groups?mine=true&past=true")).passedOn;
+  assert.deepEqual(await passedOn(former), [{ membershipId: share.id, title: group.title }]);
+  assert.deepEqual(await passedOn(heir), []);
   const kept = await former.get(`${bill}/earlier-payments`);
   assert.equal(JSON.stringify(kept).match(/PRIVATEREF/g).length, 5);
   assert.match(

@@ -6,6 +6,7 @@ export default {
   edit: "መገለጫ አስተካክል",
   saved: "መገለጫዎ ተቀምጧል",
   pastGroups: "ያለፉ ቡድኖች",
+  passedOn: "ድርሻዎን አስተላልፈዋል። ክፍያዎችዎን ይመልከቱ",
   noPastGroups: "እስካሁን ያለፈ ቡድን የለም",
   noPastGroupsHint: "ቡድኖች ሲጠናቀቁ ወይም ሲሰረዙ እዚህ ይታያሉ።",
   operator: "የኦፕሬተር ገጽ",

@@ -6,6 +6,7 @@ export default {
   edit: "Edit profile",
   saved: "Profile saved",
   pastGroups: "Past groups",
+  passedOn: "You passed your share on. See your payments",
   noPastGroups: "No past groups yet",
   noPastGroupsHint: "Groups appear here once they are completed or cancelled.",
   operator: "Operator panel",

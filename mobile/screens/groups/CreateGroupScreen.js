@@ -6,9 +6,11 @@ import { createGroup } from "../../api/groups";
 import Banner from "../../components/feedback/Banner";
 import FormScreen from "../../components/pages/FormScreen";
 import Permitted from "../../components/pages/Permitted";
+import { presetDraft } from "../../hooks/useDraft";
 import { useForm } from "../../hooks/useForm";
 import { useNow } from "../../hooks/useNow";
 import { useUser } from "../../hooks/useUser";
+import { addMembersDraftKey } from "../members/draftKey";
 import TermsFields from "./terms/TermsFields";
 import {
   TERMS_READERS,
@@ -32,8 +34,9 @@ function CreateForm({ earlier }) {
   // The organizer must say anew that they have heard the agreement, so they are added next.
   function open(groupId) {
     navigation.replace("GroupDetail", { groupId });
-    if (named.length > 0)
-      navigation.navigate("AddMembers", { groupId, names: named.map(listLine).join("\n") });
+    if (named.length === 0) return;
+    presetDraft(addMembersDraftKey(groupId), { items: named.map(listLine).join("\n") });
+    navigation.navigate("AddMembers", { groupId });
   }
 
   const form = useForm({

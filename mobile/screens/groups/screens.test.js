@@ -2,8 +2,10 @@ import { addisDay, endOfAddisDay, readMemberList } from "@kircha/rules";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 
+import { drafts } from "../../store/userData";
 import { NO_REPLY, currentRoute, goOffline, refusal, renderScreen, settle } from "../../testing";
 import { sampleReplies } from "../../testing/samples";
+import { addMembersDraftKey } from "../members/draftKey";
 import AgreementScreen from "../members/join/AgreementScreen";
 import CreateGroupScreen from "./CreateGroupScreen";
 import EditGroupScreen from "./EditGroupScreen";
@@ -197,9 +199,8 @@ test("repeating keeps the terms, and hands the named members on to be added", as
     slaughterAt: null,
   });
   await waitFor(() => expect(currentRoute().name).toBe("AddMembers"));
-  expect(readMemberList(currentRoute().params.names).members).toEqual([
-    { name: "Sample Elder", shares: 2 },
-  ]);
+  const { presets } = drafts.get(addMembersDraftKey(currentRoute().params.groupId));
+  expect(readMemberList(presets.items).members).toEqual([{ name: "Sample Elder", shares: 2 }]);
 });
 
 test("the purchase shows its shortfall, and names a cost that cannot be read", async () => {

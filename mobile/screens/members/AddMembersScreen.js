@@ -19,6 +19,7 @@ import { usePermissions } from "../../hooks/usePermissions";
 import { errorText } from "../../utils/errorText";
 import { useFormat } from "../../utils/format";
 import CollectionChoice from "./CollectionChoice";
+import { addMembersDraftKey } from "./draftKey";
 import AcceptanceBox, { isAccepted } from "./join/AcceptanceBox";
 
 const sharesIn = (members) => sum(members, (member) => member.shares);
@@ -36,7 +37,7 @@ function listProblem({ members, problem }, group, t) {
   return null;
 }
 
-function AddMembersForm({ resource, names = "" }) {
+function AddMembersForm({ resource }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -44,8 +45,8 @@ function AddMembersForm({ resource, names = "" }) {
   const refusal = usePermissions(group).whyNot("addMember");
   const hasFee = group.deliveryFeeCents > 0;
   const form = useForm({
-    draft: `addMembers:${group.id}`,
-    initial: { items: names, collection: "pickup", agreementVersionHash: "" },
+    draft: addMembersDraftKey(group.id),
+    initial: { items: "", collection: "pickup", agreementVersionHash: "" },
     toInput: ({ items, collection, agreementVersionHash }) => ({
       items: readMemberList(items).members ?? [],
       agreementVersionHash,
@@ -112,7 +113,7 @@ function AddMembersForm({ resource, names = "" }) {
 export default function AddMembersScreen({ route: { params } }) {
   return (
     <Permitted action="addMember" groupId={params.groupId}>
-      {(resource) => <AddMembersForm resource={resource} names={params.names} />}
+      {(resource) => <AddMembersForm resource={resource} />}
     </Permitted>
   );
 }

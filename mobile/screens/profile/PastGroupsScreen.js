@@ -6,6 +6,7 @@ import Card from "../../components/layout/Card";
 import EmptyState from "../../components/feedback/EmptyState";
 import Icon from "../../components/art/Icon";
 import ListScreen from "../../components/pages/ListScreen";
+import ListRow from "../../components/layout/ListRow";
 import Row from "../../components/layout/Row";
 import Stack from "../../components/layout/Stack";
 import Text from "../../components/display/Text";
@@ -16,6 +17,8 @@ import GroupStatusPill from "../../components/display/GroupStatusPill";
 export default function PastGroupsScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const list = usePagedList(pastGroupsUrl());
+  const passedOn = list.data?.passedOn ?? [];
 
   function renderGroup(group) {
     return (
@@ -35,16 +38,30 @@ export default function PastGroupsScreen({ navigation }) {
     );
   }
 
+  const renderPassedOn = ({ membershipId, title }) => (
+    <Card key={membershipId}>
+      <ListRow
+        icon="receipt-outline"
+        title={title}
+        subtitle={t("profile.passedOn")}
+        onPress={() => navigation.navigate("EarlierPayments", { membershipId })}
+      />
+    </Card>
+  );
+
   return (
     <ListScreen
-      list={usePagedList(pastGroupsUrl())}
+      list={list}
       renderItem={renderGroup}
+      above={passedOn.length > 0 && <Stack>{passedOn.map(renderPassedOn)}</Stack>}
       empty={
-        <EmptyState
-          animal="sheep"
-          title={t("profile.noPastGroups")}
-          message={t("profile.noPastGroupsHint")}
-        />
+        passedOn.length === 0 && (
+          <EmptyState
+            animal="sheep"
+            title={t("profile.noPastGroups")}
+            message={t("profile.noPastGroupsHint")}
+          />
+        )
       }
     />
   );

@@ -8,6 +8,7 @@ import { cutSheets } from "./007-cut-sheets/index.js";
 import { bookings } from "./008-bookings.js";
 import { notices } from "./009-notices.js";
 import { requests } from "./010-requests.js";
+import { earlierHolders } from "./011-earlier-holders.js";
 
 /** In order. Each is `(db, columnTypes)` and runs in a transaction. A released one never changes. */
 export const MIGRATIONS = {
@@ -21,4 +22,5 @@ export const MIGRATIONS = {
   "008-bookings": bookings,
   "009-notices": notices,
   "010-requests": requests,
+  "011-earlier-holders": earlierHolders,
 };
