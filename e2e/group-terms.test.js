@@ -34,6 +34,9 @@ e2e("a private group with a day is repeated, named members and all", async ({ se
   await app.fill(/^Phone to call/, "0911 000 222");
   await app.shot("create-day");
   await app.tap("Save");
+  await app.role("checkbox", /heard/).waitFor();
+  await app.back();
+  await app.tap(/^Add members by name/);
   await app.role("checkbox", /heard/).click();
   await app.tap(/^Add/);
   await app.tap("Confirm");
