@@ -3,7 +3,7 @@ import { addDays, addisDay } from "#rules";
 import { abyssinia, cbe, telebirr } from "../rules/messages/samples/inbox.js";
 import { e2e } from "./support/index.js";
 import { layoutFaults } from "./support/layout.js";
-import { paymentsPath } from "./support/treasury.js";
+import { paymentsPath } from "./support/payments.js";
 
 // Sample people: the name in the group, and as a bank prints it.
 const PEOPLE = [

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { e2e } from "./support/index.js";
-import { paymentsPath } from "./support/treasury.js";
+import { paymentsPath } from "./support/payments.js";
 
 const billOf = (client, { id }) => client.get(`/memberships/${id}`);
 const minePath = ({ id }) => `/app/membership/${id}/payments`;

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { e2e } from "./support/index.js";
-import { openGroup, paymentsPath } from "./support/treasury.js";
+import { openGroup, paymentsPath } from "./support/payments.js";
 
 const balance = (client, { id }) => client.get(`/memberships/${id}`);
 
@@ -87,7 +87,7 @@ e2e(
     await app.see("Sample Bekele has changed this payment");
     await app.see("It is now 5,000.00 ETB");
     await app.disabled("Confirm payment");
-    await app.shot("treasury-changed");
+    await app.shot("payments-changed");
     assert.equal((await balance(members[1], memberships[1])).paidCents, 0);
 
     await app.tap("Review the change");
@@ -166,7 +166,7 @@ e2e("a reversal says what it undoes, and reopens a funded group", async ({ serve
   await app.see("Sample Member 2 will owe 10,000.00 ETB.");
   await app.see("The group goes back from Funded to Open.");
   await app.tap("Confirmed by mistake");
-  await app.shot("treasury-reverse");
+  await app.shot("payments-reverse");
   await app.tap("Reverse payment");
   await app.control(/Sample Member 2.*Reversed/).waitFor();
   const after = await balance(members[1], memberships[1]);
