@@ -99,6 +99,8 @@ e2e("an order goes from a new catalogue item to delivered", async ({ server, ope
   await staff.tap(/^Sample highland sheep/);
   await staff.see("Sample street 12, Bole");
   await staff.shot("managed");
+  const topOf = async (name) => (await staff.control(name).boundingBox()).y;
+  assert.ok((await topOf("Confirm")) < (await topOf("Record a payment")));
   await staff.checkAccess();
   await staff.tap("Confirm");
   await staff.tap("Confirm payment");

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import ScreenFrame from "../../components/pages/ScreenFrame";
 import UnderlineTabs from "../../components/tabs/UnderlineTabs";
+import { space } from "../../theme";
 import CatalogTab from "./CatalogTab";
 import GroupsTab from "./GroupsTab";
 import OperatorOnly from "./OperatorOnly";
@@ -26,6 +28,7 @@ export default function OperatorScreen({ route, navigation }) {
     <UnderlineTabs
       options={NAMES.map((name) => ({ value: name, label: t(`operator.tab.${name}`) }))}
       value={tab}
+      style={styles.tabs}
       onChange={(name) => navigation.setParams({ tab: name })}
     />
   );
@@ -37,3 +40,8 @@ export default function OperatorScreen({ route, navigation }) {
     </OperatorOnly>
   );
 }
+
+const styles = StyleSheet.create({
+  // Five tabs need the whole width of a small phone.
+  tabs: { marginHorizontal: -space.page },
+});

@@ -17,6 +17,7 @@ export default function CancelOrder({ order, by }) {
   const format = useFormat();
   const online = useOnline();
   const [open, setOpen] = useState(false);
+  const reasons = REASONS[by].filter((id) => id !== "unpaid" || order.remainingCents > 0);
   const row = (name, cents) =>
     cents > 0 && { label: t(`shop.cancel.${name}`), value: format.birr(cents) };
 
@@ -46,10 +47,7 @@ export default function CancelOrder({ order, by }) {
           }}
         >
           {(form) => (
-            <ReasonField
-              form={form}
-              reasons={REASONS[by].map((id) => t(`shop.cancel.reason.${id}`))}
-            />
+            <ReasonField form={form} reasons={reasons.map((id) => t(`shop.cancel.reason.${id}`))} />
           )}
         </ActionSheet>
       )}

@@ -15,11 +15,6 @@ export default function OrderCard({ order, showBuyer, onPress }) {
   const format = useFormat();
   const money = openMoney(order);
   const lines = order.items.map((line) => `${line.name} · ${quantityText(line, t, format)}`);
-  const facts = [
-    showBuyer && order.displayName,
-    `#${orderNumber(order)}`,
-    format.shortDate(order.createdAt),
-  ];
   return (
     <Card onPress={onPress}>
       <Row gap="md">
@@ -28,8 +23,9 @@ export default function OrderCard({ order, showBuyer, onPress }) {
           <Text variant="strong" numberOfLines={3}>
             {lines.join("\n")}
           </Text>
+          {showBuyer && <Text variant="small">{order.displayName}</Text>}
           <Text variant="caption" color="textSecondary">
-            {facts.filter(Boolean).join(" · ")}
+            {`#${orderNumber(order)} · ${format.shortDate(order.createdAt)}`}
           </Text>
         </Stack>
       </Row>

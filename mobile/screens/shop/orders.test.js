@@ -62,6 +62,16 @@ test("an operator advances another's order", async () => {
 });
 
 test.each([
+  ["unpaid", placed, true],
+  ["paid", paid, false],
+])("the operator is offered Not paid only as a true reason: %s", async (_, order, offered) => {
+  await openOrder(order, { role: "operator" });
+  await press("Cancel order");
+  expect(screen.getByText("Out of stock")).toBeTruthy();
+  expect(Boolean(screen.queryByText("Not paid"))).toBe(offered);
+});
+
+test.each([
   ["placed", [], "current todo todo todo todo"],
   ["placed", ["placed", "paid"], "current todo todo todo todo"],
   ["delivered", ["delivered", "ready", "preparing", "paid"], "done done done done done"],

@@ -11,7 +11,7 @@ import RecordButton from "../collect/RecordButton";
 import { billRows } from "./rows";
 
 /** One order's balance, payments and refunds, with every action of its confirmer. */
-export default function BillPayments({ bill, balance = true }) {
+export default function BillPayments({ bill }) {
   const { t } = useTranslation();
   const user = useUser();
   const [sheet, setSheet] = useState(null);
@@ -22,15 +22,19 @@ export default function BillPayments({ bill, balance = true }) {
 
   // A confirmer's own money is reported and then confirmed, so that it is labelled as that.
   const record = bill.remainingCents > 0 && bill.userId !== user.id && (
-    <RecordButton bill={bill} variant={balance ? "light" : "secondary"} onOpen={setSheet} />
+    <RecordButton bill={bill} variant="light" onOpen={setSheet} />
   );
 
+  const rows = billRows(t, ledger, bill);
+  const isWaiting = (row) => row.key === "pending" || row.kind === "pending";
+  const draw = (row) => <LedgerRow key={row.key} ledger={ledger} row={row} onOpen={setSheet} />;
+
+  // What waits comes before the button that would record the same money again.
   return (
     <Stack>
-      {balance ? <BillCard bill={bill}>{record}</BillCard> : record}
-      {billRows(t, ledger, bill).map((row) => (
-        <LedgerRow key={row.key} ledger={ledger} row={row} onOpen={setSheet} />
-      ))}
+      {rows.filter(isWaiting).map(draw)}
+      <BillCard bill={bill}>{record}</BillCard>
+      {rows.filter((row) => !isWaiting(row)).map(draw)}
       <OpenSheet ledger={ledger} sheet={sheet} onChange={setSheet} />
     </Stack>
   );
