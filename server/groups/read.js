@@ -20,25 +20,35 @@ import {
 } from "./views.js";
 
 const LISTED = ["organizerName", "collectedCents", "completedAt", "cancelledAt"];
-const DETAIL = [
-  ...LISTED,
-  "contactPhone",
-  "receivingAccountName",
-  "agreementText",
-  "agreementVersion",
-  "agreementVersionHash",
-  "acceptedMethods",
-  "cancelReason",
-  "cancelledBy",
-  "createdAt",
-  "extendedAt",
-  "firstJoinAt",
-  "fundedAt",
-  "purchasedAt",
-  "butcheredAt",
-  "readyAt",
-  "firstHandoverAt",
-];
+
+const detailView = (group) => ({
+  organizerName: group.organizerName,
+  collectedCents: group.collectedCents,
+  contactPhone: group.contactPhone,
+  receivingAccountName: group.receivingAccountName,
+  agreementText: group.agreementText,
+  agreementVersion: group.agreementVersion,
+  agreementVersionHash: group.agreementVersionHash,
+  acceptedMethods: group.acceptedMethods,
+  cancelReason: group.cancelReason,
+  cancelledBy: group.cancelledBy,
+  createdAt: iso(group.createdAt),
+  extendedAt: iso(group.extendedAt),
+  firstJoinAt: iso(group.firstJoinAt),
+  fundedAt: iso(group.fundedAt),
+  purchasedAt: iso(group.purchasedAt),
+  butcheredAt: iso(group.butcheredAt),
+  readyAt: iso(group.readyAt),
+  firstHandoverAt: iso(group.firstHandoverAt),
+  completedAt: iso(group.completedAt),
+  cancelledAt: iso(group.cancelledAt),
+});
+
+const insideView = (group) => ({
+  settlement: settlementView(group),
+  ...expose(group, PAYEE_FIELDS),
+  ...figuresView(group),
+});
 
 /** The caller's memberships, with what their next step depends on. */
 const selectOwn = (db, { userId, now }) =>
@@ -155,18 +165,18 @@ export async function groupDetail(ctx, id) {
     );
 
   const viewer = { insider: may(ctx, "seeInside", held), runner: may(ctx, "runGroup", held) };
-  // Spreading objects this wide was a tenth of the route's time.
-  const detail = Object.assign(groupSummary(group), expose(group, DETAIL), own, {
-    members: members.filter(isActive).map((member) => memberLine(group, member, viewer)),
-  });
-  if (may(ctx, "readmit", held))
-    detail.released = members
-      .filter((member) => member.barredAt)
-      .map((member) => ({ ...memberSummary(group, member), barredAt: iso(member.barredAt) }));
-  if (!viewer.insider) return detail;
-  return Object.assign(detail, expose(group, PAYEE_FIELDS), figuresView(group), {
-    settlement: settlementView(group),
-  });
+  const line = (member) => memberLine(group, member, viewer);
+  const barred = (member) => ({ ...memberSummary(group, member), barredAt: iso(member.barredAt) });
+  return {
+    members: members.filter(isActive).map(line),
+    released: may(ctx, "readmit", held)
+      ? members.filter((member) => member.barredAt).map(barred)
+      : undefined,
+    ...groupSummary(group),
+    ...detailView(group),
+    ...own,
+    ...(viewer.insider && insideView(group)),
+  };
 }
 
 // Running groups come before finished ones, and newer before older.

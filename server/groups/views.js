@@ -8,33 +8,34 @@ import {
   sum,
   toKg,
 } from "#rules";
-import { expose } from "../db/rows.js";
+import { expose, iso } from "../db/rows.js";
 import { may } from "./permit.js";
 
-const SUMMARY = [
-  "id",
-  "organizerId",
-  "coOrganizerIds",
-  "title",
-  "animal",
-  "status",
-  "targetPriceCents",
-  "shareCount",
-  "sharePriceCents",
-  "sharesTaken",
-  "sharesPaid",
-  "deliveryFeeCents",
-  "city",
-  "pickupPoint",
-  "closesAt",
-  "expiresAt",
-  "slaughterAt",
-  "lotsDrawnAt",
-];
+// The views that every reading of a group makes are written out. Built key by key, as `expose`
+// does, an object this wide takes several times as long to make and to turn into JSON.
 
 /** What any signed-in user may see of an open group, in a list or beside another resource. */
-export const groupSummary = (group) =>
-  Object.assign(expose(group, SUMMARY), { listed: Boolean(group.listed) });
+export const groupSummary = (group) => ({
+  id: group.id,
+  organizerId: group.organizerId,
+  coOrganizerIds: group.coOrganizerIds,
+  title: group.title,
+  animal: group.animal,
+  status: group.status,
+  targetPriceCents: group.targetPriceCents,
+  shareCount: group.shareCount,
+  sharePriceCents: group.sharePriceCents,
+  sharesTaken: group.sharesTaken,
+  sharesPaid: group.sharesPaid,
+  deliveryFeeCents: group.deliveryFeeCents,
+  city: group.city,
+  pickupPoint: group.pickupPoint,
+  closesAt: iso(group.closesAt),
+  expiresAt: iso(group.expiresAt),
+  slaughterAt: iso(group.slaughterAt),
+  lotsDrawnAt: iso(group.lotsDrawnAt),
+  listed: Boolean(group.listed),
+});
 
 /** All that is left to someone outside a group that is no longer open: which one it is. */
 const groupLabel = (group) => ({
@@ -84,38 +85,31 @@ export const memberSummary = (group, membership) => ({
   isNamed: isNamed(membership),
 });
 
-const MEMBERSHIP = [
-  "groupId",
-  "userId",
-  "collection",
-  "requiredFeeCents",
-  "agreementAcceptedAt",
-  "agreementVersionHash",
-  "pendingCount",
-  "rejectedCount",
-  "toFixCount",
-  "movedCents",
-  "leftAt",
-  "releaseReason",
-  "barredAt",
-];
-
 export const mustAcceptAgreement = (group, membership) =>
   isActive(membership) &&
   group.status !== "cancelled" &&
   membership.agreementVersionHash !== group.agreementVersionHash;
 
 /** A membership as its holder and those who run the group see it. */
-export const membershipView = (group, membership) =>
-  Object.assign(
-    memberSummary(group, membership),
-    expose(membership, MEMBERSHIP),
-    memberBalance(group, membership),
-    {
-      charges: membershipCharges(group, membership),
-      mustAcceptAgreement: mustAcceptAgreement(group, membership),
-    },
-  );
+export const membershipView = (group, membership) => ({
+  groupId: membership.groupId,
+  userId: membership.userId,
+  collection: membership.collection,
+  requiredFeeCents: membership.requiredFeeCents,
+  agreementAcceptedAt: iso(membership.agreementAcceptedAt),
+  agreementVersionHash: membership.agreementVersionHash,
+  pendingCount: membership.pendingCount,
+  rejectedCount: membership.rejectedCount,
+  toFixCount: membership.toFixCount,
+  movedCents: membership.movedCents,
+  leftAt: iso(membership.leftAt),
+  releaseReason: membership.releaseReason,
+  barredAt: iso(membership.barredAt),
+  charges: membershipCharges(group, membership),
+  mustAcceptAgreement: mustAcceptAgreement(group, membership),
+  ...memberSummary(group, membership),
+  ...memberBalance(group, membership),
+});
 
 /** What waits for those who run the group. */
 export const organizerTasks = (group, members) => ({
