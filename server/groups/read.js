@@ -1,25 +1,20 @@
-import { sql } from "kysely";
-import { cityKey, isActive, isNamed } from "#rules";
-import { isOperator, requireOperator } from "../auth/operators.js";
+import { isActive, isNamed } from "#rules";
+import { isOperator } from "../auth/operators.js";
 import { prepare } from "../db/prepare.js";
-import { expose, iso, readPage } from "../db/rows.js";
+import { expose, iso } from "../db/rows.js";
 import { forbidden, notFound } from "../http/refusal.js";
 import { PAYEE_FIELDS } from "./payee.js";
 import { currentGroup } from "./lock.js";
-import { may, ownAmong } from "./permit.js";
-import { selectMemberLines, selectMembers } from "./store.js";
+import { may } from "./permit.js";
+import { leftBehind, ownPart, selectGroups, selectOwn } from "./seen.js";
+import { selectMemberLines } from "./store.js";
 import {
   figuresView,
-  groupAsSeen,
   groupSummary,
   memberBalance,
   memberSummary,
-  membershipView,
-  organizerTasks,
   settlementView,
 } from "./views.js";
-
-const LISTED = ["organizerName", "collectedCents", "completedAt", "cancelledAt"];
 
 const detailView = (group) => ({
   organizerName: group.organizerName,
@@ -50,59 +45,6 @@ const insideView = (group) => ({
   ...figuresView(group),
 });
 
-/** The caller's memberships, with what their next step depends on. */
-const selectOwn = (db, { userId, now }) =>
-  selectMembers(db)
-    .leftJoin("portionRequests", "portionRequests.membershipId", "memberships.id")
-    .leftJoin("fulfilments", "fulfilments.membershipId", "memberships.id")
-    .leftJoin("slots", "slots.id", "fulfilments.slotId")
-    .select([
-      "portionRequests.cuts as requestedCuts",
-      "fulfilments.status as fulfilmentStatus",
-      "fulfilments.address",
-      "slots.kind as slotKind",
-      "slots.start as slotStart",
-      "slots.end as slotEnd",
-      sql`(select 1 from slots
-        where slots."groupId" = memberships."groupId" and slots."end" > ${now} limit 1)`.as(
-        "slotsOffered",
-      ),
-    ])
-    .where("memberships.userId", "=", userId);
-
-const ownView = (group, own) =>
-  Object.assign(membershipView(group, own), {
-    requestedCuts: JSON.parse(own.requestedCuts),
-    slotsOffered: isActive(own) && Boolean(own.slotsOffered),
-    fulfilmentStatus: own.fulfilmentStatus,
-    booking: own.slotKind && {
-      kind: own.slotKind,
-      start: iso(own.slotStart),
-      end: iso(own.slotEnd),
-      needsAddress: own.slotKind === "delivery" && own.address === null,
-    },
-  });
-
-/** The caller's own part in a group: their membership and, if they run it, what waits. */
-function ownPart(ctx, group, { held, members }) {
-  const own = ownAmong(ctx, held);
-  return {
-    membership: own ? ownView(group, own) : null,
-    tasks: may(ctx, "runGroup", { group }) ? organizerTasks(group, members) : null,
-  };
-}
-
-const PAID = sql`"confirmedCents" + "movedCents" - "refundedCents"`;
-const COLLECTED = sql`(select cast(coalesce(sum(${PAID}), 0) as bigint) from memberships
-  where "groupId" = groups.id and "leftAt" is null)`;
-
-const selectGroups = (db) =>
-  db
-    .selectFrom("groups")
-    .innerJoin("users", "users.id", "groups.organizerId")
-    .selectAll("groups")
-    .select(["users.displayName as organizerName", COLLECTED.as("collectedCents")]);
-
 // One query, so that the group and its members are of the same moment.
 const selectDetail = prepare(
   (db, $, { jsonArrayFrom }) => {
@@ -130,14 +72,6 @@ export const agreementText = async (db, groupId, hash) =>
       .where("hash", "=", hash)
       .executeTakeFirstOrThrow()
   ).text;
-
-/** A group that its viewer has left and that is no longer open: their own money, and who has it. */
-const leftBehind = (ctx, group, own) => ({
-  ...groupAsSeen(ctx, { group, membership: own.membership }),
-  ...expose(group, ["organizerName", "completedAt", "cancelledAt"]),
-  members: [],
-  ...own,
-});
 
 function memberLine(group, member, { insider, runner }) {
   const line = memberSummary(group, member);
@@ -177,71 +111,4 @@ export async function groupDetail(ctx, id) {
     ...own,
     ...(viewer.insider && insideView(group)),
   };
-}
-
-// Running groups come before finished ones, and newer before older.
-const RUNNING_FIRST = sql`groups."createdAt" +
-  case when groups.status in ('completed', 'cancelled') then 0 else 100000000000000 end`;
-
-async function chooseGroups(ctx, groups, { mine, past, all, status }) {
-  if (mine === "true") {
-    const joined = ctx.db
-      .selectFrom("memberships")
-      .select("groupId")
-      .where("userId", "=", ctx.userId)
-      .where((eb) =>
-        eb.or([eb("leftAt", "is", null), eb("pendingCents", ">", 0), eb(PAID, "<>", 0)]),
-      );
-    const organized = ctx.db
-      .selectFrom("groups")
-      .select("id as groupId")
-      .where("organizerId", "=", ctx.userId);
-    const own = groups
-      .where("groups.id", "in", joined.union(organized))
-      .$if(past === "true", (query) => query.where("status", "in", ["completed", "cancelled"]));
-    return [own, { by: RUNNING_FIRST }];
-  }
-  if (all === "true") {
-    await requireOperator(ctx);
-    return status
-      ? [groups.where("status", "=", status), { by: "closesAt" }]
-      : [groups, { by: "groups.createdAt" }];
-  }
-  const joinable = groups
-    .where("status", "=", "open")
-    .where("closesAt", ">=", ctx.now)
-    .where("listed", "=", 1);
-  return [joinable, { by: "closesAt", direction: "asc" }];
-}
-
-export async function listGroups(ctx, query) {
-  const filtered = selectGroups(ctx.db)
-    .$if(Boolean(query.city), (groups) => groups.where("cityKey", "=", cityKey(query.city)))
-    .$if(Boolean(query.animal), (groups) => groups.where("animal", "=", query.animal));
-  const [chosen, order] = await chooseGroups(ctx, filtered, query);
-  const { rows, nextCursor } = await readPage(chosen, { ...order, id: "groups.id" }, query);
-  if (rows.length === 0) return { items: [], nextCursor };
-
-  const groups = await Promise.all(rows.map((row) => currentGroup(ctx, row)));
-  const ids = groups.map((group) => group.id);
-  const organized = groups
-    .filter((group) => may(ctx, "runGroup", { group }))
-    .map((group) => group.id);
-  const ownRows = await selectOwn(ctx.db, ctx).where("memberships.groupId", "in", ids).execute();
-  const lines =
-    organized.length > 0
-      ? await selectMemberLines(ctx.db)
-          .select("groupId")
-          .where("groupId", "in", organized)
-          .execute()
-      : [];
-  const items = groups.map((group) => {
-    const inGroup = (rows) => rows.filter((row) => row.groupId === group.id);
-    const own = ownPart(ctx, group, { held: inGroup(ownRows), members: inGroup(lines) });
-    const held = { group, membership: own.membership };
-    if (query.mine === "true" && !may(ctx, "seeGroup", held)) return leftBehind(ctx, group, own);
-    const summary = may(ctx, "seeInside", held) ? groupAsSeen(ctx, held) : groupSummary(group);
-    return { ...summary, ...expose(group, LISTED), ...own };
-  });
-  return { items, nextCursor };
 }

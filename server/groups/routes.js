@@ -1,6 +1,7 @@
 import { groupsQuery } from "#rules";
 import { sharesPassedOn } from "./passed.js";
-import { groupDetail, listGroups } from "./read.js";
+import { listGroups } from "./list.js";
+import { groupDetail } from "./read.js";
 
 export const groupRoutes = {
   "GET /groups": {
