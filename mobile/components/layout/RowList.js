@@ -6,9 +6,6 @@ import { space } from "../../theme";
 // Not a `gap`: when the edge of its window falls between two rows, FlatList draws every row.
 const Separator = () => <View style={styles.spaced} />;
 
-// More rows than any screen can show.
-const FAR_DOWN = 50;
-
 const Cell = memo(function Cell({ renderItem, item, index }) {
   return renderItem(item, index);
 });
@@ -32,52 +29,52 @@ export default function RowList({
 }) {
   const rows = useDeferredValue({ items, renderItem, keyOf, empty });
   const [atRest, setAtRest] = useState(Boolean(onlyInView));
-  // When the header leaves no row in view, FlatList cannot place its window, and draws every row.
-  const [headerFills, setHeaderFills] = useState(false);
+  // Left to itself, FlatList draws a batch below the screen before it finds that none is needed.
+  const [inView, setInView] = useState(rowsInView);
+  const cutShort = atRest && rows.items.length > inView;
   const heights = useRef({});
-  const hidesRows = atRest && Boolean(header) && headerFills;
 
-  function measured(part, { nativeEvent }) {
-    heights.current[part] = nativeEvent.layout.height;
-    setHeaderFills(heights.current.header + space.sm + space.md >= heights.current.list);
+  function measured(part, height) {
+    heights.current[part] = height;
+    const { content, list } = heights.current;
+    if (cutShort && content - space.xxl < list) setInView(inView + 2);
   }
 
   return (
     <FlatList
       {...list}
-      data={hidesRows ? rows.items.slice(0, rowsInView) : rows.items}
+      data={cutShort ? rows.items.slice(0, inView) : rows.items}
       keyExtractor={(item, index) => String(rows.keyOf(item, index))}
       renderItem={({ item, index }) => (
         <Cell renderItem={rows.renderItem} item={item} index={index} />
       )}
       ListEmptyComponent={rows.empty}
-      ListHeaderComponent={
-        header && <View onLayout={(event) => measured("header", event)}>{header}</View>
-      }
-      ListFooterComponent={atRest && items.length > FAR_DOWN ? null : footer}
+      ListHeaderComponent={header}
+      ListFooterComponent={cutShort ? null : footer}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.spaced}
       ListFooterComponentStyle={styles.footer}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={rowsInView}
+      initialNumToRender={inView}
       maxToRenderPerBatch={rowsInView}
-      windowSize={atRest ? 1 : 5}
-      onLayout={(event) => measured("list", event)}
-      onEndReached={hidesRows ? undefined : onEndReached}
+      windowSize={5}
+      onLayout={({ nativeEvent }) => measured("list", nativeEvent.layout.height)}
+      onContentSizeChange={(width, height) => measured("content", height)}
+      onEndReached={cutShort ? undefined : onEndReached}
       onScroll={atRest ? () => setAtRest(false) : undefined}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, !cutShort && styles.fill]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: {
-    flexGrow: 1,
     paddingHorizontal: space.page,
     paddingTop: space.sm,
     paddingBottom: space.xxl,
   },
+  fill: { flexGrow: 1 },
   spaced: { paddingBottom: space.md },
   footer: { paddingTop: space.md },
 });

@@ -43,7 +43,7 @@ export default function HeapList({ resource, group, sheet, above, footer }) {
         list={resource}
         items={inHeapOrder(sheet)}
         keyOf={keyOfMember}
-        rowsInView={above ? 7 : 5}
+        rowsInView={7}
         onlyInView
         above={above ?? summary}
         renderItem={(heap) => (

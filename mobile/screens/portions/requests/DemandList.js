@@ -60,7 +60,7 @@ export default function DemandList({ portions }) {
       list={portions}
       items={[...waiting, ...chosen]}
       keyOf={keyOfMember}
-      rowsInView={4}
+      rowsInView={2}
       onlyInView
       above={members.length > 0 && summary}
       renderItem={drawMember}
