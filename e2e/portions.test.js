@@ -41,6 +41,11 @@ e2e("twelve members with clashing requests reach marked allocations", async ({ s
   await shows(bekele.testId("choice-2"), "Ribs");
   await bekele.shot("portions-choose");
   await bekele.checkAccess();
+  await bekele.tap("Compare with the equal heap");
+  await bekele.role("group", /^Tenderloin, ≈ kg: Equal/).waitFor();
+  await bekele.shot("portions-compare");
+  await bekele.checkAccess();
+  await bekele.tap("Close");
   await bekele.tap("Save preferences");
   await bekele.see("Preferences saved");
 
@@ -49,6 +54,11 @@ e2e("twelve members with clashing requests reach marked allocations", async ({ s
   await chaltu.tap("ጭቅና, ሌሎች 8 ሰዎች ይፈልጉታል");
   await chaltu.shot("portions-list-am");
   await chaltu.checkAccess();
+  await chaltu.tap("ከእኩል መደብ ጋር አነጻጽር");
+  await chaltu.see("በተለመደው 150.00");
+  await chaltu.shot("portions-compare-am");
+  await chaltu.tap("ዝጋ");
+  await chaltu.shot("portions-preview-am");
   await chaltu.tap("ምርጫውን አስቀምጥ");
   await chaltu.see("ምርጫው ተቀምጧል");
 

@@ -74,6 +74,7 @@ export default {
     title: "የሚደርስዎት መደብ",
     title_named: "የሚደርሳቸው መደብ",
     estimate: "ግምት",
+    compare: "ከእኩል መደብ ጋር አነጻጽር",
     basis: "በተለመደው {{meat}} ሥጋ እና ሌሎች እስካሁን በጠየቁት ላይ የተመሠረተ ነው።",
   },
 

@@ -76,6 +76,7 @@ export default {
     title: "Your heap would be",
     title_named: "Their heap would be",
     estimate: "Estimate",
+    compare: "Compare with the equal heap",
     basis: "From a typical {{meat}} of meat and what others have asked for so far.",
   },
 

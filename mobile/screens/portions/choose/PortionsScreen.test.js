@@ -47,6 +47,7 @@ test("a named member's heap and kg are theirs, not yours", async () => {
 test("the preview follows each tap with no request to the server", async () => {
   const server = await open();
   fireEvent.press(patch("leg"));
+  press("Compare with the equal heap");
   expect(screen.getByLabelText("Loin, ≈ kg: Equal 4.00, Here 2.00, Change −2.00")).toBeTruthy();
   expect(screen.getByLabelText(/^Leg, ≈ kg: Equal 12\.50, Here 2\d\.\d\d/)).toBeTruthy();
   expect(server.sent(READ)).toHaveLength(1);
