@@ -6,6 +6,13 @@ const ignore = () => {};
 /** By store, the keys whose latest value is in memory only, because the disk refused it. */
 const useUnwritten = create(() => ({}));
 
+/** By store, the function that writes a key's value again. */
+const rewriters = {};
+
+function repeatFailedWrites() {
+  for (const [name, keys] of Object.entries(useUnwritten.getState())) keys.forEach(rewriters[name]);
+}
+
 export const useStorageFailed = () =>
   useUnwritten((stores) => Object.values(stores).some((keys) => keys.length > 0));
 
@@ -75,11 +82,9 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
   /** Resolves once the disk has answered. A write that works is the cue to repeat failed ones. */
   async function set(key, value) {
     useStore.setState({ [key]: value });
-    if (!prefix || !(await write(key, value))) return;
-    for (const failed of useUnwritten.getState()[name] ?? []) {
-      write(failed, useStore.getState()[failed]);
-    }
+    if (prefix && (await write(key, value))) repeatFailedWrites();
   }
+  rewriters[name] = (key) => write(key, useStore.getState()[key]);
 
   /** Forgets the values in memory and leaves those on disk. */
   function close() {

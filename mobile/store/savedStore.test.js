@@ -49,6 +49,18 @@ test("a write that the disk refuses is told, kept in memory, and made again late
   expect((await opened()).get("a")).toBe(1);
 });
 
+test("a refused write is also made again when another store's write works", async () => {
+  const store = await opened();
+  await drafts.open("u1");
+  const { result } = renderHook(useStorageFailed);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
+  await act(() => store.set("a", 1));
+  await act(() => drafts.set("b", 2));
+  await waitFor(() => expect(result.current).toBe(false));
+  expect((await opened()).get("a")).toBe(1);
+  drafts.remove("b");
+});
+
 test("drafts are never dropped to make room", async () => {
   await drafts.open("u1");
   for (let count = 0; count < 300; count += 1) drafts.set(`d${count}`, "x".repeat(10_000));
