@@ -172,10 +172,12 @@ e2e(
     await app.tap("telebirr");
     await app.tap("Save");
     const error = app.text("Is the full stop for thousands?");
-    await error.waitFor();
-    await app.shot("create-error");
-    for (let tries = 0; tries < 50 && !(await isInView(error)); tries += 1)
+    // Where the scrolling ends counts, and not what passes on the way.
+    for (let tries = 0, still = 0; tries < 100 && still < 5; tries += 1) {
       await app.page.waitForTimeout(100);
+      still = (await isInView(error)) ? still + 1 : 0;
+    }
+    await app.shot("create-error");
     assert.ok(await isInView(error));
     assert.ok(await isInView(app.control("Save")));
 

@@ -23,7 +23,7 @@ export default function FormControl({ form: { controls }, name, onReveal, style,
         );
       });
     const reveal = async () =>
-      scroller ? scroller.scrollTo((await top()) - space.lg) : onReveal?.();
+      scroller ? scroller.scrollTo((await top()) - space.xs) : onReveal?.();
     controls.set(name, { top, reveal });
     return () => controls.delete(name);
   }, [controls, name, scroller, onReveal]);
