@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import path from "node:path";
 import axe from "axe-core";
+import { wasToasted } from "./toasts.js";
 
 const CONTROLS = ["button", "tab", "radio", "checkbox", "switch", "link"];
 const VISIBLE = { visible: true };
@@ -60,7 +61,13 @@ export function createDriver(page, server) {
 
     tap: (name) => control(name).first().click(),
     fill: (label, value) => field(label).fill(value),
-    see: (content) => text(content).first().waitFor(),
+    async see(content) {
+      try {
+        await text(content).first().waitFor();
+      } catch (error) {
+        if (!(await wasToasted(page, content))) throw error;
+      }
+    },
     gone: (content) => text(content).first().waitFor({ state: "detached" }),
     /** Waits until the open screen shows its data. */
     loaded: () => page.getByTestId("page-content").and(inUse).filter(VISIBLE).waitFor(),

@@ -4,6 +4,7 @@ import { launchChromium } from "../../scripts/lib/chromium.js";
 import { createDriver } from "./driver.js";
 import { createPhone } from "./phone.js";
 import { serveApp } from "./serve.js";
+import { recordToasts } from "./toasts.js";
 
 // One Chromium for the whole test file.
 let launching;
@@ -30,6 +31,7 @@ export function e2e(name, body, serverOptions) {
       const browser = await (launching ??= launchChromium());
       const phone = await createPhone(browser, server, client, options);
       await phone.clock.setSystemTime(server.clock.now());
+      await phone.addInitScript(recordToasts);
       const page = await phone.newPage();
       page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
       page.on("console", (message) => isPageError(message) && pageErrors.push(message.text()));
