@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useRef, useState } from "react";
+import { memo, useDeferredValue, useLayoutEffect, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { space } from "../../theme";
@@ -9,6 +9,22 @@ const Separator = () => <View style={styles.spaced} />;
 const Cell = memo(function Cell({ renderItem, item, index }) {
   return renderItem(item, index);
 });
+
+/** Gives `measured(part, height)`, which calls `addRows` when a list that is cut short has room. */
+function useFilling(cutShort, addRows) {
+  const heights = useRef({});
+  // FlatList hands heights to the props of a render that may not be on screen yet.
+  const drawn = useRef(null);
+  useLayoutEffect(() => {
+    drawn.current = cutShort ? addRows : null;
+  });
+  return (part, height) => {
+    heights.current[part] = height;
+    const add = drawn.current;
+    // Both heights can change at once, and each is told on its own.
+    if (add) setTimeout(() => heights.current.content - space.xxl < heights.current.list && add());
+  };
+}
 
 /**
  * The FlatList of a ListScreen. Its rows are redrawn after whatever else a tap or a keystroke
@@ -32,13 +48,8 @@ export default function RowList({
   // Left to itself, FlatList draws a batch below the screen before it finds that none is needed.
   const [inView, setInView] = useState(rowsInView);
   const cutShort = atRest && rows.items.length > inView;
-  const heights = useRef({});
-
-  function measured(part, height) {
-    heights.current[part] = height;
-    const { content, list } = heights.current;
-    if (cutShort && content - space.xxl < list) setInView(inView + 2);
-  }
+  const measured = useFilling(cutShort, () => setInView(inView + 2));
+  const wake = atRest ? () => setAtRest(false) : undefined;
 
   return (
     <FlatList
@@ -62,7 +73,8 @@ export default function RowList({
       onLayout={({ nativeEvent }) => measured("list", nativeEvent.layout.height)}
       onContentSizeChange={(width, height) => measured("content", height)}
       onEndReached={cutShort ? undefined : onEndReached}
-      onScroll={atRest ? () => setAtRest(false) : undefined}
+      onScroll={wake}
+      onTouchMove={wake}
       contentContainerStyle={[styles.content, !cutShort && styles.fill]}
     />
   );

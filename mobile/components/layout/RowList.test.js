@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import RowList from "./RowList";
@@ -22,12 +22,16 @@ function open(count) {
 
 const drawnRows = () => screen.getAllByText(/^Row/).length;
 
-test("a long list draws rows until they fill the screen, and no more", () => {
+test("a long list draws rows until they fill the screen, and no more", async () => {
   const list = open(40);
+  const measure = (height) => {
+    fireEvent(list, "contentSizeChange", 360, height);
+    return act(() => new Promise((resolve) => setTimeout(resolve)));
+  };
   expect(drawnRows()).toBe(4);
-  fireEvent(list, "contentSizeChange", 360, 500);
+  await measure(500);
   expect(drawnRows()).toBe(6);
-  fireEvent(list, "contentSizeChange", 360, 750);
+  await measure(750);
   expect(drawnRows()).toBe(6);
   expect(screen.queryByText("The end")).toBeNull();
 });
