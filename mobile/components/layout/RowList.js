@@ -10,6 +10,9 @@ const Cell = memo(function Cell({ renderItem, item, index }) {
   return renderItem(item, index);
 });
 
+// In a browser, a screen that lies under another has no height.
+const hasRoom = ({ content, list }) => list > 0 && content - space.xxl < list;
+
 /** Gives `measured(part, height)`, which calls `addRows` when a list that is cut short has room. */
 function useFilling(cutShort, addRows) {
   const heights = useRef({});
@@ -22,7 +25,7 @@ function useFilling(cutShort, addRows) {
     heights.current[part] = height;
     const add = drawn.current;
     // Both heights can change at once, and each is told on its own.
-    if (add) setTimeout(() => heights.current.content - space.xxl < heights.current.list && add());
+    if (add) setTimeout(() => hasRoom(heights.current) && add());
   };
 }
 

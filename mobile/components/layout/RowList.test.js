@@ -34,6 +34,10 @@ test("a long list draws rows until they fill the screen, and no more", async () 
   await measure(750);
   expect(drawnRows()).toBe(6);
   expect(screen.queryByText("The end")).toBeNull();
+
+  fireEvent(list, "layout", { nativeEvent: { layout: { width: 0, height: 0 } } });
+  await measure(0);
+  expect(drawnRows()).toBe(6);
 });
 
 test("a list that fits has its footer at once", () => {
