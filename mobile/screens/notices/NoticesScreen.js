@@ -50,6 +50,7 @@ export default function NoticesScreen() {
   return (
     <ListScreen
       list={list}
+      onlyInView
       renderItem={(notice) => (
         <NoticeCard
           notice={notice}
