@@ -73,7 +73,7 @@ async function registerPlugins(app, { tokens, rateLimitPerMinute, corsOrigins })
     globalDecompression: false,
     encodings: ["gzip"],
     syncThreshold: 65_536,
-    zlibOptions: { level: 3 },
+    zlibOptions: { level: 3, chunkSize: 4000 },
   });
   await app.register(cookie);
   await app.register(multipart);

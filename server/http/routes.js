@@ -12,7 +12,7 @@ function checked(schema, input) {
 
 /** Answers a GET with 304 when the client already holds these very bytes. */
 function sendUnlessHeld(request, reply, result) {
-  const json = JSON.stringify(result);
+  const json = Buffer.from(JSON.stringify(result));
   const etag = `W/"${hash("sha1", json, "base64url")}"`;
   reply.header("etag", etag);
   if (request.headers["if-none-match"] === etag) return reply.code(304).send();
