@@ -2,19 +2,12 @@ import { hash, randomInt, randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { LIMITS } from "#rules";
 import { Refusal, conflict } from "../http/refusal.js";
-import { lostLock } from "./failures.js";
-import { prepare, prepareByShape, prepareWrite, together } from "./prepare.js";
+import { isUniqueViolation, lostLock } from "./failures.js";
+import { prepareByShape, prepareWrite, together } from "./prepare.js";
 import { encode, selectRow } from "./rows.js";
 
 const insertRow = prepareByShape(prepareWrite, (db, $, table, slots) =>
   db.insertInto(table).values(slots),
-);
-const insertUnlessTaken = prepareByShape(prepare, (db, $, table, slots) =>
-  db
-    .insertInto(table)
-    .values(slots)
-    .onConflict((clash) => clash.doNothing())
-    .returningAll(),
 );
 
 async function insertRows(db, table, rows) {
@@ -57,24 +50,29 @@ export const asSystem = (tx) => ({ ...tx, userId: null });
 /**
  * A command that makes a row of `table` under the client's own id, so that a retry is harmless:
  * the same id and content from the same user gives the first row again. `work(tx, insert)` calls
- * `insert(values, conflictCode?)` and returns the row.
+ * `insert(values)`, which gives the row, and returns it. With `readBack: false` the row lacks the
+ * table's defaults, and costs no round trip. `conflictCode` is for a taken key other than the id.
  */
-export async function createOnce(ctx, table, request, work) {
+export async function createOnce(ctx, table, request, work, options = {}) {
+  const { readBack = true, conflictCode = "id_reused" } = options;
   const id = request.id ?? randomUUID();
   const fingerprint = hash("sha1", JSON.stringify([ctx.userId, request]), "base64");
   const create = (tx) =>
-    work(tx, async (values, conflictCode = "id_reused") => {
+    work(tx, async (values) => {
       const row = Object.assign(encode(values), { id, fingerprint });
-      return (await insertUnlessTaken(tx.db, table, row))[0] ?? conflict(conflictCode);
+      await insertRow(tx.db, table, row);
+      return readBack ? selectRow(tx.db, table, id) : row;
     });
 
   try {
     return await command(ctx, create);
   } catch (error) {
     // A retry is refused by the very state that its first attempt made, so look only then.
-    const mayBeRetry = error instanceof Refusal && error.statusCode !== 401 && request.id;
-    const first = mayBeRetry && (await selectRow(ctx.db, table, id));
-    if (!first) throw error;
-    return first.fingerprint === fingerprint ? first : conflict("id_reused");
+    const isTaken = isUniqueViolation(error);
+    const mayBeRetry = isTaken || (error instanceof Refusal && error.statusCode !== 401);
+    const first = mayBeRetry && request.id && (await selectRow(ctx.db, table, id));
+    if (first) return first.fingerprint === fingerprint ? first : conflict("id_reused");
+    if (isTaken) conflict(conflictCode);
+    throw error;
   }
 }

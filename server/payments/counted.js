@@ -7,15 +7,16 @@ import { prepare, prepareWrite } from "../db/prepare.js";
 import { conflict } from "../http/refusal.js";
 
 const MOST_ELSEWHERE = 2000;
+const SHOP = "shop";
 
-const inboxOf = (bill) => (bill.keys.orderId ? "shop" : bill.payee().organizerId);
+const inboxOf = (bill) => (bill.keys.orderId ? SHOP : bill.payee().organizerId);
 
 const confirmedIn = (db, inbox) =>
   db
     .selectFrom("contributions")
     .leftJoin("groups", "groups.id", "contributions.groupId")
     .where("contributions.status", "=", "confirmed")
-    .where("groups.organizerId", ...(inbox === "shop" ? ["is", null] : ["=", inbox]));
+    .where("groups.organizerId", ...(inbox === SHOP ? ["is", null] : ["=", inbox]));
 
 const insertKey = prepare((db, $) =>
   db
@@ -75,6 +76,8 @@ const selectUses = prepare((db, $) => {
       .select(sql.lit(as).as("use"))
       .where(where);
   const held = sql`"freedAt" is null`;
+  const inbox = sql`coalesce((select "organizerId" from groups
+    where id = (select "groupId" from memberships where id = ${$.membershipId})), ${SHOP})`;
   return uses("reference", sql`reference = ${$.reference} and ${held}`)
     .unionAll(
       uses(
@@ -86,25 +89,27 @@ const selectUses = prepare((db, $) => {
       uses(
         "key",
         sql`id = (select "contributionId" from "messageKeys"
-          where inbox = ${$.inbox} and "messageKey" = ${$.reference}) and ${held}`,
+          where inbox = ${inbox} and "messageKey" = ${$.reference}) and ${held}`,
       ),
     );
 });
 
-/**
- * Refuses a reference that the unique index would let through, or that it would refuse without
- * saying that this very bill has been credited with it. Gives `wasFreed`: whether an operator took
- * the reference from this bill's payer.
- */
-export async function checkReferenceIsNew(tx, bill, { id, method, reference }) {
-  const { membershipId, orderId, userId } = bill.keys;
-  const [uses, ...ofFirstForms] = await Promise.all(
+/** The payments that have used a reference, in its present form and in its first ones. */
+export async function usesOf(tx, { membershipId = null }, reference) {
+  const [uses, ...firstUses] = await Promise.all(
     [reference, ...firstFormsOf(reference)].map((form) =>
-      selectUses(tx.db, { inbox: inboxOf(bill), reference: form }),
+      selectUses(tx.db, { membershipId, reference: form }),
     ),
   );
-  const firstUses = ofFirstForms.flat();
+  return { uses, firstUses: firstUses.flat() };
+}
 
+/**
+ * Refuses a reference that is taken, by what `usesOf` found, and says if this very bill has been
+ * credited with it. Gives `wasFreed`: whether an operator took the reference from this bill's payer.
+ */
+export function checkReferenceIsNew(bill, { uses, firstUses }, { id, method }) {
+  const { membershipId, orderId, userId } = bill.keys;
   const holdsIt = (row) => row.use === "reference" && row.method === method;
   const countsHere = (row) =>
     row.status === "confirmed" &&
@@ -116,7 +121,7 @@ export async function checkReferenceIsNew(tx, bill, { id, method, reference }) {
     ...firstUses.filter(holdsIt),
   ];
   if (same.some(countsHere)) conflict("duplicate_reference", { counted: true });
-  if (firstUses.some((row) => holdsIt(row) && row.id !== id)) conflict("duplicate_reference");
+  if (same.some((row) => holdsIt(row) && row.id !== id)) conflict("duplicate_reference");
   return {
     wasFreed: userId !== null && uses.some((row) => row.use === "freed" && row.userId === userId),
   };

@@ -1,20 +1,16 @@
 // Money that a confirmer has seen arrive, whether or not anybody reported it.
 
 import { balanceOf } from "#rules";
-import { createOnce } from "../db/command.js";
 import { conflict } from "../http/refusal.js";
-import { isPayer, lockBill, rebalance, requireConfirmer } from "./bills.js";
+import { isPayer, rebalance, requireConfirmer } from "./bills.js";
 import { countOnce } from "./counted.js";
 import { eachOnItsOwn } from "./decisions.js";
-import { announcePayment, fileReport, insertPayment, referenceOf } from "./reports.js";
+import { announcePayment, createPayment, fileReport } from "./reports.js";
 
-async function record(tx, bill, insert, { amountCents, method, reference: typed, messageKey }) {
+async function record(tx, bill, { checkIsNew, insert }, { amountCents, method, messageKey }) {
   await requireConfirmer(bill);
-  const reference = referenceOf(method, typed, { fromMessage: Boolean(messageKey) });
-  const { payment } = await insertPayment(tx, bill, insert, {
-    amountCents,
-    method,
-    reference,
+  checkIsNew();
+  const payment = await insert({
     messageKey: messageKey ?? null,
     status: "confirmed",
     receivedCents: amountCents,
@@ -31,19 +27,17 @@ async function record(tx, bill, insert, { amountCents, method, reference: typed,
 
 /** The payer's report, which waits; or what a confirmer records, which counts at once. */
 export const submitContribution = (ctx, body) =>
-  createOnce(ctx, "contributions", body, async (tx, insert) => {
-    const bill = await lockBill(tx, body);
+  createPayment(ctx, body, (tx, bill, means) => {
     const save = isPayer(tx, bill) && !body.messageKey ? fileReport : record;
-    return save(tx, bill, insert, body);
+    return save(tx, bill, means, body);
   });
 
 /** Nobody has looked at these one by one, so none may be more than its member owes by now. */
 export const recordMany = (ctx, items) =>
   eachOnItsOwn(items, (item) =>
-    createOnce(ctx, "contributions", item, async (tx, insert) => {
-      const bill = await lockBill(tx, item);
+    createPayment(ctx, item, async (tx, bill, means) => {
       const { remainingCents } = balanceOf(bill.charges(), bill.totals);
-      const payment = await record(tx, bill, insert, item);
+      const payment = await record(tx, bill, means, item);
       if (item.amountCents > remainingCents) conflict("more_than_owed");
       return payment;
     }),

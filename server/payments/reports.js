@@ -1,13 +1,13 @@
 import { randomBytes } from "node:crypto";
 import { readReference } from "#rules";
 import { requireOperator } from "../auth/operators.js";
-import { command } from "../db/command.js";
+import { command, createOnce } from "../db/command.js";
 import { isUniqueViolation } from "../db/failures.js";
 import { together } from "../db/prepare.js";
 import { changedFrom, updateRow } from "../db/rows.js";
 import { conflict, refuseField } from "../http/refusal.js";
-import { lockRecord, rebalance, requireEditor } from "./bills.js";
-import { checkReferenceIsNew } from "./counted.js";
+import { lockBill, lockRecord, rebalance, requireEditor } from "./bills.js";
+import { checkReferenceIsNew, usesOf } from "./counted.js";
 import { announceRecord } from "./holders.js";
 
 /** The reference in its stored form. Cash or a message without one gets one made up. */
@@ -65,29 +65,35 @@ const UNDECIDED = {
 };
 
 /**
- * Makes a payment on a locked bill with `createOnce`'s `insert`, unless its reference is taken.
- * Gives `{ payment, wasFreed }`; see `checkReferenceIsNew`.
+ * A command that makes one payment. `work(tx, bill, means)` gets the locked bill, and the means to
+ * do it: `checkIsNew()` is `checkReferenceIsNew`, and `insert(values)` gives the payment's row.
  */
-export async function insertPayment(tx, bill, insert, values) {
-  const made = { version: 1, createdBy: tx.userId, createdAt: tx.now };
-  const [{ wasFreed }, payment] = await together(
-    checkReferenceIsNew(tx, bill, values),
-    insert(Object.assign(made, values, bill.keys), "duplicate_reference"),
-  );
-  return { payment, wasFreed };
+export function createPayment(ctx, body, work) {
+  const { amountCents, method, messageKey } = body;
+  async function create(tx, insert) {
+    const reference = referenceOf(method, body.reference, { fromMessage: Boolean(messageKey) });
+    const [bill, uses] = await together(lockBill(tx, body), usesOf(tx, body, reference));
+    const made = { version: 1, createdBy: tx.userId, createdAt: tx.now };
+    return work(tx, bill, {
+      checkIsNew: () => checkReferenceIsNew(bill, uses, { method }),
+      insert: (values) =>
+        insert({ amountCents, method, reference, ...made, ...values, ...bill.keys }),
+    });
+  }
+  const options = { readBack: false, conflictCode: "duplicate_reference" };
+  return createOnce(ctx, "contributions", body, create, options);
 }
 
 /** The payer's report on their locked bill, which waits for the confirmer. */
-export async function fileReport(tx, bill, insert, { amountCents, method, reference: typed }) {
-  const report = { amountCents, method, reference: referenceOf(method, typed), status: "pending" };
-  const { payment, wasFreed } = await insertPayment(tx, bill, insert, report);
-
-  // Checked after the insert, so that a duplicate is always called a duplicate.
+export async function fileReport(tx, bill, { checkIsNew, insert }, { method }) {
+  // Checked first, so that a duplicate is always called a duplicate.
+  const { wasFreed } = checkIsNew();
   await checkMethod(bill, method);
   if (wasFreed) conflict("reference_freed");
   bill.checkPayable();
   checkRoomToWait(tx, bill);
   checkQuota(bill.totals.reportedCount, tx.limits.paymentsPerBill, "too_many_payments");
+  const payment = await insert({ status: "pending", receivedCents: null });
   await announcePayment(tx, bill, "payment_submitted", payment);
   await rebalance(bill, {}, { contributions: [payment] });
   return payment;
@@ -111,7 +117,8 @@ export const resubmitContribution = (ctx, id, body) =>
     if (payment.status === "confirmed") conflict("already_decided");
     if (edits.method) await checkMethod(bill, method);
     if (edits.reference || edits.method) {
-      const { wasFreed } = await checkReferenceIsNew(tx, bill, { id, method, reference });
+      const uses = await usesOf(tx, bill.keys, reference);
+      const { wasFreed } = checkReferenceIsNew(bill, uses, { id, method });
       if (wasFreed) conflict("reference_freed");
     }
     if (payment.status === "rejected") checkRoomToWait(tx, bill);
@@ -127,7 +134,7 @@ export const resubmitContribution = (ctx, id, body) =>
     await announcePayment(tx, bill, "payment_resubmitted", { ...payment, ...changes });
     await saveContribution(tx, bill, payment, changes);
   }).catch((error) => {
-    // An update has no ON CONFLICT clause.
+    // Someone in another group took the reference after it was checked.
     if (isUniqueViolation(error)) conflict("duplicate_reference");
     throw error;
   });
