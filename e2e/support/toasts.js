@@ -24,3 +24,19 @@ export async function wasToasted(page, content) {
   const shown = await page.evaluate(() => [...(window.toastsShown ?? [])]);
   return shown.some((text) => (content.test ? content.test(text) : text.includes(content)));
 }
+
+/** Runs in the page. Once the next toast has left, `toastReach` is the most that it ever covered. */
+export function followToast() {
+  let reach;
+  requestAnimationFrame(function measure() {
+    const toast = document.querySelector(
+      '[role="alert"]:not([aria-hidden="true"]) [role="button"]',
+    );
+    if (toast) {
+      const { left, bottom } = toast.getBoundingClientRect();
+      reach = { left, bottom: Math.max(bottom, reach?.bottom ?? 0) };
+    }
+    if (reach && !toast) window.toastReach = reach;
+    else requestAnimationFrame(measure);
+  });
+}

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { Easing } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
@@ -6,6 +7,8 @@ import { carryToast } from "../../utils/toast";
 import { toastConfig } from "./toastConfig";
 
 const CONFIGS = { wide: toastConfig({}), besideBack: toastConfig({ besideBack: true }) };
+// The library's own spring overshoots, onto the screen's first line.
+const SLIDE = { type: "timing", duration: 200, easing: Easing.out(Easing.cubic) };
 
 /**
  * Toasts take the place of a screen's title, so that they cover none of its content. A sheet lies
@@ -14,5 +17,6 @@ const CONFIGS = { wide: toastConfig({}), besideBack: toastConfig({ besideBack: t
 export default function ToastHost({ besideBack }) {
   const insets = useSafeAreaInsets();
   useEffect(carryToast, []);
-  return <Toast config={besideBack ? CONFIGS.besideBack : CONFIGS.wide} topOffset={insets.top} />;
+  const config = besideBack ? CONFIGS.besideBack : CONFIGS.wide;
+  return <Toast config={config} topOffset={insets.top} animationConfig={SLIDE} />;
 }
