@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { DAY } from "#rules";
+import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
 
 const OFFLINE = "Offline — showing saved data";
@@ -66,7 +67,7 @@ e2e("sign-in by e-mail survives resend, a wrong code, and resend", async ({ serv
   await app.fill("6-digit code", server.codes.get("abel@example.org"));
 
   // The link that led to sign-in opens, and Back from it leads Home.
-  assert.equal(await app.field("Your name").inputValue(), "Sample Abel");
+  await app.holds("Your name", "Sample Abel");
   await app.back();
   await app.role("tab", "Orders").waitFor();
 });
@@ -93,7 +94,7 @@ e2e(
     await app.see("You were signed out");
     await askForCode(app, abel.contact);
     await app.fill("6-digit code", server.codes.get(abel.contact));
-    assert.equal(await app.field("Your name").inputValue(), "Sample Abel Three");
+    await app.holds("Your name", "Sample Abel Three");
   },
 );
 
@@ -133,10 +134,12 @@ e2e("the profile is edited, switched to Amharic and signed out of", async ({ ser
   await app.tap("ውጣ");
   await app.see("አብረን እንግዛ");
   await app.shot("sign-in-am");
-  const keys = await app.page.evaluate(() => Object.keys(localStorage).sort());
-  assert.deepEqual(keys, ["kircha:session", "kircha:settings"]);
-  const { refreshToken } = members[1];
-  assert.equal((await server.anonymous.try.post("/auth/refresh", { refreshToken })).status, 401);
+  await eventually(async () => {
+    const keys = await app.page.evaluate(() => Object.keys(localStorage).sort());
+    assert.deepEqual(keys, ["kircha:session", "kircha:settings"]);
+    const { refreshToken } = members[1];
+    assert.equal((await server.anonymous.try.post("/auth/refresh", { refreshToken })).status, 401);
+  });
 });
 
 e2e("a cold start with no network shows saved data, and recovers", async ({ server, open }) => {
@@ -185,7 +188,7 @@ e2e(
     await reject(10_000);
     await app.see("Your payment of 100.00 ETB was rejected");
     await app.shot("toast");
-    assert.ok((await member.get("/users/me")).pushToken);
+    await eventually(async () => assert.ok((await member.get("/users/me")).pushToken));
 
     await app.tap("Profile");
     const turnedOff = app.page.waitForResponse((reply) => reply.request().method() === "PATCH");

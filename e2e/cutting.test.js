@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { cuttingPlan } from "#rules";
 import { noticeTypes } from "../server/testing/suite.js";
+import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
 import { reveal } from "./support/reveal.js";
 import { saved } from "./support/saved.js";
@@ -68,7 +69,7 @@ e2e("twelve members go from Purchased to Completed with no signal", async ({ ser
     await app.role("heading", new RegExp(`^${cut}`)).waitFor();
     await app.see("Cut into 24 equal pieces.");
     const list = app.testId("page-content").locator("> div");
-    assert.equal(await list.evaluate((scroller) => scroller.scrollTop), 0);
+    await eventually(async () => assert.equal(await list.evaluate((node) => node.scrollTop), 0));
     piecesSeen.push(await amountsShown(app));
     assert.doesNotMatch(await list.innerText(), /Almaz|Dawit|Lemma/);
     if (cut === "Tenderloin") await app.shot("cutting-tenderloin");
@@ -157,7 +158,9 @@ e2e("a request changed meanwhile, and a lost reply, leave one sheet", async ({ s
   await app.goOnline();
   await app.page.waitForFunction(() => !Object.keys(localStorage).join().includes("outbox"));
   await app.restart();
-  assert.equal(await app.testId("cutting-rows").innerText(), ribsSeen);
+  await eventually(async () =>
+    assert.equal(await app.testId("cutting-rows").innerText(), ribsSeen),
+  );
   const { layout } = await organizer.get(`/groups/${group.id}/portions`);
   assert.deepEqual(cuttingPlan(layout)[3].named[0], {
     amount: 4,

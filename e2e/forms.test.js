@@ -1,23 +1,19 @@
 import assert from "node:assert/strict";
 import fs from "node:fs";
+import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
-import { backOnGroup, choosePhoto, joined, send, until } from "./support/paying.js";
+import { backOnGroup, choosePhoto, joined, send } from "./support/paying.js";
 import { saved } from "./support/saved.js";
 
 const QUANTA = { category: "processed", unit: "kg", name: "Dried meat", priceCents: 240_000 };
 const UNSAVED = "These changes are not saved yet.";
-
-async function holds(app, values) {
-  for (const [label, value] of Object.entries(values))
-    await until(async () => (await app.field(label).inputValue()) === value, `${label}: ${value}`);
-}
 
 e2e("Retry sends the sum that was confirmed, though more is owed", async ({ server, open }) => {
   const { organizer, members, memberships } = await server.groupAt("open");
   const [member, { id }] = [members[1], memberships[1]];
   const earlier = await server.pay(member, memberships[1], { amountCents: 400_000 });
   const app = await open(member, { path: `/app/pay?membershipId=${id}`, notices: false });
-  await holds(app, { Amount: "6000.00" });
+  await app.holds("Amount", "6000.00");
   await app.fill("Reference", "EA47CKG7T3");
   await app.page.route("**/contributions", (route) => route.abort(), { times: 1 });
   await send(app);
@@ -25,7 +21,7 @@ e2e("Retry sends the sum that was confirmed, though more is owed", async ({ serv
 
   await organizer.post(`/contributions/${earlier.id}/reject`, { reason: "Sample reason" });
   await app.see(/was rejected/);
-  await holds(app, { Amount: "6000.00" });
+  await app.holds("Amount", "6000.00");
   await app.tap("Retry");
   await backOnGroup(app);
   assert.equal((await member.get(`/memberships/${id}`)).pendingCents, 600_000);
@@ -45,7 +41,7 @@ e2e("a weight or a mark left unsaved says so, and can be undone", async ({ serve
   await app.checkAccess();
   await app.tap("Undo");
   await app.gone(UNSAVED);
-  assert.equal(Number(await app.field("Meat weight").inputValue()), 100);
+  await app.holds("Meat weight", "100.00");
 
   await app.goto(`/app/group/${group.id}/allocation`);
   await app.tap(/^Requests/);
@@ -104,7 +100,7 @@ e2e("a lost order or group is found, and not confused with the next", async ({ s
   await app.see("Sample Genna ox");
   assert.equal((await user.get("/groups?mine=true")).items.length, 1);
   await app.goto("/app/create-group");
-  await holds(app, { Title: "" });
+  await app.holds("Title", "");
 });
 
 e2e("a photo follows its lost report or correction by itself", async ({ server, open }) => {
@@ -124,7 +120,7 @@ e2e("a photo follows its lost report or correction by itself", async ({ server, 
   await app.fill("Reference", "EA47CKG7T3");
   await sendAndRestart("Submit payment", "/contributions");
   await app.shot("arrived");
-  await until(async () => (await payment()).receiptUrl, "the first photo");
+  await eventually(async () => assert.ok((await payment()).receiptUrl));
   const first = await payment();
 
   server.clock.advance(1000);
@@ -132,7 +128,7 @@ e2e("a photo follows its lost report or correction by itself", async ({ server, 
   await app.tap("Edit");
   await app.fill("Amount", "4000");
   await sendAndRestart("Resubmit", `/contributions/${first.id}/resubmit`);
-  await until(async () => (await payment()).receiptUrl !== first.receiptUrl, "the second photo");
+  await eventually(async () => assert.notEqual((await payment()).receiptUrl, first.receiptUrl));
   assert.equal((await current()).pendingCents, 400_000);
 });
 
@@ -197,8 +193,8 @@ e2e("a draft and an unsent photo outlast any number of later ones", async ({ ser
 
   await app.page.unroute("**/receipt");
   await app.goto(payPath);
-  await holds(app, { Reference: "EA47CKG7T3" });
-  await until(async () => (await current()).contributions[0].receiptUrl, "the photo");
+  await app.holds("Reference", "EA47CKG7T3");
+  await eventually(async () => assert.ok((await current()).contributions[0].receiptUrl));
 });
 
 e2e("drafts and photos that version 0.1.0 saved still open", async ({ server, open }) => {
@@ -233,14 +229,16 @@ e2e("drafts and photos that version 0.1.0 saved still open", async ({ server, op
   };
   for (const [path, values] of Object.entries(forms)) {
     await app.goto(`/app/${path}`);
-    await holds(app, values);
+    for (const [label, value] of Object.entries(values)) await app.holds(label, value);
   }
   await app.see("Photo attached");
-  assert.ok((await user.get(`/contributions/${ids.PAYMENT}`)).receiptUrl);
+  await eventually(async () =>
+    assert.ok((await user.get(`/contributions/${ids.PAYMENT}`)).receiptUrl),
+  );
 
   await app.goto(`/app/group/${ids.OPEN_GROUP}/edit`);
   await app.see("You left unsaved changes here.");
   await app.shot("offered");
   await app.tap("Bring them back");
-  await holds(app, { "telebirr phone number": "0900000002" });
+  await app.holds("telebirr phone number", "0900000002");
 });

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
 
 const at = (group, rest = "") => ({ path: `/app/group/${group.id}${rest}` });
@@ -138,8 +139,10 @@ e2e("once funded, the day and the booking lead, whatever went before", async ({ 
   await app.role("link", /911.?000.?222/).waitFor();
   await app.enabled("Set preferences");
   await app.gone("Review the new agreement");
-  const height = await scrollHeight(app);
-  assert.ok(height > 740 && height < 1300, `${height} px`);
+  await eventually(async () => {
+    const height = await scrollHeight(app);
+    assert.ok(height > 740 && height < 1300, `${height} px`);
+  });
 
   const purchase = { to: "purchased", actualPriceCents: 3_600_000, liveWeightKg: 300 };
   await organizer.post(`/groups/${group.id}/advance`, purchase);
@@ -159,7 +162,7 @@ e2e("Cancel counts the refund of someone who withdrew", async ({ server, open })
   const app = await open(organizer, at(group));
   await app.tap("Cancel the group");
   await app.see("To refund");
-  assert.match(await app.page.getByRole("dialog").innerText(), /To refund\s+15,000.00 ETB/);
+  await app.reads(app.page.getByRole("dialog"), /To refund\s+15,000.00 ETB/);
 });
 
 e2e(
@@ -172,8 +175,10 @@ e2e(
     const app = await open(await server.signInOperator(), { path: "/app/operator?tab=groups" });
     await app.tap(/^Cancel the group/);
     await app.see("some members have their meat");
-    const sheet = await app.page.getByRole("dialog").innerText();
-    assert.match(sheet, /Already spent\s+30,000.00 ETB\s+Meat handed over to\s+1 member/);
+    await app.reads(
+      app.page.getByRole("dialog"),
+      /Already spent\s+30,000.00 ETB\s+Meat handed over to\s+1 member/,
+    );
     await app.shot("cancel-after-handover");
     assert.equal((await organizer.get(`/groups/${group.id}`)).status, "ready");
   },

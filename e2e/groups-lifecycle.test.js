@@ -70,8 +70,8 @@ e2e(
     await app.enabled("Review the new agreement");
     assert.equal(await app.control("Pay").count(), 0);
     await app.tap("Review the new agreement");
-    assert.match(await app.testId("lines-added").innerText(), /bring your own bag/);
-    assert.match(await app.testId("lines-removed").innerText(), /we share the cost/);
+    await app.reads(app.testId("lines-added"), /bring your own bag/);
+    await app.reads(app.testId("lines-removed"), /we share the cost/);
     await app.shot("accept-again");
     await app.tap("I accept");
     await app.tap("Accept the new version");

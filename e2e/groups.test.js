@@ -142,7 +142,7 @@ e2e("Discover filters by city and animal, by closing date, in pages", async ({ s
 
   const app = await open(await server.signIn("Sample Abel"), { path: "/app/discover" });
   const cards = app.role("button", /^Sample ox/);
-  assert.match(await cards.first().innerText(), /Sample ox 1\./);
+  await app.reads(cards.first(), /Sample ox 1\./);
   await app.checkAccess();
   await cards.first().hover();
   const last = app.text("Sample ox 55.");
@@ -182,7 +182,7 @@ e2e(
     assert.ok(await isInView(app.control("Save")));
 
     await app.restart();
-    assert.equal(await app.field("Target price").inputValue(), "30.000");
+    await app.holds("Target price", "30.000");
     await app.fill("Target price", "ETB 30 000");
     await app.tap("Save");
     await app.see("Fill this in.");

@@ -159,7 +159,7 @@ e2e(
     await app.installed();
     await setHidden(app, true);
     await app.goto("/app?from=home-screen");
-    assert.equal(await app.field("Your name").inputValue(), "Sample Half-typed");
+    await app.holds("Your name", "Sample Half-typed");
 
     const page = path.join(webDir, "index.html");
     writeFileSync(page, readFileSync(page, "utf8").replace("<head>", '<head><meta name="next">'));
@@ -182,7 +182,7 @@ e2e(
     await app.page.waitForFunction(isNext);
     await app.tap("Profile");
     await app.tap("Edit profile");
-    assert.equal(await app.field("Your name").inputValue(), "Sample Half-typed");
+    await app.holds("Your name", "Sample Half-typed");
   },
   { webDir },
 );

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { DAY } from "#rules";
-import { waitFor } from "../scripts/lib/wait.js";
+import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
 
 const sharePath = ({ group }, { id }) => `/app/group/${group.id}/members/${id}`;
@@ -165,10 +165,10 @@ e2e("the bell counts every notice, and only those drawn are read", async ({ serv
   await app.page.waitForTimeout(1500);
   busy = false;
   const unread = async () => (await members[1].get("/notices")).unreadCount;
-  await waitFor("some to be read", async () => (await unread()) < 38, { timeoutMs: 15_000 });
+  await eventually(async () => assert.ok((await unread()) < 38));
   assert.ok((await unread()) >= 8);
 
   await app.goto("/app/profile");
   await app.see("ማሳወቂያዎችን አሳይ");
-  assert.equal((await members[1].get("/users/me")).language, "am");
+  await eventually(async () => assert.equal((await members[1].get("/users/me")).language, "am"));
 });

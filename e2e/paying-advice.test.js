@@ -53,6 +53,5 @@ e2e("the agreement and Paid are brought up only where they hold", async ({ serve
   await app.see(/^This leaves 600\.00 ETB to pay\.$/);
   await app.goto(`/app/group/${dearer.group.id}`);
   await app.see("Sample Member 3");
-  const page = await app.testId("page-content").innerText();
-  assert.equal(/Sample Member 3[^]*?(Paid|Owes more)/.exec(page)[1], "Owes more");
+  await app.reads(app.testId("page-content"), /Sample Member 3((?!Paid)[^])*Owes more/);
 });

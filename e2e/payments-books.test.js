@@ -203,7 +203,7 @@ e2e(
     const statement = `/app/group/${group.id}/statement`;
     await app.goto(statement);
     await app.see("Meat handed over to");
-    assert.match(await app.testId("page-content").innerText(), /Spent\s+48,000\.00/);
+    await app.reads(app.testId("page-content"), /Spent\s+48,000\.00/);
     await app.shot("cancelled");
     await lookInAmharic(open, heir, { collected: minePath(share), cancelled: statement });
   },

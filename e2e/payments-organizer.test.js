@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
+import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
 import { openGroup, paymentsPath } from "./support/payments.js";
+import { wasToasted } from "./support/toasts.js";
 
 const balance = (client, { id }) => client.get(`/memberships/${id}`);
 
@@ -20,10 +22,7 @@ e2e(
     await app.checkAccess();
     await app.tap("Confirm");
     await app.tap("Confirm payment");
-    await member.page
-      .getByTestId("toastAnimatedContainer")
-      .getByText(/funded/i)
-      .waitFor();
+    await eventually(async () => assert.ok(await wasToasted(member.page, /funded/i)));
     await member
       .role("button", /Sample Genna ox/)
       .filter({ hasText: /funded/i })
@@ -151,8 +150,8 @@ e2e("a cancellation lists exactly who is owed what", async ({ server, open }) =>
   await app.see("13,500.00 ETB to 4 people");
   const owed = { 1: "5,000.00", 2: "2,000.00", 3: "5,500.00", 4: "1,000.00" };
   for (const [n, amount] of Object.entries(owed)) {
-    const text = await app.testId(`refund-due-${memberships[n].id}`).textContent();
-    assert.ok(text.includes(`${members[n].user.displayName}Group cancelled${amount} ETB`), text);
+    const row = new RegExp(`${members[n].user.displayName}\\s+Group cancelled\\s+${amount} ETB`);
+    await app.reads(app.testId(`refund-due-${memberships[n].id}`), row);
   }
   await app.checkAccess();
 });

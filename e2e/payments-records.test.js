@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
 import sharp from "sharp";
+import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
 import { backOnGroup, choosePhoto, joined, MESSAGE, PASTE, send } from "./support/paying.js";
 
@@ -98,13 +99,15 @@ e2e("a large sideways photo arrives small and upright, on a retry", async ({ ser
   await app.shot("viewer");
   await app.checkAccess();
   await app.tap("Zoom in");
+  await eventually(async () => assert.ok((await picture.boundingBox()).width > 1.5 * fitted.width));
   const zoomed = await picture.boundingBox();
-  assert.ok(zoomed.width > 1.5 * fitted.width);
   await app.page.mouse.move(180, 300);
   await app.page.mouse.down();
   await app.page.mouse.move(240, 300, { steps: 3 });
   await app.page.mouse.up();
-  assert.equal(Math.round((await picture.boundingBox()).x - zoomed.x), 60);
+  await eventually(async () =>
+    assert.equal(Math.round((await picture.boundingBox()).x - zoomed.x), 60),
+  );
 });
 
 e2e("a shortfall is split, explained and topped up", async ({ server, open }) => {

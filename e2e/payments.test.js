@@ -54,7 +54,7 @@ e2e(
     await send(app);
     await app.see("This reference was already submitted.");
     await app.shot("duplicate");
-    assert.equal(await app.field("Reference").inputValue(), " ea47 ckg7t3 ");
+    await app.holds("Reference", " ea47 ckg7t3 ");
     const { contributions, pendingCents } = await current();
     assert.deepEqual([contributions.length, pendingCents], [1, 200000]);
   },
@@ -71,7 +71,7 @@ e2e("three partial payments add up to Paid", async ({ server, open }) => {
 
   await app.goto(payPath);
   await app.see("Do not pay that again. Only 2,285.72 ETB is left to send.");
-  assert.equal(await app.field("Amount").inputValue(), "2285.72");
+  await app.holds("Amount", "2285.72");
   await app.tap(/^Method/);
   await app.shot("methods");
   await app.tap("CBE");
@@ -115,7 +115,7 @@ e2e("one santim short is not Paid, and the screen says so", async ({ server, ope
   await server.confirm(organizer, (await current()).contributions[0]);
   await app.goto(payPath);
   await app.see(/^0\.01 ETB$/);
-  assert.equal(await app.field("Amount").inputValue(), "0.01");
+  await app.holds("Amount", "0.01");
   assert.equal((await current()).status, "joined");
 });
 
@@ -159,8 +159,8 @@ e2e("the draft survives a restart, and waits while offline", async ({ server, op
   await app.goOffline();
   await app.restart();
   await app.disabled("Submit payment");
-  assert.equal(await app.field("Reference").inputValue(), "FT2700");
-  assert.equal(await app.field("Amount").inputValue(), "1,500.5");
+  await app.holds("Reference", "FT2700");
+  await app.holds("Amount", "1,500.5");
   await app.goOnline();
   await send(app);
   await backOnGroup(app);

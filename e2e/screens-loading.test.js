@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { ROOT, sourceFiles } from "../scripts/lib/files.js";
 import { ROOMY_LIMITS } from "../server/testing/server.js";
+import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
 import { tourOf } from "./support/tour.js";
 import { buildTown } from "./support/town.js";
@@ -36,6 +37,7 @@ e2e(
     await app.page.route(/\/(groups|memberships|users)\b/, (route) => held.push(route));
     await app.tap(/^Statement/);
     await app.see("The organizer holds");
+    await eventually(() => assert.ok(held.length > 0));
     await held[0].continue();
     assert.equal((await held[0].request().response()).status(), 304);
     assert.equal(held.length, 1);

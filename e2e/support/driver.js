@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import path from "node:path";
 import axe from "axe-core";
+import { eventually } from "./eventually.js";
 import { wasToasted } from "./toasts.js";
 
 const CONTROLS = ["button", "tab", "radio", "checkbox", "switch", "link"];
@@ -69,6 +70,10 @@ export function createDriver(page, server) {
       }
     },
     gone: (content) => text(content).first().waitFor({ state: "detached" }),
+    holds: (label, value) =>
+      eventually(async () => assert.equal(await field(label).inputValue(), value)),
+    /** Waits until all the text of `part`, as it is laid out, fits a pattern. */
+    reads: (part, pattern) => eventually(async () => assert.match(await part.innerText(), pattern)),
     /** Waits until the open screen shows its data. */
     loaded: () => page.getByTestId("page-content").and(inUse).filter(VISIBLE).waitFor(),
     disabled: (name) => control(name, { disabled: true }).first().waitFor(),

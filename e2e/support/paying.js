@@ -1,5 +1,3 @@
-import assert from "node:assert/strict";
-import { setTimeout as pause } from "node:timers/promises";
 import sharp from "sharp";
 
 export const PASTE = "Paste the bank's message";
@@ -46,12 +44,4 @@ export async function choosePhoto(app, buffer, mimeType = "image/jpeg") {
   await (
     await chooser
   ).setFiles({ name: "photo", mimeType, buffer: buffer ?? (await smallPhoto()) });
-}
-
-/** Waits for what the page cannot be asked about. */
-export async function until(holds, what) {
-  for (let tries = 0; !(await holds()); tries += 1) {
-    assert.ok(tries < 200, `Waited in vain for ${what}`);
-    await pause(100);
-  }
 }

@@ -1,4 +1,4 @@
-const WAIT_MS = 20_000;
+import { WAIT_MS } from "./eventually.js";
 
 const saved = (name, record) => ({ name, value: JSON.stringify({ version: 1, ...record }) });
 
