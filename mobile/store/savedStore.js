@@ -1,20 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 
+import { dropWrites, writeToDisk } from "./disk";
+
 const ignore = () => {};
-
-/** By store, the keys whose latest value is in memory only, because the disk refused it. */
-const useUnwritten = create(() => ({}));
-
-/** By store, the function that writes a key's value again. */
-const rewriters = {};
-
-function repeatFailedWrites() {
-  for (const [name, keys] of Object.entries(useUnwritten.getState())) keys.forEach(rewriters[name]);
-}
-
-export const useStorageFailed = () =>
-  useUnwritten((stores) => Object.values(stores).some((keys) => keys.length > 0));
 
 function parseRecord(text, version) {
   try {
@@ -39,15 +28,9 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
   const savedKeys = async (start) =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
 
-  function noteWrite(key, written) {
-    const keys = useUnwritten.getState()[name] ?? [];
-    if (keys.includes(key) !== written) return;
-    useUnwritten.setState({ [name]: written ? keys.filter((k) => k !== key) : [...keys, key] });
-  }
-
   function remove(key) {
     sizes.delete(key);
-    noteWrite(key, true);
+    dropWrites((savedKey) => savedKey === prefix + key);
     useStore.setState(({ [key]: _removed, ...rest }) => rest, true);
     if (prefix) AsyncStorage.removeItem(prefix + key).catch(ignore);
   }
@@ -66,31 +49,22 @@ export function createSavedStore({ name, version, maxEntries = Infinity, maxChar
     }
   }
 
-  async function write(key, value) {
-    const text = JSON.stringify({ version, savedAt: Date.now(), value });
-    const writing = AsyncStorage.setItem(prefix + key, text);
-    markUsed(key, text.length);
-    trim();
-    const written = await writing.then(
-      () => true,
-      () => false,
-    );
-    if (useStore.getState()[key] === value) noteWrite(key, written);
-    return written;
-  }
-
-  /** Resolves once the disk has answered. A write that works is the cue to repeat failed ones. */
+  /** Resolves once the disk has answered. */
   async function set(key, value) {
     useStore.setState({ [key]: value });
-    if (prefix && (await write(key, value))) repeatFailedWrites();
+    if (!prefix) return;
+    const text = JSON.stringify({ version, savedAt: Date.now(), value });
+    const writing = writeToDisk(prefix + key, text);
+    markUsed(key, text.length);
+    trim();
+    await writing;
   }
-  rewriters[name] = (key) => write(key, useStore.getState()[key]);
 
   /** Forgets the values in memory and leaves those on disk. */
   function close() {
+    dropWrites((savedKey) => prefix && savedKey.startsWith(prefix));
     prefix = null;
     sizes.clear();
-    useUnwritten.setState({ [name]: [] });
     useStore.setState({}, true);
   }
 

@@ -1,7 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 
-import { createSavedStore, useStorageFailed } from "./savedStore";
+import { useStorageFailed } from "./disk";
+import { createSavedStore } from "./savedStore";
+import { useSession } from "./session";
+import { setLanguage } from "./settings";
 import { drafts } from "./userData";
 
 async function opened(options) {
@@ -59,6 +62,30 @@ test("a refused write is also made again when another store's write works", asyn
   await waitFor(() => expect(result.current).toBe(false));
   expect((await opened()).get("a")).toBe(1);
   drafts.remove("b");
+});
+
+test.each([
+  ["kircha:settings", () => setLanguage("am"), { language: "am" }],
+  ["kircha:session", () => useSession.setState({ user: { id: "u1" } }), { user: { id: "u1" } }],
+])("a refused write of %s is told and made again", async (key, change, state) => {
+  const store = await opened();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
+  await change();
+  expect(useStorageFailed.getState()).toBe(true);
+
+  await store.set("a", 1);
+  await waitFor(() => expect(useStorageFailed.getState()).toBe(false));
+  expect(JSON.parse(await AsyncStorage.getItem(key))).toMatchObject({ state });
+});
+
+test.each(["remove", "erase"])("a refused write does not come back after %s", async (ending) => {
+  const store = await opened();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
+  await store.set("a", 1);
+  await store[ending]("a");
+  expect(useStorageFailed.getState()).toBe(false);
+  await setLanguage("en");
+  expect(await AsyncStorage.getItem("kircha:test:u1:a")).toBeNull();
 });
 
 test("drafts are never dropped to make room", async () => {

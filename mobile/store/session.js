@@ -1,7 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
+import { persistedStorage } from "./disk";
 import { cache, choices, drafts, outbox } from "./userData";
 
 const USER_DATA = [cache, drafts, outbox, choices];
@@ -11,7 +11,7 @@ export const useSession = create(
   persist(() => ({ user: null, expired: false }), {
     name: "kircha:session",
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: persistedStorage,
     partialize: ({ user }) => ({ user }),
     skipHydration: true,
   }),

@@ -1,10 +1,10 @@
 import { LIMITS } from "@kircha/rules";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
 import { newId } from "../utils/newId";
+import { persistedStorage } from "./disk";
 
 const phoneLanguage = () =>
   getLocales().find(({ languageCode }) => ["en", "am"].includes(languageCode))?.languageCode ??
@@ -15,7 +15,7 @@ export const useSettings = create(
   persist(() => ({ language: phoneLanguage(), codeSent: null }), {
     name: "kircha:settings",
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: persistedStorage,
     skipHydration: true,
   }),
 );

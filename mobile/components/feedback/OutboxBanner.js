@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useSteps } from "../../hooks/useStep";
-import { useStorageFailed } from "../../store/savedStore";
+import { useStorageFailed } from "../../store/disk";
 import { space, tones, TOUCH } from "../../theme";
 import Icon from "../art/Icon";
 import Touchable from "../buttons/Touchable";
