@@ -5,6 +5,7 @@ import { ROOT, sourceFiles } from "../scripts/lib/files.js";
 import { ROOMY_LIMITS } from "../server/testing/server.js";
 import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
+import { saved } from "./support/saved.js";
 import { tourOf } from "./support/tour.js";
 import { buildTown } from "./support/town.js";
 
@@ -43,6 +44,15 @@ e2e(
     assert.equal(held.length, 1);
   },
 );
+
+e2e("the notices that the bell counted are not fetched again", async ({ server, open }) => {
+  const { members } = await server.groupAt("funded");
+  const app = await open(members[1]);
+  await saved(app, ":/notices");
+  const answer = app.page.waitForResponse(/\/notices$/);
+  await app.tap("Notices");
+  assert.equal((await answer).status(), 304);
+});
 
 e2e(
   "a long list draws only the rows near the screen, wherever it is scrolled to",

@@ -34,9 +34,9 @@ async function listen(handler, signal) {
   let marker;
   let retryMs = FIRST_RETRY_MS;
   while (!signal.aborted) {
-    let page;
+    let reply;
     try {
-      page = await waitForNotices(marker, signal);
+      reply = await waitForNotices(marker, signal);
     } catch {
       if (!signal.aborted) await pause(retryMs, signal);
       retryMs = Math.min(retryMs * 2, LAST_RETRY_MS);
@@ -44,8 +44,9 @@ async function listen(handler, signal) {
     }
     if (signal.aborted || userId !== currentUserId()) return;
     retryMs = FIRST_RETRY_MS;
+    const page = reply.data;
     const isNews = page.marker !== marker;
-    if (isNews) primeResource(noticesUrl(), page);
+    if (isNews) primeResource(noticesUrl(), page, reply.headers.etag);
     handler({ notices: isNews ? takeUnseen(page) : [], catchingUp: marker === undefined });
     marker = page.marker;
     // A server that is shutting down answers at once; do not hammer it.

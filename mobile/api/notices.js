@@ -1,4 +1,4 @@
-import { get, post, url } from "./client";
+import { post, request, url } from "./client";
 
 // The server holds a request for up to 25 s.
 const WAIT_TIMEOUT_MS = 40_000;
@@ -7,6 +7,6 @@ export const noticesUrl = () => url("/notices");
 
 /** Answers at once if anything happened since `marker`, and otherwise when something does. */
 export const waitForNotices = (marker, signal) =>
-  get(url("/notices", { after: marker }), { signal, timeout: WAIT_TIMEOUT_MS });
+  request({ url: url("/notices", { after: marker }), signal, timeout: WAIT_TIMEOUT_MS });
 
 export const markNoticesRead = (ids) => post("/notices/read", { ids });

@@ -64,9 +64,9 @@ export function loadResource(address) {
 export const loadCopy = load;
 
 /** Saves what an action returned as a resource's data, so that the next screen draws at once. */
-export function primeResource(address, data) {
+export function primeResource(address, data, etag) {
   savedSerials.set(address, ++serial);
-  cache.set(address, { data });
+  cache.set(address, { data, etag });
 }
 
 export const loadPage = (address, cursor) => get(url(address, { cursor }));
