@@ -1,6 +1,7 @@
 import { LIMITS, previewHeap } from "@kircha/rules";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import useLatestCallback from "use-latest-callback";
 
 import Banner from "../../../components/feedback/Banner";
 import FormControl from "../../../components/fields/FormControl";
@@ -15,7 +16,8 @@ export default function PortionsForm({ form, group, shares, demand, context }) {
   const { animal, shareCount } = group;
   const { t } = useTranslation();
   const wishes = form.values.cuts;
-  const setWishes = (cuts) => form.set("cuts", cuts);
+  // A steady handler, so that typing the note does not redraw the animal.
+  const setWishes = useLatestCallback((cuts) => form.set("cuts", cuts));
   const heap = useMemo(
     () => previewHeap({ animal, shareCount, shares, wishes, demand }),
     [animal, shareCount, shares, wishes, demand],
