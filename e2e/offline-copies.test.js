@@ -15,6 +15,7 @@ e2e("a member on another screen holds the corrected kg offline", async ({ server
   const app = await open(members[1]);
   await saved(app, `${other.group.id}/roster`);
   await saved(app, `${other.memberships[0].id}/fulfilment`, "confirmationCode");
+  await saved(app, `${other.group.id}/payments`);
   await saved(app, "/allocations", "26.76");
   await app.tap("Profile");
 

@@ -135,6 +135,7 @@ e2e("a reply lost after the server saved is retried harmlessly", async ({ server
 
   // With no Retry, the next start finds the payment by itself.
   await app.goto(payPath);
+  await app.holds("Amount", "3285.72");
   await app.fill("Reference", "EA47CKG7T4");
   await app.loseNextReply("POST", "/contributions");
   await send(app);

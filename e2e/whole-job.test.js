@@ -89,6 +89,7 @@ e2e("three people take an ox from Create group to their kilograms", async (scene
   await abel.shot("job-pending");
   await pay(hana, "SAMPLE0003", "4,000");
   await hana.tap("Pay");
+  await hana.holds("Amount", "6000.00");
   await pay(hana, "SAMPLE0004");
 
   await confirmAll(sara, ["SAMPLE0001", "SAMPLE0002", "SAMPLE0003"]);
