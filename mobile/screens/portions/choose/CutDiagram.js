@@ -20,6 +20,44 @@ const place = ([x, y, width, height]) => ({
   height: `${(100 * height) / HEIGHT}%`,
 });
 
+function CutLabel({ name, centre: [x, y], narrow, offBody, rank, count }) {
+  const ink = rank ? "onDark" : "text";
+  const half = narrow ? 25 : 40;
+  const disc = rank > 0 && (
+    <Text variant="caption" weight="bold" color="primary" {...FIXED} style={styles.rank}>
+      {rank}
+    </Text>
+  );
+  const others = count > 0 && (
+    <Row gap={3}>
+      <Icon name="people" size={11} color={ink} />
+      <Text variant="caption" color={ink} {...FIXED}>
+        {count}
+      </Text>
+    </Row>
+  );
+  const words = (
+    <>
+      <Text variant="caption" weight="semibold" color={ink} {...FIXED}>
+        {name}
+      </Text>
+      {disc && others ? (
+        <Row gap={4} style={narrow && styles.stacked}>
+          {disc}
+          {others}
+        </Row>
+      ) : (
+        disc || others
+      )}
+    </>
+  );
+  return (
+    <View style={[styles.spot, place([x - half, y - 45, 2 * half, 90])]}>
+      {offBody && rank > 0 ? <View style={styles.offBody}>{words}</View> : words}
+    </View>
+  );
+}
+
 /**
  * A butcher's chart to tap. Screen readers and keyboards get the list of cuts instead, and so
  * does large text, which a drawing cannot hold.
@@ -48,9 +86,7 @@ export default function CutDiagram({ animal, chosen, counts, onToggle }) {
         {behind.map(paint)}
         <Path d={body} fill={animal === "sheep" ? palette.shade : palette.light} />
         <G clipPath={`url(#${clip})`}>
-          {cuts.map(({ id, path }) => (
-            <Path key={id} d={path} fill={colors.card} />
-          ))}
+          <Path d={cuts.map(({ path }) => path).join("")} fill={colors.card} />
           {cuts.map(({ id, path, grade, rank }) => (
             <Path
               key={`${id} tint`}
@@ -67,40 +103,17 @@ export default function CutDiagram({ animal, chosen, counts, onToggle }) {
         {front.map(paint)}
       </Svg>
 
-      {cuts.map(({ id, label: [x, y], narrow, rank }) => {
-        const ink = rank ? "onDark" : "text";
-        const half = narrow ? 25 : 40;
-        return (
-          <View key={id} style={[styles.spot, place([x - half, y - 45, 2 * half, 90])]}>
-            <View style={[styles.label, rank > 0 && id === "bones" && styles.offBody]}>
-              <Text variant="caption" weight="semibold" color={ink} {...FIXED}>
-                {t(`portions.shortCut.${id}`)}
-              </Text>
-              <Row gap={4} style={narrow && styles.stacked}>
-                {rank > 0 && (
-                  <Text
-                    variant="caption"
-                    weight="bold"
-                    color="primary"
-                    {...FIXED}
-                    style={styles.rank}
-                  >
-                    {rank}
-                  </Text>
-                )}
-                {counts[id] > 0 && (
-                  <Row gap={3}>
-                    <Icon name="people" size={11} color={ink} />
-                    <Text variant="caption" color={ink} {...FIXED}>
-                      {counts[id]}
-                    </Text>
-                  </Row>
-                )}
-              </Row>
-            </View>
-          </View>
-        );
-      })}
+      {cuts.map(({ id, label, narrow, rank }) => (
+        <CutLabel
+          key={id}
+          name={t(`portions.shortCut.${id}`)}
+          centre={label}
+          narrow={narrow}
+          offBody={id === "bones"}
+          rank={rank}
+          count={counts[id]}
+        />
+      ))}
       {cuts.map(({ id, box }) => (
         <Touchable
           key={id}
@@ -117,10 +130,10 @@ export default function CutDiagram({ animal, chosen, counts, onToggle }) {
 const styles = StyleSheet.create({
   chart: { width: "100%", aspectRatio: WIDTH / HEIGHT },
   spot: { position: "absolute", alignItems: "center", justifyContent: "center" },
-  label: { alignItems: "center" },
   stacked: { flexDirection: "column", gap: 2, paddingTop: 2 },
   words: { fontSize: 11, lineHeight: 14 },
   offBody: {
+    alignItems: "center",
     paddingHorizontal: 8,
     paddingVertical: 3,
     borderRadius: radius.sm,
