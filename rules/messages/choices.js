@@ -71,12 +71,15 @@ export function reportFor(transfer, reports) {
 }
 
 /** A confirmed payment of this amount that no whole message accounts for, so it may be this one. */
-export const twinFor = (transfer, confirmed) =>
+export const twinFor = (transfer, { confirmed }, books) =>
   confirmed.find((payment) => {
     const key = payment.messageKey;
     return (
       arrived(payment) === transfer.amountCents &&
-      (!key || (isAlertKey(key) && !isAlertKey(transfer.key)) || isShortenedKey(key, transfer.key))
+      (!key ||
+        (isAlertKey(key) && !isAlertKey(transfer.key)) ||
+        isShortenedKey(key, transfer.key)) &&
+      books.isOpen(payment, transfer)
     );
   });
 
@@ -91,7 +94,7 @@ export function rank(transfer, fits, books) {
   return fits
     .map(({ person, name, phone, kin }) => {
       const report = reportFor(transfer, books.open(person.reports, transfer));
-      const twin = twinFor(transfer, books.open(person.confirmed, transfer));
+      const twin = twinFor(transfer, person, books);
       const owed = books.owed(person);
       const isReported = report?.amountCents === transfer.amountCents;
       const hasReference =

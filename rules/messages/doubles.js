@@ -13,11 +13,15 @@ export const blur = (reference) =>
 /** Whether two blurred references are equal but for one character wrong, missing or added, or two neighbours swapped. */
 export function isOneSlip(a, b) {
   let at = 0;
-  while (at < a.length && a[at] === b[at]) at += 1;
-  const restAgrees = (skipA, skipB) =>
-    a[at + skipA] === b[at + skipB] && a.slice(at + skipA) === b.slice(at + skipB);
-  const isSwap = a[at] === b[at + 1] && a[at + 1] === b[at] && restAgrees(2, 2);
-  return restAgrees(1, 1) || restAgrees(1, 0) || restAgrees(0, 1) || isSwap;
+  let endA = a.length;
+  let endB = b.length;
+  while (at < endA && a[at] === b[at]) at += 1;
+  while (endA > at && endB > at && a[endA - 1] === b[endB - 1]) {
+    endA -= 1;
+    endB -= 1;
+  }
+  if (endA - at <= 1 && endB - at <= 1) return true;
+  return endA === endB && endA - at === 2 && a[at] === b[at + 1] && a[at + 1] === b[at];
 }
 
 /** Two references show two transfers only if one provider gave both, and in one form. */

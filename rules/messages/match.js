@@ -12,11 +12,12 @@ function openBooks() {
   const takenBy = new Map();
   const sureCents = new Map();
   const owed = (person) => person.remainingCents - (sureCents.get(person.id) ?? 0);
+  const isOpen = (payment, transfer) => (takenBy.get(payment) ?? transfer) === transfer;
   return {
     owed,
+    isOpen,
     take: (payment, transfer) => takenBy.has(payment) || takenBy.set(payment, transfer),
-    open: (payments, transfer) =>
-      payments.filter((payment) => (takenBy.get(payment) ?? transfer) === transfer),
+    open: (payments, transfer) => payments.filter((payment) => isOpen(payment, transfer)),
     count: ({ id }, cents) => sureCents.set(id, (sureCents.get(id) ?? 0) + cents),
   };
 }
@@ -85,7 +86,7 @@ function doubtOf(transfer, person, { keyCounts, confirmed, books }) {
     payment.reversedAt && (holdsKey(transfer, payment) || carries(transfer, payment));
   if (transfer.reversal) return "maybe_reversed";
   if (person.rejected.some(wasReversed)) return "was_reversed";
-  if (twinFor(transfer, books.open(person.confirmed, transfer))) return "maybe_counted";
+  if (twinFor(transfer, person, books)) return "maybe_counted";
   const isShared =
     keyCounts.get(transfer.key) > 1 || confirmed.some((payment) => carries(transfer, payment));
   return isShared ? "shared_reference" : null;
