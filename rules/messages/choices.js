@@ -3,7 +3,7 @@
 import { parsePhone } from "../contacts.js";
 import { compareNames, readName } from "../names.js";
 import { couldBeWithFees } from "./amounts.js";
-import { arrived, isOneSlip } from "./doubles.js";
+import { arrived, blur, isOneSlip } from "./doubles.js";
 import { isAlertKey, isShortenedKey } from "./keys.js";
 import { isSameReference } from "./references.js";
 
@@ -48,13 +48,29 @@ export function fitsOf(transfer, people) {
   });
 }
 
-export const carries = (transfer, { reference }) =>
-  transfer.references.some((each) => isSameReference(each, reference));
+/**
+ * Every transfer meets every payment, many times over, so their references are compared once. Gives
+ * each transfer the payments whose reference it has: the `same`, one `alike`, or one a `slip` away.
+ */
+export function linkTo(payments, transfers) {
+  const blurred = payments.map(({ reference }) => blur(reference));
+  return transfers.map((transfer) => {
+    const links = { same: new Set(), alike: new Set(), slip: new Set() };
+    for (const reference of transfer.references) {
+      const own = blur(reference);
+      payments.forEach((payment, at) => {
+        if (isSameReference(reference, payment.reference)) links.same.add(payment);
+        if (own === blurred[at]) links.alike.add(payment);
+        if (payment.status === "pending" && isOneSlip(own, blurred[at])) links.slip.add(payment);
+      });
+    }
+    return { ...transfer, links };
+  });
+}
 
-// Every transfer meets every payment, so both come with their references already `blurred`.
-const carriesAlike = (transfer, { blurred }) => transfer.blurred.includes(blurred);
-const carriesSlip = (transfer, { blurred }) =>
-  transfer.blurred.some((each) => isOneSlip(each, blurred));
+export const carries = ({ links }, payment) => links.same.has(payment);
+const carriesAlike = ({ links }, payment) => links.alike.has(payment);
+const carriesSlip = ({ links }, payment) => links.slip.has(payment);
 
 /** The report among `reports` that the transfer most probably is, or undefined. */
 export function reportFor(transfer, reports) {

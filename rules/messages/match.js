@@ -1,8 +1,7 @@
 // Gives each transfer in an organizer's inbox to a member, with or without a report from them.
 
 import { addisDay, MINUTE } from "../calendar.js";
-import { carries, fitsOf, peopleOf, rank, reportFor, twinFor } from "./choices.js";
-import { blur } from "./doubles.js";
+import { carries, fitsOf, linkTo, peopleOf, rank, reportFor, twinFor } from "./choices.js";
 import { readPaste, transfersIn } from "./inbox.js";
 import { keyDigest } from "./keys.js";
 import { isFtAndToken, normalizeReference } from "./references.js";
@@ -147,16 +146,13 @@ const UNKNOWN = { reason: null, membershipId: null, contributionId: null, twinId
  */
 export function matchPastes(pastes, group) {
   const { members, contributions, since, countedElsewhere = [], setAside = [] } = group;
-  const transfers = transfersIn(pastes).map((transfer) => ({
-    ...transfer,
-    blurred: transfer.references.map(blur),
-  }));
   const payments = contributions.map((payment) => {
     // A cash reference is made up, so it must never meet a bank's.
     const reference =
       payment.method === "cash" ? "" : normalizeReference(payment.method, payment.reference);
-    return { ...payment, reference, blurred: blur(reference) };
+    return { ...payment, reference };
   });
+  const transfers = linkTo(payments, transfersIn(pastes));
   const people = peopleOf(members, payments);
   const confirmed = payments.filter(({ status }) => status === "confirmed");
   const books = openBooks();
