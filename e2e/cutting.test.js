@@ -4,7 +4,7 @@ import { noticeTypes } from "../server/testing/suite.js";
 import { eventually } from "./support/eventually.js";
 import { e2e } from "./support/index.js";
 import { reveal } from "./support/reveal.js";
-import { saved } from "./support/saved.js";
+import { allSent, saved } from "./support/saved.js";
 import { shows, TWELVE, twelveAtPurchase } from "./support/twelve.js";
 
 const groupPath = ({ id }, more = "") => `/app/group/${id}${more}`;
@@ -156,7 +156,7 @@ e2e("a request changed meanwhile, and a lost reply, leave one sheet", async ({ s
 
   await app.loseNextReply("POST", `/groups/${group.id}/advance`);
   await app.goOnline();
-  await app.page.waitForFunction(() => !Object.keys(localStorage).join().includes("outbox"));
+  await allSent(app);
   await app.restart();
   await eventually(async () =>
     assert.equal(await app.testId("cutting-rows").innerText(), ribsSeen),

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { noticeTypes } from "../server/testing/suite.js";
 import { e2e } from "./support/index.js";
+import { allSent } from "./support/saved.js";
 
 const slotsPath = ({ id }) => `/app/group/${id}/slots`;
 const shareOf = (member, { id }) => member.get(`/memberships/${id}/fulfilment`);
@@ -150,6 +151,7 @@ e2e(
     await app.tap("Book delivery");
     await app.see("Booking for Sample Elder");
     await app.back();
+    await app.see("2 of 10 booked");
     await tapAll(app, /^Correct slot/, /^Until/);
     await app.testId("time-12:00").click();
     await app.tap("Save slot");
@@ -193,6 +195,7 @@ e2e(
     await app.see("goes back from Completed to Ready");
     await app.tap("Undo missed");
     await app.see(/^Ready$/);
+    await allSent(app);
 
     await app.tap(/^Sample Elder/);
     await app.shot("record-pickup");

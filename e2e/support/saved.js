@@ -7,3 +7,7 @@ export const saved = (app, ending, text = "") =>
       ),
     [ending, text],
   );
+
+/** Waits until the outbox is empty. */
+export const allSent = (app) =>
+  app.page.waitForFunction(() => !Object.keys(localStorage).join().includes("outbox"));

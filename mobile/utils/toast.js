@@ -2,6 +2,12 @@ import Toast from "react-native-toast-message";
 
 let latest = null;
 
+// Only hiding stops the last toast's timer at once. It would take down one that is not drawn yet.
+function replaceToast(toast) {
+  Toast.hide();
+  Toast.show(toast);
+}
+
 export function showToast(title, { type = "success", message, onPress, duration = 2500 } = {}) {
   const toast = {
     type,
@@ -17,7 +23,7 @@ export function showToast(title, { type = "success", message, onPress, duration 
     },
   };
   latest = { toast, endsAt: Date.now() + duration };
-  Toast.show(toast);
+  replaceToast(toast);
 }
 
 /** For a host as it opens. Returns what it calls as it closes, to pass its toast to the next host. */
@@ -25,6 +31,6 @@ export function carryToast() {
   const earlier = latest;
   return () => {
     if (!latest || latest === earlier) return;
-    Toast.show({ ...latest.toast, visibilityTime: Math.max(latest.endsAt - Date.now(), 1) });
+    replaceToast({ ...latest.toast, visibilityTime: Math.max(latest.endsAt - Date.now(), 1) });
   };
 }
